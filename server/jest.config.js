@@ -1,0 +1,15 @@
+const swcOptions = {
+  jsc: {
+    target: 'es2023',
+    parser: { syntax: 'typescript', decorators: true },
+    transform: { legacyDecorator: true, decoratorMetadata: true, useDefineForClassFields: false },
+  },
+};
+
+module.exports = {
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/{src,dev,test}/**/*.spec.ts'],
+  transform: { '\\.[jt]s$': ['@swc/jest', swcOptions] },
+  // jose is published as an ES module only.
+  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+};
