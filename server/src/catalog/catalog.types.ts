@@ -1,0 +1,44 @@
+import type { Aisle } from '../foods/food.types';
+
+export const PRICING_UNITS = ['each', 'kg'] as const;
+export type PricingUnit = (typeof PRICING_UNITS)[number];
+
+/** What a catalogue file says about a product itself. Absent text is empty. */
+export interface ProductDetails {
+  productId: string;
+  name: string;
+  brand: string;
+  size: string;
+  pricingUnit: PricingUnit;
+  category: string;
+  origin: string;
+  labels: string[];
+  imageUrl: string;
+}
+
+/** What a catalogue file says about a product at one branch. */
+export interface OfferDetails {
+  priceCents: number;
+  promoPriceCents: number | null;
+  promoText: string | null;
+  aisleLabel: string | null;
+  available: boolean;
+}
+
+export interface CatalogRow {
+  details: ProductDetails;
+  offer: OfferDetails;
+}
+
+/** The contents of one pack. `grams` and `millilitres` are totals over all `count` pieces. */
+export interface PackSize {
+  grams: number | null;
+  millilitres: number | null;
+  count: number | null;
+}
+
+export interface Classification {
+  foodId: string | null;
+  aisle: Aisle;
+  packSize: PackSize;
+}

@@ -1,0 +1,2 @@
+export const CHAINS = ['A', 'B', 'C'] as const;
+export type Chain = (typeof CHAINS)[number];

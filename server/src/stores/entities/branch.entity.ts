@@ -1,0 +1,24 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+import type { Chain } from '../chains';
+
+@Entity('branches')
+export class Branch {
+  @PrimaryColumn({ type: 'text' })
+  id!: string;
+
+  @Column({ type: 'text' })
+  chain!: Chain;
+
+  @Column({ type: 'text' })
+  name!: string;
+
+  @Column({ type: 'text' })
+  region!: string;
+
+  /** Raised by every import. A match computed at a lower version is outdated. */
+  @Column({ name: 'catalog_version', type: 'integer' })
+  catalogVersion!: number;
+
+  @Column({ name: 'prices_updated_at', type: 'timestamptz' })
+  pricesUpdatedAt!: Date;
+}
