@@ -1,0 +1,49 @@
+import { hasPhraseAt, indexPhrases, skipPhrase } from '../phrases';
+import { getWord, isPunctuation, trimTokens, type Token } from '../tokens';
+import { isGradeNumber } from './name-numbers';
+import { readAmount, type AmountMatch } from './read-amount';
+
+export interface AmountSplit {
+  amount: AmountMatch | null;
+  nameTokens: Token[];
+}
+
+const MAX_TRAILING_TOKEN_COUNT = 9;
+const MULTIPLIER_PHRASES = indexPhrases('x, ×, *, times, qty (:|), quantity (:|)');
+const ARTICLE_PHRASES = indexPhrases('a, an');
+
+function splitTrailingAmount(tokens: readonly Token[]): AmountSplit | null {
+  for (let index = Math.max(1, tokens.length - MAX_TRAILING_TOKEN_COUNT); index < tokens.length; index++) {
+    const amount = readAmount(tokens, skipPhrase(tokens, index, MULTIPLIER_PHRASES));
+    const isLoneArticle = hasPhraseAt(tokens, index, ARTICLE_PHRASES) && index === tokens.length - 1;
+    if (!amount || isLoneArticle || isGradeNumber(tokens, index)) continue;
+    const nameTokens = trimTokens(tokens.slice(0, index), isPunctuation);
+    if (tokens.slice(amount.end).every(isPunctuation) && nameTokens.length > 0) return { amount, nameTokens };
+  }
+  return null;
+}
+
+function splitLeadingAmount(tokens: readonly Token[]): AmountSplit | null {
+  const amount = readAmount(tokens, getWord(tokens, 0) === 'x' ? 1 : 0);
+  if (!amount) return null;
+  const nameTokens = tokens.slice(amount.end);
+  if (!nameTokens.every(isPunctuation)) return { amount, nameTokens };
+  // In "3 cloves" and "6 rolls" the unit word is the name.
+  const unitToken = tokens.findLast(({ kind }) => kind === 'word');
+  return amount.unit && unitToken ? { amount: { ...amount, unit: null }, nameTokens: [unitToken] } : null;
+}
+
+/** Combines the two amounts of "2 milk 2 l" or "500 g mince x2". */
+function combineAmounts(leading: AmountMatch, trailing: AmountMatch): AmountMatch {
+  if (leading.unit && trailing.unit) return { ...leading, size: `${trailing.quantity} ${trailing.unit}` };
+  return { ...leading, quantity: leading.quantity * trailing.quantity, unit: leading.unit ?? trailing.unit };
+}
+
+/** Separates the name of one item from the amount before or after it. */
+export function splitAmount(tokens: readonly Token[]): AmountSplit {
+  const leading = splitLeadingAmount(tokens);
+  const trailing = splitTrailingAmount(leading?.nameTokens ?? tokens);
+  if (leading?.amount && trailing?.amount)
+    return { ...trailing, amount: combineAmounts(leading.amount, trailing.amount) };
+  return leading ?? trailing ?? { amount: null, nameTokens: [...tokens] };
+}
