@@ -8,6 +8,9 @@ const swcOptions = {
 
 module.exports = {
   testEnvironment: 'node',
+  globalSetup: '<rootDir>/test/global-setup.ts',
+  globalTeardown: '<rootDir>/test/global-teardown.ts',
+  testTimeout: 30_000,
   testMatch: ['<rootDir>/{src,dev,test}/**/*.spec.ts'],
   transform: { '\\.[jt]s$': ['@swc/jest', swcOptions] },
   // jose is published as an ES module only.

@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from '../../src/auth/auth.module';
+import { UsersModule } from '../../src/users/users.module';
+import { AccountFactory } from './account-factory';
+
+@Module({ imports: [AuthModule, UsersModule], providers: [AccountFactory], exports: [AccountFactory] })
+export class AccountFactoryModule {}

@@ -1,0 +1,37 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module';
+import { DependenciesModule } from './config/dependencies.module';
+import type { ExternalServices } from './config/external-services';
+import type { ServerConfig } from './config/server-config';
+import { DatabaseModule } from './database/database.module';
+import { EventsModule } from './events/events.module';
+import { HealthModule } from './health/health.module';
+import { HouseholdsModule } from './households/households.module';
+import { HttpPipelineModule } from './http/http-pipeline.module';
+import { LoggingModule } from './logging/logging.module';
+import { UsersModule } from './users/users.module';
+
+@Module({
+  imports: [
+    // One module a line, in alphabetical order.
+    AuthModule,
+    EventsModule,
+    HealthModule,
+    HouseholdsModule,
+    HttpPipelineModule,
+    LoggingModule,
+    UsersModule,
+  ],
+})
+export class AppModule {
+  static forRoot(config: ServerConfig, services: ExternalServices, extraModules: DynamicModule[] = []): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [
+        DependenciesModule.forRoot(config, services),
+        DatabaseModule.forRoot(config.DATABASE_URL),
+        ...extraModules,
+      ],
+    };
+  }
+}

@@ -1,0 +1,17 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { Mailer } from '../mail/mailer';
+import type { ExternalServices } from './external-services';
+import { SERVER_CONFIG } from './inject-config.decorator';
+import type { ServerConfig } from './server-config';
+
+/** Makes the entry point's arguments injectable in every module. */
+@Module({})
+export class DependenciesModule {
+  static forRoot(config: ServerConfig, services: ExternalServices): DynamicModule {
+    const providers = [
+      { provide: SERVER_CONFIG, useValue: config },
+      { provide: Mailer, useValue: services.mailer },
+    ];
+    return { module: DependenciesModule, global: true, providers, exports: providers };
+  }
+}

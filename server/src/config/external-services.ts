@@ -1,0 +1,14 @@
+import type { Mailer } from '../mail/mailer';
+import { SmtpMailer } from '../mail/smtp-mailer';
+import type { ServerConfig } from './server-config';
+
+/** The server's clients of outside systems. An entry point passes them to `createApp`. */
+export interface ExternalServices {
+  mailer: Mailer;
+}
+
+export function createExternalServices(config: ServerConfig): ExternalServices {
+  return {
+    mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  };
+}

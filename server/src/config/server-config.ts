@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+const httpUrl = z.url({ protocol: /^https?$/ });
+const positiveInteger = z.coerce.number().int().positive();
+
+export const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+});
+
+/** Each variable is described in docs/configuration.md. */
+const environmentSchema = databaseEnvironmentSchema.extend({
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  PUBLIC_URL: httpUrl.transform(url => url.replace(/\/+$/, '')),
+  PORT: z.coerce.number().int().min(0).max(65_535),
+  HOST: z.string().default('127.0.0.1'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  RATE_LIMIT_PER_MINUTE: positiveInteger.default(600),
+  PUBLIC_RATE_LIMIT_PER_MINUTE: positiveInteger.default(120),
+  TRUSTED_PROXIES: z.string().optional(),
+});
+
+export type Environment = Record<string, string | undefined>;
+export type ServerConfig = z.infer<typeof environmentSchema>;
+
+/** Validates `environment` against `schema`. An empty variable counts as unset. */
+export function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.infer<Schema> {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const result = schema.safeParse(variables, {
+    error: issue => (issue.input === undefined ? 'Required, but not set' : undefined),
+  });
+  if (!result.success) {
+    const lines = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(['Invalid configuration:', ...lines].join('\n'));
+  }
+  return result.data;
+}
+
+export function loadConfig(environment: Environment): ServerConfig {
+  return parseEnvironment(environmentSchema, environment);
+}

@@ -1,0 +1,89 @@
+import { HttpStatus, Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import type { PersonRestrictions } from '../avoidance/avoidance.types';
+import { ApiException, createNotFoundException } from '../errors/api.exception';
+import { ChangePublisher } from '../events/change-publisher';
+import { DomainEvents } from '../events/domain-events';
+import type { PersonDto, SavePersonDto } from './dto/person.dto';
+import { Person } from './entities/person.entity';
+import { lockHousehold } from './lock-household';
+
+const MAX_PERSON_COUNT = 20;
+
+function toPersonDto({ id, displayLabel, allergies, diets, dislikes }: Person): PersonDto {
+  return { id, displayLabel, allergies, diets, dislikes };
+}
+
+function toColumns({ displayLabel, allergies, diets, dislikes }: SavePersonDto): SavePersonDto {
+  return {
+    displayLabel,
+    allergies: [...new Set(allergies)],
+    diets: [...new Set(diets)],
+    dislikes: [...new Set(dislikes)],
+  };
+}
+
+@Injectable()
+export class PeopleService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly changePublisher: ChangePublisher,
+    private readonly domainEvents: DomainEvents,
+  ) {}
+
+  async getPeople(householdId: string, manager = this.dataSource.manager): Promise<PersonDto[]> {
+    const people = await manager.find(Person, { where: { householdId }, order: { createdAt: 'ASC', id: 'ASC' } });
+    return people.map(toPersonDto);
+  }
+
+  getRestrictions(householdId: string, manager?: EntityManager): Promise<PersonRestrictions[]> {
+    return this.getPeople(householdId, manager);
+  }
+
+  createPerson(householdId: string, details: SavePersonDto): Promise<PersonDto> {
+    return this.changePeople(householdId, async manager => {
+      if ((await manager.countBy(Person, { householdId })) >= MAX_PERSON_COUNT) {
+        const message = `A household can have details for up to ${MAX_PERSON_COUNT} people.`;
+        throw new ApiException(HttpStatus.CONFLICT, 'tooManyPeople', message);
+      }
+      return toPersonDto(await manager.save(manager.create(Person, { householdId, ...toColumns(details) })));
+    });
+  }
+
+  updatePerson(householdId: string, id: string, details: SavePersonDto): Promise<PersonDto> {
+    return this.changePeople(householdId, async manager => {
+      const columns = toColumns(details);
+      const { affected } = await manager.update(Person, { id, householdId }, columns);
+      if (!affected) {
+        throw createNotFoundException();
+      }
+      return { id, ...columns };
+    });
+  }
+
+  deletePerson(householdId: string, id: string): Promise<void> {
+    return this.changePeople(householdId, async manager => {
+      const { affected } = await manager.delete(Person, { id, householdId });
+      if (!affected) {
+        throw createNotFoundException();
+      }
+    });
+  }
+
+  async publishPeopleChange(manager: EntityManager, householdId: string): Promise<void> {
+    await this.domainEvents.emit('peopleChanged', { manager, householdId });
+    await this.changePublisher.publish(manager, { householdId }, 'people');
+  }
+
+  private changePeople<Result>(
+    householdId: string,
+    applyChange: (manager: EntityManager) => Promise<Result>,
+  ): Promise<Result> {
+    return this.dataSource.transaction(async manager => {
+      await lockHousehold(manager, householdId);
+      const result = await applyChange(manager);
+      await this.publishPeopleChange(manager, householdId);
+      return result;
+    });
+  }
+}

@@ -1,0 +1,31 @@
+import { Body, Controller, Get, Patch, Put } from '@nestjs/common';
+import type { AuthenticatedUser } from '../auth/authenticated-user';
+import { CurrentUser } from '../auth/current-user.decorator';
+import { SessionsService } from '../auth/sessions.service';
+import { AccountDto, AiConsentDto, UpdateAccountDto } from './dto/account.dto';
+import { UsersService } from './users.service';
+
+@Controller('me')
+export class UsersController {
+  constructor(
+    private readonly sessionsService: SessionsService,
+    private readonly usersService: UsersService,
+  ) {}
+
+  /** Also extends the session, so an app that is in use stays signed in. */
+  @Get()
+  async getAccount(@CurrentUser() user: AuthenticatedUser): Promise<AccountDto> {
+    await this.sessionsService.extendSession(user.sessionId);
+    return this.usersService.getAccount(user.id);
+  }
+
+  @Patch()
+  updateAccount(@CurrentUser() user: AuthenticatedUser, @Body() body: UpdateAccountDto): Promise<AccountDto> {
+    return this.usersService.setDisplayName(user, body.displayName);
+  }
+
+  @Put('ai-consent')
+  setAiConsent(@CurrentUser() user: AuthenticatedUser, @Body() body: AiConsentDto): Promise<AccountDto> {
+    return this.usersService.setAiConsent(user.id, body.granted);
+  }
+}
