@@ -38,7 +38,26 @@ export interface PackSize {
 }
 
 export interface Classification {
+  /** Null when the product is no food of the lexicon. */
   foodId: string | null;
   aisle: Aisle;
+  /** The brand's terms joined by spaces; empty without a brand. */
+  brandKey: string;
+  /** The terms of the name, without the brand and sizes. */
+  nameTerms: string[];
+  /** Terms that the labels and the category add: "gluten-free", "frozen". */
+  impliedTerms: string[];
+  /** From 0 to 1: the evidence against the product being `foodId`. */
+  foodPenalty: number;
   packSize: PackSize;
+}
+
+export interface ClassifiedProduct {
+  details: ProductDetails;
+  classification: Classification;
+}
+
+/** A product with its offer at one branch. */
+export interface CatalogEntry extends ClassifiedProduct {
+  offer: OfferDetails;
 }

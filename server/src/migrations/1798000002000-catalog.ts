@@ -18,9 +18,11 @@ export class Catalog1798000002000 implements MigrationInterface {
         details_hash text NOT NULL,
         details json NOT NULL,
         classification json NOT NULL,
+        brand_key text NOT NULL,
         classifier_version text NOT NULL,
         CONSTRAINT products_chain_details_hash_key UNIQUE (chain, details_hash)
       );
+      CREATE INDEX products_brand_key_idx ON products (brand_key);
 
       CREATE TABLE offers (
         branch_id text NOT NULL CONSTRAINT offers_branch_id_fkey REFERENCES branches ON DELETE CASCADE,

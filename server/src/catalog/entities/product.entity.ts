@@ -1,4 +1,4 @@
-import { Column, Entity, PrimaryGeneratedColumn, Unique } from 'typeorm';
+import { Column, Entity, Index, PrimaryGeneratedColumn, Unique } from 'typeorm';
 import type { Chain } from '../../stores/chains';
 import type { Classification, ProductDetails } from '../catalog.types';
 
@@ -23,6 +23,11 @@ export class Product {
 
   @Column({ type: 'json' })
   classification!: Classification;
+
+  /** `classification.brandKey`, indexed to recognise a brand that only another chain sells. */
+  @Column({ name: 'brand_key', type: 'text' })
+  @Index('products_brand_key_idx')
+  brandKey!: string;
 
   @Column({ name: 'classifier_version', type: 'text' })
   classifierVersion!: string;
