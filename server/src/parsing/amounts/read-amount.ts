@@ -20,11 +20,13 @@ interface Measure extends UnitMatch {
 
 const MAX_QUANTITY = 100_000;
 const MAX_SIZE_TOKEN_COUNT = 14;
+/** "12 pack cola" is one pack of 12, but "2 pack bacon" is two packs. */
+const MIN_MULTIPACK_SIZE = 4;
 const APPROXIMATION_PHRASES = indexPhrases(
   'about, around, roughly, approximately, approx (.|), ~, at least, up to, (a|) (scant|generous|heaping|heaped|good)',
 );
 const UNIT_MODIFIER_PHRASES =
-  indexPhrases(`(very|extra|) (small|large|big|thin|thick), medium, med, lg, sm, little, whole, full,
+  indexPhrases(`(very|extra|) (small|large|big|thin|thick), medium, med, md, lg, sm, little, whole, full,
   (small|medium|large|thumb) (-|) (size|sized), (medium-size|medium-sized|thumb-sized|thumb-size), heaped, heaping, level, rounded,
   scant, generous, good, packed, tiny, more, extra, fat, family size`);
 const MULTIPLICATION_PHRASES = indexPhrases('x, ×, *, times, lots of');
@@ -37,7 +39,7 @@ function isMeasureUnit(unit: string): boolean {
 }
 
 /** Reads a mass or a volume: "400 g", "14-ounce". */
-function readMeasure(tokens: readonly Token[], index: number): Measure | null {
+export function readMeasure(tokens: readonly Token[], index: number): Measure | null {
   const number = readNumber(tokens, index);
   const unit = number && readUnit(tokens, getWord(tokens, number.end) === '-' ? number.end + 1 : number.end);
   return number && unit && isMeasureUnit(unit.unit) ? { ...unit, quantity: number.value } : null;
@@ -51,7 +53,7 @@ function addMinorMeasure(tokens: readonly Token[], major: Measure): Measure {
 }
 
 /** Skips the conversions in "350g/12oz" and "500g/1lb 2oz". */
-function skipConversions(tokens: readonly Token[], index: number): number {
+export function skipConversions(tokens: readonly Token[], index: number): number {
   let end = index;
   while (getWord(tokens, end) === '/') {
     const conversion = readMeasure(tokens, end + 1);
@@ -119,6 +121,8 @@ function readAfterNumber(tokens: readonly Token[], { value: quantity, end }: Num
   const isHyphenated = getWord(tokens, unitIndex) === '-' && tokens[unitIndex]?.isAttached;
   const unit = readModifiedUnit(tokens, isHyphenated ? unitIndex + 1 : unitIndex);
   if (!unit) return { quantity, unit: null, size, end: unitIndex };
+  const isMultipack = quantity >= MIN_MULTIPACK_SIZE && ['pack', 'pk'].includes(getWord(tokens, unit.end - 1));
+  if (isMultipack) return { quantity: 1, size: `${quantity} pack`, ...unit };
   return isMeasureUnit(unit.unit) ? readMeasuredAmount(tokens, { quantity, ...unit }) : { quantity, size, ...unit };
 }
 
