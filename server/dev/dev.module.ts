@@ -1,0 +1,15 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { AuthModule } from '../src/auth/auth.module';
+import { AccountFactoryModule } from './accounts/account-factory.module';
+import { DevAccountsController } from './accounts/dev-accounts.controller';
+import { DevInbox } from './mail/dev-inbox';
+
+@Module({
+  imports: [AccountFactoryModule, AuthModule],
+  controllers: [DevAccountsController],
+})
+export class DevModule {
+  static forRoot(inbox: DevInbox): DynamicModule {
+    return { module: DevModule, providers: [{ provide: DevInbox, useValue: inbox }] };
+  }
+}
