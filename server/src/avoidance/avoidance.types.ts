@@ -1,3 +1,5 @@
+import type { Allergen, AnimalOrigin } from '../foods/food.types';
+
 export const DIETS = ['vegetarian', 'vegan', 'pescatarian', 'gluten-free', 'dairy-free', 'no-pork'] as const;
 export type Diet = (typeof DIETS)[number];
 
@@ -18,4 +20,16 @@ export interface Conflict {
   value: string;
   /** The `displayLabel` of each person who has this restriction. */
   personLabels: string[];
+}
+
+export type FoodProperty = Allergen | AnimalOrigin;
+
+/** What a text or a product is known to contain. */
+export interface Contents {
+  properties: ReadonlySet<FoodProperty>;
+  /** The foods that are named, and their ingredients. */
+  foodIds: ReadonlySet<string>;
+  /** The canonical words outside free-from claims, for restrictions that the lexicon does not know. */
+  words: readonly string[];
+  isEdible: boolean;
 }

@@ -51,6 +51,8 @@ export interface Food {
   /** Lower case, in the number that a shopper writes: "bananas", "beef mince". */
   name: string;
   synonyms: readonly string[];
+  /** Brand names that shoppers use as the name of this food: "nutella". */
+  brands: readonly string[];
   /** The more general food that this one is a kind of: cheddar has the parent cheese. */
   parentId: string | null;
   aisle: Aisle;
@@ -58,8 +60,18 @@ export interface Food {
   illustration: string;
   allergens: readonly Allergen[];
   animalOrigins: readonly AnimalOrigin[];
+  /** The foods that this one is typically made from, at any depth: hummus has chickpeas and tahini. */
+  ingredientIds: readonly string[];
   pieceWeightGrams: number | null;
   densityGramsPerMl: number | null;
   /** Most kitchens already hold it: salt, oil, dried spices. */
   isStaple: boolean;
+}
+
+/** A run of words that names a food. `start` is inclusive and `end` is exclusive. */
+export interface FoodMention {
+  food: Food;
+  start: number;
+  end: number;
+  isBrand: boolean;
 }
