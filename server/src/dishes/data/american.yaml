@@ -1,0 +1,411 @@
+cuisine: american
+mealTypes: [dinner]
+dishes:
+  - name: Macaroni cheese
+    aliases: [mac and cheese, mac n cheese, macaroni and cheese, mac cheese]
+    ingredients: 400 g macaroni, 300 g cheddar cheese, 750 ml milk, 50 g butter, 50 g plain flour, 40 g breadcrumbs
+    steps:
+      - Boil the macaroni.
+      - Cook the butter and flour, whisk in the milk and melt in the cheese.
+      - Combine, top with breadcrumbs and bake at 190°C for 20 minutes.
+
+  - name: Meatloaf
+    aliases: [meat loaf]
+    servings: 6
+    ingredients: 900 g beef mince, 1 onion, 100 g breadcrumbs, 2 eggs, 100 ml milk, 120 ml ketchup,
+      1 tbsp worcestershire sauce
+    steps:
+      - Mix the mince with the onion, breadcrumbs, eggs, milk and worcestershire sauce and shape into a loaf.
+      - Spread with ketchup and bake at 180°C for 1 hour.
+
+  - name: Beef burgers
+    aliases: [hamburgers]
+    bareNameReading: either
+    baseNames: [burgers, sliders]
+    ingredients: 600 g beef mince, 4 burger buns, 1 lettuce, 2 tomatoes, 1 red onion, 4 tbsp ketchup, 1 tbsp vegetable oil
+    steps:
+      - Shape the mince into patties and fry in the oil until cooked through.
+      - Serve in toasted buns with the lettuce, tomatoes, onion and ketchup.
+
+  - name: Cheeseburgers
+    aliases: [cheese burgers, smash burgers]
+    ingredients: 600 g beef mince, 4 burger buns, 100 g cheddar cheese, 1 onion, 60 g gherkins, 1 lettuce, 4 tbsp ketchup
+    steps:
+      - Shape the mince into patties, fry until cooked through and melt the cheese on top.
+      - Serve in the buns with onion, gherkins, lettuce and ketchup.
+
+  - name: Chicken burgers
+    aliases: [chicken sandwich burgers, fried chicken sandwich]
+    bareNameReading: either
+    ingredients: 600 g chicken breast, 4 burger buns, 100 g breadcrumbs, 1 egg, 1 lettuce, 4 tbsp mayonnaise,
+      3 tbsp vegetable oil
+    steps:
+      - Flatten the chicken, coat in egg and breadcrumbs and fry in the oil for 5 minutes a side.
+      - Serve in the buns with lettuce and mayonnaise.
+
+  - name: Black bean burgers
+    aliases: [bean burgers, veggie burgers]
+    bareNameReading: either
+    ingredients: 2 cans black beans, 80 g breadcrumbs, 1 egg, 1 onion, 1 tsp ground cumin, 4 burger buns, 1 lettuce,
+      2 tbsp olive oil
+    steps:
+      - Mash the beans with the breadcrumbs, egg, onion and cumin and shape into patties.
+      - Fry in the oil for 4 minutes a side and serve in the buns with lettuce.
+
+  - name: Sloppy joes
+    ingredients: 500 g beef mince, 1 onion, 1 green pepper, 180 ml ketchup, 1 tbsp brown sugar, 2 tsp yellow mustard,
+      4 burger buns
+    steps:
+      - Brown the mince with the onion and green pepper.
+      - Simmer with the ketchup, sugar and mustard for 15 minutes and spoon into the buns.
+
+  - name: Hot dogs
+    aliases: [hotdogs]
+    bareNameReading: product
+    ingredients: 8 frankfurters, 8 hot dog buns, 2 onions, 4 tbsp ketchup, 2 tbsp yellow mustard
+    steps:
+      - Heat the frankfurters and fry the onions.
+      - Serve in the buns with ketchup and mustard.
+
+  - name: Chilli con carne
+    aliases: [chili con carne, beef chilli, texas chilli]
+    baseNames: [chilli]
+    ingredients: 500 g beef mince, 1 onion, 1 red pepper, 2 cloves garlic, 2 cans chopped tomatoes, 1 can kidney beans,
+      2 tsp chilli powder, 2 tsp ground cumin, 300 g rice
+    steps:
+      - Brown the mince with the onion, red pepper, garlic and spices.
+      - Add the tomatoes and beans and simmer for 40 minutes.
+      - Serve with boiled rice.
+
+  - name: Three-bean chilli
+    aliases: [bean chilli, chilli sin carne, vegetarian chilli, veggie chilli, vegan chilli]
+    ingredients:
+      1 can black beans, 1 can kidney beans, 1 can pinto beans, 1 onion, 2 red peppers, 2 cans chopped tomatoes,
+      2 tsp chilli powder, 2 tsp ground cumin, 1 tbsp olive oil
+    steps:
+      - Soften the onion and red peppers in the oil with the spices.
+      - Add the tomatoes and all the beans and simmer for 30 minutes.
+
+  - name: White chicken chilli
+    aliases: [white chilli]
+    ingredients: 600 g chicken breast, 2 cans cannellini beans, 1 onion, 2 green chillies, 750 ml chicken stock,
+      2 tsp ground cumin, 150 g sour cream
+    steps:
+      - Simmer the chicken with the onion, chillies, cumin and stock for 20 minutes, then shred it.
+      - Add the beans, cook for 10 minutes and stir in the sour cream.
+
+  - name: Pot roast
+    aliases: [beef pot roast, yankee pot roast]
+    servings: 6
+    ingredients: 1.5 kg beef chuck, 900 g potatoes, 5 carrots, 2 onions, 500 ml beef stock, 1 tsp dried thyme,
+      2 tbsp vegetable oil
+    steps:
+      - Brown the beef in the oil, add the onions, thyme and stock and cook covered at 150°C for 2 hours.
+      - Add the potatoes and carrots and cook for 90 minutes more.
+
+  - name: Pulled pork
+    aliases: [pulled pork sandwiches, bbq pulled pork]
+    bareNameReading: either
+    servings: 8
+    ingredients: 2 kg pork shoulder, 300 ml barbecue sauce, 3 tbsp brown sugar, 2 tbsp smoked paprika,
+      80 ml apple cider vinegar, 1 onion, 8 burger buns
+    steps:
+      - Rub the pork with the sugar and paprika and cook covered with the onion and vinegar at 150°C for 5 hours.
+      - Shred, mix with barbecue sauce and serve in the buns.
+
+  - name: Barbecue ribs
+    aliases: [bbq ribs, sticky ribs, barbecue pork ribs, bbq pork ribs]
+    ingredients: 1.6 kg pork ribs, 300 ml barbecue sauce, 3 tbsp brown sugar, 1 tbsp smoked paprika, 2 tsp garlic powder
+    steps:
+      - Rub the ribs with the sugar and spices, wrap in foil and bake at 150°C for 3 hours.
+      - Brush with barbecue sauce and grill until sticky.
+
+  - name: Barbecue chicken
+    aliases: [bbq chicken]
+    bareNameReading: either
+    ingredients: 1 kg chicken thighs, 250 ml barbecue sauce, 2 tsp smoked paprika, 1 tbsp vegetable oil
+    steps:
+      - Rub the chicken with the oil and paprika and grill for 25 minutes, turning.
+      - Brush with barbecue sauce for the last 10 minutes.
+
+  - name: Barbecue brisket
+    aliases: [bbq brisket, smoked brisket, braised brisket]
+    servings: 8
+    ingredients: 2 kg beef brisket, 2 onions, 3 tbsp brown sugar, 2 tbsp smoked paprika, 250 ml beef stock,
+      250 ml barbecue sauce
+    steps:
+      - Rub the brisket with the sugar and paprika and set it on the onions and stock.
+      - Cover and cook at 140°C for 6 hours.
+      - Glaze with barbecue sauce and slice.
+
+  - name: Braised short ribs
+    ingredients: 1.6 kg beef ribs, 1 onion, 2 carrots, 2 tbsp tomato paste, 375 ml red wine, 400 ml beef stock
+    steps:
+      - Brown the ribs, then the onion and carrots.
+      - Add the tomato paste, wine and stock and cook covered at 160°C for 3 hours.
+
+  - name: Fried chicken
+    aliases: [southern fried chicken, buttermilk fried chicken]
+    ingredients: 1.2 kg chicken drumsticks, 400 ml buttermilk, 250 g plain flour, 1 tbsp paprika, 2 tsp garlic powder,
+      1 l vegetable oil
+    steps:
+      - Soak the chicken in buttermilk overnight.
+      - Coat in the flour and spices and fry in the oil at 170°C for 14 minutes, until cooked through.
+
+  - name: Chicken nuggets
+    aliases: [chicken tenders, chicken goujons, chicken strips, chicken fingers, popcorn chicken]
+    bareNameReading: product
+    ingredients: 600 g chicken breast, 150 g breadcrumbs, 2 eggs, 60 g plain flour, 3 tbsp vegetable oil
+    steps:
+      - Cut the chicken into pieces and coat in flour, egg and breadcrumbs.
+      - Drizzle with oil and bake at 210°C for 18 minutes.
+
+  - name: Buffalo wings
+    aliases: [buffalo chicken wings, hot wings, buffalo chicken]
+    bareNameReading: either
+    ingredients: 1.2 kg chicken wings, 120 ml hot sauce, 60 g butter, 1 tbsp baking powder
+    steps:
+      - Toss the wings in baking powder and bake at 220°C for 45 minutes.
+      - Melt the butter with the hot sauce and toss the wings in it.
+
+  - name: Chicken pot pie
+    servings: 6
+    baseNames: [pot pie]
+    ingredients:
+      600 g chicken breast, 2 carrots, 2 sticks celery, 1 onion, 150 g frozen peas, 70 g butter, 50 g plain flour,
+      400 ml chicken stock, 180 ml milk, 450 g shortcrust pastry
+    steps:
+      - Cook the diced chicken and vegetables in the butter, then thicken with the flour, stock and milk.
+      - Enclose in the pastry and bake at 210°C for 35 minutes.
+
+  - name: Chicken and dumplings
+    ingredients: 700 g chicken thighs, 2 carrots, 2 sticks celery, 1 onion, 1.2 l chicken stock, 200 g plain flour,
+      2 tsp baking powder, 160 ml milk, 40 g butter
+    steps:
+      - Simmer the chicken and vegetables in the stock for 25 minutes and shred the chicken.
+      - Mix the flour, baking powder, milk and melted butter, drop in spoonfuls and cover for 15 minutes.
+
+  - name: Chicken and rice
+    aliases: [chicken rice casserole, chicken and rice casserole, chicken and rice bake]
+    ingredients: 800 g chicken thighs, 300 g rice, 1 onion, 2 cloves garlic, 650 ml chicken stock, 150 g frozen peas,
+      1 tsp paprika
+    steps:
+      - Brown the chicken with the paprika, then the onion and garlic.
+      - Add the rice and stock, cover and bake at 180°C for 35 minutes.
+      - Stir in the peas.
+
+  - name: Chicken à la king
+    ingredients:
+      500 g chicken breast, 200 g mushrooms, 1 red pepper, 50 g butter, 40 g plain flour, 300 ml chicken stock,
+      200 ml double cream, 300 g rice
+    steps:
+      - Cook the diced chicken, mushrooms and red pepper in the butter.
+      - Thicken with the flour, stock and cream and serve on boiled rice.
+
+  - name: Chicken divan
+    aliases: [chicken broccoli casserole, chicken and broccoli bake]
+    ingredients:
+      600 g chicken breast, 500 g broccoli, 1 can cream of chicken soup, 150 g sour cream, 150 g cheddar cheese,
+      50 g breadcrumbs
+    steps:
+      - Poach and dice the chicken and steam the broccoli.
+      - Mix with the soup and sour cream, top with cheese and breadcrumbs and bake at 180°C for 30 minutes.
+
+  - name: Chicken tetrazzini
+    aliases: [chicken spaghetti]
+    servings: 6
+    baseNames: [tetrazzini]
+    ingredients:
+      600 g chicken breast, 400 g spaghetti, 250 g mushrooms, 60 g butter, 50 g plain flour, 500 ml chicken stock,
+      250 ml double cream, 80 g parmesan
+    steps:
+      - Cook the diced chicken and mushrooms in the butter and thicken with the flour, stock and cream.
+      - Mix with boiled spaghetti, top with parmesan and bake at 190°C for 25 minutes.
+
+  - name: King ranch chicken
+    aliases: [king ranch casserole]
+    servings: 6
+    ingredients: 700 g chicken breast, 12 corn tortillas, 1 can cream of chicken soup, 1 can chopped tomatoes, 1 onion,
+      1 green pepper, 250 g cheddar cheese
+    steps:
+      - Poach and shred the chicken and mix with the softened onion and green pepper, soup and tomatoes.
+      - Layer with the tortillas and cheese and bake at 180°C for 40 minutes.
+
+  - name: Tuna noodle casserole
+    aliases: [tuna casserole]
+    ingredients: 300 g canned tuna, 300 g egg noodles, 1 can cream of mushroom soup, 200 ml milk, 150 g frozen peas,
+      120 g cheddar cheese, 40 g breadcrumbs
+    steps:
+      - Boil the noodles and mix with the tuna, soup, milk and peas.
+      - Top with the cheese and breadcrumbs and bake at 190°C for 25 minutes.
+
+  - name: Tater tot casserole
+    aliases: [tater tot hotdish, hotdish]
+    servings: 6
+    ingredients: 600 g beef mince, 800 g tater tots, 1 onion, 1 can cream of mushroom soup, 250 g green beans,
+      200 g cheddar cheese
+    steps:
+      - Brown the mince and onion and mix with the soup and green beans.
+      - Top with the cheese and tater tots and bake at 190°C for 40 minutes.
+
+  - name: American goulash
+    aliases: [american chop suey, chilli mac, beefaroni, hamburger casserole, cheeseburger pasta]
+    ingredients: 500 g beef mince, 300 g macaroni, 1 onion, 2 cloves garlic, 2 cans chopped tomatoes, 2 tsp paprika,
+      120 g cheddar cheese
+    steps:
+      - Brown the mince with the onion and garlic.
+      - Add the tomatoes, paprika, macaroni and 500 ml water and simmer for 15 minutes.
+      - Stir in the cheese.
+
+  - name: Salisbury steak
+    aliases: [hamburger steak]
+    ingredients:
+      600 g beef mince, 50 g breadcrumbs, 1 egg, 1 onion, 200 g mushrooms, 400 ml beef stock, 2 tbsp plain flour,
+      1 tbsp worcestershire sauce
+    steps:
+      - Shape the mince, breadcrumbs and egg into ovals and brown them.
+      - Fry the onion and mushrooms, stir in the flour, stock and worcestershire sauce and simmer the patties in it for 12 minutes.
+
+  - name: Chicken-fried steak
+    aliases: [country fried steak]
+    ingredients: 600 g beef steak, 200 g plain flour, 2 eggs, 500 ml milk, 250 ml vegetable oil, black pepper
+    steps:
+      - Pound the steak thin, coat in flour, egg and flour again and fry in the oil.
+      - Whisk 3 tbsp flour and the milk into a little of the fat for a peppery gravy.
+
+  - name: Swiss steak
+    ingredients: 800 g beef steak, 1 onion, 1 green pepper, 2 cans chopped tomatoes, 3 tbsp plain flour, 2 tbsp vegetable oil
+    steps:
+      - Pound the flour into the steak and brown in the oil.
+      - Add the onion, green pepper and tomatoes, cover and simmer for 90 minutes.
+
+  - name: Philly cheesesteak
+    aliases: [cheesesteak, philly cheese steak]
+    mealTypes: [lunch, dinner]
+    ingredients: 600 g beef steak, 2 onions, 1 green pepper, 160 g provolone, 4 bread rolls, 2 tbsp vegetable oil
+    steps:
+      - Fry the onions and green pepper in the oil, then the thinly sliced steak.
+      - Melt the provolone over it and pile into the rolls.
+
+  - name: Stuffed peppers
+    aliases: [stuffed bell peppers, stuffed capsicums, stuffed green peppers]
+    ingredients: 4 red peppers, 400 g beef mince, 120 g rice, 1 onion, 1 can chopped tomatoes, 120 g cheddar cheese
+    steps:
+      - Brown the mince and onion and mix with the boiled rice and tomatoes.
+      - Fill the hollowed peppers, top with cheese and bake at 190°C for 35 minutes.
+
+  - name: Smothered pork chops
+    aliases: [pork chops and gravy]
+    ingredients: 4 pork chops, 2 onions, 3 tbsp plain flour, 400 ml chicken stock, 30 g butter
+    steps:
+      - Dust the pork chops with flour and brown in the butter.
+      - Soften the onions, add the stock and simmer everything for 20 minutes.
+
+  - name: Jambalaya
+    servings: 6
+    ingredients: 500 g chicken thighs, 300 g smoked sausage, 300 g prawns, 400 g rice, 1 onion, 1 green pepper,
+      2 sticks celery, 1 can chopped tomatoes, 2 tbsp cajun seasoning, 750 ml chicken stock
+    steps:
+      - Brown the chicken and sausage, then the onion, green pepper and celery with the seasoning.
+      - Add the rice, tomatoes and stock and cover for 20 minutes.
+      - Add the prawns for 5 minutes.
+
+  - name: Gumbo
+    servings: 6
+    ingredients: 600 g chicken thighs, 300 g smoked sausage, 200 g okra, 1 onion, 1 green pepper, 2 sticks celery,
+      80 g plain flour, 100 ml vegetable oil, 1.2 l chicken stock, 1 tbsp cajun seasoning, 400 g rice
+    steps:
+      - Stir the flour in the oil until deep brown and add the vegetables.
+      - Add the stock, chicken, sausage and seasoning and simmer for 1 hour.
+      - Serve on boiled rice.
+
+  - name: Shrimp étouffée
+    aliases: [etouffee]
+    ingredients:
+      600 g shrimp, 80 g butter, 40 g plain flour, 1 onion, 1 green pepper, 2 sticks celery, 500 ml fish stock,
+      1 tbsp cajun seasoning, 300 g rice
+    steps:
+      - Brown the flour in the butter and soften the vegetables in it.
+      - Simmer with the stock and seasoning for 20 minutes, add the shrimp for 5 and serve on boiled rice.
+
+  - name: Red beans and rice
+    ingredients:
+      2 cans kidney beans, 300 g smoked sausage, 1 onion, 1 green pepper, 2 sticks celery, 1 tbsp cajun seasoning,
+      300 g rice
+    steps:
+      - Brown the sausage and vegetables, add the beans, seasoning and 400 ml water and simmer for 40 minutes.
+      - Serve on boiled rice.
+
+  - name: Dirty rice
+    aliases: [cajun rice]
+    ingredients: 400 g pork mince, 300 g rice, 1 onion, 1 green pepper, 2 sticks celery, 1 tbsp cajun seasoning,
+      600 ml chicken stock
+    steps:
+      - Brown the mince with the chopped vegetables and seasoning.
+      - Add the rice and stock, cover and cook for 18 minutes.
+
+  - name: Hoppin' John
+    ingredients: 2 cans black-eyed peas, 150 g bacon, 250 g rice, 1 onion, 500 ml chicken stock
+    steps:
+      - Fry the bacon and onion.
+      - Add the rice, black-eyed peas and stock, cover and cook for 18 minutes.
+
+  - name: Shrimp and grits
+    ingredients: 500 g shrimp, 180 g grits, 120 g bacon, 120 g cheddar cheese, 40 g butter, 2 cloves garlic, 3 spring onions
+    steps:
+      - Simmer the grits in 1 litre of water until thick and stir in the butter and cheese.
+      - Fry the bacon, garlic and shrimp and spoon on top with the spring onions.
+
+  - name: Shrimp scampi
+    ingredients: 500 g shrimp, 350 g linguine, 5 cloves garlic, 80 g butter, 125 ml white wine, 1 lemon, 1 bunch parsley
+    steps:
+      - Cook the garlic and shrimp in the butter, then add the wine and lemon juice.
+      - Toss with boiled linguine and the parsley.
+
+  - name: Shrimp boil
+    aliases: [low country boil, seafood boil]
+    servings: 6
+    ingredients: 900 g shrimp, 900 g potatoes, 4 corn on the cob, 400 g smoked sausage, 4 tbsp cajun seasoning, 2 lemons
+    steps:
+      - Boil the potatoes with the seasoning and lemons for 12 minutes.
+      - Add the corn and sausage for 8 minutes, then the shrimp for 3.
+
+  - name: Crab cakes
+    bareNameReading: either
+    ingredients: 450 g crab, 60 g breadcrumbs, 1 egg, 4 tbsp mayonnaise, 2 tsp dijon mustard, 1 lemon, 2 tbsp vegetable oil
+    steps:
+      - Fold the crab with the breadcrumbs, egg, mayonnaise and mustard, shape and chill.
+      - Fry in the oil for 4 minutes a side and serve with lemon.
+
+  - name: Salmon patties
+    aliases: [salmon cakes, salmon fishcakes, salmon croquettes]
+    baseNames: [patties]
+    bareNameReading: either
+    ingredients: 420 g canned salmon, 80 g breadcrumbs, 2 eggs, 1 onion, 1 lemon, 3 tbsp vegetable oil
+    steps:
+      - Mix the salmon with the breadcrumbs, eggs, chopped onion and lemon zest.
+      - Shape and fry in the oil for 4 minutes a side.
+
+  - name: Cajun chicken pasta
+    aliases: [cajun pasta]
+    ingredients:
+      500 g chicken breast, 400 g penne, 2 tbsp cajun seasoning, 1 red pepper, 250 ml double cream, 50 g parmesan,
+      1 tbsp olive oil
+    steps:
+      - Fry the sliced chicken and red pepper in the oil with the seasoning.
+      - Add the cream and parmesan and toss with boiled penne.
+
+  - name: Cioppino
+    aliases: [seafood stew, fish stew]
+    ingredients: 400 g white fish, 300 g prawns, 500 g mussels, 1 onion, 3 cloves garlic, 2 cans chopped tomatoes,
+      250 ml white wine, 500 ml fish stock
+    steps:
+      - Simmer the onion, garlic, tomatoes, wine and stock for 25 minutes.
+      - Add the fish, prawns and mussels and cover for 6 minutes.
+
+  - name: Jerk chicken
+    ingredients: 1 kg chicken thighs, 4 spring onions, 2 red chillies, 1 tbsp allspice, 2 tsp dried thyme, 2 limes,
+      2 tbsp brown sugar, 2 tbsp soy sauce
+    steps:
+      - Blend everything but the chicken and marinate the chicken in it overnight.
+      - Grill for 30 minutes, turning, until cooked through.

@@ -1,0 +1,374 @@
+mealTypes: [dessert]
+dishes:
+  - name: Apple crumble
+    aliases: [apple crisp]
+    bareNameReading: either
+    servings: 6
+    baseNames: [crumble, crisp]
+    ingredients: 900 g apples, 180 g plain flour, 120 g butter, 140 g brown sugar, 60 g rolled oats, 1 tsp ground cinnamon
+    steps:
+      - Toss the apples with the cinnamon and a little sugar in a dish.
+      - Rub the rest with the flour, butter and oats and scatter over.
+      - Bake at 180°C for 40 minutes.
+
+  - name: Apple pie
+    bareNameReading: either
+    servings: 8
+    baseNames: [pie, strudel, turnovers, galette]
+    ingredients:
+      1.1 kg apples, 500 g shortcrust pastry, 140 g sugar, 2 tbsp plain flour, 1 tsp ground cinnamon, 30 g butter,
+      1 egg
+    steps:
+      - Toss the apples with the sugar, flour and cinnamon and enclose in the pastry with the butter.
+      - Glaze with egg and bake at 190°C for 50 minutes.
+
+  - name: Peach cobbler
+    servings: 6
+    baseNames: [cobbler]
+    ingredients: 900 g peaches, 180 g self-raising flour, 160 g sugar, 100 g butter, 160 ml milk
+    steps:
+      - Toss the peaches with a third of the sugar in a dish.
+      - Mix everything else, spoon on top and bake at 180°C for 40 minutes.
+
+  - name: Pumpkin pie
+    bareNameReading: either
+    servings: 8
+    ingredients: 600 g pumpkin, 320 g shortcrust pastry, 1 can evaporated milk, 2 eggs, 150 g brown sugar,
+      2 tsp ground cinnamon, 1 tsp ground ginger
+    steps:
+      - Steam the pumpkin and blend with the evaporated milk, eggs, sugar and spices.
+      - Pour into a tin lined with the pastry and bake at 180°C for 55 minutes.
+
+  - name: Sweet potato pie
+    bareNameReading: either
+    servings: 8
+    ingredients: 550 g sweet potatoes, 320 g shortcrust pastry, 2 eggs, 180 g sugar, 100 g butter, 120 ml milk,
+      1 tsp ground cinnamon
+    steps:
+      - Boil the sweet potatoes and beat with the butter, sugar, eggs, milk and cinnamon.
+      - Pour into a tin lined with the pastry and bake at 180°C for 55 minutes.
+
+  - name: Pecan pie
+    bareNameReading: either
+    servings: 8
+    ingredients: 250 g pecans, 320 g shortcrust pastry, 3 eggs, 240 g golden syrup, 150 g brown sugar, 60 g butter
+    steps:
+      - Whisk the eggs, syrup, sugar and melted butter and add the pecans.
+      - Pour into a tin lined with the pastry and bake at 175°C for 50 minutes.
+
+  - name: Key lime pie
+    aliases: [lime pie]
+    bareNameReading: either
+    servings: 8
+    ingredients: 6 limes, 1 can condensed milk, 4 eggs, 220 g digestive biscuits, 100 g butter, 200 ml double cream
+    steps:
+      - Press the crushed biscuits and melted butter into a tin.
+      - Whisk the egg yolks, condensed milk and lime juice, pour in and bake at 170°C for 18 minutes.
+      - Chill and top with whipped cream.
+
+  - name: Lemon meringue pie
+    bareNameReading: either
+    servings: 8
+    ingredients: 4 lemons, 320 g shortcrust pastry, 4 eggs, 350 g caster sugar, 50 g cornflour, 50 g butter
+    steps:
+      - Bake the pastry blind.
+      - Thicken the lemon juice, cornflour, half the sugar and 300 ml water, beat in the yolks and butter and pour in.
+      - Top with the egg whites whisked with the remaining sugar and bake at 170°C for 20 minutes.
+
+  - name: Banoffee pie
+    aliases: [banoffee, banana cream pie]
+    bareNameReading: either
+    servings: 8
+    ingredients: 4 bananas, 1 can condensed milk, 250 g digestive biscuits, 180 g butter, 80 g brown sugar,
+      300 ml double cream
+    steps:
+      - Press the crushed biscuits and half the butter into a tin.
+      - Boil the remaining butter, sugar and condensed milk to a caramel, pour in and chill.
+      - Top with bananas and whipped cream.
+
+  - name: Lemon tart
+    aliases: [tarte au citron]
+    bareNameReading: either
+    servings: 8
+    ingredients: 5 lemons, 320 g shortcrust pastry, 5 eggs, 200 g caster sugar, 180 ml double cream
+    steps:
+      - Bake the pastry blind.
+      - Whisk the lemon juice, eggs, sugar and cream, pour in and bake at 150°C for 30 minutes.
+
+  - name: Tomato tart
+    bareNameReading: either
+    mealTypes: [lunch]
+    baseNames: [tart]
+    ingredients: 500 g tomatoes, 375 g puff pastry, 150 g ricotta, 1 egg
+    steps:
+      - Spread the pastry with the ricotta, leaving a border, and arrange the tomatoes on top.
+      - Brush with egg and bake at 200°C for 25 minutes.
+
+  - name: Bakewell tart
+    aliases: [frangipane tart]
+    bareNameReading: product
+    servings: 8
+    ingredients: 150 g ground almonds, 320 g shortcrust pastry, 120 g raspberry jam, 150 g butter, 150 g caster sugar, 3 eggs
+    steps:
+      - Bake the pastry blind and spread with jam.
+      - Beat the butter, sugar, eggs and almonds, spread on top and bake at 180°C for 35 minutes.
+
+  - name: Treacle tart
+    bareNameReading: either
+    servings: 8
+    ingredients: 450 g golden syrup, 320 g shortcrust pastry, 130 g breadcrumbs, 1 lemon, 1 egg
+    steps:
+      - Warm the syrup and stir in the breadcrumbs, lemon and egg.
+      - Pour into a tin lined with the pastry and bake at 180°C for 35 minutes.
+
+  - name: Tarte Tatin
+    servings: 6
+    ingredients: 6 apples, 320 g puff pastry, 130 g caster sugar, 70 g butter
+    steps:
+      - Caramelise the sugar and butter and cook the quartered apples in it for 10 minutes.
+      - Cover with pastry, bake at 200°C for 30 minutes and turn out.
+
+  - name: Mince pies
+    bareNameReading: product
+    servings: 12
+    ingredients: 410 g mincemeat, 500 g shortcrust pastry, 1 egg
+    steps:
+      - Line tins with rounds of pastry, fill with mincemeat and add lids.
+      - Glaze with egg and bake at 190°C for 20 minutes.
+
+  - name: Cheesecake
+    aliases: [new york cheesecake, baked cheesecake]
+    bareNameReading: product
+    servings: 10
+    ingredients:
+      750 g cream cheese, 250 g digestive biscuits, 100 g butter, 200 g caster sugar, 3 eggs, 180 g sour cream,
+      2 tsp vanilla extract
+    steps:
+      - Press the crushed biscuits and melted butter into a tin.
+      - Beat everything else, pour in and bake at 160°C for 55 minutes.
+      - Chill overnight.
+
+  - name: Tiramisu
+    bareNameReading: either
+    servings: 8
+    ingredients: 500 g mascarpone, 250 g sponge fingers, 4 eggs, 100 g caster sugar, 30 g coffee, 2 tbsp cocoa powder
+    steps:
+      - Beat the egg yolks, sugar and mascarpone and fold in the whisked whites.
+      - Layer with the sponge fingers dipped in strong coffee.
+      - Chill overnight and dust with cocoa.
+
+  - name: Pavlova
+    aliases: [pav]
+    bareNameReading: either
+    servings: 8
+    ingredients:
+      6 eggs, 330 g caster sugar, 1 tbsp cornflour, 1 tsp white vinegar, 300 ml double cream, 250 g strawberries,
+      2 kiwi fruit
+    steps:
+      - Whisk the egg whites with the sugar until glossy and fold in the cornflour and vinegar.
+      - Bake at 120°C for 80 minutes and cool in the oven.
+      - Top with whipped cream and fruit.
+
+  - name: Meringues
+    bareNameReading: product
+    servings: 8
+    ingredients: 4 eggs, 220 g caster sugar
+    steps:
+      - Whisk the egg whites to peaks, adding the sugar gradually.
+      - Bake spoonfuls at 110°C for 90 minutes.
+
+  - name: Eton mess
+    ingredients: 450 g strawberries, 100 g meringues, 350 ml double cream
+    steps:
+      - Whip the cream and crush half the strawberries.
+      - Fold together with the broken meringues and remaining fruit.
+
+  - name: Trifle
+    aliases: [sherry trifle]
+    bareNameReading: either
+    servings: 8
+    ingredients: 250 g sponge fingers, 400 g raspberries, 1 pack jelly, 600 ml custard, 350 ml double cream, 60 ml sherry
+    steps:
+      - Soak the sponge fingers in sherry, add the raspberries and made-up jelly and chill until set.
+      - Top with custard and whipped cream.
+
+  - name: Strawberry shortcake
+    servings: 6
+    ingredients: 600 g strawberries, 280 g self-raising flour, 100 g butter, 90 g sugar, 160 ml milk, 250 ml double cream
+    steps:
+      - Rub the butter into the flour and half the sugar, bind with milk, cut rounds and bake at 210°C for 14 minutes.
+      - Fill with the sugared strawberries and whipped cream.
+
+  - name: Sticky toffee pudding
+    aliases: [sticky date pudding]
+    bareNameReading: either
+    servings: 8
+    ingredients: 220 g dates, 200 g self-raising flour, 180 g butter, 300 g brown sugar, 2 eggs, 1 tsp baking soda,
+      250 ml double cream
+    steps:
+      - Soak the dates with the baking soda in 250 ml boiling water and beat with the flour, eggs and half the butter and sugar.
+      - Bake at 180°C for 35 minutes.
+      - Boil the rest with the cream and pour over.
+
+  - name: Bread and butter pudding
+    aliases: [bread pudding]
+    servings: 6
+    ingredients: 10 slices bread, 60 g butter, 3 eggs, 600 ml milk, 80 g sugar, 80 g sultanas
+    steps:
+      - Layer the buttered bread with the sultanas and soak in the eggs beaten with milk and sugar.
+      - Bake at 170°C for 40 minutes.
+
+  - name: Rice pudding
+    bareNameReading: product
+    ingredients: 120 g arborio rice, 1 l milk, 70 g sugar, 1 tsp vanilla extract, 0.5 tsp nutmeg
+    steps:
+      - Simmer the rice in the milk with the sugar and vanilla for 35 minutes, stirring.
+      - Dust with nutmeg.
+
+  - name: Banana pudding
+    servings: 8
+    ingredients: 5 bananas, 250 g vanilla wafers, 750 ml milk, 3 eggs, 130 g sugar, 40 g cornflour
+    steps:
+      - Whisk the milk, egg yolks, sugar and cornflour over low heat until thick.
+      - Layer with the wafers and bananas and chill.
+
+  - name: Self-saucing chocolate pudding
+    aliases: [chocolate self saucing pudding, self saucing pudding, chocolate pudding]
+    bareNameReading: either
+    servings: 6
+    ingredients: 50 g cocoa powder, 150 g self-raising flour, 220 g brown sugar, 80 g butter, 125 ml milk, 1 egg
+    steps:
+      - Mix the flour, melted butter, milk, egg and half the sugar and cocoa in a dish.
+      - Sprinkle with the rest, pour over 330 ml boiling water and bake at 180°C for 35 minutes.
+
+  - name: Chocolate lava cakes
+    aliases: [lava cakes, chocolate fondants, molten chocolate cakes]
+    bareNameReading: either
+    ingredients: 150 g dark chocolate, 110 g butter, 3 eggs, 80 g caster sugar, 35 g plain flour
+    steps:
+      - Melt the chocolate and butter and fold into the eggs whisked with sugar, then add the flour.
+      - Bake in buttered moulds at 210°C for 11 minutes.
+
+  - name: Chocolate mousse
+    bareNameReading: product
+    baseNames: [mousse]
+    ingredients: 180 g dark chocolate, 3 eggs, 200 ml double cream, 2 tbsp caster sugar
+    steps:
+      - Prepare the chocolate, melted or puréed, and stir in the egg yolks.
+      - Fold in the whipped cream and the whites whisked with sugar and chill for 4 hours.
+
+  - name: Crème brûlée
+    bareNameReading: either
+    ingredients: 500 ml double cream, 5 eggs, 100 g caster sugar, 2 tsp vanilla extract
+    steps:
+      - Whisk the egg yolks, half the sugar and the vanilla with the hot cream and bake in a water bath at 150°C for 35 minutes.
+      - Chill, sprinkle with the remaining sugar and caramelise.
+
+  - name: Crème caramel
+    aliases: [flan]
+    bareNameReading: either
+    servings: 6
+    ingredients: 4 eggs, 550 ml milk, 220 g sugar, 2 tsp vanilla extract
+    steps:
+      - Caramelise two thirds of the sugar and pour into moulds.
+      - Add the eggs whisked with the warm milk, vanilla and remaining sugar and bake in a water bath at 150°C for 40 minutes.
+      - Chill and turn out.
+
+  - name: Panna cotta
+    bareNameReading: either
+    ingredients: 450 ml double cream, 120 ml milk, 60 g sugar, 2 tsp gelatine, 1 tsp vanilla extract
+    steps:
+      - Soften the gelatine in the milk and dissolve in the cream warmed with sugar and vanilla.
+      - Chill in moulds for 5 hours.
+
+  - name: Custard
+    bareNameReading: product
+    ingredients: 600 ml milk, 4 eggs, 60 g sugar, 1 tbsp cornflour, 1 tsp vanilla extract
+    steps:
+      - Whisk the egg yolks, sugar and cornflour and add the hot milk and vanilla.
+      - Stir over low heat until thick.
+
+  - name: Profiteroles
+    aliases: [cream puffs, eclairs]
+    bareNameReading: product
+    servings: 6
+    ingredients: 100 g plain flour, 80 g butter, 3 eggs, 400 ml double cream, 150 g dark chocolate
+    steps:
+      - Boil the butter in 200 ml water, beat in the flour, cool and add the eggs.
+      - Pipe and bake at 200°C for 25 minutes.
+      - Fill with whipped cream and top with melted chocolate.
+
+  - name: Baklava
+    bareNameReading: product
+    servings: 16
+    ingredients: 400 g filo pastry, 400 g walnuts, 220 g butter, 200 g sugar, 150 g honey, 1 tsp ground cinnamon
+    steps:
+      - Layer the buttered pastry with the chopped walnuts and cinnamon, cut and bake at 170°C for 50 minutes.
+      - Pour over a syrup of the sugar, honey and 200 ml water.
+
+  - name: Vanilla ice cream
+    bareNameReading: product
+    servings: 8
+    baseNames: [ice cream]
+    ingredients: 2 tsp vanilla extract, 600 ml double cream, 1 can condensed milk
+    steps:
+      - Whip the cream and fold in the condensed milk and vanilla.
+      - Freeze for 6 hours.
+
+  - name: Chocolate fudge
+    bareNameReading: product
+    servings: 16
+    baseNames: [fudge]
+    ingredients: 400 g dark chocolate, 1 can condensed milk, 40 g butter
+    steps:
+      - Melt the chocolate gently with the condensed milk and butter.
+      - Chill in a lined tin and cut into squares.
+
+  - name: Chocolate truffles
+    bareNameReading: product
+    servings: 10
+    ingredients: 250 g dark chocolate, 180 ml double cream, 3 tbsp cocoa powder
+    steps:
+      - Melt the chocolate into the hot cream and chill.
+      - Roll into balls and coat in cocoa.
+
+  - name: Bliss balls
+    aliases: [energy balls, protein balls, energy bites]
+    bareNameReading: product
+    servings: 8
+    mealTypes: [snack]
+    ingredients: 220 g dates, 120 g almonds, 60 g rolled oats, 2 tbsp cocoa powder, 40 g desiccated coconut
+    steps:
+      - Blend the dates, almonds, oats and cocoa.
+      - Roll into balls, coat in coconut and chill.
+
+  - name: Baked apples
+    ingredients: 4 apples, 50 g raisins, 4 tbsp brown sugar, 40 g butter, 1 tsp ground cinnamon
+    steps:
+      - Core the apples and fill with everything else.
+      - Bake at 180°C for 40 minutes.
+
+  - name: Poached pears
+    ingredients: 4 pears, 500 ml red wine, 120 g sugar, 1 cinnamon stick
+    steps:
+      - Simmer the peeled pears in the wine, sugar and cinnamon for 30 minutes.
+      - Boil the liquid to a syrup.
+
+  - name: Mango sticky rice
+    ingredients: 250 g sticky rice, 2 mangoes, 1 can coconut milk, 70 g sugar
+    steps:
+      - Soak and steam the rice and stir in most of the coconut milk warmed with the sugar.
+      - Serve with the sliced mangoes and the rest.
+
+  - name: S'mores
+    ingredients: 8 digestive biscuits, 80 g marshmallows, 100 g milk chocolate
+    steps:
+      - Toast the marshmallows.
+      - Sandwich between the biscuits with the chocolate.
+
+  - name: Fairy bread
+    mealTypes: [snack]
+    ingredients: 8 slices white bread, 50 g butter, 80 g sprinkles
+    steps:
+      - Butter the bread and cover with sprinkles.
+      - Cut into triangles.

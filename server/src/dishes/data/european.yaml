@@ -1,0 +1,181 @@
+cuisine: european
+mealTypes: [dinner]
+dishes:
+  - name: Beef stroganoff
+    baseNames: [stroganoff]
+    ingredients: 600 g beef steak, 300 g mushrooms, 1 onion, 40 g butter, 250 ml beef stock, 200 g sour cream,
+      2 tsp dijon mustard, 350 g egg noodles
+    steps:
+      - Sear the sliced beef in the butter and set aside, then fry the onion and mushrooms.
+      - Add the stock, mustard and sour cream and return the beef.
+      - Serve on boiled noodles.
+
+  - name: Beef bourguignon
+    aliases: [boeuf bourguignon, beef burgundy]
+    servings: 6
+    baseNames: [bourguignon]
+    ingredients:
+      1.2 kg stewing beef, 180 g bacon, 300 g mushrooms, 3 carrots, 2 onions, 600 ml red wine, 300 ml beef stock,
+      2 tbsp plain flour
+    steps:
+      - Brown the bacon and floured beef, then the onions and carrots.
+      - Add the wine and stock and cook covered at 160°C for 2½ hours.
+      - Add the fried mushrooms.
+
+  - name: Coq au vin
+    ingredients: 1 kg chicken thighs, 150 g bacon, 250 g mushrooms, 8 shallots, 500 ml red wine, 250 ml chicken stock,
+      2 tbsp plain flour, 1 bunch thyme
+    steps:
+      - Brown the bacon, chicken, shallots and mushrooms and stir in the flour.
+      - Add the wine, stock and thyme and simmer for 1 hour.
+
+  - name: Chicken chasseur
+    aliases: [chicken fricassee]
+    ingredients: 800 g chicken thighs, 250 g mushrooms, 3 shallots, 200 ml white wine, 2 tbsp tomato paste,
+      300 ml chicken stock, 30 g butter
+    steps:
+      - Brown the chicken, shallots and mushrooms in the butter.
+      - Add the wine, tomato paste and stock and simmer for 40 minutes.
+
+  - name: Chicken cordon bleu
+    aliases: [cordon bleu]
+    bareNameReading: either
+    ingredients: 700 g chicken breast, 120 g ham, 120 g swiss cheese, 120 g breadcrumbs, 2 eggs, 40 g plain flour
+    steps:
+      - Flatten the chicken and roll it around the ham and cheese.
+      - Coat in flour, egg and breadcrumbs and bake at 190°C for 35 minutes.
+
+  - name: Chicken Kiev
+    aliases: [chicken kyiv]
+    bareNameReading: product
+    ingredients: 700 g chicken breast, 100 g butter, 4 cloves garlic, 1 bunch parsley, 150 g breadcrumbs, 2 eggs,
+      40 g plain flour
+    steps:
+      - Mash the butter with the garlic and parsley and seal it in pockets cut in the chicken.
+      - Coat in flour, egg and breadcrumbs and bake at 200°C for 28 minutes.
+
+  - name: Chicken francese
+    aliases: [chicken francaise]
+    ingredients: 600 g chicken breast, 2 eggs, 60 g plain flour, 2 lemons, 125 ml white wine, 200 ml chicken stock,
+      60 g butter
+    steps:
+      - Dip thin slices of chicken in flour, then egg, and fry in the butter.
+      - Simmer in the wine, stock and lemon juice for 5 minutes.
+
+  - name: Chicken schnitzel
+    bareNameReading: either
+    baseNames: [schnitzel, milanese, escalopes]
+    ingredients: 600 g chicken breast, 150 g breadcrumbs, 2 eggs, 60 g plain flour, 1 lemon, 150 ml vegetable oil
+    steps:
+      - Pound the chicken thin and coat in flour, egg and breadcrumbs.
+      - Fry in the oil for 3 minutes a side and serve with lemon.
+
+  - name: Goulash
+    aliases: [beef goulash, hungarian goulash]
+    ingredients: 800 g stewing beef, 2 onions, 2 red peppers, 3 tbsp paprika, 1 can chopped tomatoes, 400 ml beef stock,
+      120 g sour cream
+    steps:
+      - Brown the beef and onions and stir in the paprika.
+      - Simmer with the peppers, tomatoes and stock for 2 hours.
+      - Serve with sour cream.
+
+  - name: Chicken paprikash
+    aliases: [paprikash]
+    ingredients: 900 g chicken thighs, 2 onions, 3 tbsp paprika, 300 ml chicken stock, 200 g sour cream, 350 g egg noodles
+    steps:
+      - Brown the chicken and onions, add the paprika and stock and simmer for 35 minutes.
+      - Stir in the sour cream and serve on boiled noodles.
+
+  - name: Swedish meatballs
+    bareNameReading: either
+    ingredients: 300 g beef mince, 300 g pork mince, 1 onion, 50 g breadcrumbs, 1 egg, 40 g butter, 2 tbsp plain flour,
+      400 ml beef stock, 150 ml double cream
+    steps:
+      - Mix both minces with the onion, breadcrumbs and egg, roll into balls and brown in the butter.
+      - Whisk the flour, stock and cream into the pan and simmer the meatballs for 10 minutes.
+
+  - name: Cabbage rolls
+    aliases: [stuffed cabbage, golabki, stuffed cabbage rolls]
+    servings: 6
+    ingredients: 1 cabbage, 700 g beef mince, 150 g rice, 1 onion, 1 egg, 700 g passata
+    steps:
+      - Blanch the cabbage leaves and roll them around the mince mixed with parboiled rice, onion and egg.
+      - Cover with passata and bake at 180°C for 80 minutes.
+
+  - name: Pierogi
+    bareNameReading: product
+    ingredients: 600 g potatoes, 350 g plain flour, 1 egg, 150 g cheddar cheese, 2 onions, 50 g butter, 150 g sour cream
+    steps:
+      - Knead the flour, egg and 150 ml water, cut rounds and fill with the mashed potatoes and cheese.
+      - Boil for 3 minutes, fry with the onions in the butter and serve with sour cream.
+
+  - name: Ratatouille
+    ingredients:
+      1 aubergine, 2 courgettes, 2 red peppers, 1 onion, 3 cloves garlic, 1 can chopped tomatoes, 1 bunch basil,
+      5 tbsp olive oil
+    steps:
+      - Brown the aubergine, courgettes, peppers and onion in the oil, in batches.
+      - Simmer with the garlic and tomatoes for 30 minutes and add the basil.
+
+  - name: Cassoulet
+    servings: 6
+    ingredients: 3 cans cannellini beans, 6 pork sausages, 3 duck legs, 150 g bacon, 1 onion, 1 can chopped tomatoes,
+      400 ml chicken stock, 60 g breadcrumbs
+    steps:
+      - Brown the duck, sausages, bacon and onion.
+      - Add the beans, tomatoes and stock, top with breadcrumbs and bake at 160°C for 2 hours.
+
+  - name: Moules marinière
+    aliases: [steamed mussels, mussels in white wine, moules frites, moules]
+    ingredients: 2 kg mussels, 3 shallots, 3 cloves garlic, 250 ml white wine, 40 g butter, 1 bunch parsley, 1 baguette
+    steps:
+      - Soften the shallots and garlic in the butter, add the wine and mussels and cover for 4 minutes.
+      - Discard any that stay shut and serve with parsley and the baguette.
+
+  - name: Steak Diane
+    aliases: [steak au poivre, peppercorn steak]
+    ingredients: 800 g beef steak, 2 shallots, 150 g mushrooms, 50 ml brandy, 200 ml double cream, 2 tsp dijon mustard,
+      2 tsp black pepper, 30 g butter
+    steps:
+      - Pepper the steak, sear in the butter and rest it.
+      - Fry the shallots and mushrooms, boil off the brandy and add the cream and mustard for a sauce.
+
+  - name: Quiche Lorraine
+    bareNameReading: either
+    servings: 6
+    mealTypes: [lunch, dinner]
+    ingredients: 200 g bacon, 320 g shortcrust pastry, 4 eggs, 300 ml double cream, 120 g gruyere
+    steps:
+      - Line a tin with the pastry and bake blind at 190°C for 15 minutes.
+      - Add the fried bacon and gruyere, pour in the beaten eggs and cream and bake for 30 minutes.
+
+  - name: Spinach quiche
+    bareNameReading: either
+    servings: 6
+    mealTypes: [lunch, dinner]
+    baseNames: [quiche]
+    ingredients: 250 g spinach, 320 g shortcrust pastry, 4 eggs, 300 ml double cream, 120 g cheddar cheese, 1 onion
+    steps:
+      - Bake the pastry blind at 190°C for 15 minutes.
+      - Add the cooked spinach and onion and the cheese, pour in the beaten eggs and cream and bake for 30 minutes.
+
+  - name: Cheese fondue
+    aliases: [fondue]
+    ingredients: 400 g gruyere, 300 g swiss cheese, 300 ml white wine, 1 tbsp cornflour, 1 clove garlic, 2 baguettes
+    steps:
+      - Warm the wine with the garlic and melt in the grated cheese tossed with cornflour.
+      - Dip cubes of baguette.
+
+  - name: Cheese soufflé
+    aliases: [souffle]
+    mealTypes: [lunch]
+    ingredients: 150 g gruyere, 4 eggs, 300 ml milk, 50 g butter, 40 g plain flour
+    steps:
+      - Make a thick sauce from the butter, flour and milk and beat in the gruyere and egg yolks.
+      - Fold in the whisked whites and bake at 190°C for 25 minutes.
+
+  - name: Tartiflette
+    ingredients: 1 kg potatoes, 200 g bacon, 1 onion, 150 ml double cream, 250 g camembert
+    steps:
+      - Parboil and slice the potatoes and fry the bacon and onion.
+      - Layer with the cream, top with camembert and bake at 200°C for 25 minutes.

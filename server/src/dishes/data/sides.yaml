@@ -1,0 +1,281 @@
+mealTypes: [side]
+dishes:
+  - name: Mashed potatoes
+    aliases: [mash, mashed potato and gravy]
+    bareNameReading: either
+    ingredients: 1 kg potatoes, 60 g butter, 120 ml milk, salt
+    steps:
+      - Boil the potatoes in salted water until tender and drain.
+      - Mash with the butter and warm milk.
+
+  - name: Roast potatoes
+    aliases: [roasties, roasted potatoes]
+    bareNameReading: either
+    ingredients: 1.2 kg potatoes, 5 tbsp olive oil, 1 bunch rosemary, salt
+    steps:
+      - Parboil the potatoes and shake to roughen them.
+      - Roast in the hot oil with rosemary and salt at 210°C for 50 minutes.
+
+  - name: Potato wedges
+    aliases: [wedges, french fries, fries, chips, home fries]
+    bareNameReading: product
+    ingredients: 1 kg potatoes, 3 tbsp olive oil, 2 tsp paprika, salt
+    steps:
+      - Cut the potatoes and toss with the oil, paprika and salt.
+      - Bake at 220°C for 40 minutes, turning once.
+
+  - name: Sweet potato fries
+    aliases: [sweet potato wedges, sweet potato chips]
+    bareNameReading: product
+    ingredients: 900 g sweet potatoes, 3 tbsp olive oil, 1 tsp smoked paprika, salt
+    steps:
+      - Cut the sweet potatoes into sticks and toss with the oil, paprika and salt.
+      - Bake at 220°C for 30 minutes.
+
+  - name: Potato gratin
+    aliases:
+      [
+        dauphinoise potatoes,
+        potato dauphinoise,
+        scalloped potatoes,
+        potato bake,
+        au gratin potatoes,
+        potatoes au gratin,
+      ]
+    servings: 6
+    baseNames: [gratin, bake]
+    ingredients: 1.2 kg potatoes, 400 ml double cream, 200 ml milk, 2 cloves garlic, 150 g cheddar cheese
+    steps:
+      - Slice the potatoes thinly and layer with the garlic, cream and milk.
+      - Top with the cheese and bake at 170°C until tender, about 1 hour.
+
+  - name: Twice-baked potatoes
+    aliases: [potato skins, loaded potato skins]
+    ingredients: 4 potatoes, 120 g bacon, 120 g cheddar cheese, 120 g sour cream, 3 spring onions
+    steps:
+      - Bake the potatoes at 200°C for 1 hour and mash the insides with the sour cream, fried bacon and spring onions.
+      - Refill, top with cheese and bake for 15 minutes.
+
+  - name: Hash brown casserole
+    aliases: [funeral potatoes, cheesy potatoes]
+    servings: 8
+    ingredients: 900 g hash browns, 1 can cream of chicken soup, 300 g sour cream, 250 g cheddar cheese, 1 onion, 60 g butter
+    steps:
+      - Mix everything together.
+      - Bake at 180°C for 50 minutes.
+
+  - name: Latkes
+    aliases: [potato pancakes, rosti, potato rosti]
+    bareNameReading: either
+    ingredients: 900 g potatoes, 1 onion, 2 eggs, 3 tbsp plain flour, 120 ml vegetable oil
+    steps:
+      - Grate and squeeze the potatoes and onion and mix with the eggs and flour.
+      - Fry spoonfuls in the oil until crisp.
+
+  - name: Colcannon
+    aliases: [bubble and squeak]
+    ingredients: 900 g potatoes, 350 g cabbage, 4 spring onions, 70 g butter, 120 ml milk
+    steps:
+      - Boil the potatoes and mash with the milk.
+      - Fry the cabbage and spring onions in the butter and fold in.
+
+  - name: Patatas bravas
+    ingredients: 900 g potatoes, 300 g passata, 2 tsp smoked paprika, 2 cloves garlic, 4 tbsp mayonnaise, 4 tbsp olive oil
+    steps:
+      - Roast the cubed potatoes in the oil at 220°C for 40 minutes.
+      - Simmer the passata with the garlic and paprika and spoon over with the mayonnaise.
+
+  - name: Poutine
+    ingredients: 900 g oven chips, 250 g mozzarella, 400 ml gravy
+    steps:
+      - Bake the chips.
+      - Scatter with the torn mozzarella and pour over the hot gravy.
+
+  - name: Sweet potato casserole
+    aliases: [candied yams]
+    servings: 8
+    ingredients: 1.5 kg sweet potatoes, 100 g brown sugar, 80 g butter, 2 eggs, 100 g pecans, 150 g marshmallows
+    steps:
+      - Boil the sweet potatoes and mash with the sugar, butter and eggs.
+      - Top with pecans and marshmallows and bake at 180°C for 25 minutes.
+
+  - name: Green bean casserole
+    servings: 6
+    ingredients: 700 g green beans, 1 can cream of mushroom soup, 120 ml milk, 100 g fried onions
+    steps:
+      - Blanch the beans and mix with the soup and milk.
+      - Bake at 180°C for 25 minutes, adding the fried onions for the last 5.
+
+  - name: Corn casserole
+    aliases: [corn pudding]
+    servings: 6
+    ingredients: 350 g sweetcorn, 1 can creamed corn, 120 g cornmeal, 2 eggs, 200 g sour cream, 80 g butter
+    steps:
+      - Melt the butter and stir everything together.
+      - Bake at 180°C for 45 minutes.
+
+  - name: Broccoli casserole
+    aliases: [broccoli rice casserole, broccoli cheese casserole]
+    servings: 6
+    ingredients: 700 g broccoli, 150 g rice, 1 can cream of mushroom soup, 200 g cheddar cheese, 1 onion
+    steps:
+      - Boil the rice and broccoli and mix with the softened onion, soup and half the cheese.
+      - Top with the rest and bake at 180°C for 30 minutes.
+
+  - name: Cauliflower cheese
+    bareNameReading: either
+    ingredients: 1 cauliflower, 200 g cheddar cheese, 500 ml milk, 40 g butter, 40 g plain flour
+    steps:
+      - Parboil the cauliflower.
+      - Make a white sauce from the butter, flour and milk, melt in the cheese and pour over.
+      - Bake at 200°C for 25 minutes.
+
+  - name: Roast vegetables
+    aliases: [roasted vegetables, roast veggies, roasted veggies, roast veg, roasted veg]
+    bareNameReading: either
+    ingredients: 400 g pumpkin, 3 carrots, 2 red peppers, 2 courgettes, 2 red onions, 4 tbsp olive oil
+    steps:
+      - Cut the vegetables into chunks and toss in the oil.
+      - Roast at 210°C for 40 minutes.
+
+  - name: Glazed carrots
+    aliases: [honey glazed carrots, honey carrots]
+    ingredients: 700 g carrots, 30 g butter, 2 tbsp honey
+    steps:
+      - Simmer the carrots until almost tender and drain.
+      - Toss over the heat with the butter and honey.
+
+  - name: Creamed spinach
+    bareNameReading: either
+    ingredients: 600 g spinach, 200 ml double cream, 1 onion, 30 g butter, 40 g parmesan
+    steps:
+      - Soften the onion in the butter and wilt in the spinach.
+      - Simmer with the cream until thick and add the parmesan.
+
+  - name: Braised red cabbage
+    servings: 6
+    ingredients: 900 g red cabbage, 2 apples, 1 onion, 4 tbsp red wine vinegar, 3 tbsp brown sugar, 30 g butter
+    steps:
+      - Shred the cabbage, apples and onion.
+      - Cook covered with everything else over low heat for 90 minutes.
+
+  - name: Boston baked beans
+    aliases: [baked beans]
+    bareNameReading: product
+    servings: 6
+    ingredients: 3 cans cannellini beans, 150 g bacon, 1 onion, 80 g molasses, 120 ml ketchup, 2 tsp dijon mustard
+    steps:
+      - Fry the bacon and onion and stir in everything else.
+      - Bake at 160°C for 1 hour.
+
+  - name: Elote
+    aliases: [mexican street corn, street corn]
+    ingredients: 4 corn on the cob, 4 tbsp mayonnaise, 80 g feta, 1 tsp chilli powder, 1 lime
+    steps:
+      - Grill the corn until charred.
+      - Coat with mayonnaise, crumbled feta, chilli powder and lime juice.
+
+  - name: Rice pilaf
+    aliases: [pilaf, pilau rice, pilau]
+    bareNameReading: either
+    ingredients: 300 g basmati rice, 1 onion, 30 g butter, 600 ml vegetable stock, 0.5 tsp turmeric
+    steps:
+      - Soften the onion in the butter and stir in the rice and turmeric.
+      - Add the stock, cover and cook for 15 minutes.
+
+  - name: Mexican rice
+    aliases: [spanish rice]
+    bareNameReading: either
+    ingredients: 280 g rice, 1 onion, 2 cloves garlic, 200 g passata, 450 ml chicken stock, 1 tsp ground cumin,
+      2 tbsp vegetable oil
+    steps:
+      - Toast the rice in the oil with the onion and garlic.
+      - Add the passata, stock and cumin, cover and cook for 18 minutes.
+
+  - name: Rice and peas
+    aliases: [rice and beans, black beans and rice]
+    ingredients: 300 g rice, 1 can kidney beans, 1 can coconut milk, 3 spring onions, 1 tsp dried thyme
+    steps:
+      - Bring everything to a boil with 250 ml water.
+      - Cover and cook gently for 20 minutes.
+
+  - name: Yorkshire puddings
+    aliases: [yorkies, popovers]
+    bareNameReading: product
+    ingredients: 140 g plain flour, 4 eggs, 200 ml milk, 4 tbsp vegetable oil
+    steps:
+      - Whisk the flour, eggs and milk.
+      - Pour into tins of very hot oil and bake at 230°C for 22 minutes.
+
+  - name: Stuffing
+    aliases: [sage and onion stuffing, bread stuffing]
+    bareNameReading: product
+    servings: 8
+    ingredients: 500 g bread, 2 onions, 3 sticks celery, 1 bunch sage, 100 g butter, 450 ml chicken stock, 2 eggs
+    steps:
+      - Soften the onions and celery in the butter.
+      - Mix with the cubed bread, sage, stock and eggs and bake at 180°C for 40 minutes.
+
+  - name: Garlic bread
+    bareNameReading: product
+    ingredients: 1 baguette, 90 g butter, 4 cloves garlic, 1 bunch parsley
+    steps:
+      - Mash the butter with the garlic and parsley and spread into slits in the baguette.
+      - Bake at 200°C for 12 minutes.
+
+  - name: Onion rings
+    bareNameReading: product
+    ingredients: 2 onions, 150 g self-raising flour, 220 ml sparkling water, 750 ml vegetable oil
+    steps:
+      - Whisk the flour and sparkling water.
+      - Dip rings of onion and fry in the oil for 3 minutes.
+
+  - name: Bruschetta
+    bareNameReading: either
+    mealTypes: [snack]
+    ingredients: 5 tomatoes, 1 baguette, 2 cloves garlic, 1 bunch basil, 3 tbsp olive oil
+    steps:
+      - Toast slices of baguette and rub with garlic.
+      - Top with the diced tomatoes, basil and oil.
+
+  - name: Devilled eggs
+    aliases: [deviled eggs]
+    mealTypes: [snack]
+    ingredients: 6 eggs, 3 tbsp mayonnaise, 1 tsp dijon mustard, 0.5 tsp paprika
+    steps:
+      - Hard-boil and halve the eggs.
+      - Mash the yolks with the mayonnaise and mustard, refill and dust with paprika.
+
+  - name: Stuffed mushrooms
+    mealTypes: [snack]
+    ingredients: 500 g mushrooms, 150 g cream cheese, 40 g breadcrumbs, 40 g parmesan, 2 cloves garlic
+    steps:
+      - Fry the chopped mushroom stalks with the garlic and mix with everything else.
+      - Fill the caps and bake at 190°C for 20 minutes.
+
+  - name: Jalapeño poppers
+    bareNameReading: either
+    mealTypes: [snack]
+    ingredients: 10 jalapenos, 200 g cream cheese, 100 g cheddar cheese, 150 g bacon
+    steps:
+      - Halve the jalapenos and fill with both cheeses.
+      - Wrap in bacon and bake at 200°C for 20 minutes.
+
+  - name: Pigs in blankets
+    aliases: [pigs in a blanket]
+    bareNameReading: product
+    mealTypes: [snack]
+    ingredients: 8 pork sausages, 200 g bacon
+    steps:
+      - Halve the sausages and wrap each piece in bacon.
+      - Bake at 190°C for 30 minutes.
+
+  - name: Arancini
+    aliases: [risotto balls]
+    bareNameReading: either
+    mealTypes: [snack]
+    ingredients: 250 g arborio rice, 750 ml vegetable stock, 125 g mozzarella, 50 g parmesan, 2 eggs, 120 g breadcrumbs,
+      750 ml vegetable oil
+    steps:
+      - Cook the rice in the stock, add the parmesan and chill.
+      - Shape around cubes of mozzarella, coat in egg and breadcrumbs and fry in the oil.

@@ -1,0 +1,54 @@
+import { tokenizeWords } from '../foods/text';
+import { getNameKey } from './create-dish';
+import type { LibraryDish } from './dish.types';
+import { loadDishes } from './load-dishes';
+
+export interface DishMention {
+  dish: LibraryDish;
+  /** Index of the first word. */
+  start: number;
+  /** Index after the last word. */
+  end: number;
+  /** The words are one of the dish's `baseNames`, not its name or an alias. */
+  isBaseName: boolean;
+}
+
+export const DISHES: readonly LibraryDish[] = loadDishes();
+
+const entriesByNameKey = new Map<string, Pick<DishMention, 'dish' | 'isBaseName'>>();
+for (const dish of DISHES) {
+  for (const name of [dish.name, ...dish.aliases]) entriesByNameKey.set(getNameKey(name), { dish, isBaseName: false });
+  for (const name of dish.baseNames) entriesByNameKey.set(getNameKey(name), { dish, isBaseName: true });
+}
+
+const nameWordLists = [...entriesByNameKey.keys()].map(nameKey => nameKey.split(' '));
+const dishWords = new Set(nameWordLists.flat());
+const MAX_NAME_WORD_COUNT = Math.max(...nameWordLists.map(words => words.length));
+
+/** Whether `word` occurs in a dish name, so that spelling correction can leave it unchanged. */
+export function isDishWord(word: string): boolean {
+  return tokenizeWords(word).some(token => dishWords.has(token));
+}
+
+function findMentionEndingAt(words: readonly string[], end: number): DishMention | null {
+  for (let start = Math.max(0, end - MAX_NAME_WORD_COUNT); start < end; start++) {
+    const entry = entriesByNameKey.get(words.slice(start, end).join(' '));
+    if (entry) return { ...entry, start, end };
+  }
+  return null;
+}
+
+/**
+ * Returns the non-overlapping dish names in `words` (from `tokenizeWords`), in text order.
+ * Matching runs from the right, because the last noun of an English compound is its head.
+ */
+export function findDishMentions(words: readonly string[]): DishMention[] {
+  const mentions: DishMention[] = [];
+  let end = words.length;
+  while (end > 0) {
+    const mention = findMentionEndingAt(words, end);
+    if (mention) mentions.push(mention);
+    end = mention ? mention.start : end - 1;
+  }
+  return mentions.reverse();
+}

@@ -1,0 +1,99 @@
+import { createHash } from 'node:crypto';
+import type { Diet, PersonRestrictions } from '../avoidance/avoidance.types';
+import { findTextConflicts } from '../avoidance/conflicts';
+import { createHouseholdDish, getNameKey } from './create-dish';
+import { DISHES } from './dish-library';
+import type { Dish, HouseholdRecipe, MealType } from './dish.types';
+import { resolveDish } from './resolve-dish';
+
+export interface MealPlanRequest {
+  count: number;
+  /** Defaults to dinner. */
+  mealType?: MealType | null;
+  diet?: Diet | null;
+  people: readonly PersonRestrictions[];
+  householdRecipes?: readonly HouseholdRecipe[];
+  /** Names of dishes that must not be proposed, such as those already shown. */
+  excludedNames?: readonly string[];
+  /** Equal requests with an equal seed give an equal plan. */
+  seed: number | string;
+}
+
+const PROTEIN_PATTERNS = Object.entries({
+  poultry: /\b(chicken|turkey|duck)\b(?! stock)/,
+  beef: /\b(beef|veal)\b(?! stock)/,
+  lamb: /\blamb\b(?! stock)/,
+  pork: /\b(pork|bacon|ham|gammon|sausages?|chorizo|pancetta)\b/,
+  seafood: /\b(fish|salmon|tuna|cod|haddock|prawns|mussels|clams|crab|squid|scallops)\b(?! (sauce|stock))/,
+});
+
+const STARCH_PATTERNS = Object.entries({
+  pasta: /\b(pasta|spaghetti|penne|macaroni|lasagne|linguine|fettuccine|tagliatelle|rigatoni|orzo|gnocchi)\b/,
+  noodles: /\bnoodles\b/,
+  rice: /\brice\b(?! (vinegar|wine))/,
+  potato: /\bpotato/,
+  bread: /\b(bread|buns|rolls|tortillas|pastry|taco)\b/,
+});
+
+/** Library dishes that are compared for variety per requested meal. */
+const CANDIDATE_COUNT_PER_MEAL = 8;
+
+function findCategory(dish: Dish, patterns: [string, RegExp][]): string | null {
+  const ingredientText = dish.ingredients.map(({ name }) => name.toLowerCase()).join(', ');
+  return patterns.find(([, pattern]) => pattern.test(ingredientText))?.[0] ?? null;
+}
+
+function getFeatures(dish: Dish): string[] {
+  return [
+    `protein:${findCategory(dish, PROTEIN_PATTERNS)}`,
+    `starch:${findCategory(dish, STARCH_PATTERNS)}`,
+    `cuisine:${dish.cuisine}`,
+  ];
+}
+
+function shuffleDishes(dishes: readonly Dish[], seed: MealPlanRequest['seed']): Dish[] {
+  return dishes
+    .map(dish => ({ dish, sortKey: createHash('sha1').update(`${seed}:${dish.id}`).digest().readUInt32BE() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ dish }) => dish);
+}
+
+/** Returns `plan` extended to `count` dishes, each the candidate that repeats the fewest features. */
+function extendPlan(plan: readonly Dish[], candidates: readonly Dish[], count: number): Dish[] {
+  const extendedPlan = [...plan];
+  const usedFeatures = plan.flatMap(getFeatures);
+  const remaining = candidates.map(dish => ({ dish, features: getFeatures(dish) }));
+  while (extendedPlan.length < count) {
+    const repeatCounts = remaining.map(({ features }) => usedFeatures.filter(used => features.includes(used)).length);
+    const [selected] = remaining.splice(repeatCounts.indexOf(Math.min(...repeatCounts)), 1);
+    if (!selected) break;
+    extendedPlan.push(selected.dish);
+    usedFeatures.push(...selected.features);
+  }
+  return extendedPlan;
+}
+
+function selectCandidates(dishes: readonly Dish[], request: MealPlanRequest): Dish[] {
+  const { diet, people } = request;
+  const restrictions = diet ? [...people, { displayLabel: '', allergies: [], diets: [diet], dislikes: [] }] : people;
+  const excludedKeys = new Set(request.excludedNames?.map(getNameKey));
+  const dishesOfMealType = dishes.filter(({ mealTypes }) => mealTypes.includes(request.mealType ?? 'dinner'));
+  const candidates: Dish[] = [];
+  for (const dish of shuffleDishes(dishesOfMealType, request.seed)) {
+    if (candidates.length >= request.count * CANDIDATE_COUNT_PER_MEAL) break;
+    if (excludedKeys.has(getNameKey(dish.name))) continue;
+    if (dish.ingredients.every(({ name }) => findTextConflicts(name, restrictions).length === 0)) candidates.push(dish);
+  }
+  return candidates;
+}
+
+/** Proposes up to `count` distinct dishes without a conflict: household recipes first, then library dishes. */
+export function planMeals(request: MealPlanRequest): Dish[] {
+  const { count, householdRecipes = [], excludedNames = [] } = request;
+  const householdDishes = householdRecipes.map(recipe =>
+    createHouseholdDish(recipe, resolveDish(recipe.name, { isCookingRequested: true })),
+  );
+  const householdPlan = extendPlan([], selectCandidates(householdDishes, request), count);
+  const libraryRequest = { ...request, excludedNames: [...excludedNames, ...householdRecipes.map(({ name }) => name)] };
+  return extendPlan(householdPlan, selectCandidates(DISHES, libraryRequest), count);
+}
