@@ -9,6 +9,7 @@ import { HealthModule } from './health/health.module';
 import { HouseholdsModule } from './households/households.module';
 import { HttpPipelineModule } from './http/http-pipeline.module';
 import { LoggingModule } from './logging/logging.module';
+import { RecipesModule } from './recipes/recipes.module';
 import { UsersModule } from './users/users.module';
 
 @Module({
@@ -20,6 +21,7 @@ import { UsersModule } from './users/users.module';
     HouseholdsModule,
     HttpPipelineModule,
     LoggingModule,
+    RecipesModule,
     UsersModule,
   ],
 })
