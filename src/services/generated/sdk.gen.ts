@@ -2,7 +2,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { CreatePersonData, CreatePersonResponses, DeletePersonData, DeletePersonResponses, GetAccountData, GetAccountResponses, GetHealthData, GetHealthResponses, GetPeopleData, GetPeopleResponses, RequestSignInCodeData, RequestSignInCodeResponses, SetAiConsentData, SetAiConsentResponses, SignOutData, SignOutResponses, UpdateAccountData, UpdateAccountResponses, UpdatePersonData, UpdatePersonResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
+import type { CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetHealthData, GetHealthResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, UpdateAccountData, UpdateAccountResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -103,4 +103,60 @@ export const updatePerson = <ThrowOnError extends boolean = true>(options: Optio
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+export const getRecipes = <ThrowOnError extends boolean = true>(options?: Options<GetRecipesData, ThrowOnError>) => (options?.client ?? client).get<GetRecipesResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/recipes',
+    ...options
+});
+
+export const createRecipe = <ThrowOnError extends boolean = true>(options: Options<CreateRecipeData, ThrowOnError>) => (options.client ?? client).post<CreateRecipeResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/recipes',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const deleteRecipe = <ThrowOnError extends boolean = true>(options: Options<DeleteRecipeData, ThrowOnError>) => (options.client ?? client).delete<DeleteRecipeResponses, unknown, ThrowOnError>({ url: '/recipes/{id}', ...options });
+
+export const getRecipe = <ThrowOnError extends boolean = true>(options: Options<GetRecipeData, ThrowOnError>) => (options.client ?? client).get<GetRecipeResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/recipes/{id}',
+    ...options
+});
+
+export const updateRecipe = <ThrowOnError extends boolean = true>(options: Options<UpdateRecipeData, ThrowOnError>) => (options.client ?? client).put<UpdateRecipeResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/recipes/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const setRecipeSharing = <ThrowOnError extends boolean = true>(options: Options<SetRecipeSharingData, ThrowOnError>) => (options.client ?? client).put<SetRecipeSharingResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/recipes/{id}/sharing',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const getRecipeVersions = <ThrowOnError extends boolean = true>(options: Options<GetRecipeVersionsData, ThrowOnError>) => (options.client ?? client).get<GetRecipeVersionsResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/recipes/{id}/versions',
+    ...options
+});
+
+export const restoreRecipeVersion = <ThrowOnError extends boolean = true>(options: Options<RestoreRecipeVersionData, ThrowOnError>) => (options.client ?? client).post<RestoreRecipeVersionResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/recipes/{id}/versions/{version}/restore',
+    ...options
 });
