@@ -1,4 +1,5 @@
 import type { Environment } from '../src/config/server-config';
+import { DEV_CHAIN_ENVIRONMENT } from './catalog/chains';
 import { getDatabaseUrl } from './database/admin-database';
 
 /** Shifts every port and names a separate database, so that several checkouts can run at once. */
@@ -16,6 +17,7 @@ export const DEV_ENVIRONMENT: Environment = {
   PUBLIC_URL: PREVIEW_URL,
   MAIL_FROM: 'Punnet <hello@punnet.test>',
   LOG_LEVEL: 'warn',
+  ...DEV_CHAIN_ENVIRONMENT,
   PUBLIC_RATE_LIMIT_PER_MINUTE: '100000',
   ...process.env,
   DATABASE_URL: getDatabaseUrl(DATABASE_NAME),

@@ -9,7 +9,9 @@ import { HealthModule } from './health/health.module';
 import { HouseholdsModule } from './households/households.module';
 import { HttpPipelineModule } from './http/http-pipeline.module';
 import { LoggingModule } from './logging/logging.module';
+import { MatchingModule } from './matching/matching.module';
 import { RecipesModule } from './recipes/recipes.module';
+import { StoresModule } from './stores/stores.module';
 import { UsersModule } from './users/users.module';
 
 @Module({
@@ -21,7 +23,9 @@ import { UsersModule } from './users/users.module';
     HouseholdsModule,
     HttpPipelineModule,
     LoggingModule,
+    MatchingModule,
     RecipesModule,
+    StoresModule,
     UsersModule,
   ],
 })

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { storeEnvironmentShape } from '../stores/store-environment';
 
 const httpUrl = z.url({ protocol: /^https?$/ });
 const positiveInteger = z.coerce.number().int().positive();
@@ -18,6 +19,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   RATE_LIMIT_PER_MINUTE: positiveInteger.default(600),
   PUBLIC_RATE_LIMIT_PER_MINUTE: positiveInteger.default(120),
   TRUSTED_PROXIES: z.string().optional(),
+  ...storeEnvironmentShape,
 });
 
 export type Environment = Record<string, string | undefined>;

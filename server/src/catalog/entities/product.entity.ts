@@ -7,7 +7,7 @@ import type { Classification, ProductDetails } from '../catalog.types';
  * description is a new row, so one branch's import cannot alter the names or allergen labels of another branch.
  */
 @Entity('products')
-@Unique('products_chain_details_hash_key', ['chain', 'detailsHash'])
+@Unique(['chain', 'detailsHash'])
 export class Product {
   @PrimaryGeneratedColumn('identity', { type: 'integer', generatedIdentity: 'ALWAYS' })
   id!: number;
@@ -15,7 +15,7 @@ export class Product {
   @Column({ type: 'text' })
   chain!: Chain;
 
-  @Column({ name: 'details_hash', type: 'text' })
+  @Column({ type: 'text' })
   detailsHash!: string;
 
   @Column({ type: 'json' })
@@ -25,10 +25,10 @@ export class Product {
   classification!: Classification;
 
   /** `classification.brandKey`, indexed to recognise a brand that only another chain sells. */
-  @Column({ name: 'brand_key', type: 'text' })
-  @Index('products_brand_key_idx')
+  @Column({ type: 'text' })
+  @Index()
   brandKey!: string;
 
-  @Column({ name: 'classifier_version', type: 'text' })
+  @Column({ type: 'text' })
   classifierVersion!: string;
 }

@@ -16,9 +16,9 @@ export class Branch {
   region!: string;
 
   /** Raised by every import. A match computed at a lower version is outdated. */
-  @Column({ name: 'catalog_version', type: 'integer' })
+  @Column({ type: 'integer' })
   catalogVersion!: number;
 
-  @Column({ name: 'prices_updated_at', type: 'timestamptz' })
+  @Column({ type: 'timestamptz' })
   pricesUpdatedAt!: Date;
 }

@@ -1,6 +1,6 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
 
-export class Catalog1798000002000 implements MigrationInterface {
+export class CreateCatalog1798000002000 implements MigrationInterface {
   async up(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
       CREATE TABLE branches (
@@ -20,13 +20,13 @@ export class Catalog1798000002000 implements MigrationInterface {
         classification json NOT NULL,
         brand_key text NOT NULL,
         classifier_version text NOT NULL,
-        CONSTRAINT products_chain_details_hash_key UNIQUE (chain, details_hash)
+        UNIQUE (chain, details_hash)
       );
-      CREATE INDEX products_brand_key_idx ON products (brand_key);
+      CREATE INDEX ON products (brand_key);
 
       CREATE TABLE offers (
-        branch_id text NOT NULL CONSTRAINT offers_branch_id_fkey REFERENCES branches ON DELETE CASCADE,
-        product_row_id integer NOT NULL CONSTRAINT offers_product_row_id_fkey REFERENCES products,
+        branch_id text NOT NULL REFERENCES branches ON DELETE CASCADE,
+        product_row_id integer NOT NULL REFERENCES products,
         price_cents integer NOT NULL,
         promo_price_cents integer,
         promo_text text,
@@ -34,7 +34,7 @@ export class Catalog1798000002000 implements MigrationInterface {
         available boolean NOT NULL,
         PRIMARY KEY (branch_id, product_row_id)
       );
-      CREATE INDEX offers_product_row_id_idx ON offers (product_row_id);
+      CREATE INDEX ON offers (product_row_id);
     `);
   }
 

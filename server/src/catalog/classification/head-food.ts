@@ -1,0 +1,115 @@
+import type { Aisle, Food } from '../../foods/food.types';
+import { isKindOf } from '../../foods/lexicon';
+import { getAisleMismatch } from './aisle-hints';
+import { containsMatch, selectOutermostMatches, type PhraseMatch } from './food-phrases';
+import { FLAVOUR_MARKER_TERMS, PREPOSITION_TERMS } from './vocabulary';
+
+/**
+ * Retailers put the flavour before or after the noun ("Mango Yoghurt", "Yoghurt Mango"), so word order cannot find
+ * the head. The more manufactured food is the product, and the less manufactured one is its flavour.
+ */
+const HEAD_SCORES: Record<Aisle, number> = {
+  produce: 0,
+  'herbs-spices': 0.5,
+  'meat-fish': 1,
+  baking: 1.5,
+  'dairy-eggs': 2,
+  deli: 2,
+  canned: 2,
+  'sauces-oils': 2,
+  'pasta-rice': 2,
+  breakfast: 2,
+  alcohol: 2,
+  bakery: 2.5,
+  snacks: 2.5,
+  drinks: 2.5,
+  frozen: 3,
+  other: 2,
+  household: 3.5,
+  'health-beauty': 3.5,
+  baby: 4,
+  pet: 5,
+};
+
+/** The foods, with their kinds, that rank differently from their aisle. */
+const HEAD_SCORES_BY_FOOD_ID = Object.entries({
+  nuts: 0.5,
+  seeds: 0.5,
+  'dried-fruit': 0.5,
+  honey: 0.5,
+  caramel: 0.5,
+  vanilla: 0.5,
+  water: 1,
+  chocolate: 1.4,
+  cheese: 1.2,
+  butter: 1.2,
+  cream: 1.2,
+  milk: 1.2,
+  eggs: 1.2,
+  salad: 2.5,
+  sausages: 2,
+  yoghurt: 2.8,
+  soup: 3,
+});
+
+export interface HeadContext {
+  /** The aisles that the category or the brand suggests. */
+  shelfAisles: readonly Aisle[];
+  /** The foods that the category names. */
+  categoryFoods: readonly Food[];
+}
+
+function getFoodScore(food: Food, { shelfAisles, categoryFoods }: HeadContext): number {
+  const baseScore =
+    HEAD_SCORES_BY_FOOD_ID.find(([foodId]) => isKindOf(food.id, foodId))?.[1] ?? HEAD_SCORES[food.aisle];
+  const isInCategory = categoryFoods.some(({ id }) => isKindOf(food.id, id));
+  return baseScore + (isInCategory ? 1 : 0) - 6 * getAisleMismatch(food.aisle, shelfAisles);
+}
+
+export function isFlavourMatch(match: PhraseMatch, terms: readonly string[]): boolean {
+  return FLAVOUR_MARKER_TERMS.has(terms[match.end] ?? '');
+}
+
+/** Returns true for "olive oil" in "tuna in olive oil". */
+function isAccompaniment(match: PhraseMatch, matches: readonly PhraseMatch[], terms: readonly string[]): boolean {
+  return matches.some(({ end }) => terms.slice(end, match.start).some(term => PREPOSITION_TERMS.has(term)));
+}
+
+function getPositionScore(match: PhraseMatch, matches: readonly PhraseMatch[], terms: readonly string[]): number {
+  const modifiesNextFood = matches.some(
+    ({ start, end }) => start > match.start && start <= match.end && end > match.end,
+  );
+  return (
+    0.3 * (match.terms.length - 1) +
+    0.01 * match.end -
+    (match.layout === 'reordered' ? 0.2 : 0) -
+    (match.isBrand ? 0.6 : 0) -
+    (modifiesNextFood ? 0.7 : 0) -
+    (isFlavourMatch(match, terms) ? 2 : 0) -
+    (isAccompaniment(match, matches, terms) ? 2.5 : 0)
+  );
+}
+
+/** Returns the most specific match for `head`: "Cheese Block Cheddar" is cheddar, "Tomatoes Italian Diced" diced tomatoes. */
+export function refineHead(head: PhraseMatch, matches: readonly PhraseMatch[]): PhraseMatch {
+  const outermostMatches = selectOutermostMatches(matches);
+  const isKind = (match: PhraseMatch) =>
+    !match.isBrand && match.food !== head.food && isKindOf(match.food.id, head.food.id);
+  const usesOtherFood = (match: PhraseMatch) =>
+    outermostMatches.some(other => other !== head && other.indexes.some(index => match.indexes.includes(index)));
+  const longerMatches = matches.filter(match => containsMatch(match, head) && !usesOtherFood(match));
+  return longerMatches.sort((a, b) => b.terms.length - a.terms.length)[0] ?? outermostMatches.find(isKind) ?? head;
+}
+
+/** Returns the match that names what the product is. */
+export function selectHead(
+  matches: readonly PhraseMatch[],
+  terms: readonly string[],
+  context: HeadContext,
+): PhraseMatch | null {
+  const candidates = selectOutermostMatches(matches);
+  const [best] = candidates
+    .map(match => ({ match, score: getFoodScore(match.food, context) + getPositionScore(match, candidates, terms) }))
+    .sort((a, b) => b.score - a.score);
+  return best ? refineHead(best.match, matches) : null;
+}

@@ -1,0 +1,86 @@
+import { findAttributeMentions, type Attribute } from '../../foods/attributes';
+import { FOODS } from '../../foods/lexicon';
+import { tokenizeWords } from '../../foods/text';
+
+/** The abbreviations of shelf labels. */
+const WORDS_BY_ABBREVIATION = new Map(
+  Object.entries({
+    bisc: 'biscuit',
+    brd: 'bread',
+    brst: 'breast',
+    chkn: 'chicken',
+    chse: 'cheese',
+    cond: 'conditioner',
+    crm: 'cream',
+    deod: 'deodorant',
+    flav: 'flavour',
+    flt: 'fillet',
+    frt: 'fruit',
+    frz: 'frozen',
+    grnd: 'ground',
+    jce: 'juice',
+    lge: 'large',
+    liq: 'liquid',
+    med: 'medium',
+    mlk: 'milk',
+    org: 'organic',
+    orig: 'original',
+    pwdr: 'powder',
+    sce: 'sauce',
+    slcd: 'sliced',
+    smkd: 'smoked',
+    sml: 'small',
+    stk: 'steak',
+    swt: 'sweet',
+    wht: 'white',
+    ygt: 'yoghurt',
+    yog: 'yoghurt',
+    n: 'and',
+    w: 'with',
+  }),
+);
+
+const lexiconPhrases = FOODS.flatMap(food => [food.name, ...food.synonyms, ...food.brands]).map(tokenizeWords);
+const lexiconWords = new Set(lexiconPhrases.flat());
+const lexiconBigrams = new Map(
+  lexiconPhrases.flatMap(words =>
+    words.slice(1).map((word, index) => [`${words[index]}${word}`, [words[index] ?? '', word]] as const),
+  ),
+);
+
+/** Gives open and closed compounds the lexicon's form: "chick pea" becomes "chickpea" and "icecream" "ice cream". */
+function normalizeCompounds(words: readonly string[]): string[] {
+  const result: string[] = [];
+  for (const word of words) {
+    const closedForm = `${result.at(-1)}${word}`;
+    if (lexiconWords.has(closedForm) && !lexiconBigrams.has(closedForm) && word.length > 2)
+      result.splice(-1, 1, closedForm);
+    else result.push(...((!lexiconWords.has(word) && lexiconBigrams.get(word)) || [word]));
+  }
+  return result;
+}
+
+export function getAttributeTerm(attribute: Attribute): string {
+  return attribute.replaceAll(' ', '-');
+}
+
+function foldAttributes(words: string[]): string[] {
+  return findAttributeMentions(words).reduceRight(
+    (terms, { attribute, start, end }) => terms.toSpliced(start, end - start, getAttributeTerm(attribute)),
+    words,
+  );
+}
+
+/**
+ * Returns the terms by which products, queries and the lexicon are compared: canonical words, with each attribute
+ * phrase as one term ("no added salt" is "unsalted", "gluten free" is "gluten-free").
+ */
+export function extractTerms(text: string): string[] {
+  const words = tokenizeWords(text).map(word => WORDS_BY_ABBREVIATION.get(word) ?? word);
+  return foldAttributes(normalizeCompounds(words));
+}
+
+/** Builds a set from words separated by white space. */
+export function createTermSet(words: string): ReadonlySet<string> {
+  return new Set(words.split(/\s+/).flatMap(extractTerms));
+}

@@ -1,0 +1,93 @@
+import type { Conflict, PersonRestrictions } from '../avoidance/avoidance.types';
+import { findProductConflicts } from '../avoidance/conflicts';
+import type { BranchCatalog } from '../catalog/branch-catalog';
+import type { CatalogEntry } from '../catalog/catalog.types';
+import { findFoodById } from '../foods/lexicon';
+import type { ProductMatchDto } from './dto/product-match.dto';
+import { readItem, type Item } from './item';
+import { calculatePurchase, roundPurchaseQuantity } from './purchase-quantity';
+import { findProducts, orderProducts } from './ranking/rank-products';
+import type { ScoredProduct } from './ranking/score-products';
+import { searchProductsByText } from './ranking/search-products';
+import { toProductMatch } from './to-product-match';
+
+const MAX_CONFIDENCE = 0.98;
+/** The confidence of a search result that the matcher would not choose for the search text. */
+const TEXT_RESULT_CONFIDENCE = 0.2;
+const MAX_CANDIDATE_COUNT = 12;
+const MAX_SEARCH_RESULT_COUNT = 40;
+
+function getConfidence(penalty: number): number {
+  return Math.round(100 * (MAX_CONFIDENCE - penalty)) / 100;
+}
+
+/** Matches items at one branch for one household. */
+export class ItemMatcher {
+  constructor(
+    private readonly catalog: BranchCatalog,
+    private readonly people: readonly PersonRestrictions[],
+    private readonly knownBrandKeys: ReadonlySet<string>,
+  ) {}
+
+  /** Returns the selected product, else the remembered one, else the best candidate; null when there is none. */
+  matchItem(item: Item): ProductMatchDto | null {
+    const [match = null] = this.findCandidates(item, 1);
+    return match;
+  }
+
+  /** Returns the best products first. Conflicting products are returned only when no other product fits. */
+  findCandidates(item: Item, limit = MAX_CANDIDATE_COUNT): ProductMatchDto[] {
+    const { selectedProductId, rememberedProductId } = item.request;
+    const productId = selectedProductId ?? rememberedProductId;
+    const entry = productId ? this.catalog.getEntry(productId) : undefined;
+    if (entry?.offer.available && (selectedProductId || this.findConflicts(entry, item).length === 0)) {
+      return [{ ...this.createMatch(entry, item, 1), isSelected: true }];
+    }
+    const isSelectionMissing = Boolean(productId) && !entry?.offer.available;
+    return this.selectProducts(item, limit).map(product => ({
+      ...this.createMatch(product.entry, item, getConfidence(product.penalty)),
+      isSubstituted: product.isSubstituted || isSelectionMissing,
+    }));
+  }
+
+  /** Returns anything that `searchText` finds, with conflicts marked and quantities that cover the amount of `item`. */
+  searchProducts(searchText: string, item: Item): ProductMatchDto[] {
+    const { queries, need } = readItem({ text: searchText, quantity: null, unit: null });
+    const scoredProducts = [...orderProducts(findProducts(queries, this.catalog, this.knownBrandKeys), need)];
+    const confidences = new Map(scoredProducts.map(({ entry, penalty }) => [entry, getConfidence(penalty)]));
+    return [...new Set([...confidences.keys(), ...searchProductsByText(searchText, this.catalog)])]
+      .slice(0, MAX_SEARCH_RESULT_COUNT)
+      .map(entry => this.createMatch(entry, item, confidences.get(entry) ?? TEXT_RESULT_CONFIDENCE));
+  }
+
+  private selectProducts(item: Item, limit: number): ScoredProduct[] {
+    const allowedProducts: ScoredProduct[] = [];
+    const conflictingProducts: ScoredProduct[] = [];
+    for (const product of orderProducts(findProducts(item.queries, this.catalog, this.knownBrandKeys), item.need)) {
+      (this.findConflicts(product.entry, item).length === 0 ? allowedProducts : conflictingProducts).push(product);
+      if (allowedProducts.length === limit) break;
+    }
+    return allowedProducts.length > 0 ? allowedProducts : conflictingProducts.slice(0, limit);
+  }
+
+  private findConflicts({ details, classification }: CatalogEntry, { request }: Item): Conflict[] {
+    const conflicts = findProductConflicts({ ...details, foodId: classification.foodId }, this.people);
+    return conflicts.filter(({ value }) => !request.acceptedConflicts?.includes(value));
+  }
+
+  private createMatch(entry: CatalogEntry, item: Item, confidence: number): ProductMatchDto {
+    const { purchaseQuantity } = item.request;
+    const need = { ...item.need, food: findFoodById(entry.classification.foodId) ?? item.need.food };
+    const outcome = {
+      branchId: this.catalog.branchId,
+      confidence,
+      purchaseQuantity: purchaseQuantity
+        ? roundPurchaseQuantity(purchaseQuantity, entry)
+        : calculatePurchase(need, entry).quantity,
+      isSelected: false,
+      isSubstituted: false,
+      conflicts: this.findConflicts(entry, item),
+    };
+    return toProductMatch(entry, outcome, this.people);
+  }
+}

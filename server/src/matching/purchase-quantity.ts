@@ -1,0 +1,150 @@
+import type { ClassifiedProduct, OfferDetails } from '../catalog/catalog.types';
+import type { Food } from '../foods/food.types';
+import { convertAmount, getDimension, type Amount } from '../foods/units';
+
+/** What an item needs. `isPlural` tells "2 batteries" (pieces) from "2 milk" (packs). */
+export interface Need {
+  amount: Amount | null;
+  food: Food | null;
+  isPlural: boolean;
+}
+
+export interface Purchase {
+  /** Whole packs, or kilograms for goods sold by weight. */
+  quantity: number;
+  /** False when the pack's size cannot be compared with the amount, so one pack is assumed. */
+  isAmountCovered: boolean;
+}
+
+/** Keeps floating-point noise (0.1 + 0.2 kg) and unit conversion (1 lb against 453 g) from adding a pack. */
+const ROUNDING_TOLERANCE = 0.002;
+const MIN_KILOGRAMS = 0.01;
+const DEFAULT_WEIGHED_GRAMS = 500;
+const DEFAULT_SMALL_WEIGHED_GRAMS = 250;
+const MIN_LOOSE_PIECE_GRAMS = 50;
+const MAX_DEFAULT_PIECE_COUNT = 5;
+
+/** Units that name a whole retail pack, and those that may also be one piece of a multipack. */
+const PACK_UNITS = new Set(
+  'pack jar bag box carton tub pot tube punnet tray case crate container jug block loaf sack net bunch rack'.split(' '),
+);
+const MULTIPACK_UNITS = new Set('can bottle roll bar sachet envelope pouch pair'.split(' '));
+const PIECE_UNITS = new Set('piece head bulb ear link'.split(' '));
+const GRAMS_BY_PORTION_UNIT = new Map(
+  Object.entries({
+    clove: 5,
+    slice: 25,
+    rasher: 25,
+    strip: 25,
+    stalk: 40,
+    rib: 40,
+    spear: 20,
+    stick: 10,
+    handful: 30,
+    scoop: 60,
+    glass: 200,
+  }),
+);
+const DEFAULT_PORTION_GRAMS = 2;
+
+function roundUp(packCount: number): number {
+  return Math.max(1, Math.ceil(packCount - ROUNDING_TOLERANCE));
+}
+
+function getPackGrams({ classification: { packSize, aisle } }: ClassifiedProduct, food: Food | null): number | null {
+  if (packSize.grams) return packSize.grams;
+  if (packSize.millilitres) return packSize.millilitres * (food?.densityGramsPerMl ?? 1);
+  const pieceCount = packSize.count ?? (aisle === 'produce' ? 1 : null);
+  return pieceCount && food?.pieceWeightGrams ? pieceCount * food.pieceWeightGrams : null;
+}
+
+function isLoosePiece({ details, classification: { packSize, aisle } }: ClassifiedProduct): boolean {
+  const isSingle = !packSize.count && (!packSize.grams || /approx|each/i.test(`${details.name} ${details.size}`));
+  return aisle === 'produce' && isSingle && !/\b(bunch|punnet|bag|pack)/i.test(`${details.name} ${details.size}`);
+}
+
+/** Without a density, a millilitre counts as a gram. */
+function getNeededGrams(amount: Amount, food: Food | null): number {
+  const portionGrams = GRAMS_BY_PORTION_UNIT.get(amount.unit ?? '') ?? DEFAULT_PORTION_GRAMS;
+  return convertAmount(amount, 'g', food) ?? convertAmount(amount, 'ml', null) ?? amount.quantity * portionGrams;
+}
+
+function isPieceUnit(unit: string | null): boolean {
+  return unit === null || PIECE_UNITS.has(unit);
+}
+
+function isRetailUnit(unit: string | null): boolean {
+  return unit !== null && (PACK_UNITS.has(unit) || MULTIPACK_UNITS.has(unit));
+}
+
+/** "Bananas" means several and "a cucumber" one. */
+function getDefaultPieceCount({ food, isPlural }: Need): number {
+  if (!isPlural || !food?.pieceWeightGrams) return 1;
+  return Math.max(1, Math.min(MAX_DEFAULT_PIECE_COUNT, Math.round(DEFAULT_WEIGHED_GRAMS / food.pieceWeightGrams)));
+}
+
+function getDefaultGrams(need: Need): number {
+  const { food } = need;
+  if (food?.aisle !== 'produce')
+    return food?.aisle === 'meat-fish' ? DEFAULT_WEIGHED_GRAMS : DEFAULT_SMALL_WEIGHED_GRAMS;
+  if (!food.pieceWeightGrams) return DEFAULT_WEIGHED_GRAMS;
+  const isSmallPlural = need.isPlural && food.pieceWeightGrams < MIN_LOOSE_PIECE_GRAMS;
+  return isSmallPlural ? DEFAULT_SMALL_WEIGHED_GRAMS : getDefaultPieceCount(need) * food.pieceWeightGrams;
+}
+
+function getWeighedGrams(need: Need): number {
+  const { amount, food } = need;
+  if (!amount) return getDefaultGrams(need);
+  if (isPieceUnit(amount.unit)) return amount.quantity * (food?.pieceWeightGrams ?? getDefaultGrams(need));
+  return isRetailUnit(amount.unit)
+    ? amount.quantity * getDefaultGrams({ ...need, isPlural: true })
+    : getNeededGrams(amount, food);
+}
+
+function getPackCountForPieces(pieceCount: number, need: Need, product: ClassifiedProduct): number {
+  const { count } = product.classification.packSize;
+  const pieceWeightGrams = need.food?.pieceWeightGrams;
+  const isCountedInPieces =
+    need.isPlural || pieceCount <= 1 || need.amount?.unit === 'piece' || need.food?.aisle === 'produce';
+  if (!isCountedInPieces || isLoosePiece(product)) return pieceCount;
+  if (count) return pieceCount / count;
+  const packGrams = getPackGrams(product, need.food);
+  return pieceWeightGrams && packGrams ? Math.min(pieceCount, (pieceCount * pieceWeightGrams) / packGrams) : pieceCount;
+}
+
+/** Returns the fractional number of packs that hold `amount`, or null when the sizes are not comparable. */
+function getPackCount(amount: Amount, need: Need, product: ClassifiedProduct): number | null {
+  const { quantity, unit } = amount;
+  const { count, millilitres } = product.classification.packSize;
+  if (isPieceUnit(unit)) return getPackCountForPieces(quantity, need, product);
+  if (MULTIPACK_UNITS.has(unit ?? '')) return quantity / (count ?? 1);
+  if (isRetailUnit(unit)) return quantity * (isLoosePiece(product) ? getDefaultPieceCount(need) : 1);
+  if (count && ['slice', 'sheet', 'rasher', 'cube'].includes(unit ?? '')) return quantity / count;
+  if (millilitres && getDimension(unit) === 'volume') return (convertAmount(amount, 'ml', null) ?? 0) / millilitres;
+  const packGrams = getPackGrams(product, need.food);
+  if (packGrams) return getNeededGrams(amount, need.food) / packGrams;
+  return getDimension(unit) === 'other' ? 1 : null;
+}
+
+export function calculatePurchase(need: Need, product: ClassifiedProduct): Purchase {
+  if (product.details.pricingUnit === 'kg') {
+    return { quantity: Math.max(MIN_KILOGRAMS, Math.round(getWeighedGrams(need)) / 1000), isAmountCovered: true };
+  }
+  if (!need.amount) return { quantity: isLoosePiece(product) ? getDefaultPieceCount(need) : 1, isAmountCovered: true };
+  const packCount = getPackCount(need.amount, need, product);
+  return { quantity: roundUp(packCount ?? 1), isAmountCovered: packCount !== null };
+}
+
+/** Rounds a quantity that the person set to what the branch can sell: whole packs, or grams. */
+export function roundPurchaseQuantity(quantity: number, { details }: ClassifiedProduct): number {
+  return details.pricingUnit === 'kg' ? Math.max(MIN_KILOGRAMS, Math.round(quantity * 1000) / 1000) : roundUp(quantity);
+}
+
+export function getEffectivePriceCents({ priceCents, promoPriceCents }: OfferDetails): number {
+  return promoPriceCents ?? priceCents;
+}
+
+/** Multiplies in integer thousandths, so that the line is rounded exactly once, half up. */
+export function calculateLineTotalCents(purchaseQuantity: number, offer: OfferDetails): number {
+  return Math.round((Math.round(purchaseQuantity * 1000) * getEffectivePriceCents(offer)) / 1000);
+}

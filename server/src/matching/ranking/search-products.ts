@@ -1,0 +1,21 @@
+import { getAllTerms, type BranchCatalog } from '../../catalog/branch-catalog';
+import type { CatalogEntry } from '../../catalog/catalog.types';
+import { extractQueryTerms } from './query';
+
+/** Returns every product that has all words of `text`, the last one as a prefix, with the shortest names first. */
+export function searchProductsByText(text: string, catalog: BranchCatalog): CatalogEntry[] {
+  const terms = extractQueryTerms(text);
+  const prefix = terms.pop();
+  if (!prefix) return [];
+  const hasPrefix = (term: string) => term.startsWith(prefix);
+  const entries =
+    terms.length > 0
+      ? catalog.getEntriesByTerms(terms).filter(({ classification }) => getAllTerms(classification).some(hasPrefix))
+      : [...catalog.getTerms()].filter(hasPrefix).flatMap(term => catalog.getEntriesByTerm(term));
+  return [...new Set(entries)].sort(
+    (a, b) =>
+      Number(b.offer.available) - Number(a.offer.available) ||
+      a.classification.nameTerms.length - b.classification.nameTerms.length ||
+      a.offer.priceCents - b.offer.priceCents,
+  );
+}
