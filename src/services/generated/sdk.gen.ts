@@ -2,7 +2,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetHealthData, GetHealthResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, UpdateAccountData, UpdateAccountResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
+import type { CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetConfigData, GetConfigResponses, GetHealthData, GetHealthResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, MatchProductsData, MatchProductsResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, UpdateAccountData, UpdateAccountResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -105,6 +105,32 @@ export const updatePerson = <ThrowOnError extends boolean = true>(options: Optio
     }
 });
 
+/**
+ * Returns the products at a branch that are the item.
+ */
+export const matchProducts = <ThrowOnError extends boolean = true>(options: Options<MatchProductsData, ThrowOnError>) => (options.client ?? client).post<MatchProductsResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/match',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Searches all products of a branch, including conflicting and unavailable ones.
+ */
+export const searchProducts = <ThrowOnError extends boolean = true>(options: Options<SearchProductsData, ThrowOnError>) => (options.client ?? client).post<SearchProductsResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/products/search',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
 export const getRecipes = <ThrowOnError extends boolean = true>(options?: Options<GetRecipesData, ThrowOnError>) => (options?.client ?? client).get<GetRecipesResponses, unknown, ThrowOnError>({
     responseType: 'json',
     url: '/recipes',
@@ -158,5 +184,20 @@ export const getRecipeVersions = <ThrowOnError extends boolean = true>(options: 
 export const restoreRecipeVersion = <ThrowOnError extends boolean = true>(options: Options<RestoreRecipeVersionData, ThrowOnError>) => (options.client ?? client).post<RestoreRecipeVersionResponses, unknown, ThrowOnError>({
     responseType: 'json',
     url: '/recipes/{id}/versions/{version}/restore',
+    ...options
+});
+
+/**
+ * Returns branches ordered by region, chain and name.
+ */
+export const searchBranches = <ThrowOnError extends boolean = true>(options?: Options<SearchBranchesData, ThrowOnError>) => (options?.client ?? client).get<SearchBranchesResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/branches',
+    ...options
+});
+
+export const getConfig = <ThrowOnError extends boolean = true>(options?: Options<GetConfigData, ThrowOnError>) => (options?.client ?? client).get<GetConfigResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/config',
     ...options
 });

@@ -76,7 +76,30 @@ export type SavePersonDto = {
     dislikes: Array<string>;
 };
 
-export type RecipeSourceType = 'text' | 'link' | 'photo' | 'share';
+export type MatchProductsDto = {
+    branchId: string;
+    /**
+     * The item. It may include an amount, which `quantity` and `unit` override.
+     */
+    text: string;
+    quantity?: number | null;
+    unit?: string | null;
+    /**
+     * The `value` of each conflict accepted on the item.
+     */
+    acceptedConflicts?: Array<string>;
+};
+
+export type Aisle = 'produce' | 'bakery' | 'deli' | 'meat-fish' | 'dairy-eggs' | 'pasta-rice' | 'canned' | 'sauces-oils' | 'herbs-spices' | 'baking' | 'breakfast' | 'snacks' | 'drinks' | 'alcohol' | 'frozen' | 'household' | 'health-beauty' | 'baby' | 'pet' | 'other';
+
+export type PricingUnit = 'each' | 'kg';
+
+export type UnitPriceMeasure = '100g' | 'kg' | '100ml' | 'l' | 'each';
+
+/**
+ * The allergens that `labels` declare.
+ */
+export type Allergen = 'gluten' | 'crustaceans' | 'eggs' | 'fish' | 'peanuts' | 'soy' | 'milk' | 'tree-nuts' | 'celery' | 'mustard' | 'sesame' | 'sulphites' | 'lupin' | 'molluscs';
 
 export type ConflictKind = 'allergy' | 'diet' | 'dislike';
 
@@ -91,6 +114,108 @@ export type ConflictDto = {
      */
     personLabels: Array<string>;
 };
+
+export type ProductMatchDto = {
+    aisle: Aisle;
+    pricingUnit: PricingUnit;
+    unitPriceMeasure: UnitPriceMeasure | null;
+    /**
+     * The allergens that `labels` declare.
+     */
+    allergens: Array<Allergen>;
+    branchId: string;
+    productId: string;
+    name: string;
+    /**
+     * Empty when the catalogue names no brand.
+     */
+    brand: string;
+    /**
+     * The pack size as the catalogue writes it, such as "500 g". Empty when it states none apart from the name.
+     */
+    size: string;
+    /**
+     * The price of one `pricingUnit`.
+     */
+    priceCents: number;
+    promoPriceCents: number | null;
+    promoText: string | null;
+    origin: string | null;
+    labels: Array<string>;
+    imageUrl: string | null;
+    /**
+     * The key of the illustration to show without `imageUrl`; null when the product is no known food.
+     */
+    illustration: string | null;
+    /**
+     * The aisle as the branch signposts it.
+     */
+    aisleLabel: string | null;
+    /**
+     * From 0 to 1.
+     */
+    confidence: number;
+    isLowConfidence: boolean;
+    /**
+     * False for an out-of-stock product, which only a product search returns.
+     */
+    available: boolean;
+    /**
+     * Whole packs, or kilograms when `pricingUnit` is `kg`.
+     */
+    purchaseQuantity: number;
+    /**
+     * `purchaseQuantity` × (`promoPriceCents` ?? `priceCents`), rounded once.
+     */
+    lineTotalCents: number;
+    /**
+     * The price of one `unitPriceMeasure`; both are null when the size is unknown.
+     */
+    unitPriceCents: number | null;
+    /**
+     * The person kept or swapped to this product, on this item or an earlier one.
+     */
+    isSelected: boolean;
+    /**
+     * The branch lacks the brand or product that the person named or selected.
+     */
+    isSubstituted: boolean;
+    /**
+     * The household has an allergy and the product has no labels.
+     */
+    isAllergenInformationMissing: boolean;
+    /**
+     * The product's conflicts with the household that the item has not accepted.
+     */
+    conflicts: Array<ConflictDto>;
+};
+
+export type CandidatesDto = {
+    /**
+     * Best first; empty when nothing is found.
+     */
+    candidates: Array<ProductMatchDto>;
+};
+
+export type SearchProductsDto = {
+    branchId: string;
+    /**
+     * The item. It may include an amount, which `quantity` and `unit` override.
+     */
+    text: string;
+    quantity?: number | null;
+    unit?: string | null;
+    /**
+     * The `value` of each conflict accepted on the item.
+     */
+    acceptedConflicts?: Array<string>;
+    /**
+     * What to search for. The other fields describe the item that a result would replace.
+     */
+    query: string;
+};
+
+export type RecipeSourceType = 'text' | 'link' | 'photo' | 'share';
 
 export type MarkedIngredientDto = {
     /**
@@ -180,6 +305,41 @@ export type RecipeVersionDto = {
      * When the version was superseded.
      */
     createdAt: string;
+};
+
+export type Chain = 'A' | 'B' | 'C';
+
+export type BranchDto = {
+    chain: Chain;
+    id: string;
+    /**
+     * The display name of `chain`.
+     */
+    chainName: string;
+    name: string;
+    region: string;
+    /**
+     * ISO 8601 time of the last catalogue import.
+     */
+    pricesUpdatedAt: string;
+};
+
+export type ChainDto = {
+    id: Chain;
+    name: string;
+    siteUrl: string | null;
+};
+
+export type StoreConfigDto = {
+    /**
+     * ISO 4217 code.
+     */
+    currency: string;
+    /**
+     * BCP 47 language tag.
+     */
+    locale: string;
+    chains: Array<ChainDto>;
 };
 
 export type RequestSignInCodeData = {
@@ -329,6 +489,32 @@ export type UpdatePersonResponses = {
 
 export type UpdatePersonResponse = UpdatePersonResponses[keyof UpdatePersonResponses];
 
+export type MatchProductsData = {
+    body: MatchProductsDto;
+    path?: never;
+    query?: never;
+    url: '/match';
+};
+
+export type MatchProductsResponses = {
+    200: CandidatesDto;
+};
+
+export type MatchProductsResponse = MatchProductsResponses[keyof MatchProductsResponses];
+
+export type SearchProductsData = {
+    body: SearchProductsDto;
+    path?: never;
+    query?: never;
+    url: '/products/search';
+};
+
+export type SearchProductsResponses = {
+    200: CandidatesDto;
+};
+
+export type SearchProductsResponse = SearchProductsResponses[keyof SearchProductsResponses];
+
 export type GetRecipesData = {
     body?: never;
     path?: never;
@@ -445,3 +631,34 @@ export type RestoreRecipeVersionResponses = {
 };
 
 export type RestoreRecipeVersionResponse = RestoreRecipeVersionResponses[keyof RestoreRecipeVersionResponses];
+
+export type SearchBranchesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Words of a chain, branch or region name. Without it, every branch is returned.
+         */
+        query?: string;
+    };
+    url: '/branches';
+};
+
+export type SearchBranchesResponses = {
+    200: Array<BranchDto>;
+};
+
+export type SearchBranchesResponse = SearchBranchesResponses[keyof SearchBranchesResponses];
+
+export type GetConfigData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/config';
+};
+
+export type GetConfigResponses = {
+    200: StoreConfigDto;
+};
+
+export type GetConfigResponse = GetConfigResponses[keyof GetConfigResponses];
