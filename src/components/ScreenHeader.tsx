@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+interface HeaderProps {
+  title?: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+interface ScreenHeaderProps extends HeaderProps {
+  /** Shows Close instead of Back, for a screen that slides up over the app. */
+  isModal?: boolean;
+}
+
+/** The header of a pushed screen. */
+export function ScreenHeader({ title, subtitle, trailing, isModal = false }: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  return (
+    <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
+      <IconButton icon={isModal ? X : ChevronLeft} label={isModal ? 'Close' : 'Back'} onPress={navigation.goBack} />
+      <View className="flex-1">
+        {title ? (
+          <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {title}
+          </AppText>
+        ) : null}
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+/** The header of a tab's first screen. `subtitle` stands above the title. */
+export function TabHeader({ title, subtitle, trailing }: HeaderProps) {
+  return (
+    <View className="min-h-20 flex-row items-end gap-3 px-5 pb-3 pt-2.5">
+      <View className="flex-1">
+        {subtitle ? (
+          <AppText color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        <AppText variant="display" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {title}
+        </AppText>
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+export const lightColors = {
+  background: '#FAF7F0',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F1EDE2',
+  border: '#E6E0D2',
+  borderStrong: '#7F877E',
+  textPrimary: '#18211B',
+  textSecondary: '#5B645C',
+  primary: '#1F6B45',
+  primaryMuted: '#E3F1E7',
+  onPrimary: '#FFFFFF',
+  promotion: '#B4234A',
+  promotionMuted: '#FCE8ED',
+  warning: '#7F5200',
+  warningMuted: '#FFF3D6',
+  danger: '#B3261E',
+  dangerMuted: '#FDE9E7',
+  info: '#235E86',
+  infoMuted: '#E4F0F8',
+  scrim: '#00000080',
+};
+
+export type ColorToken = keyof typeof lightColors;
+export type ThemeColors = Record<ColorToken, string>;
+
+export const darkColors: ThemeColors = {
+  background: '#111512',
+  surface: '#1B211D',
+  surfaceMuted: '#252C27',
+  border: '#313A33',
+  borderStrong: '#7C867C',
+  textPrimary: '#F1F3EC',
+  textSecondary: '#A9B2A8',
+  primary: '#7CD2A0',
+  primaryMuted: '#1C3527',
+  onPrimary: '#0B2416',
+  promotion: '#FF9DB5',
+  promotionMuted: '#40202A',
+  warning: '#F2C465',
+  warningMuted: '#3A2F14',
+  danger: '#FFA59D',
+  dangerMuted: '#44201D',
+  info: '#93C9EE',
+  infoMuted: '#182F3F',
+  scrim: '#000000B3',
+};

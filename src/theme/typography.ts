@@ -1,0 +1,27 @@
+import type { TextStyle } from 'react-native';
+
+const SERIF_BOLD = 'Fraunces-Bold';
+const SANS_REGULAR = 'PlusJakartaSans-Regular';
+const SANS_SEMIBOLD = 'PlusJakartaSans-SemiBold';
+const SANS_BOLD = 'PlusJakartaSans-Bold';
+
+export const TEXT_STYLES = {
+  display: { fontFamily: SERIF_BOLD, fontSize: 32, lineHeight: 38 },
+  title: { fontFamily: SERIF_BOLD, fontSize: 24, lineHeight: 30 },
+  heading: { fontFamily: SERIF_BOLD, fontSize: 18, lineHeight: 24 },
+  itemLarge: { fontFamily: SANS_SEMIBOLD, fontSize: 22, lineHeight: 28 },
+  total: { fontFamily: SANS_BOLD, fontSize: 18, lineHeight: 24 },
+  item: { fontFamily: SANS_SEMIBOLD, fontSize: 16, lineHeight: 22 },
+  itemStrong: { fontFamily: SANS_BOLD, fontSize: 16, lineHeight: 22 },
+  field: { fontFamily: SANS_REGULAR, fontSize: 16 },
+  body: { fontFamily: SANS_REGULAR, fontSize: 15, lineHeight: 20 },
+  bodyStrong: { fontFamily: SANS_BOLD, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: SANS_REGULAR, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: SANS_SEMIBOLD, fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: SANS_REGULAR, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: SANS_SEMIBOLD, fontSize: 12, lineHeight: 16, letterSpacing: -0.3 },
+  label: { fontFamily: SANS_BOLD, fontSize: 12, lineHeight: 16 },
+  section: { fontFamily: SANS_BOLD, fontSize: 12, lineHeight: 16, letterSpacing: 0.8, textTransform: 'uppercase' },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
