@@ -1,0 +1,29 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { AccountQueryProvider, SignedOutQueryProvider } from '../contexts/QueryProviders';
+import { useSessionState } from '../contexts/SessionContext';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+
+export function RootNavigator() {
+  const { session } = useSessionState();
+  if (!session) {
+    return (
+      <SignedOutQueryProvider>
+        <ThemedNavigationContainer>
+          <SignedOutNavigator />
+        </ThemedNavigationContainer>
+      </SignedOutQueryProvider>
+    );
+  }
+  // Sheets render at BottomSheetModalProvider, so every provider that their content reads goes above it.
+  return (
+    <AccountQueryProvider key={session.token}>
+      <ThemedNavigationContainer>
+        <BottomSheetModalProvider>
+          <SignedInNavigator />
+        </BottomSheetModalProvider>
+      </ThemedNavigationContainer>
+    </AccountQueryProvider>
+  );
+}

@@ -1,0 +1,26 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { TabNavigator } from './TabNavigator';
+import type { SignedInParamList } from './types';
+
+const Stack = createNativeStackNavigator<SignedInParamList>();
+
+// A screen that slides up uses `animation: 'slide_from_bottom'`: on iOS a `modal` presentation would cover sheets.
+export function SignedInNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+
+      {/* Lists */}
+
+      {/* Input */}
+
+      {/* Prices */}
+
+      {/* Cart */}
+
+      {/* Recipes */}
+
+      {/* Household and account */}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { usePlatform } from '../contexts/PlatformContext';
+import { useThemeColors } from '../theme/useThemeColors';
+
+export function ThemedNavigationContainer({ children }: { children: ReactNode }) {
+  const { launchScreen } = usePlatform();
+  const colors = useThemeColors();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background, card: colors.background, primary: colors.primary } }),
+    [baseTheme, colors],
+  );
+  return (
+    <NavigationContainer theme={theme} onReady={() => void launchScreen.hide()}>
+      {children}
+    </NavigationContainer>
+  );
+}

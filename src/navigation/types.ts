@@ -1,0 +1,49 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignedOutParamList = {
+  Welcome: undefined;
+  SignInCode: { email: string };
+};
+
+export type TabParamList = {
+  Lists: undefined;
+  Recipes: undefined;
+  Stores: undefined;
+  Household: undefined;
+  Settings: undefined;
+};
+
+/** Every pushed screen is on this one stack, above the tabs, so the tab bar is hidden there. */
+export type SignedInParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  // Lists
+  ListDetail: { listId: string };
+  ShopInStore: { listId: string };
+
+  // Input
+
+  // Prices
+  ItemDetail: { listId: string; rowId: string };
+  Compare: { listId: string };
+  ListStores: { listId: string };
+
+  // Cart
+  CartFill: { listId: string; branchId: string };
+
+  // Recipes
+
+  // Household and account
+  JoinHousehold: { token: string };
+  Subscription: undefined;
+};
+
+export type ScreenProps<Name extends keyof SignedInParamList> = NativeStackScreenProps<SignedInParamList, Name>;
+export type SignedOutScreenProps<Name extends keyof SignedOutParamList> = NativeStackScreenProps<SignedOutParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends SignedInParamList {}
+  }
+}
