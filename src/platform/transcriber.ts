@@ -20,6 +20,8 @@ export interface SpeechSession {
 
 /** On-device recognition of speech and of text in photos. Neither audio nor images leave the phone. */
 export interface Transcriber {
+  /** Tells the person where the speech is processed; shown while listening. */
+  readonly sourceLabel: string;
   getSpeechAvailability(): Promise<SpeechAvailability>;
   requestSpeechPermission(): Promise<SpeechAvailability>;
   /** Listens until the session is stopped or cancelled; a pause does not end it. */

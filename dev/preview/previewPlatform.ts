@@ -1,0 +1,46 @@
+import { showToast } from '../../src/components/Toast';
+import type { PlatformServices } from '../../src/platform/types';
+import { FakeLinks } from '../fakes/FakeLinks';
+import { FakeLocalNotifications } from '../fakes/FakeLocalNotifications';
+import { FakePushGateway } from '../fakes/FakePushGateway';
+import { FakeWidgetPublisher } from '../fakes/FakeWidgetPublisher';
+import { InMemoryShareInbox } from '../fakes/InMemoryShareInbox';
+import { InMemoryShortcutInbox } from '../fakes/InMemoryShortcutInbox';
+import { ScriptedTranscriber } from '../fakes/ScriptedTranscriber';
+import { browserClipboard, clipboardShareSheet, tabSecureStorage, tabStorage, takeInitialUrl } from './browserServices';
+
+const doNothing = () => undefined;
+
+export function createPreviewPlatform(_serverUrl: string) {
+  return {
+    billing: undefined as never,
+
+    clipboard: browserClipboard,
+    haptics: { playLightImpact: doNothing },
+    keepAwake: { activate: doNothing, deactivate: doNothing },
+    launchScreen: { hide: async () => undefined },
+    links: new FakeLinks(
+      takeInitialUrl(),
+      async url => void window.open(url, '_blank', 'noopener'),
+      async () => showToast('On a phone, this opens Punnet’s page in Settings.'),
+    ),
+    localNotifications: new FakeLocalNotifications(),
+
+    pageDownloader: undefined as never,
+    photoPicker: undefined as never,
+    transcriber: new ScriptedTranscriber(async () => []),
+
+    pushGateway: new FakePushGateway(),
+    secureStorage: tabSecureStorage,
+    shareInbox: new InMemoryShareInbox(),
+    shareSheet: clipboardShareSheet,
+    shortcutInbox: new InMemoryShortcutInbox(),
+
+    SiteBrowser: undefined as never,
+
+    storage: tabStorage,
+    widgetPublisher: new FakeWidgetPublisher(),
+  } satisfies PlatformServices;
+}
+
+export type PreviewPlatform = ReturnType<typeof createPreviewPlatform>;

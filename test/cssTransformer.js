@@ -1,0 +1,2 @@
+// Screen tests assert on roles and text, so the stylesheet is not compiled.
+module.exports = { process: () => ({ code: '' }) };
