@@ -32,7 +32,10 @@ module.exports = {
         ],
       },
     },
-    { files: ['dev/**', 'e2e/**', 'scripts/**', 'test/**', '*.config.*'], env: { node: true, browser: true, es2022: true } },
+    {
+      files: ['dev/**', 'e2e/**', 'scripts/**', 'test/**', '*.config.*'],
+      env: { node: true, browser: true, es2022: true },
+    },
     { files: ['test/**'], env: { jest: true } },
     // A Playwright fixture's `use` callback is not a React hook.
     { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

@@ -1,4 +1,14 @@
-const TRANSFORMED_PACKAGES = ['@?react-native', '@react-navigation', '@gorhom', '@shopify/flash-list', 'lucide-react-native', 'nativewind', 'uuid', '@notifee', '@sayem314'];
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'nativewind',
+  'uuid',
+  '@notifee',
+  '@sayem314',
+];
 
 module.exports = {
   preset: '@react-native/jest-preset',

@@ -2,7 +2,11 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: 'src/services/generated',
+  output: {
+    path: 'src/services/generated',
+    // The generated runtime names DOM types that React Native's type definitions lack.
+    header: ['// Generated from server/openapi.json by `npm run generate:api`.', '// @ts-nocheck'],
+  },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true, baseUrl: false },
     '@hey-api/typescript',

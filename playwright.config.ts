@@ -24,7 +24,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'e2e/scenes', testMatch: '*.scenes.ts', use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/scenes',
+      testMatch: '*.scenes.ts',
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+    },
     { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.benchmark.ts', timeout: 300_000 },
   ],
   webServer: [

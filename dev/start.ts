@@ -3,7 +3,7 @@ import concurrently from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DEV_HOST, getDevPorts } from './ports';
+import { DEV_HOST, getDevPorts } from './ports.mts';
 
 const HEALTH_POLL_INTERVAL_MS = 500;
 const ports = getDevPorts();
@@ -19,7 +19,11 @@ function checkPrerequisites(): void {
 
 async function printUrlsWhenReady(): Promise<void> {
   const serverUrl = `http://${DEV_HOST}:${ports.server}`;
-  const isHealthy = () => fetch(`${serverUrl}/health`).then(({ ok }) => ok, () => false);
+  const isHealthy = () =>
+    fetch(`${serverUrl}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
   while (!(await isHealthy())) await sleep(HEALTH_POLL_INTERVAL_MS);
   console.log(`
 Punnet is running. Ctrl-C stops it.

@@ -1,4 +1,10 @@
-import type { RecognizedLine, SpeechAvailability, SpeechListener, SpeechSession, Transcriber } from '../../src/platform/transcriber';
+import type {
+  RecognizedLine,
+  SpeechAvailability,
+  SpeechListener,
+  SpeechSession,
+  Transcriber,
+} from '../../src/platform/transcriber';
 
 export const SAMPLE_PHRASES = [
   'Tacos for four, two litres of milk and some bananas',
@@ -40,7 +46,9 @@ export class ScriptedTranscriber implements Transcriber {
       cancel,
       stop() {
         cancel();
-        return new Promise(resolve => setTimeout(() => resolve(words.slice(0, wordCount + 1).join(' ')), LAST_WORD_DELAY_MS));
+        return new Promise(resolve =>
+          setTimeout(() => resolve(words.slice(0, wordCount + 1).join(' ')), LAST_WORD_DELAY_MS),
+        );
       },
     };
   }

@@ -36,6 +36,7 @@ export function createAccountHandlers(records: AccountRecords): RouteHandlers {
     },
     signOut: () => undefined,
     getAccount: ({ account }) => account,
-    setAiConsent: ({ account, body }: RouteRequest<AiConsentDto>) => Object.assign(account, { hasAiConsent: body.granted }),
+    setAiConsent: ({ account, body }: RouteRequest<AiConsentDto>) =>
+      Object.assign(account, { hasAiConsent: body.granted }),
   };
 }

@@ -29,7 +29,12 @@ export function DevApp({ platform, config, isMenuOpen, onCloseMenu, children }: 
     <View className="flex-1">
       <App key={launchCount} platform={platform} config={config} />
       {isMenuOpen && (
-        <View role="dialog" aria-label="Dev menu" className="absolute inset-0 bg-background" style={{ paddingTop: initialWindowMetrics?.insets.top }}>
+        <View
+          role="dialog"
+          aria-label="Dev menu"
+          className="absolute inset-0 bg-background"
+          style={{ paddingTop: initialWindowMetrics?.insets.top }}
+        >
           <View className="flex-row items-center justify-between px-5 pt-3">
             <AppText variant="title" role="heading">
               Dev menu

@@ -18,7 +18,10 @@ interface SignInSectionProps {
 }
 
 async function fetchSignInData(serverUrl: string): Promise<DevSignInData> {
-  const [codes, logins] = await Promise.all([axios.get(`${serverUrl}/dev/codes`), axios.get(`${serverUrl}/dev/logins`)]);
+  const [codes, logins] = await Promise.all([
+    axios.get(`${serverUrl}/dev/codes`),
+    axios.get(`${serverUrl}/dev/logins`),
+  ]);
   return { codes: codes.data, logins: logins.data };
 }
 
@@ -32,10 +35,14 @@ export function SignInSection({ serverUrl, onSignedIn }: SignInSectionProps) {
   }, [serverUrl]);
 
   function signIn(loginId: string) {
-    axios.post<Credentials>(`${serverUrl}/dev/logins/${loginId}`).then(({ data }) => onSignedIn(data), () => setHasFailed(true));
+    axios.post<Credentials>(`${serverUrl}/dev/logins/${loginId}`).then(
+      ({ data }) => onSignedIn(data),
+      () => setHasFailed(true),
+    );
   }
 
-  if (hasFailed) return <Banner tone="danger" message={`The dev server at ${serverUrl} did not answer.`} className="mt-4" />;
+  if (hasFailed)
+    return <Banner tone="danger" message={`The dev server at ${serverUrl} did not answer.`} className="mt-4" />;
   return (
     <>
       <SectionTitle title="Latest emailed code" />

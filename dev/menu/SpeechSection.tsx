@@ -14,9 +14,17 @@ export function SpeechSection({ transcriber }: { transcriber: ScriptedTranscribe
   return (
     <>
       <SectionTitle title="Sample phrase for the mic" />
-      <ChoiceChips choices={PHRASE_CHOICES} initialValue={transcriber.phrase} onChange={phrase => (transcriber.phrase = phrase)} />
+      <ChoiceChips
+        choices={PHRASE_CHOICES}
+        initialValue={transcriber.phrase}
+        onChange={phrase => (transcriber.phrase = phrase)}
+      />
       <SectionTitle title="Speech, from the next list opened" />
-      <ChoiceChips choices={AVAILABILITY_CHOICES} initialValue={transcriber.availability} onChange={availability => (transcriber.availability = availability)} />
+      <ChoiceChips
+        choices={AVAILABILITY_CHOICES}
+        initialValue={transcriber.availability}
+        onChange={availability => (transcriber.availability = availability)}
+      />
     </>
   );
 }

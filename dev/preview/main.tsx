@@ -11,7 +11,9 @@ const serverUrl = `http://${location.hostname}:${import.meta.env.SERVER_PORT}`;
 
 // In a wide window the app runs in a frame, so that its window size, sheets and dialogs are a phone's.
 if (window.innerWidth > MAX_PHONE_WIDTH && window === window.top) {
-  root.render(<iframe title="Punnet" className="phone-frame" src={location.href} allow="clipboard-read; clipboard-write" />);
+  root.render(
+    <iframe title="Punnet" className="phone-frame" src={location.href} allow="clipboard-read; clipboard-write" />,
+  );
 } else {
   root.render(<PreviewApp platform={createPreviewPlatform(serverUrl)} config={{ serverUrl }} />);
 }

@@ -3,11 +3,13 @@ import { fileURLToPath } from 'node:url';
 import tailwindcss from 'tailwindcss';
 import { defineConfig, type Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-import { DEV_HOST, getDevPorts } from '../ports';
+import { DEV_HOST, getDevPorts } from '../ports.mts';
 
 const ports = getDevPorts();
-const WORKLET_PACKAGES = /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom)\//;
-const WORKLET_SYNTAX = /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue|with(Timing|Spring|Decay|Repeat))[(<]|\bGesture\./;
+const WORKLET_PACKAGES =
+  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom)\//;
+const WORKLET_SYNTAX =
+  /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue|with(Timing|Spring|Decay|Repeat))[(<]|\bGesture\./;
 
 /** Vite does not run Babel, and Reanimated's functions throw unless the worklets plugin has processed them. */
 function createWorkletsPlugin(): Plugin {
@@ -44,5 +46,11 @@ export default defineConfig({
   define: { 'import.meta.env.SERVER_PORT': ports.server },
   server: { host: DEV_HOST, port: ports.preview, strictPort: true },
   preview: { host: DEV_HOST, port: ports.preview, strictPort: true },
-  build: { outDir: '../../dist/preview', emptyOutDir: true, reportCompressedSize: false, chunkSizeWarningLimit: 10_000 },
+  build: {
+    outDir: '../../dist/preview',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 10_000,
+    rolldownOptions: { checks: { pluginTimings: false } },
+  },
 });

@@ -4,7 +4,11 @@ import { SERVER_URL } from './urls';
 export const anonymousApi = axios.create({ baseURL: SERVER_URL, proxy: false });
 
 function addApiClient(session) {
-  const api = axios.create({ baseURL: SERVER_URL, proxy: false, headers: { Authorization: `Bearer ${session.token}` } });
+  const api = axios.create({
+    baseURL: SERVER_URL,
+    proxy: false,
+    headers: { Authorization: `Bearer ${session.token}` },
+  });
   return { ...session, api };
 }
 

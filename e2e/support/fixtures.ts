@@ -13,7 +13,8 @@ export const test = baseTest.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack));
-      if (user) await page.addInitScript(storeSessionOnce, JSON.stringify({ token: user.token, account: user.account }));
+      if (user)
+        await page.addInitScript(storeSessionOnce, JSON.stringify({ token: user.token, account: user.account }));
       await page.goto(path);
       return page;
     });

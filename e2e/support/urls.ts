@@ -1,4 +1,4 @@
-import { getDevPorts } from '../../dev/ports';
+import { getDevPorts } from '../../dev/ports.mts';
 
 /** Ten above the ports of `npm run dev`, so that the tests can run beside it. */
 export const PORT_OFFSET = Number(process.env.PORT_OFFSET ?? 0) + 10;

@@ -16,7 +16,14 @@ export function Avatar({ name, index, isLarge = false }: AvatarProps) {
   const { className, color } = TONES[AVATAR_TONES[index % AVATAR_TONES.length] ?? 'neutral'];
   const [initial = ''] = name.trim();
   return (
-    <View aria-hidden className={clsx('items-center justify-center rounded-full', className, isLarge ? 'h-11 w-11' : 'h-7 w-7 border-2 border-surface')}>
+    <View
+      aria-hidden
+      className={clsx(
+        'items-center justify-center rounded-full',
+        className,
+        isLarge ? 'h-11 w-11' : 'h-7 w-7 border-2 border-surface',
+      )}
+    >
       <AppText variant={isLarge ? 'heading' : 'label'} color={color} maxFontSizeMultiplier={1.2}>
         {initial.toUpperCase()}
       </AppText>

@@ -25,7 +25,11 @@ export function Banner({ message, tone = 'info', icon, action, className }: Bann
         {message}
       </AppText>
       {action && (
-        <Tappable label={action.label} onPress={() => action.onPress()} className="min-h-11 min-w-11 items-end justify-center">
+        <Tappable
+          label={action.label}
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 items-end justify-center"
+        >
           <AppText variant="captionStrong" color={color} className="underline">
             {action.label}
           </AppText>

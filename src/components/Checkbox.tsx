@@ -16,7 +16,10 @@ export function CheckMark({ isChecked, size = 24 }: CheckMarkProps) {
   const markStyle = useAnimatedStyle(() => ({ transform: [{ scale: withSpring(isChecked ? 1 : 0, SPRING) }] }));
   return (
     <View
-      className={clsx('items-center justify-center rounded-full border-2', isChecked ? 'border-primary bg-primary' : 'border-borderStrong')}
+      className={clsx(
+        'items-center justify-center rounded-full border-2',
+        isChecked ? 'border-primary bg-primary' : 'border-borderStrong',
+      )}
       style={{ width: size, height: size }}
     >
       <Animated.View style={markStyle}>

@@ -31,7 +31,12 @@ export function Chip({ label, onPress, accessibleName = label, isSelected, isDis
       )}
     >
       {isSelected ? <Icon icon={Check} color="primary" size={16} strokeWidth={2.6} /> : leading}
-      <AppText variant="captionStrong" color={isSelected ? 'primary' : 'textPrimary'} numberOfLines={1} className="shrink">
+      <AppText
+        variant="captionStrong"
+        color={isSelected ? 'primary' : 'textPrimary'}
+        numberOfLines={1}
+        className="shrink"
+      >
         {label}
       </AppText>
       {trailing}

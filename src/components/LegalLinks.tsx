@@ -14,7 +14,13 @@ export function LegalLinks() {
   return (
     <View className="flex-row justify-center">
       {LEGAL_PAGES.map(({ label, path }) => (
-        <Tappable key={path} role="link" label={label} onPress={() => void links.openUrl(serverUrl + path)} className="min-h-11 justify-center px-3">
+        <Tappable
+          key={path}
+          role="link"
+          label={label}
+          onPress={() => void links.openUrl(serverUrl + path)}
+          className="min-h-11 justify-center px-3"
+        >
           <AppText variant="caption" color="textSecondary" className="underline">
             {label}
           </AppText>

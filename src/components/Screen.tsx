@@ -66,7 +66,10 @@ export function ScreenScrollView({ children, refresh }: { children: ReactNode; r
 export function ScreenFooter({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
-    <View className="gap-2.5 border-t border-border bg-background px-4 pt-3" style={{ paddingBottom: insets.bottom + 10 }}>
+    <View
+      className="gap-2.5 border-t border-border bg-background px-4 pt-3"
+      style={{ paddingBottom: insets.bottom + 10 }}
+    >
       {children}
     </View>
   );

@@ -32,7 +32,12 @@ export function ScreenHeader({ title, subtitle, trailing, isModal = false }: Scr
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}

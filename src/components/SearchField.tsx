@@ -29,7 +29,13 @@ export function SearchField({ label, query, onChange, autoFocus }: SearchFieldPr
       trailing={
         query !== '' && (
           <View className="-mr-3">
-            <IconButton icon={X} label="Clear search" color="textSecondary" hasBackground={false} onPress={() => onChange('')} />
+            <IconButton
+              icon={X}
+              label="Clear search"
+              color="textSecondary"
+              hasBackground={false}
+              onPress={() => onChange('')}
+            />
           </View>
         )
       }

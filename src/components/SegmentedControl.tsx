@@ -9,15 +9,30 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({ segments, selectedValue, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string>({
+  segments,
+  selectedValue,
+  onChange,
+}: SegmentedControlProps<Value>) {
   return (
     <View role="tablist" className="flex-row rounded-full bg-surfaceMuted px-1">
       {segments.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          <Tappable key={value} role="tab" label={label} aria-selected={isSelected} onPress={() => onChange(value)} className="min-h-11 flex-1 py-1">
+          <Tappable
+            key={value}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            onPress={() => onChange(value)}
+            className="min-h-11 flex-1 py-1"
+          >
             <View className={clsx('grow items-center justify-center rounded-full px-1', isSelected && 'bg-surface')}>
-              <AppText variant="captionStrong" color={isSelected ? 'textPrimary' : 'textSecondary'} className="text-center">
+              <AppText
+                variant="captionStrong"
+                color={isSelected ? 'textPrimary' : 'textSecondary'}
+                className="text-center"
+              >
                 {label}
               </AppText>
             </View>

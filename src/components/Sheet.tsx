@@ -68,8 +68,19 @@ export function Sheet({ isVisible, onClose, title, isTitleHidden = false, childr
       handleComponent={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal aria-label={title} className="px-4" style={{ paddingBottom: insets.bottom + 16 }}>
-          <Tappable label="Close" onPress={onClose} hitSlop={8} className="h-7 w-24 items-center justify-center self-center">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="px-4"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          <Tappable
+            label="Close"
+            onPress={onClose}
+            hitSlop={8}
+            className="h-7 w-24 items-center justify-center self-center"
+          >
             <View className="h-1 w-10 rounded-full bg-borderStrong opacity-50" />
           </Tappable>
           {!isTitleHidden && (

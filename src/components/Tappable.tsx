@@ -8,5 +8,7 @@ export interface TappableProps extends Omit<PressableProps, 'aria-label' | 'acce
 
 /** The base of every control: a role, an accessible name and pressed feedback. */
 export function Tappable({ label, role = 'button', className, ...pressableProps }: TappableProps) {
-  return <Pressable {...pressableProps} role={role} aria-label={label} className={clsx('active:opacity-60', className)} />;
+  return (
+    <Pressable {...pressableProps} role={role} aria-label={label} className={clsx('active:opacity-60', className)} />
+  );
 }

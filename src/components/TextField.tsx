@@ -19,7 +19,18 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   onBlur?: () => void;
 }
 
-export function TextField({ label, isLabelHidden = false, icon, trailing, error, hint, onBlur, className, style, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  isLabelHidden = false,
+  icon,
+  trailing,
+  error,
+  hint,
+  onBlur,
+  className,
+  style,
+  ...inputProps
+}: TextFieldProps) {
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet follows the keyboard only for its own input component.
@@ -29,7 +40,12 @@ export function TextField({ label, isLabelHidden = false, icon, trailing, error,
   return (
     <View className={clsx('gap-1.5', className)}>
       {!isLabelHidden && <AppText variant="captionStrong">{label}</AppText>}
-      <View className={clsx('min-h-[52px] flex-row items-center gap-2 rounded-field border bg-surface px-3.5', error ? 'border-danger' : idleBorderClassName)}>
+      <View
+        className={clsx(
+          'min-h-[52px] flex-row items-center gap-2 rounded-field border bg-surface px-3.5',
+          error ? 'border-danger' : idleBorderClassName,
+        )}
+      >
         {icon && <Icon icon={icon} color="textSecondary" size={18} />}
         <Input
           placeholderTextColor={colors.textSecondary}
@@ -42,7 +58,11 @@ export function TextField({ label, isLabelHidden = false, icon, trailing, error,
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[TEXT_STYLES.field, { flex: 1, minWidth: 0, paddingVertical: 14, paddingHorizontal: 0, color: colors.textPrimary }, style]}
+          style={[
+            TEXT_STYLES.field,
+            { flex: 1, minWidth: 0, paddingVertical: 14, paddingHorizontal: 0, color: colors.textPrimary },
+            style,
+          ]}
         />
         {trailing}
       </View>

@@ -17,7 +17,11 @@ function Toast({ message, action }: ToastProps) {
   const insets = useSafeAreaInsets();
   return (
     <View className="px-4" style={{ paddingTop: insets.top + 8 }}>
-      <View role="status" className="min-h-[52px] flex-row items-center rounded-card bg-textPrimary px-4" style={FLOATING_SHADOW}>
+      <View
+        role="status"
+        className="min-h-[52px] flex-row items-center rounded-card bg-textPrimary px-4"
+        style={FLOATING_SHADOW}
+      >
         <AppText color="background" className="flex-1 py-3">
           {message}
         </AppText>

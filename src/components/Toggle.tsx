@@ -14,7 +14,9 @@ interface ToggleProps {
 }
 
 export function Toggle({ label, isOn, onChange, isDisabled = false }: ToggleProps) {
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING) }] }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING) }],
+  }));
   return (
     <Tappable
       role="switch"

@@ -49,7 +49,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
         <Dialog isVisible={isVisible} title={request.title} onClose={() => resolveRequest(false)}>
           <AppText color="textSecondary">{request.message}</AppText>
           <View className="mt-2 gap-2">
-            <Button label={request.confirmLabel} variant={request.isDestructive ? 'danger' : 'primary'} onPress={() => resolveRequest(true)} />
+            <Button
+              label={request.confirmLabel}
+              variant={request.isDestructive ? 'danger' : 'primary'}
+              onPress={() => resolveRequest(true)}
+            />
             <Button label={request.cancelLabel ?? 'Cancel'} variant="secondary" onPress={() => resolveRequest(false)} />
           </View>
         </Dialog>

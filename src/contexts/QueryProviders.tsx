@@ -26,8 +26,12 @@ export function AccountQueryProvider({ children }: { children: ReactNode }) {
   const [persister] = useState(() => createAsyncStoragePersister({ storage, key: 'queries' }));
 
   useEffect(() => {
-    const appStateSubscription = AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
-    const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
+    const appStateSubscription = AppState.addEventListener('change', state =>
+      focusManager.setFocused(state === 'active'),
+    );
+    const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) =>
+      onlineManager.setOnline(isConnected !== false),
+    );
     return () => {
       appStateSubscription.remove();
       unsubscribeNetInfo();

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useAccount } from "../hooks/account/useAccount";
+import { useAccount } from '../hooks/account/useAccount';
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';

@@ -9,7 +9,10 @@ export function ThemedNavigationContainer({ children }: { children: ReactNode })
   const colors = useThemeColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = useMemo(
-    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background, card: colors.background, primary: colors.primary } }),
+    () => ({
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background, card: colors.background, primary: colors.primary },
+    }),
     [baseTheme, colors],
   );
   return (

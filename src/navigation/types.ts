@@ -40,7 +40,10 @@ export type SignedInParamList = {
 };
 
 export type ScreenProps<Name extends keyof SignedInParamList> = NativeStackScreenProps<SignedInParamList, Name>;
-export type SignedOutScreenProps<Name extends keyof SignedOutParamList> = NativeStackScreenProps<SignedOutParamList, Name>;
+export type SignedOutScreenProps<Name extends keyof SignedOutParamList> = NativeStackScreenProps<
+  SignedOutParamList,
+  Name
+>;
 
 declare global {
   namespace ReactNavigation {

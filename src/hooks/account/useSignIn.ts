@@ -8,5 +8,7 @@ export function useRequestSignInCode() {
 
 export function useVerifySignInCode() {
   const { startSession } = useSessionState();
-  return useMutation({ mutationFn: async (body: VerifyCodeDto) => startSession((await verifySignInCode({ body })).data) });
+  return useMutation({
+    mutationFn: async (body: VerifyCodeDto) => startSession((await verifySignInCode({ body })).data),
+  });
 }

@@ -18,7 +18,13 @@ export function CodeInput({ code, onChange, hasError }: CodeInputProps) {
         {Array.from({ length: CODE_LENGTH }, (_, index) => {
           const idleClassName = index === code.length ? 'border-2 border-primary' : 'border border-borderStrong';
           return (
-            <View key={index} className={clsx('h-16 flex-1 items-center justify-center rounded-field bg-surface', hasError ? 'border border-danger' : idleClassName)}>
+            <View
+              key={index}
+              className={clsx(
+                'h-16 flex-1 items-center justify-center rounded-field bg-surface',
+                hasError ? 'border border-danger' : idleClassName,
+              )}
+            >
               <AppText variant="title" maxFontSizeMultiplier={1.4}>
                 {code[index]}
               </AppText>

@@ -48,7 +48,13 @@ export function SignInCodeScreen({ route }: SignedOutScreenProps<'SignInCode'>) 
               {getErrorMessage(error)}
             </AppText>
           )}
-          <Button label="Send a new code" variant="link" isCompact onPress={resendCode} isLoading={codeRequest.isPending} />
+          <Button
+            label="Send a new code"
+            variant="link"
+            isCompact
+            onPress={resendCode}
+            isLoading={codeRequest.isPending}
+          />
         </View>
       </ScreenScrollView>
       <ScreenFooter>

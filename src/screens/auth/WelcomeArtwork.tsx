@@ -18,7 +18,11 @@ export function WelcomeArtwork({ height }: { height: number }) {
   return (
     <View aria-hidden className="overflow-hidden rounded-sheet bg-primaryMuted" style={{ height }}>
       {PICTURES.map(({ name, left, top, size, rotate }) => (
-        <View key={name} className="absolute" style={{ left, top, margin: (-size * scale) / 2, transform: [{ rotate }] }}>
+        <View
+          key={name}
+          className="absolute"
+          style={{ left, top, margin: (-size * scale) / 2, transform: [{ rotate }] }}
+        >
           <Illustration name={name} size={size * scale} />
         </View>
       ))}

@@ -59,7 +59,9 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
           {pendingLink?.type === 'invite' && (
             <Banner tone="primary" icon={Users} message="You’ve been invited to a household. Sign in to join it." />
           )}
-          {hasExpired && <Banner icon={Clock} message="You were signed out. Sign in again to pick up where you left off." />}
+          {hasExpired && (
+            <Banner icon={Clock} message="You were signed out. Sign in again to pick up where you left off." />
+          )}
           <TextField
             label="Email"
             icon={Mail}
