@@ -9,6 +9,7 @@ import { DATABASE_NAME, DEV_ENVIRONMENT, SMTP_PORT } from './dev-settings';
 import { DevModule } from './dev.module';
 import { DevInbox } from './mail/dev-inbox';
 import { seedDatabase } from './seed';
+import { FakeBillingStore } from './subscriptions/fake-billing-store';
 
 async function startDevServer(): Promise<void> {
   const { values: flags } = parseArgs({ options: { reset: { type: 'boolean' } } });
@@ -26,6 +27,7 @@ async function startDevServer(): Promise<void> {
 
   const services = {
     ...createExternalServices(config),
+    billingStores: { apple: new FakeBillingStore(), google: new FakeBillingStore() },
   };
   const app = await createApp(config, services, [DevModule.forRoot(inbox)]);
   // The browser preview has another origin. Phones do not enforce CORS, so production sends no such headers.

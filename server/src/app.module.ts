@@ -10,8 +10,10 @@ import { HouseholdsModule } from './households/households.module';
 import { HttpPipelineModule } from './http/http-pipeline.module';
 import { LoggingModule } from './logging/logging.module';
 import { MatchingModule } from './matching/matching.module';
+import { PagesModule } from './pages/pages.module';
 import { RecipesModule } from './recipes/recipes.module';
 import { StoresModule } from './stores/stores.module';
+import { SubscriptionsModule } from './subscriptions/subscriptions.module';
 import { UsersModule } from './users/users.module';
 
 @Module({
@@ -24,8 +26,10 @@ import { UsersModule } from './users/users.module';
     HttpPipelineModule,
     LoggingModule,
     MatchingModule,
+    PagesModule,
     RecipesModule,
     StoresModule,
+    SubscriptionsModule,
     UsersModule,
   ],
 })

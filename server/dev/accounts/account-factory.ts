@@ -4,10 +4,10 @@ import { days } from '@nestjs/throttler';
 import { DataSource } from 'typeorm';
 import { AuthService } from '../../src/auth/auth.service';
 import type { SessionDto } from '../../src/auth/dto/sign-in.dto';
-import { ChangePublisher } from '../../src/events/change-publisher';
-import { DomainEvents } from '../../src/events/domain-events';
 import { Household } from '../../src/households/entities/household.entity';
 import type { SubscriptionStatus } from '../../src/households/household.types';
+import { lockHousehold } from '../../src/households/lock-household';
+import { SubscriptionStatusService } from '../../src/subscriptions/subscription-status.service';
 import { User } from '../../src/users/entities/user.entity';
 import { UsersService } from '../../src/users/users.service';
 
@@ -28,8 +28,7 @@ export class AccountFactory {
     private readonly dataSource: DataSource,
     private readonly authService: AuthService,
     private readonly usersService: UsersService,
-    private readonly changePublisher: ChangePublisher,
-    private readonly domainEvents: DomainEvents,
+    private readonly subscriptionStatusService: SubscriptionStatusService,
   ) {}
 
   async createAccount(options: AccountOptions = {}): Promise<SessionDto> {
@@ -52,17 +51,16 @@ export class AccountFactory {
     return { token, account: await this.usersService.getAccount(account.id) };
   }
 
-  async setSubscriptionStatus(householdId: string, subscriptionStatus: SubscriptionStatus): Promise<void> {
-    await this.dataSource.transaction(async manager => {
-      await manager.update(Household, householdId, {
-        subscriptionStatus,
-        plan: subscriptionStatus === 'none' ? null : 'yearly',
-        trialEndsAt: subscriptionStatus === 'trial' ? new Date(Date.now() + days(14)) : null,
-        lapsedAt: subscriptionStatus === 'lapsed' ? new Date() : null,
+  setSubscriptionStatus(householdId: string, status: SubscriptionStatus): Promise<void> {
+    const plan = status === 'none' ? null : 'yearly';
+    const trialEndsAt = status === 'trial' ? new Date(Date.now() + days(14)) : null;
+    return this.dataSource.transaction(async manager => {
+      const household = await lockHousehold(manager, householdId);
+      await this.subscriptionStatusService.saveStatus(manager, household, {
+        subscriptionStatus: status,
+        plan,
+        trialEndsAt,
       });
-      await this.domainEvents.emit('subscriptionChanged', { manager, householdId });
-      await this.changePublisher.publish(manager, { householdId }, 'account');
-      await this.changePublisher.publish(manager, { householdId }, 'household');
     });
   }
 }

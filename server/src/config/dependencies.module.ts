@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { Mailer } from '../mail/mailer';
+import { BILLING_STORES } from '../subscriptions/billing-store';
 import type { ExternalServices } from './external-services';
 import { SERVER_CONFIG } from './inject-config.decorator';
 import type { ServerConfig } from './server-config';
@@ -10,6 +11,7 @@ export class DependenciesModule {
   static forRoot(config: ServerConfig, services: ExternalServices): DynamicModule {
     const providers = [
       { provide: SERVER_CONFIG, useValue: config },
+      { provide: BILLING_STORES, useValue: services.billingStores },
       { provide: Mailer, useValue: services.mailer },
     ];
     return { module: DependenciesModule, global: true, providers, exports: providers };

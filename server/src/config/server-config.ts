@@ -20,6 +20,18 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PUBLIC_RATE_LIMIT_PER_MINUTE: positiveInteger.default(120),
   TRUSTED_PROXIES: z.string().optional(),
   ...storeEnvironmentShape,
+  SUPPORT_EMAIL: z.email().optional(),
+  APPLE_BUNDLE_ID: z.string().default('app.punnet'),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_ISSUER_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY_FILE: z.string().optional(),
+  APPLE_ROOT_CERTIFICATE_FILE: z.string().optional(),
+  APP_STORE_URL: httpUrl.optional(),
+  ANDROID_PACKAGE_NAME: z.string().default('app.punnet'),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z.string().optional(),
+  GOOGLE_SERVICE_ACCOUNT_FILE: z.string().optional(),
+  PLAY_STORE_URL: httpUrl.optional(),
 });
 
 export type Environment = Record<string, string | undefined>;

@@ -30,9 +30,6 @@ export function toErrorResponse(error: unknown): ErrorResponse {
   if (error instanceof HttpException) {
     return { statusCode: error.getStatus(), message: error.message };
   }
-  if (error instanceof Error && getErrorCode(error).startsWith('FST_ERR_CTP') && 'statusCode' in error) {
-    return { statusCode: Number(error.statusCode), message: error.message };
-  }
   if (error instanceof QueryFailedError && getErrorCode(error).startsWith(DATA_EXCEPTION_CLASS)) {
     return {
       statusCode: HttpStatus.BAD_REQUEST,

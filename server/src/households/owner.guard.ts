@@ -1,10 +1,6 @@
-import { type CanActivate, type ExecutionContext, HttpStatus, UseGuards } from '@nestjs/common';
+import { type CanActivate, type ExecutionContext, UseGuards } from '@nestjs/common';
 import type { AuthenticatedRequest } from '../auth/authenticated-user';
-import { ApiException } from '../errors/api.exception';
-
-export function createOwnerOnlyException(): ApiException {
-  return new ApiException(HttpStatus.FORBIDDEN, 'ownerOnly', 'Only the household owner can do that.');
-}
+import { createOwnerOnlyException } from './household-exceptions';
 
 class OwnerGuard implements CanActivate {
   canActivate(context: ExecutionContext): boolean {

@@ -1,5 +1,5 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, In } from 'typeorm';
 import type { PersonRestrictions } from '../avoidance/avoidance.types';
 import { ApiException, createNotFoundException } from '../errors/api.exception';
 import { ChangePublisher } from '../events/change-publisher';
@@ -21,6 +21,15 @@ function toColumns({ displayLabel, allergies, diets, dislikes }: SavePersonDto):
     diets: [...new Set(diets)],
     dislikes: [...new Set(dislikes)],
   };
+}
+
+function mergeRestrictions(target: SavePersonDto, source: SavePersonDto): SavePersonDto {
+  return toColumns({
+    displayLabel: target.displayLabel,
+    allergies: [...target.allergies, ...source.allergies],
+    diets: [...target.diets, ...source.diets],
+    dislikes: [...target.dislikes, ...source.dislikes],
+  });
 }
 
 @Injectable()
@@ -70,7 +79,31 @@ export class PeopleService {
     });
   }
 
-  async publishPeopleChange(manager: EntityManager, householdId: string): Promise<void> {
+  /** Copies people between households. A person whose label already exists there gains the restrictions. */
+  async copyPeople(
+    manager: EntityManager,
+    personIds: readonly string[],
+    sourceHouseholdId: string,
+    householdId: string,
+  ): Promise<void> {
+    const sourcePeople = await manager.findBy(Person, { id: In(personIds), householdId: sourceHouseholdId });
+    if (sourcePeople.length === 0) {
+      return;
+    }
+    const people = await manager.findBy(Person, { householdId });
+    for (const source of sourcePeople) {
+      const namesake = people.find(person => person.displayLabel.toLowerCase() === source.displayLabel.toLowerCase());
+      if (namesake) {
+        Object.assign(namesake, mergeRestrictions(namesake, source));
+      } else {
+        people.push(manager.create(Person, { householdId, ...toColumns(source) }));
+      }
+    }
+    await manager.save(people);
+    await this.publishPeopleChange(manager, householdId);
+  }
+
+  private async publishPeopleChange(manager: EntityManager, householdId: string): Promise<void> {
     await this.domainEvents.emit('peopleChanged', { manager, householdId });
     await this.changePublisher.publish(manager, { householdId }, 'people');
   }

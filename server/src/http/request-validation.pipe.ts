@@ -33,7 +33,7 @@ export class RequestValidationPipe extends ValidationPipe {
   }
 
   override async transform(value: unknown, metadata: ArgumentMetadata): Promise<unknown> {
-    if (metadata.type === 'body' && metadata.data === undefined) {
+    if (metadata.type === 'body' && metadata.data === undefined && value !== undefined) {
       // class-validator accepts an array in place of a DTO, and class-transformer recurses without a limit.
       if (typeof value !== 'object' || value === null || Array.isArray(value)) {
         throw createValidationException('The request body must be a JSON object.');

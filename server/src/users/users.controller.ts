@@ -1,13 +1,15 @@
-import { Body, Controller, Get, Patch, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Patch, Put, Query } from '@nestjs/common';
 import type { AuthenticatedUser } from '../auth/authenticated-user';
 import { CurrentUser } from '../auth/current-user.decorator';
 import { SessionsService } from '../auth/sessions.service';
-import { AccountDto, AiConsentDto, UpdateAccountDto } from './dto/account.dto';
+import { AccountDeletionService } from './account-deletion.service';
+import { AccountDto, AiConsentDto, DeleteAccountQueryDto, UpdateAccountDto } from './dto/account.dto';
 import { UsersService } from './users.service';
 
 @Controller('me')
 export class UsersController {
   constructor(
+    private readonly accountDeletionService: AccountDeletionService,
     private readonly sessionsService: SessionsService,
     private readonly usersService: UsersService,
   ) {}
@@ -22,6 +24,12 @@ export class UsersController {
   @Patch()
   updateAccount(@CurrentUser() user: AuthenticatedUser, @Body() body: UpdateAccountDto): Promise<AccountDto> {
     return this.usersService.setDisplayName(user, body.displayName);
+  }
+
+  @Delete()
+  @HttpCode(HttpStatus.NO_CONTENT)
+  deleteAccount(@CurrentUser() user: AuthenticatedUser, @Query() query: DeleteAccountQueryDto): Promise<void> {
+    return this.accountDeletionService.deleteAccount(user.id, query.successorId);
   }
 
   @Put('ai-consent')

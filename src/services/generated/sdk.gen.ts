@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetConfigData, GetConfigResponses, GetHealthData, GetHealthResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, MatchProductsData, MatchProductsResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, UpdateAccountData, UpdateAccountResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
+import type { CreateInviteData, CreateInviteResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetConfigData, GetConfigResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, PreviewInviteData, PreviewInviteResponses, RemoveMemberData, RemoveMemberResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, RevokeInvitesData, RevokeInvitesResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -40,6 +40,8 @@ export const verifySignInCode = <ThrowOnError extends boolean = true>(options: O
 
 export const signOut = <ThrowOnError extends boolean = true>(options?: Options<SignOutData, ThrowOnError>) => (options?.client ?? client).post<SignOutResponses, unknown, ThrowOnError>({ url: '/auth/sign-out', ...options });
 
+export const deleteAccount = <ThrowOnError extends boolean = true>(options?: Options<DeleteAccountData, ThrowOnError>) => (options?.client ?? client).delete<DeleteAccountResponses, unknown, ThrowOnError>({ url: '/me', ...options });
+
 /**
  * Also extends the session, so an app that is in use stays signed in.
  */
@@ -69,6 +71,22 @@ export const setAiConsent = <ThrowOnError extends boolean = true>(options: Optio
     }
 });
 
+export const getSubscription = <ThrowOnError extends boolean = true>(options?: Options<GetSubscriptionData, ThrowOnError>) => (options?.client ?? client).get<GetSubscriptionResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/subscription',
+    ...options
+});
+
+export const submitReceipt = <ThrowOnError extends boolean = true>(options: Options<SubmitReceiptData, ThrowOnError>) => (options.client ?? client).post<SubmitReceiptResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/subscription/receipts',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
 /**
  * Responds with 503 while the database is unreachable.
  */
@@ -76,6 +94,52 @@ export const getHealth = <ThrowOnError extends boolean = true>(options?: Options
     responseType: 'json',
     url: '/health',
     ...options
+});
+
+export const getHousehold = <ThrowOnError extends boolean = true>(options?: Options<GetHouseholdData, ThrowOnError>) => (options?.client ?? client).get<GetHouseholdResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/household',
+    ...options
+});
+
+export const updateHousehold = <ThrowOnError extends boolean = true>(options: Options<UpdateHouseholdData, ThrowOnError>) => (options.client ?? client).patch<UpdateHouseholdResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/household',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const leaveHousehold = <ThrowOnError extends boolean = true>(options?: Options<LeaveHouseholdData, ThrowOnError>) => (options?.client ?? client).post<LeaveHouseholdResponses, unknown, ThrowOnError>({ url: '/household/leave', ...options });
+
+export const removeMember = <ThrowOnError extends boolean = true>(options: Options<RemoveMemberData, ThrowOnError>) => (options.client ?? client).delete<RemoveMemberResponses, unknown, ThrowOnError>({ url: '/household/members/{id}', ...options });
+
+export const revokeInvites = <ThrowOnError extends boolean = true>(options?: Options<RevokeInvitesData, ThrowOnError>) => (options?.client ?? client).delete<RevokeInvitesResponses, unknown, ThrowOnError>({ url: '/invites', ...options });
+
+export const createInvite = <ThrowOnError extends boolean = true>(options?: Options<CreateInviteData, ThrowOnError>) => (options?.client ?? client).post<CreateInviteResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/invites',
+    ...options
+});
+
+/**
+ * Fails as joining would, but changes nothing.
+ */
+export const previewInvite = <ThrowOnError extends boolean = true>(options: Options<PreviewInviteData, ThrowOnError>) => (options.client ?? client).get<PreviewInviteResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/invites/{token}',
+    ...options
+});
+
+export const joinHousehold = <ThrowOnError extends boolean = true>(options: Options<JoinHouseholdData, ThrowOnError>) => (options.client ?? client).post<JoinHouseholdResponses, unknown, ThrowOnError>({
+    url: '/invites/{token}/join',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 export const getPeople = <ThrowOnError extends boolean = true>(options?: Options<GetPeopleData, ThrowOnError>) => (options?.client ?? client).get<GetPeopleResponses, unknown, ThrowOnError>({

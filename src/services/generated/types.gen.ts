@@ -50,8 +50,83 @@ export type AiConsentDto = {
     granted: boolean;
 };
 
+export type Plan = 'monthly' | 'yearly';
+
+/**
+ * The stores whose receipts this server can verify.
+ */
+export type StoreName = 'apple' | 'google';
+
+export type SubscriptionDto = {
+    status: SubscriptionStatus;
+    plan: Plan | null;
+    /**
+     * The stores whose receipts this server can verify.
+     */
+    availableStores: Array<StoreName>;
+    /**
+     * The end of the trial or of the paid period.
+     */
+    expiresAt: string | null;
+    willRenew: boolean;
+};
+
+export type ReceiptDto = {
+    store: StoreName;
+    /**
+     * Apple's signed transaction or Google's purchase token.
+     */
+    token: string;
+};
+
 export type HealthDto = {
     status: string;
+};
+
+export type MemberDto = {
+    role: Role;
+    id: string;
+    displayName: string | null;
+};
+
+export type InviteDto = {
+    url: string;
+    expiresAt: string;
+};
+
+export type HouseholdDto = {
+    id: string;
+    name: string;
+    defaultServings: number;
+    maxMemberCount: number;
+    /**
+     * The owner is first.
+     */
+    members: Array<MemberDto>;
+    /**
+     * The open invite. Only the owner receives it.
+     */
+    invite: InviteDto | null;
+};
+
+export type UpdateHouseholdDto = {
+    name?: string;
+    defaultServings?: number;
+};
+
+export type InvitePreviewDto = {
+    householdName: string;
+    ownerName: string | null;
+    memberCount: number;
+    isAlreadyMember: boolean;
+};
+
+export type JoinHouseholdDto = {
+    displayName?: string;
+    /**
+     * People of the joiner's own household whose allergies, diets and dislikes come along.
+     */
+    personIds?: Array<string>;
 };
 
 export type Diet = 'vegetarian' | 'vegan' | 'pescatarian' | 'gluten-free' | 'dairy-free' | 'no-pork';
@@ -382,6 +457,24 @@ export type SignOutResponses = {
 
 export type SignOutResponse = SignOutResponses[keyof SignOutResponses];
 
+export type DeleteAccountData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * The member who becomes the owner. Required of an owner who has members.
+         */
+        successorId?: string;
+    };
+    url: '/me';
+};
+
+export type DeleteAccountResponses = {
+    204: void;
+};
+
+export type DeleteAccountResponse = DeleteAccountResponses[keyof DeleteAccountResponses];
+
 export type GetAccountData = {
     body?: never;
     path?: never;
@@ -421,6 +514,32 @@ export type SetAiConsentResponses = {
 
 export type SetAiConsentResponse = SetAiConsentResponses[keyof SetAiConsentResponses];
 
+export type GetSubscriptionData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/subscription';
+};
+
+export type GetSubscriptionResponses = {
+    200: SubscriptionDto;
+};
+
+export type GetSubscriptionResponse = GetSubscriptionResponses[keyof GetSubscriptionResponses];
+
+export type SubmitReceiptData = {
+    body: ReceiptDto;
+    path?: never;
+    query?: never;
+    url: '/subscription/receipts';
+};
+
+export type SubmitReceiptResponses = {
+    200: SubscriptionDto;
+};
+
+export type SubmitReceiptResponse = SubmitReceiptResponses[keyof SubmitReceiptResponses];
+
 export type GetHealthData = {
     body?: never;
     path?: never;
@@ -433,6 +552,116 @@ export type GetHealthResponses = {
 };
 
 export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
+
+export type GetHouseholdData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/household';
+};
+
+export type GetHouseholdResponses = {
+    200: HouseholdDto;
+};
+
+export type GetHouseholdResponse = GetHouseholdResponses[keyof GetHouseholdResponses];
+
+export type UpdateHouseholdData = {
+    body: UpdateHouseholdDto;
+    path?: never;
+    query?: never;
+    url: '/household';
+};
+
+export type UpdateHouseholdResponses = {
+    200: HouseholdDto;
+};
+
+export type UpdateHouseholdResponse = UpdateHouseholdResponses[keyof UpdateHouseholdResponses];
+
+export type LeaveHouseholdData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/household/leave';
+};
+
+export type LeaveHouseholdResponses = {
+    204: void;
+};
+
+export type LeaveHouseholdResponse = LeaveHouseholdResponses[keyof LeaveHouseholdResponses];
+
+export type RemoveMemberData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/household/members/{id}';
+};
+
+export type RemoveMemberResponses = {
+    204: void;
+};
+
+export type RemoveMemberResponse = RemoveMemberResponses[keyof RemoveMemberResponses];
+
+export type RevokeInvitesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/invites';
+};
+
+export type RevokeInvitesResponses = {
+    204: void;
+};
+
+export type RevokeInvitesResponse = RevokeInvitesResponses[keyof RevokeInvitesResponses];
+
+export type CreateInviteData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/invites';
+};
+
+export type CreateInviteResponses = {
+    201: InviteDto;
+};
+
+export type CreateInviteResponse = CreateInviteResponses[keyof CreateInviteResponses];
+
+export type PreviewInviteData = {
+    body?: never;
+    path: {
+        token: string;
+    };
+    query?: never;
+    url: '/invites/{token}';
+};
+
+export type PreviewInviteResponses = {
+    200: InvitePreviewDto;
+};
+
+export type PreviewInviteResponse = PreviewInviteResponses[keyof PreviewInviteResponses];
+
+export type JoinHouseholdData = {
+    body: JoinHouseholdDto;
+    path: {
+        token: string;
+    };
+    query?: never;
+    url: '/invites/{token}/join';
+};
+
+export type JoinHouseholdResponses = {
+    204: void;
+};
+
+export type JoinHouseholdResponse = JoinHouseholdResponses[keyof JoinHouseholdResponses];
 
 export type GetPeopleData = {
     body?: never;

@@ -1,13 +1,13 @@
 import { ApiProperty } from '@nestjs/swagger';
 import { ArrayMaxSize, IsArray, IsIn, Length } from 'class-validator';
 import { DIETS } from '../../avoidance/avoidance.types';
+import { IsDisplayName } from '../../http/display-name.decorator';
 import { NormalizeText } from '../../http/normalize-text.decorator';
 
 const MAX_ENTRY_COUNT = 50;
 
 export class SavePersonDto {
-  @NormalizeText()
-  @Length(1, 40, { message: 'Enter a name of up to 40 characters.' })
+  @IsDisplayName()
   displayLabel!: string;
 
   /** Allergen ids, such as `tree-nuts`, or free text. */

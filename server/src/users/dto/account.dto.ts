@@ -1,7 +1,7 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { IsBoolean, Length } from 'class-validator';
+import { IsBoolean, IsOptional, IsUUID } from 'class-validator';
 import { type Role, ROLES, SUBSCRIPTION_STATUSES, type SubscriptionStatus } from '../../households/household.types';
-import { NormalizeText } from '../../http/normalize-text.decorator';
+import { IsDisplayName } from '../../http/display-name.decorator';
 
 export class AccountDto {
   id!: string;
@@ -27,12 +27,18 @@ export class AccountDto {
 }
 
 export class UpdateAccountDto {
-  @NormalizeText()
-  @Length(1, 40, { message: 'Enter a name of up to 40 characters.' })
+  @IsDisplayName()
   displayName!: string;
 }
 
 export class AiConsentDto {
   @IsBoolean()
   granted!: boolean;
+}
+
+export class DeleteAccountQueryDto {
+  /** The member who becomes the owner. Required of an owner who has members. */
+  @IsOptional()
+  @IsUUID()
+  successorId?: string;
 }
