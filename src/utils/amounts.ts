@@ -1,0 +1,49 @@
+import pluralize from 'pluralize';
+
+export interface Amount {
+  quantity: number;
+  unit: string | null;
+}
+
+const DECIMAL_UNITS = ['g', 'mg', 'kg', 'ml', 'cl', 'dl', 'l'];
+const UNIT_SYMBOLS = [...DECIMAL_UNITS, 'oz', 'fl oz', 'lb', 'tsp', 'tbsp', 'dozen'];
+const FRACTION_TOLERANCE = 0.011;
+const FRACTIONS: [value: number, glyph: string][] = [
+  [1 / 8, '⅛'],
+  [1 / 4, '¼'],
+  [1 / 3, '⅓'],
+  [3 / 8, '⅜'],
+  [1 / 2, '½'],
+  [5 / 8, '⅝'],
+  [2 / 3, '⅔'],
+  [3 / 4, '¾'],
+  [7 / 8, '⅞'],
+];
+
+/** Metric amounts are decimal. Cups, spoons and counts use kitchen fractions where one fits. */
+export function formatQuantity({ quantity, unit }: Amount): string {
+  const whole = Math.floor(quantity);
+  const fraction = FRACTIONS.find(([value]) => Math.abs(quantity - whole - value) < FRACTION_TOLERANCE);
+  if (fraction && !DECIMAL_UNITS.includes(unit ?? '')) return `${whole || ''}${fraction[1]}`;
+  return String(Number(quantity.toFixed(2)) || Number(quantity.toPrecision(1)));
+}
+
+export function formatUnit({ quantity, unit }: Amount): string {
+  if (unit === null) return '';
+  if (unit === 'l') return 'L';
+  return quantity > 1 && !UNIT_SYMBOLS.includes(unit) ? pluralize(unit) : unit;
+}
+
+/** Returns "6", "750 g" or "1½ cups". */
+export function formatAmount(amount: Amount): string {
+  return `${formatQuantity(amount)} ${formatUnit(amount)}`.trim();
+}
+
+export function formatAmounts(amounts: Amount[]): string {
+  return amounts.map(formatAmount).join(' + ');
+}
+
+/** Returns "750 g beef mince", as a person would write it on a list. */
+export function formatItemLabel(name: string, amounts: Amount[]): string {
+  return `${formatAmounts(amounts)} ${name}`.trim();
+}
