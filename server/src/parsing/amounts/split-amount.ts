@@ -34,7 +34,7 @@ function splitLeadingAmount(tokens: readonly Token[]): AmountSplit | null {
 }
 
 /** Combines the two amounts of "2 milk 2 l" or "500 g mince x2". */
-function combineAmounts(leading: AmountMatch, trailing: AmountMatch): AmountMatch {
+export function combineAmounts(leading: AmountMatch, trailing: AmountMatch): AmountMatch {
   if (leading.unit && trailing.unit) return { ...leading, size: `${trailing.quantity} ${trailing.unit}` };
   return { ...leading, quantity: leading.quantity * trailing.quantity, unit: leading.unit ?? trailing.unit };
 }

@@ -1,0 +1,106 @@
+import { getMergeKey } from '../../../foods/attributes';
+import { isKindOf } from '../../../foods/lexicon';
+import { getCanonicalWord } from '../../../foods/text';
+import { isAdjective } from '../../adjectives';
+import { joinTokens, tokenize } from '../../tokens';
+import type { NameSpan } from '../spans/span.types';
+import type { Entry } from './entry.types';
+
+/** A correction refers to something recent, and the bound keeps the stage linear. */
+const MAX_LOOKBACK_COUNT = 30;
+
+function isSameName(left: NameSpan, right: NameSpan): boolean {
+  return left.food === right.food && getMergeKey(joinTokens(left.tokens)) === getMergeKey(joinTokens(right.tokens));
+}
+
+function isRelatedName(left: NameSpan, right: NameSpan): boolean {
+  const [leftWord, rightWord] = [left, right].map(({ tokens }) => getCanonicalWord(tokens.at(-1)?.word ?? ''));
+  const isSameKind = left.food && right.food && (isKindOf(left.food.id, right.food.id) || isKindOf(right.food.id, left.food.id));
+  return Boolean(isSameKind) || leftWord === rightWord;
+}
+
+function findEntryIndex(entries: readonly Entry[], name: NameSpan | undefined, isMatch: typeof isSameName): number {
+  const start = Math.max(0, entries.length - MAX_LOOKBACK_COUNT);
+  const offset = entries.slice(start).findLastIndex(entry => name && entry.name && isMatch(entry.name, name));
+  return offset === -1 ? -1 : start + offset;
+}
+
+/** "White bread, I mean brown" replaces only the adjective. */
+function correctName(previousName: NameSpan | undefined, name: NameSpan | undefined): NameSpan | undefined {
+  if (!name || !previousName?.food || !name.tokens.every(({ word }) => isAdjective(word))) return name ?? previousName;
+  const nounTokens = previousName.tokens.filter(({ word }) => !isAdjective(word));
+  return { ...previousName, tokens: tokenize(`${joinTokens(name.tokens)} ${joinTokens(nounTokens)}`) };
+}
+
+/** Returns `target` with the parts that `correction` restates. */
+function correctEntry(target: Entry, correction: Entry): Entry {
+  const isNumberOnly = !correction.name && !correction.meals && correction.amount?.unit === null;
+  const quantity = correction.amount?.quantity ?? 0;
+  if (isNumberOnly && target.servings) return { ...target, servings: { ...target.servings, servings: Math.ceil(quantity) } };
+  if (isNumberOnly && target.meals) return { ...target, meals: { ...target.meals, count: Math.ceil(quantity) } };
+  const keepsUnit = !correction.name || !target.name;
+  const amount = correction.amount && { ...correction.amount, unit: correction.amount.unit ?? (keepsUnit ? (target.amount?.unit ?? null) : null) };
+  return {
+    ...target,
+    name: correction.meals ? undefined : correctName(target.name, correction.name),
+    meals: correction.name ? undefined : (correction.meals ?? target.meals),
+    amount: correction.meals ? undefined : (amount ?? target.amount),
+    servings: correction.servings ?? target.servings,
+    cue: correction.cue ?? target.cue,
+    notes: [...target.notes, ...correction.notes],
+  };
+}
+
+function isDishEntry({ name, servings, cue }: Entry): boolean {
+  return name !== undefined && (servings !== undefined || cue === 'cook' || (name.isDish && !name.food));
+}
+
+/** "Burgers for four, no onions" varies the dish. */
+function isDishVariation(previousEntry: Entry, { name, amount, correctionWord }: Entry): boolean {
+  return isDishEntry(previousEntry) && correctionWord === 'no' && name?.isDish === false && !amount;
+}
+
+function omitIngredient(dishEntry: Entry, { name, servings }: Entry): Entry {
+  const tokens = tokenize(`${joinTokens(dishEntry.name?.tokens ?? [])} without ${joinTokens(name?.tokens ?? [])}`);
+  return { ...dishEntry, name: dishEntry.name && { ...dishEntry.name, tokens }, servings: servings ?? dishEntry.servings };
+}
+
+function applyReplacement(entries: Entry[], entry: Entry): void {
+  if (!entry.name && !entry.meals && !entry.amount && !entry.servings) return;
+  const sameIndex = findEntryIndex(entries, entry.name, isSameName);
+  if (sameIndex !== -1 && !entry.amount && !entry.servings && entry.correctionWord === 'no') {
+    entries.splice(sameIndex, 1);
+    return;
+  }
+  const relatedIndex = sameIndex === -1 ? findEntryIndex(entries, entry.name, isRelatedName) : sameIndex;
+  const index = relatedIndex === -1 ? entries.length - 1 : relatedIndex;
+  const target = entries[index];
+  if (!target) entries.push(entry);
+  else entries[index] = isDishVariation(target, entry) ? omitIngredient(target, entry) : correctEntry(target, entry);
+}
+
+function applyRemoval(entries: Entry[], entry: Entry): void {
+  const sameIndex = findEntryIndex(entries, entry.name, isSameName);
+  const index = sameIndex === -1 && entry.correction === 'remove' ? findEntryIndex(entries, entry.name, isRelatedName) : sameIndex;
+  const previousEntry = entries.at(-1);
+  if (index !== -1) entries.splice(index, 1);
+  else if (entry.correction === 'contrast' && entry.name && previousEntry) {
+    entries[entries.length - 1] = { ...previousEntry, notes: [...previousEntry.notes, `not ${joinTokens(entry.name.tokens)}`] };
+  }
+}
+
+/** Applies the self-corrections among the entries of one line, in the order in which they were said. */
+export function applyCorrections(lineEntries: readonly Entry[]): Entry[] {
+  const entries: Entry[] = [];
+  for (const entry of lineEntries) {
+    const hasSubject = entry.name !== undefined || entry.meals !== undefined;
+    const restatesNumber = !hasSubject && (entry.amount !== undefined || entry.servings !== undefined);
+    if (entry.correction === 'replace' || (entry.correction === 'retract' && restatesNumber)) applyReplacement(entries, entry);
+    else if (entry.correction === 'remove' || entry.correction === 'contrast') applyRemoval(entries, entry);
+    else {
+      if (entry.correction) entries.splice(entry.correction === 'reset' ? 0 : -1);
+      if (!entry.correction || hasSubject) entries.push(entry);
+    }
+  }
+  return entries;
+}

@@ -1,0 +1,66 @@
+import { findAttributeMentions } from '../../../foods/attributes';
+import { tokenizeWords } from '../../../foods/text';
+import { isAdjective } from '../../adjectives';
+import { combineAmounts } from '../../amounts/split-amount';
+import { skipPreparation } from '../../ingredients/preparation-words';
+import { joinTokens } from '../../tokens';
+import { findDiet } from '../spans/read-meals';
+import { createWordSpan } from '../spans/read-name';
+import type { NameSpan } from '../spans/span.types';
+import type { Entry } from './entry.types';
+
+/** Tells whether `name` only describes something: "ripe", "gluten free", "finely chopped". */
+function isDescription({ tokens, food, isDish }: NameSpan): boolean {
+  const words = tokenizeWords(joinTokens(tokens));
+  const [attribute] = findAttributeMentions(words);
+  const isAttribute = attribute?.start === 0 && attribute.end === words.length;
+  const isPreparation = skipPreparation(tokens, 0) === tokens.length;
+  return isAttribute || (!food && !isDish && (isPreparation || tokens.every(({ word }) => isAdjective(word))));
+}
+
+function addNote(entry: Entry, note: string): Entry {
+  return { ...entry, notes: [...entry.notes, note] };
+}
+
+function mergeFragment(entry: Entry, { amount, servings, notes, cue }: Entry): Entry {
+  return {
+    ...entry,
+    amount: entry.amount && amount ? combineAmounts(entry.amount, amount) : (amount ?? entry.amount),
+    servings: entry.servings ?? servings,
+    notes: [...entry.notes, ...notes],
+    // A verb with nothing after it ("milk, I'm cooking") says nothing about the entry before it.
+    cue: entry.cue ?? (cue === 'mealtime' ? cue : undefined),
+  };
+}
+
+/** Applies "all vegetarian" or "two of them vegan" to a meal request. */
+function applyDiet(mealsEntry: Entry, { name, includedCount, amount }: Entry): Entry[] | null {
+  const { meals } = mealsEntry;
+  const diet = name && (isDescription(name) || name.tokens.length === 1) ? findDiet(name.tokens) : null;
+  if (!meals || !diet) return null;
+  const count = Math.min(includedCount ?? Math.ceil(amount?.quantity ?? meals.count), meals.count);
+  return [{ ...meals, count: meals.count - count }, { ...meals, count, diet }].map(part => ({ ...mealsEntry, meals: part }));
+}
+
+/** Returns what replaces `previousEntry` when `entry` only adds to it, else null. */
+function attachEntry(previousEntry: Entry, entry: Entry): Entry[] | null {
+  const { name, meals, amount, isAlternative } = entry;
+  if (meals || (!previousEntry.name && !previousEntry.meals)) return null;
+  if (!name) return [mergeFragment(previousEntry, entry)];
+  if (previousEntry.meals) return applyDiet(previousEntry, entry);
+  if (isAlternative && !amount) return [mergeFragment(addNote(previousEntry, `or ${joinTokens(name.tokens)}`), entry)];
+  return isDescription(name) ? [mergeFragment(addNote(previousEntry, joinTokens(name.tokens)), entry)] : null;
+}
+
+/** Attaches amounts, servings and descriptions that stand alone ("eggs, 12", "bananas, ripe") to the entry before them. */
+export function attachFragments(entries: readonly Entry[]): Entry[] {
+  const attachedEntries: Entry[] = [];
+  for (const entry of entries) {
+    const previousEntry = attachedEntries.at(-1);
+    const replacement = previousEntry && attachEntry(previousEntry, entry);
+    if (replacement) attachedEntries.splice(-1, 1, ...replacement);
+    else if (entry.name || entry.meals || !entry.amountTokens) attachedEntries.push(entry);
+    else attachedEntries.push({ notes: entry.notes, name: createWordSpan(entry.amountTokens) });
+  }
+  return attachedEntries;
+}

@@ -1,0 +1,66 @@
+import { isAdjective } from '../../adjectives';
+import { readAmount } from '../../amounts/read-amount';
+import { createWordSet, skipPhrase } from '../../phrases';
+import { getWord, type Token } from '../../tokens';
+import { NOTE_PHRASES } from '../vocabulary/names';
+import type { NameIndex } from './find-names';
+import { readMarker } from './read-marker';
+import { readServings } from './read-servings';
+import type { Span } from './span.types';
+
+const PURPOSE_PREPOSITIONS = createWordSet('for from at');
+const DETERMINERS = createWordSet('the my our a an his her');
+const KIND_NOUNS = createWordSet('one ones kind type sort brand');
+const CURRENCY_SIGNS = createWordSet('$ £ €');
+const MAX_BRACKET_LENGTH = 60;
+
+function findBracketEnd(tokens: readonly Token[], index: number): number {
+  if (!['(', '['].includes(getWord(tokens, index))) return index;
+  const content = tokens.slice(index + 1, index + MAX_BRACKET_LENGTH);
+  const length = content.findIndex(({ text }) => text === ')' || text === ']');
+  const amountEnd = readAmount(content, getWord(content, 0) === 'x' ? 1 : 0)?.end;
+  const isAmountOrServings = amountEnd === length || readServings(content, 0)?.tokens.length === length;
+  return length < 1 || isAmountOrServings ? index : index + length + 2;
+}
+
+/** Finds the end of "for the cake", "for Sam's party" or "from Aldi". */
+function findPurposeEnd(tokens: readonly Token[], index: number, names: NameIndex): number {
+  if (!PURPOSE_PREPOSITIONS.has(getWord(tokens, index))) return index;
+  const start = DETERMINERS.has(getWord(tokens, index + 1)) ? index + 2 : index + 1;
+  let end = start;
+  while (tokens[end]?.kind === 'word' && !readMarker(tokens, end) && !readAmount(tokens, end)) {
+    const name = names.dishes.get(end)?.span ?? names.foods.get(end);
+    const previousToken = tokens[end - 1];
+    const followsModifier = end === start || isAdjective(previousToken?.word ?? '') || /['’]s$/.test(previousToken?.text ?? '');
+    if (name) return followsModifier ? end + name.tokens.length : end;
+    end++;
+  }
+  return end > start ? end : index;
+}
+
+/** Finds the end of "the blue one". */
+function findKindEnd(tokens: readonly Token[], index: number): number {
+  if (getWord(tokens, index) !== 'the') return index;
+  const offset = tokens.slice(index + 2, index + 5).findIndex(({ word }) => KIND_NOUNS.has(word));
+  return offset === -1 || !isAdjective(getWord(tokens, index + 1)) ? index : index + offset + 3;
+}
+
+function findPriceEnd(tokens: readonly Token[], index: number): number {
+  return CURRENCY_SIGNS.has(getWord(tokens, index)) && tokens[index + 1]?.kind === 'number' ? index + 2 : index;
+}
+
+/** Reads a remark about the previous item: brackets, a purpose, a price or a condition. */
+export function readNote(tokens: readonly Token[], index: number, names: NameIndex, previousSpans: readonly Span[]): Span | null {
+  const recentKinds = previousSpans.slice(-3).map(({ kind }) => kind);
+  if (!recentKinds.includes('name')) return null;
+  // In "swap the rice for couscous" the word after "for" is the new item.
+  const canHavePurpose = recentKinds.at(-1) === 'name' && !recentKinds.includes('remove');
+  const end = Math.max(
+    findBracketEnd(tokens, index),
+    canHavePurpose ? findPurposeEnd(tokens, index, names) : index,
+    findKindEnd(tokens, index),
+    findPriceEnd(tokens, index),
+    skipPhrase(tokens, index, NOTE_PHRASES),
+  );
+  return end > index ? { kind: 'note', tokens: tokens.slice(index, end) } : null;
+}

@@ -1,0 +1,67 @@
+import { createWordSet } from '../phrases';
+import { tokenize } from '../tokens';
+import { replaceEmoji } from './replace-emoji';
+
+const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u2028\u2029]/;
+const BULLET_PATTERN = /^(?:[-–—*+>•·◦▪▫‣⁃●○■□☐☑☒✓✔✅⬜◻→]\uFE0F?\s*|o\s+|\[[ xX✓]?\]\s*|\( ?\)\s*)+/u;
+const NUMBERING_PATTERN = /^(?:\(?\d{1,3}\)|\d{1,3}\.(?!\d)|[a-z]\))\s*/i;
+const INLINE_NUMBERING_PATTERN = /\s\d{1,3}[.)]\s/g;
+const CHAT_PREFIX_PATTERN = /^\[[\d/.,: apm]{4,30}\] [^:]{1,30}:/i;
+const MARKDOWN_HEADING_PATTERN = /^#{1,6}\s*\p{L}/u;
+const EMPHASIS_PATTERN = /^(?:\*\*|__|==|--).*(?:\*\*|__|==|--)$/;
+
+/** Aisle names that nobody buys, and those that can also be an item. */
+const AISLE_WORDS = createWordSet(`produce dairy bakery deli pantry freezer fridge frozen chilled household toiletries cleaning
+  groceries grocery shopping list misc miscellaneous other others staples essentials aisle section supplies goods ingredients
+  butcher greengrocer cupboard extras todo and`);
+const CATEGORY_WORDS = createWordSet(`fruit fruits veg veggies vegetables meat meats fish seafood poultry drinks beverages snacks
+  baking condiments spices herbs canned tinned tins dry fresh baby pet pets health beauty eggs bread breakfast lunch dinner
+  meals dinners food foods items stuff store weekly my`);
+
+interface Line {
+  text: string;
+  hasMarker: boolean;
+  isEmphasized: boolean;
+}
+
+function readLine(source: string): Line {
+  const trimmedSource = source.trim().replace(CHAT_PREFIX_PATTERN, '').trim();
+  const isEmphasized = EMPHASIS_PATTERN.test(trimmedSource);
+  const unbulletedText = trimmedSource.replace(BULLET_PATTERN, '');
+  const unnumberedText = unbulletedText.replace(NUMBERING_PATTERN, '');
+  const text = unnumberedText === unbulletedText ? unbulletedText : unnumberedText.replace(INLINE_NUMBERING_PATTERN, ', ');
+  return { text: replaceEmoji(text), hasMarker: text !== trimmedSource && !isEmphasized, isEmphasized };
+}
+
+function listWords(text: string): string[] {
+  return tokenize(text).flatMap(({ kind, word }) => (kind === 'symbol' ? [] : [word]));
+}
+
+function isCategoryName(words: readonly string[]): boolean {
+  return words.every(word => AISLE_WORDS.has(word) || CATEGORY_WORDS.has(word));
+}
+
+function isHeading(line: Line, nextLine: Line | undefined): boolean {
+  if (!nextLine) return false;
+  if (MARKDOWN_HEADING_PATTERN.test(line.text) || /^[^\d,]{1,40}:[*_]*$/.test(line.text)) return !/\bfor\b/i.test(line.text);
+  const words = listWords(line.text);
+  const isUpperCase = (text: string) => text === text.toUpperCase();
+  const isSetApart = line.isEmphasized || nextLine.hasMarker || (isUpperCase(line.text) && !isUpperCase(nextLine.text));
+  return !line.hasMarker && (words.every(word => AISLE_WORDS.has(word)) || (isSetApart && isCategoryName(words)));
+}
+
+/** Removes the label of "Dairy: milk, cheese". In "eggs: 12" the word before the colon is the item. */
+function removeInlineHeading(text: string): string {
+  const [, label = '', content = ''] = /^([^:]{1,40}):(.*)$/.exec(text) ?? [];
+  const hasItems = listWords(content).length > 2 || /^\s*\p{L}{3}/u.test(content);
+  return hasItems && isCategoryName(listWords(label)) ? content : text;
+}
+
+/** Splits `text` into its lines, without headings, bullets, check boxes, numbering or emoji. */
+export function splitLines(text: string): string[] {
+  const lines = text
+    .split(LINE_BREAK_PATTERN)
+    .map(readLine)
+    .filter(line => line.text !== '');
+  return lines.filter((line, index) => !isHeading(line, lines[index + 1])).map(line => removeInlineHeading(line.text));
+}

@@ -1,0 +1,40 @@
+import { indexPhrases, type PhraseIndex } from '../../phrases';
+import type { MarkerKind } from '../spans/span.types';
+import { FILLER_PHRASES, HESITATION_PHRASES, SHOPPING_VERB_PHRASES } from './fillers';
+
+const DAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday';
+const SUBJECTS = 'im|were|i am|we are|ill be|well be|am|be';
+
+/** The phrases of each marker kind. The longest phrase wins, and of equally long ones the first in this table. */
+export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] = [
+  ['hesitation', HESITATION_PHRASES],
+  ['and', indexPhrases('and, &, n')],
+  ['or', indexPhrases('or')],
+  ['separator', indexPhrases(`plus, also, then, but, comma, full stop, new line, next item, (along|together) with, as well as,
+    in addition (to|), additionally, followed by, (and|oh) actually, actually (also|add|and), not to mention`)],
+  ['link', indexPhrases('with, without, w /, w / o, in, of, minus, (but|with) no, hold the')],
+  ['reset', indexPhrases(`start (over|again), (scratch|cancel|forget|delete|scrap|clear) (everything|all that|all of that|it all|that all)`)],
+  ['retract', indexPhrases(`never mind (that|), nevermind, nvm, (scratch|cancel|forget|delete|remove|scrap|strike|ignore|undo|skip|drop)
+    (that|it|those|them|that one|the last one|that last one), (dont|do not) (bother|worry), (dont|do not) (need|want) (that|it|those|them),
+    (no|wait|actually) (we|i) (already|still|) (have|got) (that|it|those|them), (weve|ive) (already|) got (that|it|those|them),
+    (we|i) (already|still) (have|got) (that|it|those|them), take (that|it) (back|off), (no|actually) not (that|those)`)],
+  ['replace', indexPhrases(`no, nope, nah, wait, sorry, oops, whoops, actually, i mean, i meant, (or|) rather, correction, hang on, hold on,
+    make (that|it|those), (change|switch) (that|it|those) to, make the, on second (thought|thoughts), or (maybe|even) make (it|that)`)],
+  ['remove', indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross off,
+    leave (out|off), get rid of, (dont|do not|no longer|wont) (need|want), (dont|do not) (get|buy|add), (dont|do not) bother with,
+    no need (for|to get|to buy), (we|i) (already|still) (have|got), (weve|ive) (already|still) got, already (have|got|bought),
+    (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (no|wait|actually|sorry) (we|i) (do|) (have|got),
+    (no|wait|actually|sorry) (weve|ive) got, (change|swap|replace|switch) the, (no|wait|actually|sorry) not, actually no more`)],
+  ['contrast', indexPhrases('not, instead of, rather than, in place of, but not')],
+  ['cook', indexPhrases(`make, making, cook, bake, prepare, preparing, whip up, rustle up, having, doing, (lets|ill|well|to) do, lets have,
+    (${SUBJECTS}) (cooking|baking|roasting|grilling|serving), (cooking|baking) (a|an|some), recipe (for|), homemade, home made,
+    (ingredients|stuff|things|everything|fixings|supplies|makings|bits) (i need|we need|needed|) for, (what|whatever) (i|we) need for,
+    ingredients, fixings, from scratch, a batch of`)],
+  ['mealtime', indexPhrases(`for (dinner|tea|supper|lunch|breakfast|brunch|dessert|pudding), (${DAYS}|tomorrow) (night|evening|morning|),
+    (${DAYS}) (dinner|lunch), tonight, today, (this|next|the) (week|weekend|evening|morning|afternoon), mon, tue, tues, thu, thur, thurs,
+    fri, night`)],
+  ['include', indexPhrases(`including, starting with, such as, (one|two|three|four) of (them|which) (should|must|can|to|will|) (be|being|is|are|),
+    one (should be|being|is|night), make one (of them|)`)],
+  ['shop', SHOPPING_VERB_PHRASES],
+  ['filler', FILLER_PHRASES],
+];
