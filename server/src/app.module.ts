@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { AiModule } from './ai/ai.module';
 import { AuthModule } from './auth/auth.module';
 import { DependenciesModule } from './config/dependencies.module';
 import type { ExternalServices } from './config/external-services';
@@ -19,6 +20,7 @@ import { UsersModule } from './users/users.module';
 @Module({
   imports: [
     // One module a line, in alphabetical order.
+    AiModule,
     AuthModule,
     EventsModule,
     HealthModule,

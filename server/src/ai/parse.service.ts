@@ -30,7 +30,11 @@ function assertTextLength(text: string): void {
 
 function assertDishCount({ dishes, meals }: ParsedRequest): void {
   if (meals.reduce((total, { count }) => total + count, dishes.length) > MAX_DISH_COUNT) {
-    throw new ApiException(HttpStatus.BAD_REQUEST, 'tooManyDishes', `Ask for up to ${MAX_DISH_COUNT} dishes at a time.`);
+    throw new ApiException(
+      HttpStatus.BAD_REQUEST,
+      'tooManyDishes',
+      `Ask for up to ${MAX_DISH_COUNT} dishes at a time.`,
+    );
   }
 }
 
@@ -54,7 +58,10 @@ export class ParseService {
     return result;
   }
 
-  async replaceDish(user: AuthenticatedUser, { mealType, diet, servings, excludedNames }: ReplaceDishDto): Promise<ParsedDishDto> {
+  async replaceDish(
+    user: AuthenticatedUser,
+    { mealType, diet, servings, excludedNames }: ReplaceDishDto,
+  ): Promise<ParsedDishDto> {
     const meals = { count: 1, mealType, diet: diet ?? null, keywords: [], servings };
     const [dish] = proposeMeals(meals, excludedNames, await this.loadContext(user));
     if (!dish) throw createNotFoundException("We're out of other ideas that suit your household.");
@@ -62,7 +69,11 @@ export class ParseService {
   }
 
   async reviewDish(user: AuthenticatedUser, { targetServings, ...recipe }: ReviewDishDto): Promise<ParsedDishDto> {
-    return describeRecipe({ ...recipe, steps: [] }, targetServings, await this.peopleService.getRestrictions(user.householdId));
+    return describeRecipe(
+      { ...recipe, steps: [] },
+      targetServings,
+      await this.peopleService.getRestrictions(user.householdId),
+    );
   }
 
   private async loadContext(user: AuthenticatedUser): Promise<HouseholdContext> {

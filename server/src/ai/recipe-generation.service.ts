@@ -60,16 +60,21 @@ export class RecipeGenerationService {
     text: string,
     originalIngredients: readonly RecipeIngredient[] = [],
   ): Promise<RecipeContent | null> {
-    const completion = await this.languageModel?.complete({ instructions, text, schema: recipeSchema }).catch((error: Error) => {
-      // The message of a parse error can quote the response, which may hold list text.
-      this.logger.warn(`The language model request failed with ${error.name}`);
-    });
+    const completion = await this.languageModel
+      ?.complete({ instructions, text, schema: recipeSchema })
+      .catch((error: Error) => {
+        // The message of a parse error can quote the response, which may hold list text.
+        this.logger.warn(`The language model request failed with ${error.name}`);
+      });
     if (!completion) return null;
 
     await this.aiUsageService.recordTokens(userId, completion);
     const { output } = completion;
     if (!output?.ingredients.length) return null;
     const originalsByLine = new Map(originalIngredients.map(ingredient => [formatIngredient(ingredient), ingredient]));
-    return { ...output, ingredients: output.ingredients.map(line => originalsByLine.get(line) ?? parseIngredientLine(line)) };
+    return {
+      ...output,
+      ingredients: output.ingredients.map(line => originalsByLine.get(line) ?? parseIngredientLine(line)),
+    };
   }
 }

@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { LanguageModel } from '../ai/language-model/language-model';
 import { Mailer } from '../mail/mailer';
 import { BILLING_STORES } from '../subscriptions/billing-store';
 import type { ExternalServices } from './external-services';
@@ -13,6 +14,7 @@ export class DependenciesModule {
       { provide: SERVER_CONFIG, useValue: config },
       { provide: BILLING_STORES, useValue: services.billingStores },
       { provide: Mailer, useValue: services.mailer },
+      { provide: LanguageModel, useValue: services.languageModel },
     ];
     return { module: DependenciesModule, global: true, providers, exports: providers };
   }

@@ -13,7 +13,9 @@ const MAX_OUTPUT_TOKENS = 2048;
 
 const tokenCountSchema = z.int().min(0).catch(0);
 const responseSchema = z.object({
-  choices: z.array(z.object({ message: z.object({ content: z.string().nullish() }), finish_reason: z.string().nullish() })),
+  choices: z.array(
+    z.object({ message: z.object({ content: z.string().nullish() }), finish_reason: z.string().nullish() }),
+  ),
   usage: z.object({ prompt_tokens: tokenCountSchema, completion_tokens: tokenCountSchema }).nullish(),
 });
 
@@ -45,7 +47,10 @@ export class ChatCompletionsModel extends LanguageModel {
       throw new Error(`The chat-completions server returned status ${response.status}`);
     }
 
-    const { choices: [choice], usage } = responseSchema.parse(await response.json());
+    const {
+      choices: [choice],
+      usage,
+    } = responseSchema.parse(await response.json());
     const content = choice?.finish_reason === 'length' ? null : choice?.message.content;
     return {
       output: content ? parseOutput(content, request.schema) : null,

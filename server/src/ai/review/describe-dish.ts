@@ -8,12 +8,16 @@ import type { RecipeContent } from '../../recipe-changes/recipe-content.types';
 import type { OmittedIngredientDto, ParsedDishDto, ParsedIngredientDto } from '../dto/parse-result.dto';
 import { describeIngredient } from './describe-ingredient';
 
-const TAP_WATER_PATTERN = /^((very|tap|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|fresh|pasta|cooking|or)[ -])*water$/i;
+const TAP_WATER_PATTERN =
+  /^((very|tap|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|fresh|pasta|cooking|or)[ -])*water$/i;
 const MIN_QUANTITY = 0.01;
 
 function scaleIngredient(ingredient: Ingredient, factor: number): Ingredient {
   const { quantity } = ingredient;
-  return { ...ingredient, quantity: quantity ? Math.max(MIN_QUANTITY, Math.round(quantity * factor * 100) / 100) : null };
+  return {
+    ...ingredient,
+    quantity: quantity ? Math.max(MIN_QUANTITY, Math.round(quantity * factor * 100) / 100) : null,
+  };
 }
 
 function describeDishIngredient(ingredient: Ingredient, people: readonly PersonRestrictions[]): ParsedIngredientDto {
@@ -23,7 +27,10 @@ function describeDishIngredient(ingredient: Ingredient, people: readonly PersonR
 
 function addSubstitute(item: ParsedIngredientDto, people: readonly PersonRestrictions[]): OmittedIngredientDto {
   const substitute = item.foodId ? findSubstitute(item.foodId, people) : null;
-  return { ...item, substitute: substitute && describeDishIngredient({ ...item, name: substitute.name, note: null }, people) };
+  return {
+    ...item,
+    substitute: substitute && describeDishIngredient({ ...item, name: substitute.name, note: null }, people),
+  };
 }
 
 /** Turns `dish` into the items to buy for `servings`, leaving out those that conflict with `people`. */
@@ -45,7 +52,11 @@ export function describeDish(dish: Dish, servings: number, people: readonly Pers
 }
 
 /** Describes a recipe that is neither in the library nor identified by an id. */
-export function describeRecipe(recipe: RecipeContent, servings: number, people: readonly PersonRestrictions[]): ParsedDishDto {
+export function describeRecipe(
+  recipe: RecipeContent,
+  servings: number,
+  people: readonly PersonRestrictions[],
+): ParsedDishDto {
   const dish = createHouseholdDish({ ...recipe, id: '' }, null);
   return { ...describeDish(dish, servings, people), source: 'recipe', recipeId: null };
 }

@@ -22,9 +22,17 @@ function describeRequestedDish(
   { people, defaultServings }: HouseholdContext,
 ): ParsedDishDto | null {
   const targetServings = servings ?? defaultServings;
-  if (dish) return { ...describeDish(dish, targetServings, people), alternativeItem: isAlsoProduct ? describeName(text, people) : null };
+  if (dish)
+    return {
+      ...describeDish(dish, targetServings, people),
+      alternativeItem: isAlsoProduct ? describeName(text, people) : null,
+    };
   if (!generatedRecipe) return null;
-  return { ...describeRecipe(generatedRecipe, targetServings, people), source: 'languageModel', alternativeItem: describeName(text, people) };
+  return {
+    ...describeRecipe(generatedRecipe, targetServings, people),
+    source: 'languageModel',
+    alternativeItem: describeName(text, people),
+  };
 }
 
 /** Expands the dishes and meals of `request` and checks every item against the household's restrictions. */
@@ -42,7 +50,11 @@ export function describeRequest(
   }
   let unplannedMealCount = 0;
   for (const meals of request.meals) {
-    const proposedDishes = proposeMeals(meals, dishes.map(({ name }) => name), context);
+    const proposedDishes = proposeMeals(
+      meals,
+      dishes.map(({ name }) => name),
+      context,
+    );
     dishes.push(...proposedDishes);
     unplannedMealCount += meals.count - proposedDishes.length;
   }

@@ -11,7 +11,9 @@ import type { HouseholdContext } from './household-context';
 type Candidate = RecipeContent & { cuisine?: string | null };
 
 function matchesKeyword({ name, cuisine, ingredients }: Candidate, keyword: string): boolean {
-  return ` ${getNameKey(`${name} ${cuisine ?? ''} ${ingredients[0]?.name ?? ''}`)} `.includes(` ${getNameKey(keyword)} `);
+  return ` ${getNameKey(`${name} ${cuisine ?? ''} ${ingredients[0]?.name ?? ''}`)} `.includes(
+    ` ${getNameKey(keyword)} `,
+  );
 }
 
 /** Lists the dishes that "two Italian dinners" rules out. A keyword that describes no dish rules out none. */
@@ -23,7 +25,11 @@ function listMismatchedNames(candidates: readonly Candidate[], keywords: readonl
 }
 
 /** Proposes up to `meals.count` dishes that suit the household and are not in `excludedNames`. */
-export function proposeMeals(meals: RequestedMeals, excludedNames: readonly string[], context: HouseholdContext): ParsedDishDto[] {
+export function proposeMeals(
+  meals: RequestedMeals,
+  excludedNames: readonly string[],
+  context: HouseholdContext,
+): ParsedDishDto[] {
   const { count, mealType, diet, keywords, servings } = meals;
   const { people, householdRecipes, defaultServings } = context;
   const dishes = planMeals({
@@ -35,5 +41,8 @@ export function proposeMeals(meals: RequestedMeals, excludedNames: readonly stri
     excludedNames: [...excludedNames, ...listMismatchedNames([...householdRecipes, ...DISHES], keywords)],
     seed: randomUUID(),
   });
-  return dishes.map(dish => ({ ...describeDish(dish, servings ?? defaultServings, people), mealRequest: { mealType, diet } }));
+  return dishes.map(dish => ({
+    ...describeDish(dish, servings ?? defaultServings, people),
+    mealRequest: { mealType, diet },
+  }));
 }

@@ -12,7 +12,11 @@ export function correctTypos(tokens: readonly Token[], recipeWords: ReadonlySet<
     if (kind !== 'word') return token;
     const correctedText = correctSpelling(text);
     const isKept =
-      correctedText === text || findUnit(word) || readMarker(tokens, index) || isDishWord(word) || recipeWords.has(getCanonicalWord(word));
+      correctedText === text ||
+      findUnit(word) ||
+      readMarker(tokens, index) ||
+      isDishWord(word) ||
+      recipeWords.has(getCanonicalWord(word));
     return isKept ? token : { ...token, ...tokenize(correctedText)[0], isAttached };
   });
 }

@@ -11,10 +11,12 @@ const MARKDOWN_HEADING_PATTERN = /^#{1,6}\s*\p{L}/u;
 const EMPHASIS_PATTERN = /^(?:\*\*|__|==|--).*(?:\*\*|__|==|--)$/;
 
 /** Aisle names that nobody buys, and those that can also be an item. */
-const AISLE_WORDS = createWordSet(`produce dairy bakery deli pantry freezer fridge frozen chilled household toiletries cleaning
+const AISLE_WORDS =
+  createWordSet(`produce dairy bakery deli pantry freezer fridge frozen chilled household toiletries cleaning
   groceries grocery shopping list misc miscellaneous other others staples essentials aisle section supplies goods ingredients
   butcher greengrocer cupboard extras todo and`);
-const CATEGORY_WORDS = createWordSet(`fruit fruits veg veggies vegetables meat meats fish seafood poultry drinks beverages snacks
+const CATEGORY_WORDS =
+  createWordSet(`fruit fruits veg veggies vegetables meat meats fish seafood poultry drinks beverages snacks
   baking condiments spices herbs canned tinned tins dry fresh baby pet pets health beauty eggs bread breakfast lunch dinner
   meals dinners food foods items stuff store weekly my`);
 
@@ -29,7 +31,8 @@ function readLine(source: string): Line {
   const isEmphasized = EMPHASIS_PATTERN.test(trimmedSource);
   const unbulletedText = trimmedSource.replace(BULLET_PATTERN, '');
   const unnumberedText = unbulletedText.replace(NUMBERING_PATTERN, '');
-  const text = unnumberedText === unbulletedText ? unbulletedText : unnumberedText.replace(INLINE_NUMBERING_PATTERN, ', ');
+  const text =
+    unnumberedText === unbulletedText ? unbulletedText : unnumberedText.replace(INLINE_NUMBERING_PATTERN, ', ');
   return { text: replaceEmoji(text), hasMarker: text !== trimmedSource && !isEmphasized, isEmphasized };
 }
 
@@ -43,7 +46,8 @@ function isCategoryName(words: readonly string[]): boolean {
 
 function isHeading(line: Line, nextLine: Line | undefined): boolean {
   if (!nextLine) return false;
-  if (MARKDOWN_HEADING_PATTERN.test(line.text) || /^[^\d,]{1,40}:[*_]*$/.test(line.text)) return !/\bfor\b/i.test(line.text);
+  if (MARKDOWN_HEADING_PATTERN.test(line.text) || /^[^\d,]{1,40}:[*_]*$/.test(line.text))
+    return !/\bfor\b/i.test(line.text);
   const words = listWords(line.text);
   const isUpperCase = (text: string) => text === text.toUpperCase();
   const isSetApart = line.isEmphasized || nextLine.hasMarker || (isUpperCase(line.text) && !isUpperCase(nextLine.text));

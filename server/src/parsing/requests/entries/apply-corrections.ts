@@ -15,7 +15,8 @@ function isSameName(left: NameSpan, right: NameSpan): boolean {
 
 function isRelatedName(left: NameSpan, right: NameSpan): boolean {
   const [leftWord, rightWord] = [left, right].map(({ tokens }) => getCanonicalWord(tokens.at(-1)?.word ?? ''));
-  const isSameKind = left.food && right.food && (isKindOf(left.food.id, right.food.id) || isKindOf(right.food.id, left.food.id));
+  const isSameKind =
+    left.food && right.food && (isKindOf(left.food.id, right.food.id) || isKindOf(right.food.id, left.food.id));
   return Boolean(isSameKind) || leftWord === rightWord;
 }
 
@@ -36,10 +37,14 @@ function correctName(previousName: NameSpan | undefined, name: NameSpan | undefi
 function correctEntry(target: Entry, correction: Entry): Entry {
   const isNumberOnly = !correction.name && !correction.meals && correction.amount?.unit === null;
   const quantity = correction.amount?.quantity ?? 0;
-  if (isNumberOnly && target.servings) return { ...target, servings: { ...target.servings, servings: Math.ceil(quantity) } };
+  if (isNumberOnly && target.servings)
+    return { ...target, servings: { ...target.servings, servings: Math.ceil(quantity) } };
   if (isNumberOnly && target.meals) return { ...target, meals: { ...target.meals, count: Math.ceil(quantity) } };
   const keepsUnit = !correction.name || !target.name;
-  const amount = correction.amount && { ...correction.amount, unit: correction.amount.unit ?? (keepsUnit ? (target.amount?.unit ?? null) : null) };
+  const amount = correction.amount && {
+    ...correction.amount,
+    unit: correction.amount.unit ?? (keepsUnit ? (target.amount?.unit ?? null) : null),
+  };
   return {
     ...target,
     name: correction.meals ? undefined : correctName(target.name, correction.name),
@@ -62,7 +67,11 @@ function isDishVariation(previousEntry: Entry, { name, amount, correctionWord }:
 
 function omitIngredient(dishEntry: Entry, { name, servings }: Entry): Entry {
   const tokens = tokenize(`${joinTokens(dishEntry.name?.tokens ?? [])} without ${joinTokens(name?.tokens ?? [])}`);
-  return { ...dishEntry, name: dishEntry.name && { ...dishEntry.name, tokens }, servings: servings ?? dishEntry.servings };
+  return {
+    ...dishEntry,
+    name: dishEntry.name && { ...dishEntry.name, tokens },
+    servings: servings ?? dishEntry.servings,
+  };
 }
 
 function applyReplacement(entries: Entry[], entry: Entry): void {
@@ -81,11 +90,15 @@ function applyReplacement(entries: Entry[], entry: Entry): void {
 
 function applyRemoval(entries: Entry[], entry: Entry): void {
   const sameIndex = findEntryIndex(entries, entry.name, isSameName);
-  const index = sameIndex === -1 && entry.correction === 'remove' ? findEntryIndex(entries, entry.name, isRelatedName) : sameIndex;
+  const index =
+    sameIndex === -1 && entry.correction === 'remove' ? findEntryIndex(entries, entry.name, isRelatedName) : sameIndex;
   const previousEntry = entries.at(-1);
   if (index !== -1) entries.splice(index, 1);
   else if (entry.correction === 'contrast' && entry.name && previousEntry) {
-    entries[entries.length - 1] = { ...previousEntry, notes: [...previousEntry.notes, `not ${joinTokens(entry.name.tokens)}`] };
+    entries[entries.length - 1] = {
+      ...previousEntry,
+      notes: [...previousEntry.notes, `not ${joinTokens(entry.name.tokens)}`],
+    };
   }
 }
 
@@ -95,7 +108,8 @@ export function applyCorrections(lineEntries: readonly Entry[]): Entry[] {
   for (const entry of lineEntries) {
     const hasSubject = entry.name !== undefined || entry.meals !== undefined;
     const restatesNumber = !hasSubject && (entry.amount !== undefined || entry.servings !== undefined);
-    if (entry.correction === 'replace' || (entry.correction === 'retract' && restatesNumber)) applyReplacement(entries, entry);
+    if (entry.correction === 'replace' || (entry.correction === 'retract' && restatesNumber))
+      applyReplacement(entries, entry);
     else if (entry.correction === 'remove' || entry.correction === 'contrast') applyRemoval(entries, entry);
     else {
       if (entry.correction) entries.splice(entry.correction === 'reset' ? 0 : -1);

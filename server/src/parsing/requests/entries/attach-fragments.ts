@@ -39,7 +39,10 @@ function applyDiet(mealsEntry: Entry, { name, includedCount, amount }: Entry): E
   const diet = name && (isDescription(name) || name.tokens.length === 1) ? findDiet(name.tokens) : null;
   if (!meals || !diet) return null;
   const count = Math.min(includedCount ?? Math.ceil(amount?.quantity ?? meals.count), meals.count);
-  return [{ ...meals, count: meals.count - count }, { ...meals, count, diet }].map(part => ({ ...mealsEntry, meals: part }));
+  return [
+    { ...meals, count: meals.count - count },
+    { ...meals, count, diet },
+  ].map(part => ({ ...mealsEntry, meals: part }));
 }
 
 /** Returns what replaces `previousEntry` when `entry` only adds to it, else null. */

@@ -23,26 +23,37 @@ function createItem({ amount, notes }: Entry, name: NameSpan, alternativeDish: D
 /** Decides for a name that has neither servings nor a verb of cooking. */
 function isDishMeant(entry: Entry, dish: Dish, isProduct: boolean): boolean {
   if (entry.amount && (entry.amount.unit || entry.amount.quantity !== 1)) return false;
-  if (entry.cue === 'mealtime' || entry.servings) return dish.bareNameReading !== 'product' && !(entry.hasDestination && isProduct);
+  if (entry.cue === 'mealtime' || entry.servings)
+    return dish.bareNameReading !== 'product' && !(entry.hasDestination && isProduct);
   return dish.bareNameReading === 'dish' && (!isProduct || (dish.recipeId !== null && !entry.hasDestination));
 }
 
-function classifyName(entry: Entry, name: NameSpan, householdRecipes: readonly HouseholdRecipe[]): RequestedDish | RequestedItem {
+function classifyName(
+  entry: Entry,
+  name: NameSpan,
+  householdRecipes: readonly HouseholdRecipe[],
+): RequestedDish | RequestedItem {
   const text = joinTokens(name.tokens);
   const isCookingRequested = (entry.cue === 'cook' || entry.servings?.isAmbiguous === false) && !entry.amount?.unit;
   const dish = isCookingRequested || name.isDish ? resolveDish(text, { isCookingRequested, householdRecipes }) : null;
   const isProduct = findFoodByName(text) !== null;
   const servings = entry.servings ? Math.min(entry.servings.servings, MAX_SERVINGS) : null;
-  if (isCookingRequested && (dish || !entry.amount || entry.amount.quantity === 1)) return { text, dish, servings, isAlsoProduct: false };
-  if (dish && isDishMeant(entry, dish, isProduct)) return { text, dish, servings, isAlsoProduct: isProduct || dish.bareNameReading === 'either' };
+  if (isCookingRequested && (dish || !entry.amount || entry.amount.quantity === 1))
+    return { text, dish, servings, isAlsoProduct: false };
+  if (dish && isDishMeant(entry, dish, isProduct))
+    return { text, dish, servings, isAlsoProduct: isProduct || dish.bareNameReading === 'either' };
   return createItem(entry, name, dish?.bareNameReading === 'product' || entry.amount?.unit ? null : dish);
 }
 
 /** Sorts entries into single items, dishes and meal requests. */
-export function classifyEntries(entries: readonly Entry[], householdRecipes: readonly HouseholdRecipe[]): ParsedRequest {
+export function classifyEntries(
+  entries: readonly Entry[],
+  householdRecipes: readonly HouseholdRecipe[],
+): ParsedRequest {
   const request: ParsedRequest = { items: [], dishes: [], meals: [] };
   for (const entry of entries) {
-    if (entry.meals?.count) request.meals.push({ ...entry.meals, servings: entry.meals.servings ?? entry.servings?.servings ?? null });
+    if (entry.meals?.count)
+      request.meals.push({ ...entry.meals, servings: entry.meals.servings ?? entry.servings?.servings ?? null });
     if (!entry.name) continue;
     const result = classifyName(entry, entry.name, householdRecipes);
     if ('dish' in result) request.dishes.push(result);

@@ -5,7 +5,14 @@ import type { AmountSpan, CorrectionKind, Span } from '../spans/span.types';
 import type { Entry } from './entry.types';
 
 /** Of consecutive corrections ("no wait forget the") the last in this order applies. */
-const CORRECTION_PRECEDENCE: readonly (CorrectionKind | undefined)[] = [undefined, 'replace', 'contrast', 'remove', 'retract', 'reset'];
+const CORRECTION_PRECEDENCE: readonly (CorrectionKind | undefined)[] = [
+  undefined,
+  'replace',
+  'contrast',
+  'remove',
+  'retract',
+  'reset',
+];
 
 function hasSubject({ name, meals }: Entry): boolean {
   return name !== undefined || meals !== undefined;
@@ -81,7 +88,13 @@ function addSpan(entry: Entry, span: Span): Entry {
     case 'servings':
       return { ...entry, servings: span };
     case 'note':
-      return { ...entry, notes: [...entry.notes, joinTokens(trimTokens(span.tokens, token => isPunctuation(token) && !/\p{Sc}/u.test(token.text)))] };
+      return {
+        ...entry,
+        notes: [
+          ...entry.notes,
+          joinTokens(trimTokens(span.tokens, token => isPunctuation(token) && !/\p{Sc}/u.test(token.text))),
+        ],
+      };
     case 'cook':
       return { ...entry, cue: 'cook' };
     case 'mealtime':
@@ -93,7 +106,12 @@ function addSpan(entry: Entry, span: Span): Entry {
     case 'and':
       return { ...entry, correction: undefined };
     case 'shop':
-      return { ...entry, cue: undefined, isAlternative: false, correction: entry.correction === 'replace' ? 'replace' : undefined };
+      return {
+        ...entry,
+        cue: undefined,
+        isAlternative: false,
+        correction: entry.correction === 'replace' ? 'replace' : undefined,
+      };
     case 'replace':
     case 'retract':
     case 'remove':

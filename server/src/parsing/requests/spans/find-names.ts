@@ -60,21 +60,30 @@ export function findNames(tokens: readonly Token[], recipeNames: RecipeNameIndex
 
   /** Returns null for a range that starts or ends inside a hyphenated token. */
   function createSpan({ start, end }: WordRange): { index: number; span: NameSpan } | null {
-    const [before, first, last, after] = [start - 1, start, end - 1, end].map(index => wordsWithIndex[index]?.tokenIndex);
+    const [before, first, last, after] = [start - 1, start, end - 1, end].map(
+      index => wordsWithIndex[index]?.tokenIndex,
+    );
     if (first === undefined || last === undefined || before === first || after === last) return null;
-    return { index: first, span: { kind: 'name', tokens: tokens.slice(first, last + 1), food: null, isBrand: false, isDish: false } };
+    return {
+      index: first,
+      span: { kind: 'name', tokens: tokens.slice(first, last + 1), food: null, isBrand: false, isDish: false },
+    };
   }
 
   for (const { food, isBrand, ...range } of findAllFoodMentions(words)) {
     const match = createSpan(range);
     // A modifier is singular, so "eggs noodles" is two foods and not egg noodles.
-    const hasPluralModifier = match && !isBrand && foods.get(match.index)?.tokens.length === 1 && isPlural(tokens[match.index]);
+    const hasPluralModifier =
+      match && !isBrand && foods.get(match.index)?.tokens.length === 1 && isPlural(tokens[match.index]);
     if (match && !(hasPluralModifier && !food.name.startsWith(tokens[match.index]?.word ?? ''))) {
       foods.set(match.index, { ...match.span, food, isBrand });
     }
   }
   const dishMentions = [
-    ...findDishMentions(words).map(({ dish, isBaseName, ...range }) => ({ range, isUnambiguous: !isBaseName && dish.bareNameReading === 'dish' })),
+    ...findDishMentions(words).map(({ dish, isBaseName, ...range }) => ({
+      range,
+      isUnambiguous: !isBaseName && dish.bareNameReading === 'dish',
+    })),
     ...findRecipeMentions(words, recipeNames).map(range => ({ range, isUnambiguous: true })),
   ];
   for (const { range, isUnambiguous } of dishMentions) {

@@ -39,7 +39,8 @@ function belongsToGroup(run: readonly Span[], index: number, group: readonly Spa
   if (isName(span)) return !isName(group[0]) || isCompound(span, getHeadNames(group), context);
   const left = run[index - 1];
   if (span?.kind !== 'and' || !isName(left)) return true;
-  const continuesVariation = context.isCooked && run[index - 2]?.kind === 'link' && !getHeadNames(group).some(({ isDish }) => isDish);
+  const continuesVariation =
+    context.isCooked && run[index - 2]?.kind === 'link' && !getHeadNames(group).some(({ isDish }) => isDish);
   return continuesVariation || isCoordinatedCompound(left, getHeadNames(group), context);
 }
 
@@ -59,27 +60,33 @@ function joinRun(run: readonly Span[], context: NameContext): Span[] {
 }
 
 function getContext(spans: readonly Span[], start: number, end: number, isList: boolean): NameContext {
-  const lead = spans.slice(Math.max(0, start - 3), start).findLast(({ kind }) => kind !== 'filler' && kind !== 'amount');
+  const lead = spans
+    .slice(Math.max(0, start - 3), start)
+    .findLast(({ kind }) => kind !== 'filler' && kind !== 'amount');
   const nextSpan = spans[end];
   const isCooked = lead?.kind === 'cook' || (nextSpan?.kind === 'servings' && !nextSpan.isAmbiguous);
   const run = spans.slice(start, end);
   const foodCount = run.filter(span => isName(span) && isKnownName(span)).length;
   const isWholeRequest = spans.length < run.length + 6 && spans.filter(isName).length === run.length && foodCount <= 2;
   const hasConjunction = run.some(({ kind }) => kind === 'and');
-  const isDelimited = lead?.kind === 'cook' || isWholeRequest || (isList && foodCount <= MAX_DELIMITED_FOOD_COUNT && !hasConjunction);
+  const isDelimited =
+    lead?.kind === 'cook' || isWholeRequest || (isList && foodCount <= MAX_DELIMITED_FOOD_COUNT && !hasConjunction);
   return { isCooked, isDelimited };
 }
 
 /** Merges the name spans of one line into whole names, and so decides where dictated items end. */
 export function joinNames(lineSpans: readonly Span[], isMultiline: boolean): Span[] {
   const spans = lineSpans.filter(({ kind }) => kind !== 'hesitation');
-  const isList = isMultiline || spans.some(({ tokens }, index) => /^[,;]$/.test(tokens[0]?.text ?? '') && isName(spans[index - 1]));
+  const isList =
+    isMultiline || spans.some(({ tokens }, index) => /^[,;]$/.test(tokens[0]?.text ?? '') && isName(spans[index - 1]));
   const joinedSpans: Span[] = [];
-  for (let start = 0; start < spans.length; ) {
+  for (let start = 0; start < spans.length;) {
     let end = start;
     while (isName(spans[end]) || isConnector(spans, end)) end++;
     const isRun = end > start;
-    joinedSpans.push(...(isRun ? joinRun(spans.slice(start, end), getContext(spans, start, end, isList)) : spans.slice(start, ++end)));
+    joinedSpans.push(
+      ...(isRun ? joinRun(spans.slice(start, end), getContext(spans, start, end, isList)) : spans.slice(start, ++end)),
+    );
     start = end;
   }
   return joinedSpans;

@@ -24,12 +24,16 @@ function readSymbol(tokens: readonly Token[], index: number): Span {
   if (symbolTokens.every(isPunctuation) && !isInsideWord && !isGradeSign) {
     return { kind: /["“”*_~]/.test(symbol) ? 'hesitation' : 'separator', tokens: symbolTokens };
   }
-  return symbol === '+' || !tokens[index]?.isAttached && !isGradeSign ? { kind: 'separator', tokens: symbolTokens } : createWordSpan(symbolTokens);
+  return symbol === '+' || (!tokens[index]?.isAttached && !isGradeSign)
+    ? { kind: 'separator', tokens: symbolTokens }
+    : createWordSpan(symbolTokens);
 }
 
 function startsName(tokens: readonly Token[], index: number, names: NameIndex): boolean {
   const word = getWord(tokens, index);
-  return names.foods.has(index) || (tokens[index]?.kind === 'word' && !readMarker(tokens, index) && !CONTEXT_WORDS.has(word));
+  return (
+    names.foods.has(index) || (tokens[index]?.kind === 'word' && !readMarker(tokens, index) && !CONTEXT_WORDS.has(word))
+  );
 }
 
 function isVerb(tokens: readonly Token[], index: number, names: NameIndex, previousSpans: readonly Span[]): boolean {
@@ -39,12 +43,18 @@ function isVerb(tokens: readonly Token[], index: number, names: NameIndex, previ
     return isClauseStart && /^(?!and$|to$|is$)[\p{L}\d]/u.test(getWord(tokens, index + 1));
   }
   const precedingText = `${getWord(tokens, index - 2)} ${getWord(tokens, index - 1)}`;
-  const isUnknownWord = !names.foods.has(index) && !names.dishes.has(index) && !readMarker(tokens, index) && !readNumber(tokens, index);
+  const isUnknownWord =
+    !names.foods.has(index) && !names.dishes.has(index) && !readMarker(tokens, index) && !readNumber(tokens, index);
   return VERB_CONTEXT_PATTERN.test(precedingText) && isUnknownWord && !isAdjective(word) && isValidWord(word);
 }
 
 /** Reads a token that no reader claims. It is part of a name unless its context shows otherwise. */
-function readUnknownToken(tokens: readonly Token[], index: number, names: NameIndex, previousSpans: readonly Span[]): Span {
+function readUnknownToken(
+  tokens: readonly Token[],
+  index: number,
+  names: NameIndex,
+  previousSpans: readonly Span[],
+): Span {
   if (tokens[index]?.kind === 'symbol') return readSymbol(tokens, index);
   const wordTokens = tokens.slice(index, index + 1);
   const word = getWord(tokens, index);
@@ -61,7 +71,8 @@ function readSpan(tokens: readonly Token[], index: number, names: NameIndex, pre
   // A brand such as Always or Finish is a name only where no request continues after it.
   const isBrandInDoubt = name?.isBrand && readMarker(tokens, index + 1)?.kind.match(/shop|filler/);
   const previousSpan = previousSpans.at(-1);
-  const followsModifier = previousSpan?.kind === 'name' && !previousSpan.food && isAdjective(getWord(previousSpan.tokens, 0));
+  const followsModifier =
+    previousSpan?.kind === 'name' && !previousSpan.food && isAdjective(getWord(previousSpan.tokens, 0));
   const meals = followsModifier ? null : readMeals(tokens, index);
   return (
     selectLongest([
@@ -80,7 +91,7 @@ function readSpan(tokens: readonly Token[], index: number, names: NameIndex, pre
 /** Divides the tokens of one line into labelled spans, taking the longest reading at each position. */
 export function labelSpans(tokens: readonly Token[], names: NameIndex): Span[] {
   const spans: Span[] = [];
-  for (let index = 0; index < tokens.length; ) {
+  for (let index = 0; index < tokens.length;) {
     const span = readSpan(tokens, index, names, spans);
     spans.push(span);
     index += span.tokens.length;

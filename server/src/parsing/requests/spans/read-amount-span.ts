@@ -11,7 +11,12 @@ const MULTIPLIER_PHRASES = indexPhrases('x, ×, *, times, (qty|quantity) (:|)');
 const SUFFIX_PHRASES = indexPhrases('more (of|), (of|) (the|those|these|that|them)');
 
 /** In "six rolls and ham" the unit word is the item. In "toilet paper 6 rolls" it is not. */
-function isUnitTheItem(tokens: readonly Token[], end: number, names: NameIndex, previousSpans: readonly Span[]): boolean {
+function isUnitTheItem(
+  tokens: readonly Token[],
+  end: number,
+  names: NameIndex,
+  previousSpans: readonly Span[],
+): boolean {
   const isNameNext = names.foods.has(end) || (tokens[end]?.kind === 'word' && !readMarker(tokens, end));
   const previousSpan = previousSpans.slice(-2).findLast(span => !/^[-–:(]$/.test(getWord(span.tokens, 0)));
   return names.foods.has(end - 1) && !isNameNext && previousSpan?.kind !== 'name';
@@ -27,7 +32,13 @@ export function readAmountSpan(
   const isGrade = previousSpans.at(-1)?.kind === 'name' && isGradeNumber(tokens, index);
   const amount = isGrade ? null : readAmount(tokens, start);
   if (!amount) return null;
-  const count = amount.unit && isUnitTheItem(tokens, amount.end, names, previousSpans) ? readNumber(tokens, start) : null;
-  if (count) return { kind: 'amount', tokens: tokens.slice(index, count.end), amount: { ...amount, quantity: count.value, unit: null } };
+  const count =
+    amount.unit && isUnitTheItem(tokens, amount.end, names, previousSpans) ? readNumber(tokens, start) : null;
+  if (count)
+    return {
+      kind: 'amount',
+      tokens: tokens.slice(index, count.end),
+      amount: { ...amount, quantity: count.value, unit: null },
+    };
   return { kind: 'amount', tokens: tokens.slice(index, skipPhrase(tokens, amount.end, SUFFIX_PHRASES)), amount };
 }

@@ -24,7 +24,8 @@ export function readDestination(tokens: readonly Token[], index: number): Span |
       const isNamed = ['called', 'named'].includes(getWord(tokens, nounIndex + 1)) && determinerIndex > index;
       return { kind: 'destination', tokens: tokens.slice(index, nounIndex + (isNamed ? 3 : 1)) };
     }
-    if (tokens[nounIndex]?.kind !== 'word' || BOUNDARY_WORDS.has(word) || (word === 'to' && nounIndex > nameStart)) break;
+    if (tokens[nounIndex]?.kind !== 'word' || BOUNDARY_WORDS.has(word) || (word === 'to' && nounIndex > nameStart))
+      break;
   }
   return null;
 }

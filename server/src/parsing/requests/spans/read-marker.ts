@@ -8,7 +8,10 @@ const CLOCK_PHRASES = indexPhrases('am, pm, oclock');
 
 /** Returns the longest of `spans`, and of equally long ones the first. */
 export function selectLongest(spans: readonly (Span | null)[]): Span | null {
-  return spans.reduce((longest, span) => ((span?.tokens.length ?? 0) > (longest?.tokens.length ?? 0) ? span : longest), null);
+  return spans.reduce(
+    (longest, span) => ((span?.tokens.length ?? 0) > (longest?.tokens.length ?? 0) ? span : longest),
+    null,
+  );
 }
 
 /** Reads "at 5 pm" or "by 6:30". */

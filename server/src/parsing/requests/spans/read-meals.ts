@@ -28,14 +28,20 @@ const COUNTS_BY_PHRASES = [
   [indexPhrases('(a|one|the|this|next|) (whole|full|) (week|weeks) (worth|) of, (this|next) weeks, weekly'), 7],
   [indexPhrases('a few, some, several'), DEFAULT_MEAL_COUNT],
 ] as const;
-const WEEK_PHRASES = indexPhrases('for (a|one|the|this|next) (whole|) week, (for|) (every|each) (night|day) (this week|of the week|)');
+const WEEK_PHRASES = indexPhrases(
+  'for (a|one|the|this|next) (whole|) week, (for|) (every|each) (night|day) (this week|of the week|)',
+);
 const DAY_PHRASES = indexPhrases('(days|nights|weeknights|evenings) (worth|) (of|)');
 const NOUN_SUFFIX_PHRASES = indexPhrases('ideas, idea, recipes, meals, options, plan, suggestions, prep');
-const OPEN_REQUEST_PHRASES = indexPhrases('(something|anything|ideas|an idea|whats|what to make|what to cook) (nice|easy|quick|) for');
-const DESCRIPTION_WORDS = createWordSet(`cheap easy quick simple healthy light hearty nice tasty different family weeknight evening
+const OPEN_REQUEST_PHRASES = indexPhrases(
+  '(something|anything|ideas|an idea|whats|what to make|what to cook) (nice|easy|quick|) for',
+);
+const DESCRIPTION_WORDS =
+  createWordSet(`cheap easy quick simple healthy light hearty nice tasty different family weeknight evening
   midweek packed work budget vegetarian veggie vegan pescatarian gluten dairy meat free gluten-free dairy-free meat-free more`);
 /** With one of these the meals are a product, or the number belongs to something else. */
-const PRODUCT_WORDS = createWordSet(`frozen ready microwave microwavable tv instant baby cat dog pet happy for of with to on in the
+const PRODUCT_WORDS =
+  createWordSet(`frozen ready microwave microwavable tv instant baby cat dog pet happy for of with to on in the
   my plus then also no make`);
 /** After one of these the meal word is an occasion: "eggs for breakfast". */
 const OCCASION_PREFIXES = createWordSet('for at after before with');
@@ -52,9 +58,15 @@ function findMealType(word: string): MealType | undefined {
 function readLeadingCount(tokens: readonly Token[], index: number): NumberMatch | null {
   const [phrases, value] = COUNTS_BY_PHRASES.find(([candidate]) => hasPhraseAt(tokens, index, candidate)) ?? [];
   if (phrases && value) return { value, end: skipPhrase(tokens, index, phrases) };
-  if (hasPhraseAt(tokens, index, OPEN_REQUEST_PHRASES)) return { value: 1, end: skipPhrase(tokens, index, OPEN_REQUEST_PHRASES) };
+  if (hasPhraseAt(tokens, index, OPEN_REQUEST_PHRASES))
+    return { value: 1, end: skipPhrase(tokens, index, OPEN_REQUEST_PHRASES) };
   const number = readNumber(tokens, index);
-  return number && { ...number, end: skipPhrase(tokens, getWord(tokens, number.end) === 'x' ? number.end + 1 : number.end, DAY_PHRASES) };
+  return (
+    number && {
+      ...number,
+      end: skipPhrase(tokens, getWord(tokens, number.end) === 'x' ? number.end + 1 : number.end, DAY_PHRASES),
+    }
+  );
 }
 
 /** Reads "for the week" or "for five nights". */
@@ -71,7 +83,12 @@ function findNounIndex(tokens: readonly Token[], start: number, isCounted: boole
     const word = getWord(tokens, index);
     if (findMealType(word)) return index;
     const isConnector = [',', 'and'].includes(word) && DESCRIPTION_WORDS.has(getWord(tokens, index - 1));
-    const isFreeWord = isCounted && /^[a-z-]+[^s]$/.test(word) && word !== 'and' && !PRODUCT_WORDS.has(word) && !readNumber(tokens, index);
+    const isFreeWord =
+      isCounted &&
+      /^[a-z-]+[^s]$/.test(word) &&
+      word !== 'and' &&
+      !PRODUCT_WORDS.has(word) &&
+      !readNumber(tokens, index);
     if (!DESCRIPTION_WORDS.has(word) && !isConnector && !isFreeWord) return null;
   }
   return null;
@@ -90,15 +107,25 @@ export function readMeals(tokens: readonly Token[], index: number): MealsSpan | 
   const period = readPeriod(tokens, nounEnd + (servings?.tokens.length ?? 0));
   const isPlural = getWord(tokens, nounEnd - 1).endsWith('s');
   const isOccasion = !leadingCount && OCCASION_PREFIXES.has(getWord(tokens, index - 1));
-  const isComplete = isPlural || servings || period || (leadingCount?.value === 1 && !/^\p{L}{4}/u.test(getWord(tokens, nounEnd)));
+  const isComplete =
+    isPlural || servings || period || (leadingCount?.value === 1 && !/^\p{L}{4}/u.test(getWord(tokens, nounEnd)));
   const count = leadingCount?.value ?? period?.value ?? (isPlural ? DEFAULT_MEAL_COUNT : 1);
-  if ((isOccasion && !period) || !isComplete || !Number.isInteger(count) || count < 1 || count > MAX_DISH_COUNT) return null;
+  if ((isOccasion && !period) || !isComplete || !Number.isInteger(count) || count < 1 || count > MAX_DISH_COUNT)
+    return null;
 
   const description = tokens.slice(descriptionStart, nounIndex);
-  const keywords = description.map(({ word }) => word).filter(word => /^\p{L}/u.test(word) && !DESCRIPTION_WORDS.has(word));
+  const keywords = description
+    .map(({ word }) => word)
+    .filter(word => /^\p{L}/u.test(word) && !DESCRIPTION_WORDS.has(word));
   return {
     kind: 'meals',
     tokens: tokens.slice(index, period?.end ?? nounEnd),
-    meals: { count, mealType, diet: findDiet(description), keywords, servings: period ? (servings?.servings ?? null) : null },
+    meals: {
+      count,
+      mealType,
+      diet: findDiet(description),
+      keywords,
+      servings: period ? (servings?.servings ?? null) : null,
+    },
   };
 }

@@ -26,12 +26,18 @@ function isListOfFoods(tokens: readonly Token[], start: number, end: number, nam
 }
 
 function followsCookVerb(previousSpans: readonly Span[]): boolean {
-  const isSkipped = ({ kind, tokens }: Span) => ['filler', 'amount', 'hesitation'].includes(kind) || isAdjective(getWord(tokens, 0));
+  const isSkipped = ({ kind, tokens }: Span) =>
+    ['filler', 'amount', 'hesitation'].includes(kind) || isAdjective(getWord(tokens, 0));
   const kind = previousSpans.slice(-4).findLast(span => !isSkipped(span))?.kind;
   return kind === 'cook' || kind === 'include';
 }
 
-function readFoodOrDish(tokens: readonly Token[], index: number, names: NameIndex, previousSpans: readonly Span[]): NameSpan | null {
+function readFoodOrDish(
+  tokens: readonly Token[],
+  index: number,
+  names: NameIndex,
+  previousSpans: readonly Span[],
+): NameSpan | null {
   const food = names.foods.get(index) ?? null;
   const dish = names.dishes.get(index);
   const foodLength = food?.tokens.length ?? 0;
@@ -40,7 +46,9 @@ function readFoodOrDish(tokens: readonly Token[], index: number, names: NameInde
 
   const end = index + dish.span.tokens.length;
   const isCooked =
-    followsCookVerb(previousSpans) || readServings(tokens, end)?.isAmbiguous === false || hasPhraseAt(tokens, end, MEALTIME_PHRASES);
+    followsCookVerb(previousSpans) ||
+    readServings(tokens, end)?.isAmbiguous === false ||
+    hasPhraseAt(tokens, end, MEALTIME_PHRASES);
   const hasConjunction = dish.span.tokens.some(({ word }) => word === 'and' || word === '&');
   const isOneName = dish.isUnambiguous && !hasConjunction && !isPlural(tokens[index]);
   return isCooked || isOneName || !isListOfFoods(tokens, index, end, names) ? dish.span : food;
@@ -54,7 +62,12 @@ function readUrl(tokens: readonly Token[], index: number): NameSpan | null {
 }
 
 /** Reads the longest known name at `index`: a food, a dish, a phrase that belongs to a name, or a URL. */
-export function readName(tokens: readonly Token[], index: number, names: NameIndex, previousSpans: readonly Span[]): NameSpan | null {
+export function readName(
+  tokens: readonly Token[],
+  index: number,
+  names: NameIndex,
+  previousSpans: readonly Span[],
+): NameSpan | null {
   const name = readUrl(tokens, index) ?? readFoodOrDish(tokens, index, names, previousSpans);
   const phraseEnd = skipPhrase(tokens, index, NAME_PHRASES);
   return phraseEnd - index > (name?.tokens.length ?? 0) ? createWordSpan(tokens.slice(index, phraseEnd)) : name;

@@ -31,7 +31,8 @@ function findPurposeEnd(tokens: readonly Token[], index: number, names: NameInde
   while (tokens[end]?.kind === 'word' && !readMarker(tokens, end) && !readAmount(tokens, end)) {
     const name = names.dishes.get(end)?.span ?? names.foods.get(end);
     const previousToken = tokens[end - 1];
-    const followsModifier = end === start || isAdjective(previousToken?.word ?? '') || /['’]s$/.test(previousToken?.text ?? '');
+    const followsModifier =
+      end === start || isAdjective(previousToken?.word ?? '') || /['’]s$/.test(previousToken?.text ?? '');
     if (name) return followsModifier ? end + name.tokens.length : end;
     end++;
   }
@@ -50,7 +51,12 @@ function findPriceEnd(tokens: readonly Token[], index: number): number {
 }
 
 /** Reads a remark about the previous item: brackets, a purpose, a price or a condition. */
-export function readNote(tokens: readonly Token[], index: number, names: NameIndex, previousSpans: readonly Span[]): Span | null {
+export function readNote(
+  tokens: readonly Token[],
+  index: number,
+  names: NameIndex,
+  previousSpans: readonly Span[],
+): Span | null {
   const recentKinds = previousSpans.slice(-3).map(({ kind }) => kind);
   if (!recentKinds.includes('name')) return null;
   // In "swap the rice for couscous" the word after "for" is the new item.

@@ -8,20 +8,28 @@ import type { ServingsSpan } from './span.types';
 const LEAD_PHRASES = indexPhrases(`(enough|just|only|each|all|) for (the|all|us|about|around|roughly|maybe|like|up to|),
   (each|that|which|it|) (serves|serving|feeds|feeding) (about|around|:|), (enough|) to (serve|feed) (about|around|), feed, serve,
   servings :, (for|to feed|feeding|feeds) (a|my|our|the) (family|party|group|household|table|crowd) of, (a|) family of`);
-const PERSON_PHRASES = indexPhrases(`(hungry|more|) (people|person|persons|ppl|pax|adults|adult|grown ups|grown-ups|grownups|kids|kid|
+const PERSON_PHRASES =
+  indexPhrases(`(hungry|more|) (people|person|persons|ppl|pax|adults|adult|grown ups|grown-ups|grownups|kids|kid|
   children|child|teens|teenagers|toddlers|toddler|guests|guest|friends|friend|diners|mouths|heads|folks|others|boys|girls), of us`);
 const PORTION_PHRASES = indexPhrases('(servings|serving|serves|portions|portion|helpings) (of|)');
-const NON_PERSON_PHRASES = indexPhrases(`days, day, nights, night, weeks, week, months, month, hours, minutes, dollars, bucks, quid,
+const NON_PERSON_PHRASES =
+  indexPhrases(`days, day, nights, night, weeks, week, months, month, hours, minutes, dollars, bucks, quid,
   euros, pm, am, oclock, :, $, year, years, meals, dinners, lunches, breakfasts, weeknights`);
 const SELF_PHRASES = indexPhrases('me, myself, i, just me');
-const PARTNER_PHRASES = indexPhrases('(my|the|a) (wife|husband|partner|girlfriend|boyfriend|son|daughter|mum|mom|dad|flatmate|roommate)');
+const PARTNER_PHRASES = indexPhrases(
+  '(my|the|a) (wife|husband|partner|girlfriend|boyfriend|son|daughter|mum|mom|dad|flatmate|roommate)',
+);
 const PAIR_PHRASES = indexPhrases('(the|) both of us, us both, both');
 const GROUP_SEPARATOR_PHRASES = indexPhrases('and, &, plus, +');
 const MAX_GROUP_COUNT = 5;
 
 /** Reads a group that is certainly people: "two adults", "me", "six of us". */
 function readPeople(tokens: readonly Token[], index: number): NumberMatch | null {
-  for (const [phrases, value] of [[SELF_PHRASES, 1], [PARTNER_PHRASES, 1], [PAIR_PHRASES, 2]] as const) {
+  for (const [phrases, value] of [
+    [SELF_PHRASES, 1],
+    [PARTNER_PHRASES, 1],
+    [PAIR_PHRASES, 2],
+  ] as const) {
     if (hasPhraseAt(tokens, index, phrases)) return { value, end: skipPhrase(tokens, index, phrases) };
   }
   return readCountOf(tokens, index, PERSON_PHRASES);
@@ -29,14 +37,17 @@ function readPeople(tokens: readonly Token[], index: number): NumberMatch | null
 
 function readCountOf(tokens: readonly Token[], index: number, nouns: typeof PERSON_PHRASES): NumberMatch | null {
   const number = readNumber(tokens, index);
-  return number && hasPhraseAt(tokens, number.end, nouns) ? { ...number, end: skipPhrase(tokens, number.end, nouns) } : null;
+  return number && hasPhraseAt(tokens, number.end, nouns)
+    ? { ...number, end: skipPhrase(tokens, number.end, nouns) }
+    : null;
 }
 
 /** Sums "2 adults and 2 children". */
 function addFurtherPeople(tokens: readonly Token[], firstGroup: NumberMatch): NumberMatch {
   let total = firstGroup;
   for (let groupCount = 1; groupCount < MAX_GROUP_COUNT; groupCount++) {
-    const index = getWord(tokens, total.end) === ',' ? total.end + 1 : skipPhrase(tokens, total.end, GROUP_SEPARATOR_PHRASES);
+    const index =
+      getWord(tokens, total.end) === ',' ? total.end + 1 : skipPhrase(tokens, total.end, GROUP_SEPARATOR_PHRASES);
     // In "for two and I need milk" the pronoun starts a clause.
     const isSubject = getWord(tokens, index) === 'i' && !hasPhraseAt(tokens, total.end - 2, PARTNER_PHRASES);
     const group = isSubject ? null : readPeople(tokens, index);
@@ -49,7 +60,9 @@ function addFurtherPeople(tokens: readonly Token[], firstGroup: NumberMatch): Nu
 function readBareCount(tokens: readonly Token[], index: number): NumberMatch | null {
   const number = readNumber(tokens, index);
   const isArticle = number?.end === index + 1 && ['a', 'an'].includes(getWord(tokens, index));
-  return number && !isArticle && !readUnit(tokens, number.end) && !hasPhraseAt(tokens, number.end, NON_PERSON_PHRASES) ? number : null;
+  return number && !isArticle && !readUnit(tokens, number.end) && !hasPhraseAt(tokens, number.end, NON_PERSON_PHRASES)
+    ? number
+    : null;
 }
 
 function readServingCount(tokens: readonly Token[], index: number, hasLead: boolean): NumberMatch | null {

@@ -15,30 +15,35 @@ const FRUITS = `apple, apricot, banana, berry, blackberry, blackcurrant, blueber
   pineapple, plum, pomegranate, raisin, raspberry, rhubarb, strawberry, sultana, watermelon, mint, peppermint`;
 const SWEET_FLAVOURS = `${FRUITS}, almond, caramel, salted caramel, chocolate, chocolate chip, dark chocolate, milk chocolate,
   white chocolate, cinnamon, hazelnut, macadamia, maple, nut, oat, peanut, pecan, pistachio, toffee, vanilla, walnut`;
-const MEATS = 'beef, chicken, duck, lamb, pork, turkey, venison, veal, fish, salmon, tuna, cod, prawn, shrimp, crab, vegetable, veggie';
+const MEATS =
+  'beef, chicken, duck, lamb, pork, turkey, venison, veal, fish, salmon, tuna, cod, prawn, shrimp, crab, vegetable, veggie';
 const VEGETABLES = `basil, bean, beetroot, broccoli, carrot, cauliflower, chickpea, chilli, sweet chilli, chive, coriander, corn, dill,
   garlic, herb, leek, lentil, mushroom, olive, onion, parsley, pea, pepper, black pepper, potato, sweet potato, pumpkin, rosemary,
   sage, sesame, spinach, sweetcorn, thyme, tomato, truffle, paprika, fennel, lemon, lime`;
 
 export const COMPOUND_RULES: readonly CompoundRule[] = [
   {
-    products: createNameSet(`yoghurt, greek yoghurt, ice cream, gelato, sorbet, cake, cheesecake, muffin, cookie, biscuit, scone, tart,
+    products:
+      createNameSet(`yoghurt, greek yoghurt, ice cream, gelato, sorbet, cake, cheesecake, muffin, cookie, biscuit, scone, tart,
       pie, crumble, pudding, mousse, custard, jelly, jam, syrup, granola, muesli, bar, milkshake, croissant, doughnut, bagel, wafer,
       spread, extract, essence, icing, frosting, creamer, protein powder, loaf, bun, brownie, pancake, waffle, porridge, chocolate`),
     modifiers: createNameSet(SWEET_FLAVOURS),
   },
   {
-    products: createNameSet(`juice, squash, cordial, smoothie, tea, tea bag, green tea, iced tea, soda, cider, kombucha, lemonade,
+    products:
+      createNameSet(`juice, squash, cordial, smoothie, tea, tea bag, green tea, iced tea, soda, cider, kombucha, lemonade,
       sparkling water, marmalade, chutney, compote, curd, vinegar, vodka, gin`),
     modifiers: createNameSet(FRUITS),
   },
   {
-    products: createNameSet(`sausage, burger, mince, meatball, nugget, patty, kebab, skewer, dumpling, gyoza, pate, schnitzel, jerky, steak,
+    products:
+      createNameSet(`sausage, burger, mince, meatball, nugget, patty, kebab, skewer, dumpling, gyoza, pate, schnitzel, jerky, steak,
       chop, stock, stock cube, broth, gravy, pie, cat food, dog food, spring roll, sandwich, soup, curry, casserole, stew, lasagne, ravioli`),
     modifiers: createNameSet(MEATS),
   },
   {
-    products: createNameSet(`soup, sauce, pasta sauce, dip, hummus, pesto, relish, chutney, dressing, seasoning, stuffing, crisp, chip,
+    products:
+      createNameSet(`soup, sauce, pasta sauce, dip, hummus, pesto, relish, chutney, dressing, seasoning, stuffing, crisp, chip,
       cracker, pringles, focaccia, naan, bread, bagel, pizza, quiche, pie, ravioli, tortellini, curry, risotto, salad, mayonnaise,
       mayo, oil, salt, butter, cream cheese, burger, fritter, wrap`),
     modifiers: createNameSet(VEGETABLES),
@@ -48,19 +53,22 @@ export const COMPOUND_RULES: readonly CompoundRule[] = [
     modifiers: createNameSet('cheese, pepperoni, cheddar, blue cheese'),
   },
   {
-    products: createNameSet(`shampoo, conditioner, soap, hand soap, hand wash, body wash, shower gel, lotion, candle, air freshener,
+    products:
+      createNameSet(`shampoo, conditioner, soap, hand soap, hand wash, body wash, shower gel, lotion, candle, air freshener,
       washing up liquid, dish soap, toothpaste, lip balm`),
     modifiers: createNameSet('lemon, lime, coconut, lavender, mint, vanilla, aloe vera, eucalyptus, tea tree'),
   },
 ];
 
 /** Forms that any food can take: "salmon fillets", "garlic granules". */
-export const FORM_NAMES = createNameSet(`fillet, slice, stick, cube, piece, chunk, strip, flake, granule, powder, paste, puree, leaf,
+export const FORM_NAMES =
+  createNameSet(`fillet, slice, stick, cube, piece, chunk, strip, flake, granule, powder, paste, puree, leaf,
   seed, capsule, tablet, pod, refill, spray, mix, kit, shell, ball, bite, finger, ring, wedge, half, floret, drink, flavour, thigh,
   breast, wing, leg, shank, shoulder, rib, loin, sachet, base, filling, concentrate, zest, peel`);
 
 /** Foods that are written in pairs before a product, although each is also bought alone. */
-export const FLAVOUR_PAIRS = createNameSet(`salt vinegar, sea salt vinegar, salt pepper, cheese onion, cheese bacon, cheese chive,
+export const FLAVOUR_PAIRS =
+  createNameSet(`salt vinegar, sea salt vinegar, salt pepper, cheese onion, cheese bacon, cheese chive,
   cheese tomato, ham cheese, ham pineapple, ham mushroom, pea ham, sour cream onion, sour cream chive, steak ale, steak kidney,
   steak cheese, mince cheese, beef ale, chicken mushroom, chicken leek, chicken bacon, chicken sweetcorn, chicken corn, bacon egg,
   chicken vegetable, pork apple, pork leek, pork fennel, lamb mint, lamb rosemary, honey mustard, honey soy, honey garlic, honey oat,
@@ -68,5 +76,6 @@ export const FLAVOUR_PAIRS = createNameSet(`salt vinegar, sea salt vinegar, salt
   ginger lemon, mint chocolate, oat honey, sage onion, broccoli stilton, coffee walnut, macaroni cheese, peanut butter jelly`);
 
 /** Foods that head most lists, so they are separate items even with no comma between them. */
-export const EVERYDAY_NAMES = createNameSet(`milk, bread, egg, butter, cheese, ham, bacon, chicken, rice, pasta, sugar, flour, coffee,
+export const EVERYDAY_NAMES =
+  createNameSet(`milk, bread, egg, butter, cheese, ham, bacon, chicken, rice, pasta, sugar, flour, coffee,
   tea, cereal, yoghurt, juice, water, beer, wine, salt, pepper, toilet paper`);

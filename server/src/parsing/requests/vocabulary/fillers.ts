@@ -1,16 +1,21 @@
 import { createWordSet, indexPhrases } from '../../phrases';
 
 /** Sounds and words that can interrupt a name or an amount without ending it. */
-export const HESITATION_PHRASES = indexPhrases('um, umm, ummm, uh, uhh, uhm, er, err, erm, ah, ahh, eh, hm, hmm, hmmm, mm, mmm');
+export const HESITATION_PHRASES = indexPhrases(
+  'um, umm, ummm, uh, uhh, uhm, er, err, erm, ah, ahh, eh, hm, hmm, hmmm, mm, mmm',
+);
 
 /** Verbs that ask for a product. They end a request to cook or to remove. */
-export const SHOPPING_VERB_PHRASES = indexPhrases(`add, ad, adds, added, adding, put, puts, putting, get, gets, getting, buy, buying,
+export const SHOPPING_VERB_PHRASES =
+  indexPhrases(`add, ad, adds, added, adding, put, puts, putting, get, gets, getting, buy, buying,
   need, needs, needed, needing, grab, grabbing, purchase, purchasing, include, included, insert, append, want, wants, wanted,
   pick up, pickup, fetch, bring, order, ordering, reorder, restock, replenish, require, requires, stock up, top up, jot, write,
   scribble, tack, toss, throw, place, placed, enter, out of, outta, low on, short (on|of), run out`);
 
 /** Verbs that also name a product: "pop milk on the list", but "add pop". */
-export const AMBIGUOUS_VERBS = createWordSet('pop chuck stick pencil note slip drop bung whack slap shove pin log mark plop squeeze');
+export const AMBIGUOUS_VERBS = createWordSet(
+  'pop chuck stick pencil note slip drop bung whack slap shove pin log mark plop squeeze',
+);
 
 /** Words and phrases that carry a request and never name a product. */
 export const FILLER_PHRASES = indexPhrases(`
@@ -56,7 +61,8 @@ export const FILLER_PHRASES = indexPhrases(`
   (i|we) (already|) (have|got), following, called, named, my (wife|husband|partner|mum|mom|dad|son|daughter|kids)`);
 
 /** Fillers only when no product word follows: "the kitchen is empty", but "kitchen scales". */
-export const CONTEXT_WORDS = createWordSet(`store shop shops market home house kitchen fridge refrigerator pantry cupboard freezer
+export const CONTEXT_WORDS =
+  createWordSet(`store shop shops market home house kitchen fridge refrigerator pantry cupboard freezer
   cart basket trolley trip visit errand errands week weekly month day time moment minute way low last new current existing
   usual main good nice quick real all still back one ones supply supplies product products food app phone kids family
   everybody wife husband favor favour future additional addition`);

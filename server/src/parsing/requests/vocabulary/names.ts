@@ -12,6 +12,7 @@ export const NAME_PHRASES = indexPhrases(`
   get well (soon|), roll on, leave in, pull ups, (bone|skin) (in|on|off), on the (vine|bone|cob), boil in (the|) bag, free from,
   (shopping|grocery) (bag|bags), washing up, wake up, plug in, stick on, night (cream|light|time), (can|tin|bottle) opener`);
 
-export const NOTE_PHRASES = indexPhrases(`(only|) if (its|theyre|they are|it is|) (on sale|on special|on offer|cheap|ripe|fresh|in season|available),
+export const NOTE_PHRASES =
+  indexPhrases(`(only|) if (its|theyre|they are|it is|) (on sale|on special|on offer|cheap|ripe|fresh|in season|available),
   if (they have|they have any|they have it|theyve got any|there is any|there are any|you can find it|you see any), on (sale|special|offer),
   (any|whatever) (kind|brand|type|sort), to taste, optional`);
