@@ -6,6 +6,7 @@ import type { ExternalServices } from './config/external-services';
 import type { ServerConfig } from './config/server-config';
 import { DatabaseModule } from './database/database.module';
 import { EventsModule } from './events/events.module';
+import { FoodsModule } from './foods/foods.module';
 import { HealthModule } from './health/health.module';
 import { HouseholdsModule } from './households/households.module';
 import { HttpPipelineModule } from './http/http-pipeline.module';
@@ -23,6 +24,7 @@ import { UsersModule } from './users/users.module';
     AiModule,
     AuthModule,
     EventsModule,
+    FoodsModule,
     HealthModule,
     HouseholdsModule,
     HttpPipelineModule,

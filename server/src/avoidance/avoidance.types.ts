@@ -22,7 +22,8 @@ export interface Conflict {
   personLabels: string[];
 }
 
-export type FoodProperty = Allergen | AnimalOrigin;
+/** `lactose` and `wheat` accompany `milk` and `gluten`, and differ from them only under a free-from claim. */
+export type FoodProperty = Allergen | AnimalOrigin | 'lactose' | 'wheat';
 
 /** What a text or a product is known to contain. */
 export interface Contents {
@@ -31,5 +32,6 @@ export interface Contents {
   foodIds: ReadonlySet<string>;
   /** The canonical words outside free-from claims, for restrictions that the lexicon does not know. */
   words: readonly string[];
+  /** False for goods such as shampoo and dog food, to which only allergies apply. */
   isEdible: boolean;
 }

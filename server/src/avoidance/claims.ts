@@ -1,99 +1,102 @@
+import { findFoodMentions } from '../foods/lexicon';
+import { getCanonicalWord, splitWords } from '../foods/text';
 import type { FoodProperty } from './avoidance.types';
-import { PROPERTIES_BY_DIET, PROPERTIES_BY_TERM } from './property-terms';
+import { ABSENT_PROPERTIES_BY_MODIFIER, PROPERTIES_BY_TERM } from './property-terms';
 
-export interface Claims {
-  /** The properties that the text says are absent. */
-  absentProperties: FoodProperty[];
-  /** The words of the text, with an empty string in place of each word that names something absent. */
-  remainingWords: string[];
+/** A statement that something is absent. It covers the words from `start` up to but excluding `end`. */
+export interface Claim {
+  start: number;
+  end: number;
+  absentProperties: readonly FoodProperty[];
+  absentFoodId?: string;
 }
 
-const { vegan, vegetarian } = PROPERTIES_BY_DIET;
+export interface ClaimedText {
+  /** The canonical words, with an empty string for each punctuation mark and each word of a claim. */
+  words: string[];
+  claims: Claim[];
+}
 
-const ABSENT_PROPERTIES_BY_MODIFIER = new Map(
-  Object.entries({
-    vegan,
-    'plant based': vegan,
-    vegetarian,
-    meatless: vegetarian,
-    meatfree: vegetarian,
-    'meat free': vegetarian,
-    gf: PROPERTIES_BY_DIET['gluten-free'],
-    glutenfree: PROPERTIES_BY_DIET['gluten-free'],
-    df: PROPERTIES_BY_DIET['dairy-free'],
-    dairyfree: PROPERTIES_BY_DIET['dairy-free'],
-    nondairy: PROPERTIES_BY_DIET['dairy-free'],
-    eggless: ['eggs', 'egg'] as const,
-    halal: PROPERTIES_BY_DIET['no-pork'],
-  }),
-);
-
+const PUNCTUATION = /[,;:()[\]/|+\n]|\s[-–—]\s/;
 const NEGATIONS = new Set(['no', 'non', 'without']);
 const CONJUNCTIONS = new Set(['and', 'or']);
 
-/** After these words "free" is not a claim about the preceding word: "eggs free range", "milk free from lactose". */
-const WORDS_AFTER_UNRELATED_FREE = new Set(['range', 'run', 'farmed', 'from', 'delivery']);
+/** Before these words "free" is not a claim about the preceding word: "egg free range", "milk free from lactose". */
+const WORDS_AFTER_UNRELATED_FREE = new Set(['range', 'run', 'farmed', 'from', 'of', 'delivery']);
 
-/** These words never name the product itself, so they join a claim without a conjunction: "gluten dairy free". */
+/** These terms never name the product itself, so they join a claim without a conjunction: "gluten, dairy free". */
 const ABSTRACT_TERMS = new Set(['gluten', 'dairy', 'lactose']);
 
-function isTerm(word = ''): boolean {
-  return PROPERTIES_BY_TERM.has(word) || ABSTRACT_TERMS.has(word);
+/** "Egg and dairy free" is one claim, but "milk and dairy free cheese" and "eggs and dairy free cheese" are not. */
+const CONJOINABLE_TERMS = new Set([...ABSTRACT_TERMS, 'wheat', 'nut', 'peanut', 'egg', 'soy', 'soya', 'sesame']);
+
+function getTermProperties(words: readonly string[]): readonly FoodProperty[] {
+  return PROPERTIES_BY_TERM.get(words.join(' ')) ?? [];
 }
 
-/** Returns `firstIndex` and the indexes of the terms that are listed with it, in the direction of `step`. */
-function listSubjectIndexes(words: readonly string[], firstIndex: number, step: 1 | -1): number[] {
-  const indexes = [firstIndex];
-  for (let index = firstIndex; isTerm(words[index]); indexes.push(index)) {
-    const neighbour = words[index + step] ?? '';
-    if (ABSTRACT_TERMS.has(neighbour)) index += step;
-    else if (CONJUNCTIONS.has(neighbour) && isTerm(words[index + 2 * step])) index += 2 * step;
-    else break;
-  }
-  return indexes;
+function findSubjectStart(typedWords: readonly string[], index: number): number {
+  const [secondLast = '', last = ''] = [typedWords[index - 2], typedWords[index - 1]];
+  if (last === 'tree' || ABSTRACT_TERMS.has(last)) return findSubjectStart(typedWords, index - 1);
+  const isListed = CONJUNCTIONS.has(last) ? CONJOINABLE_TERMS.has(secondLast) : !last && ABSTRACT_TERMS.has(secondLast);
+  return isListed ? findSubjectStart(typedWords, index - 2) : index;
 }
 
-/** Returns the indexes of the words that the word at `index` declares absent. */
-function findSubjectIndexes(words: readonly string[], index: number): number[] {
-  const [word = '', nextWord = ''] = words.slice(index, index + 2);
-  if (NEGATIONS.has(word)) return listSubjectIndexes(words, nextWord === 'tree' ? index + 2 : index + 1, 1);
-  if (word !== 'free') return [];
-  if (nextWord === 'from' || nextWord === 'of') {
-    // "Free from milk chocolate" is a product in a free-from range, so only a term that ends the phrase counts.
-    const indexes = listSubjectIndexes(words, index + 2, 1);
-    const isClaim = ABSTRACT_TERMS.has(words[index + 2] ?? '') || indexes.includes(words.length - 1);
-    return isClaim && isTerm(words[index + 2]) ? indexes : [];
-  }
-  return WORDS_AFTER_UNRELATED_FREE.has(nextWord) ? [] : listSubjectIndexes(words, index - 1, -1);
+function listSubjectProperties(subjectWords: readonly string[]): FoodProperty[] {
+  return subjectWords.flatMap((word, index) => getTermProperties(subjectWords[index - 1] === 'tree' ? ['tree', word] : [word]));
 }
 
-function getSubjectProperties(words: readonly string[], index: number): readonly FoodProperty[] {
-  // A wheat-free food can still hold barley or rye.
-  if (words[index] === 'wheat') return [];
-  return (
-    PROPERTIES_BY_TERM.get(`${words[index - 1]} ${words[index]}`) ?? PROPERTIES_BY_TERM.get(words[index] ?? '') ?? []
-  );
+/** Reads "gluten free" or "egg and dairy free" ending at `index`. A plural is the product: "peanuts free of salt". */
+function findSuffixClaim(words: readonly string[], typedWords: readonly string[], index: number): Claim | null {
+  const subject = words[index - 1] ?? '';
+  if (words[index] !== 'free' || WORDS_AFTER_UNRELATED_FREE.has(words[index + 1] ?? '')) return null;
+  if (!subject || typedWords[index - 1] === `${subject}s`) return null;
+  const start = PROPERTIES_BY_TERM.has(subject) ? findSubjectStart(typedWords, index - 1) : index - 1;
+  return { start, end: index + 1, absentProperties: listSubjectProperties(words.slice(start, index)) };
 }
 
-function getModifierProperties(words: readonly string[], index: number): readonly FoodProperty[] {
-  if (['non', 'not'].includes(words[index - 1] ?? '')) return [];
-  const word = words[index] ?? '';
-  return (
-    ABSENT_PROPERTIES_BY_MODIFIER.get(word) ?? ABSENT_PROPERTIES_BY_MODIFIER.get(`${word} ${words[index + 1]}`) ?? []
-  );
+/** Reads "free from gluten and dairy" or "non dairy" at `start`. "Free from milk chocolate" is a range name. */
+function findPrefixClaim(words: readonly string[], start: number): Claim | null {
+  const isFreeFrom = words[start] === 'free' && ['from', 'of'].includes(words[start + 1] ?? '');
+  if (!isFreeFrom && !NEGATIONS.has(words[start] ?? '')) return null;
+  const subjectStart = start + (isFreeFrom ? 2 : 1);
+  if (!ABSTRACT_TERMS.has(words[subjectStart] ?? '')) return null;
+  let end = subjectStart + 1;
+  while (CONJUNCTIONS.has(words[end] ?? '') && ABSTRACT_TERMS.has(words[end + 1] ?? '')) end += 2;
+  return { start, end, absentProperties: listSubjectProperties(words.slice(subjectStart, end)) };
 }
 
-/** Finds the free-from claims ("gluten free", "without nuts") and diet modifiers ("vegan") in canonical `words`. */
-export function findClaims(words: readonly string[]): Claims {
-  const subjectIndexes = new Set<number>();
-  words.forEach((_, index) =>
-    findSubjectIndexes(words, index).forEach(subjectIndex => subjectIndexes.add(subjectIndex)),
-  );
-  return {
-    absentProperties: words.flatMap((_, index) => [
-      ...getModifierProperties(words, index),
-      ...(subjectIndexes.has(index) ? getSubjectProperties(words, index) : []),
-    ]),
-    remainingWords: words.map((word, index) => (subjectIndexes.has(index) ? '' : word)),
-  };
+function findModifierClaim(words: readonly string[], start: number): Claim | null {
+  if (['non', 'not'].includes(words[start - 1] ?? '')) return null;
+  const phraseProperties = ABSENT_PROPERTIES_BY_MODIFIER.get(`${words[start]} ${words[start + 1]}`);
+  if (phraseProperties) return { start, end: start + 2, absentProperties: phraseProperties };
+  const wordProperties = ABSENT_PROPERTIES_BY_MODIFIER.get(words[start] ?? '');
+  return wordProperties ? { start, end: start + 1, absentProperties: wordProperties } : null;
+}
+
+/** Reads "without mushrooms" and "no nuts". When every food is negated, as in "no milk left", they are the request. */
+function findNegatedFoods(words: readonly string[]): Claim[] {
+  if (!words.some(word => NEGATIONS.has(word))) return [];
+  const mentions = findFoodMentions(words);
+  const negatedMentions = mentions.filter(({ start }) => NEGATIONS.has(words[start - 1] ?? ''));
+  if (negatedMentions.length === mentions.length) return [];
+  return negatedMentions.map(({ food, start, end }) => ({
+    start: start - 1,
+    end,
+    absentProperties: getTermProperties(words.slice(start, end)),
+    absentFoodId: food.id,
+  }));
+}
+
+/** Tokenizes `text` and finds its free-from claims ("gluten free", "without nuts") and diet modifiers ("vegan"). */
+export function findClaims(text: string): ClaimedText {
+  const typedWords = text.split(PUNCTUATION).flatMap(segment => [...splitWords(segment), '']);
+  const words = typedWords.map(getCanonicalWord);
+  const claims = [
+    ...words.flatMap(
+      (_, index) => findModifierClaim(words, index) ?? findPrefixClaim(words, index) ?? findSuffixClaim(words, typedWords, index) ?? [],
+    ),
+    ...findNegatedFoods(words),
+  ];
+  claims.forEach(({ start, end }) => words.fill('', start, end));
+  return { words, claims };
 }

@@ -1,15 +1,9 @@
-import { findFoodById } from '../foods/lexicon';
+import type { Food } from '../foods/food.types';
 import type { Conflict, ConflictKind, Contents, PersonRestrictions } from './avoidance.types';
+import { getProductContents } from './product-contents';
+import type { ProductDescription } from './product-contents';
 import { violatesRestriction } from './restrictions';
-import { getTextContents } from './text-contents';
-
-export interface ProductDescription {
-  name: string;
-  brand: string | null;
-  labels: readonly string[];
-  /** The food that the product is classified as. */
-  foodId: string | null;
-}
+import { getFoodContents, getTextContents } from './text-contents';
 
 function listRestrictions(person: PersonRestrictions): { kind: ConflictKind; value: string }[] {
   return [
@@ -24,7 +18,7 @@ function hasRestrictions(people: readonly PersonRestrictions[]): boolean {
 }
 
 /** Returns one conflict for each distinct restriction that `contents` violates, with everyone who has it. */
-export function findConflicts(contents: Contents, people: readonly PersonRestrictions[]): Conflict[] {
+function findConflicts(contents: Contents, people: readonly PersonRestrictions[]): Conflict[] {
   const conflictsByKey = new Map<string, Conflict>();
   for (const person of people) {
     for (const { kind, value } of listRestrictions(person)) {
@@ -43,11 +37,12 @@ export function findTextConflicts(text: string, people: readonly PersonRestricti
   return hasRestrictions(people) ? findConflicts(getTextContents(text), people) : [];
 }
 
+/** Returns the conflicts of a lexicon food in its plain form. */
+export function findFoodConflicts(food: Food, people: readonly PersonRestrictions[]): Conflict[] {
+  return hasRestrictions(people) ? findConflicts(getFoodContents(food), people) : [];
+}
+
 /** Returns the conflicts of a product through its labels, its name, its brand and the food it is classified as. */
 export function findProductConflicts(product: ProductDescription, people: readonly PersonRestrictions[]): Conflict[] {
-  if (!hasRestrictions(people)) return [];
-  return findConflicts(
-    getTextContents([product.name, ...product.labels].join(' '), findFoodById(product.foodId)),
-    people,
-  );
+  return hasRestrictions(people) ? findConflicts(getProductContents(product), people) : [];
 }

@@ -1,25 +1,55 @@
 import type { Diet, FoodProperty } from './avoidance.types';
 
 const SEAFOOD: FoodProperty[] = ['seafood', 'fish', 'crustaceans', 'molluscs'];
-const DAIRY: FoodProperty[] = ['milk', 'dairy'];
+const DAIRY: FoodProperty[] = ['milk', 'dairy', 'lactose'];
 const EGGS: FoodProperty[] = ['eggs', 'egg'];
+const GLUTEN: FoodProperty[] = ['gluten', 'wheat'];
+const MEAT: FoodProperty[] = ['meat', 'pork'];
 
-export const PROPERTIES_BY_DIET: Record<Diet, readonly FoodProperty[]> = {
-  vegetarian: ['meat', 'pork', ...SEAFOOD],
-  vegan: ['meat', 'pork', 'honey', ...SEAFOOD, ...DAIRY, ...EGGS],
-  pescatarian: ['meat', 'pork'],
+export const NUT_ALLERGENS: readonly FoodProperty[] = ['peanuts', 'tree-nuts'];
+
+/** Vegetarian and vegan diets exclude origins, not allergens, so "may contain milk" does not conflict with them. */
+export const EXCLUDED_PROPERTIES_BY_DIET: Record<Diet, readonly FoodProperty[]> = {
+  vegetarian: [...MEAT, 'seafood'],
+  vegan: [...MEAT, 'seafood', 'dairy', 'egg', 'honey'],
+  pescatarian: MEAT,
   'gluten-free': ['gluten'],
-  'dairy-free': DAIRY,
+  'dairy-free': ['milk'],
   'no-pork': ['pork'],
 };
 
+const VEGETARIAN_ABSENCES = [...MEAT, ...SEAFOOD];
+const VEGAN_ABSENCES: FoodProperty[] = [...VEGETARIAN_ABSENCES, ...DAIRY, ...EGGS, 'honey'];
+
+/** The canonical phrases that say by themselves what a food lacks. */
+export const ABSENT_PROPERTIES_BY_MODIFIER: ReadonlyMap<string, readonly FoodProperty[]> = new Map(
+  Object.entries<FoodProperty[]>({
+    vegan: VEGAN_ABSENCES,
+    'plant based': VEGAN_ABSENCES,
+    plantbased: VEGAN_ABSENCES,
+    vegetarian: VEGETARIAN_ABSENCES,
+    meatless: VEGETARIAN_ABSENCES,
+    meatfree: VEGETARIAN_ABSENCES,
+    'meat free': VEGETARIAN_ABSENCES,
+    gf: GLUTEN,
+    glutenfree: GLUTEN,
+    df: DAIRY,
+    dairyfree: DAIRY,
+    nondairy: DAIRY,
+    lactofree: ['lactose'],
+    eggless: EGGS,
+    halal: ['pork'],
+    kosher: ['pork'],
+  }),
+);
+
 /** The canonical phrases by which people and labels name a whole allergen or origin. */
 export const PROPERTIES_BY_TERM: ReadonlyMap<string, readonly FoodProperty[]> = new Map(
-  Object.entries<FoodProperty[]>({
-    gluten: ['gluten'],
-    wheat: ['gluten'],
-    coeliac: ['gluten'],
-    celiac: ['gluten'],
+  Object.entries<readonly FoodProperty[]>({
+    gluten: GLUTEN,
+    coeliac: GLUTEN,
+    celiac: GLUTEN,
+    wheat: ['wheat'],
     crustacean: ['crustaceans'],
     crustacea: ['crustaceans'],
     mollusc: ['molluscs'],
@@ -32,7 +62,7 @@ export const PROPERTIES_BY_TERM: ReadonlyMap<string, readonly FoodProperty[]> = 
     egg: EGGS,
     peanut: ['peanuts'],
     groundnut: ['peanuts'],
-    nut: ['peanuts', 'tree-nuts'],
+    nut: NUT_ALLERGENS,
     'tree nut': ['tree-nuts'],
     treenut: ['tree-nuts'],
     soy: ['soy'],
@@ -41,6 +71,7 @@ export const PROPERTIES_BY_TERM: ReadonlyMap<string, readonly FoodProperty[]> = 
     milk: DAIRY,
     'cow milk': DAIRY,
     dairy: DAIRY,
+    lactose: ['lactose'],
     celery: ['celery'],
     mustard: ['mustard'],
     sesame: ['sesame'],
@@ -49,8 +80,27 @@ export const PROPERTIES_BY_TERM: ReadonlyMap<string, readonly FoodProperty[]> = 
     'sulphur dioxide': ['sulphites'],
     lupin: ['lupin'],
     lupine: ['lupin'],
-    meat: ['meat', 'pork'],
+    meat: MEAT,
     pork: ['pork'],
     honey: ['honey'],
   }),
 );
+
+/** What a word that names no food implies through its stem: "peanutty", "wolffish", "cheesy". */
+export const PROPERTIES_BY_STEM: readonly [RegExp, readonly FoodProperty[]][] = [
+  [/peanut|groundnut|arachi/, ['peanuts']],
+  [/almond|amande|hazelnut|noisette|walnut|cashew|pistach|pecan|macadamia|pralin|marzipan|treenut/, ['tree-nuts']],
+  [/^nutt(y|ie|er)/, NUT_ALLERGENS],
+  [/^(?!selfish).+fish$|^fishy$/, ['fish', 'seafood']],
+  [/^crustace|prawn|shrimp/, ['crustaceans', 'seafood']],
+  [/^mollus/, ['molluscs', 'seafood']],
+  [/chees(?!ecloth)|yoghurt|^(dairy|creamy|creamed|buttery|buttered|milky)$|^choco?[ck]/, DAIRY],
+  [/^eggy$|^devill?ed$/, EGGS],
+  [/^soy/, ['soy']],
+  [/sesam/, ['sesame']],
+  [/^wheat(?!grass)|.bread$|^(breaded|battered|crumbed|malted|wholemeal|wholewheat)$/, GLUTEN],
+  [/^(meaty|beefy)$|.burger$/, ['meat']],
+  [/wurst$|^porky$/, MEAT],
+  [/^honeyed$/, ['honey']],
+  [/sul(ph|f)ite/, ['sulphites']],
+];

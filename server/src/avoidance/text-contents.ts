@@ -1,23 +1,110 @@
-import type { Food } from '../foods/food.types';
-import { findFoodMentions } from '../foods/lexicon';
+import type { Food, FoodMention } from '../foods/food.types';
+import { findFoodMentions, findHeadMention, getFood, isEdible, isKindOf } from '../foods/lexicon';
+import { correctSpelling } from '../foods/spelling';
 import { tokenizeWords } from '../foods/text';
 import type { Contents, FoodProperty } from './avoidance.types';
 import { findClaims } from './claims';
+import type { Claim, ClaimedText } from './claims';
+import { getFoodProperties, getMentionProperties } from './food-properties';
+import { NUT_ALLERGENS, PROPERTIES_BY_STEM } from './property-terms';
 
-export function getFoodProperties(food: Food): FoodProperty[] {
-  return [...food.allergens, ...food.animalOrigins];
+/** A claim does not reach across these words: the bacon in "vegan burger with bacon" is meat. */
+const CLAUSE_SEPARATORS = new Set(['and', 'with', 'plus']);
+
+/** In the name of a cosmetic or a cleaner these foods describe a texture. */
+const TEXTURE_FOOD_IDS = new Set(['cream', 'butter', 'mousse']);
+
+const NUT_FOOD_IDS = ['nuts', 'peanut-butter', 'nut-butter'];
+
+function isConsumable(food: Food): boolean {
+  return isEdible(food) || isKindOf(food.id, 'vitamins');
 }
 
-export function getTextContents(text: string, classifiedFood: Food | null = null): Contents {
-  const { absentProperties, remainingWords } = findClaims(tokenizeWords(text));
-  const foods = [
-    ...findFoodMentions(remainingWords).map(({ food }) => food),
-    ...(classifiedFood ? [classifiedFood] : []),
-  ];
+export function mergeContents(parts: readonly Contents[]): Contents {
   return {
-    properties: new Set(foods.flatMap(getFoodProperties).filter(property => !absentProperties.includes(property))),
-    foodIds: new Set(foods.flatMap(food => [food.id, ...food.ingredientIds])),
-    words: remainingWords,
-    isEdible: true,
+    properties: new Set(parts.flatMap(part => [...part.properties])),
+    foodIds: new Set(parts.flatMap(part => [...part.foodIds])),
+    words: parts.flatMap(part => [...part.words, '']),
+    isEdible: parts.some(part => part.isEdible),
   };
+}
+
+function listUnmentionedWords(words: readonly string[], mentions: readonly FoodMention[]): string[] {
+  const result = [...words];
+  mentions.forEach(({ start, end }) => result.fill('', start, end));
+  return result;
+}
+
+function getStemProperties(word: string): FoodProperty[] {
+  return word ? PROPERTIES_BY_STEM.flatMap(([stem, properties]) => (stem.test(word) ? properties : [])) : [];
+}
+
+/** No claim overrides a nut that is named outright, since "nut free muesli, cashews" may be two things. */
+function getNamedNutProperties(food: Food): FoodProperty[] {
+  const isNut = NUT_FOOD_IDS.some(id => isKindOf(food.id, id));
+  return isNut ? food.allergens.filter(allergen => NUT_ALLERGENS.includes(allergen)) : [];
+}
+
+function isIngredientAbsent(ingredientId: string, claims: readonly Claim[]): boolean {
+  const properties = getFoodProperties(getFood(ingredientId));
+  return claims.some(
+    ({ absentFoodId, absentProperties }) =>
+      (absentFoodId && isKindOf(ingredientId, absentFoodId)) || properties.some(property => absentProperties.includes(property)),
+  );
+}
+
+/** Returns the contents of a name that describes one thing. `classifiedFood` is what it is otherwise known to be. */
+export function getNameContents({ words, claims }: ClaimedText, classifiedFood: Food | null): Contents {
+  const headFood = classifiedFood ?? findHeadMention(words)?.food;
+  const isEdibleName = !headFood || isConsumable(headFood);
+  const allMentions = findFoodMentions(words);
+  const mentions = allMentions.filter(({ food }) => isEdibleName || !TEXTURE_FOOD_IDS.has(food.id));
+  const namedFoods = mentions.map(({ food }) => food);
+  const unnamedFoods = classifiedFood && !namedFoods.includes(classifiedFood) ? [classifiedFood] : [];
+  const foods = [...namedFoods, ...unnamedFoods];
+
+  const absentProperties = new Set(claims.flatMap(claim => claim.absentProperties));
+  const impliedProperties = [
+    ...mentions.flatMap((mention, index) => getMentionProperties(mention, mentions[index - 1])),
+    ...unnamedFoods.flatMap(getFoodProperties),
+    ...listUnmentionedWords(words, allMentions).flatMap(getStemProperties),
+  ];
+  const ingredientIds = [...new Set(foods.flatMap(food => food.ingredientIds))];
+  return {
+    properties: new Set([
+      ...impliedProperties.filter(property => !absentProperties.has(property)),
+      ...namedFoods.flatMap(getNamedNutProperties),
+    ]),
+    foodIds: new Set([...foods.map(food => food.id), ...ingredientIds.filter(id => !isIngredientAbsent(id, claims))]),
+    words,
+    isEdible: isEdibleName,
+  };
+}
+
+export function getFoodContents(food: Food): Contents {
+  return {
+    properties: new Set(getFoodProperties(food)),
+    foodIds: new Set([food.id, ...food.ingredientIds]),
+    words: tokenizeWords(food.name),
+    isEdible: isConsumable(food),
+  };
+}
+
+function splitClauses({ words, claims }: ClaimedText): ClaimedText[] {
+  const separatorIndexes = listUnmentionedWords(words, findFoodMentions(words)).flatMap((word, index) =>
+    CLAUSE_SEPARATORS.has(word) ? [index] : [],
+  );
+  return [0, ...separatorIndexes].map((start, index) => {
+    const end = separatorIndexes[index] ?? words.length;
+    return { words: words.slice(start, end), claims: claims.filter(claim => claim.start >= start && claim.start < end) };
+  });
+}
+
+/** Returns what the text of an item or an ingredient contains, allowing for typing errors and free-from claims. */
+export function getTextContents(text: string): Contents {
+  const clauses = splitClauses(findClaims(correctSpelling(text)));
+  const parts = clauses.map(clause => getNameContents(clause, null));
+  // "Dog food with chicken" is one product, whereas "dog food and chicken" can be two.
+  const hasEdibleProduct = parts.some((part, index) => part.isEdible && clauses[index]?.words[0] !== 'with');
+  return { ...mergeContents(parts), isEdible: hasEdibleProduct };
 }

@@ -23,7 +23,7 @@ export const AISLE_ILLUSTRATIONS: Record<Aisle, string> = {
   'meat-fish': 'cut-of-meat',
   'dairy-eggs': 'glass-of-milk',
   'pasta-rice': 'pasta-packet',
-  canned: 'canned-food',
+  canned: 'tin-can',
   'sauces-oils': 'sauce-bottle',
   'herbs-spices': 'spice-jar',
   baking: 'flour-bag',

@@ -1,17 +1,14 @@
 import { LRUCache } from 'lru-cache';
 import pluralize from 'pluralize';
 
-/** Regional spellings, abbreviations and the plurals that `pluralize` gets wrong, each with its canonical form. */
-const CANONICAL_WORDS = new Map(
+/** Regional spellings and abbreviations, each with its canonical form. */
+export const CANONICAL_SPELLINGS: ReadonlyMap<string, string> = new Map(
   Object.entries({
     aluminum: 'aluminium',
     barbeque: 'barbecue',
     bbq: 'barbecue',
-    brioches: 'brioche',
     chile: 'chilli',
     chili: 'chilli',
-    chilies: 'chilli',
-    chillies: 'chilli',
     chilly: 'chilli',
     choc: 'chocolate',
     color: 'colour',
@@ -28,11 +25,9 @@ const CANONICAL_WORDS = new Map(
     licorice: 'liquorice',
     lite: 'light',
     moisturizer: 'moisturiser',
-    mousses: 'mousse',
     omelet: 'omelette',
     phyllo: 'filo',
     pita: 'pitta',
-    quiches: 'quiche',
     sanitizer: 'sanitiser',
     savory: 'savoury',
     sulfite: 'sulphite',
@@ -44,6 +39,23 @@ const CANONICAL_WORDS = new Map(
   }),
 );
 
+/** The plurals that `pluralize` gets wrong. */
+const IRREGULAR_SINGULARS = new Map(
+  Object.entries({
+    brioches: 'brioche',
+    chilies: 'chilli',
+    chillies: 'chilli',
+    mousses: 'mousse',
+    quiches: 'quiche',
+  }),
+);
+
+/** Plurals whose singular means something else: "pepper" is a spice, and "sweet" and "green" are adjectives. */
+const PLURAL_ONLY_WORDS = new Set(
+  `brazils celebrations crisps franks fries greens lays matches pastries peppers shapes spirits sprinkles sweets tights
+  wedges`.split(/\s+/),
+);
+
 const INVISIBLE_CHARACTERS = /[\p{M}\p{Cf}'’‘`]/gu;
 const TRADEMARK_SIGNS = /[®™©]/g;
 const WORD = /[\p{L}\p{N}]+(?:(?<=\d)\.\d[\p{L}\p{N}]*)?/gu;
@@ -52,8 +64,9 @@ const PLURAL_WORD = /^\p{L}{2,}s$/u;
 const canonicalWordCache = new LRUCache<string, string>({ max: 50_000, memoMethod: computeCanonicalWord });
 
 function computeCanonicalWord(word: string): string {
-  const singularWord = PLURAL_WORD.test(word) ? pluralize.singular(word) : word;
-  return CANONICAL_WORDS.get(word) ?? CANONICAL_WORDS.get(singularWord) ?? singularWord;
+  const isPlural = PLURAL_WORD.test(word) && !PLURAL_ONLY_WORDS.has(word);
+  const singularWord = isPlural ? (IRREGULAR_SINGULARS.get(word) ?? pluralize.singular(word)) : word;
+  return CANONICAL_SPELLINGS.get(singularWord) ?? singularWord;
 }
 
 /** Splits `text` into lower-case words without accents, apostrophes or invisible characters. "&" becomes "and". */
