@@ -42,7 +42,9 @@ function findSubjectStart(typedWords: readonly string[], index: number): number 
 }
 
 function listSubjectProperties(subjectWords: readonly string[]): FoodProperty[] {
-  return subjectWords.flatMap((word, index) => getTermProperties(subjectWords[index - 1] === 'tree' ? ['tree', word] : [word]));
+  return subjectWords.flatMap((word, index) =>
+    getTermProperties(subjectWords[index - 1] === 'tree' ? ['tree', word] : [word]),
+  );
 }
 
 /** Reads "gluten free" or "egg and dairy free" ending at `index`. A plural is the product: "peanuts free of salt". */
@@ -93,7 +95,11 @@ export function findClaims(text: string): ClaimedText {
   const words = typedWords.map(getCanonicalWord);
   const claims = [
     ...words.flatMap(
-      (_, index) => findModifierClaim(words, index) ?? findPrefixClaim(words, index) ?? findSuffixClaim(words, typedWords, index) ?? [],
+      (_, index) =>
+        findModifierClaim(words, index) ??
+        findPrefixClaim(words, index) ??
+        findSuffixClaim(words, typedWords, index) ??
+        [],
     ),
     ...findNegatedFoods(words),
   ];

@@ -26,7 +26,9 @@ const NO_CONTENTS = mergeContents([]);
 
 function listTermProperties(statement: string): FoodProperty[] {
   const words = tokenizeWords(statement);
-  return words.flatMap((word, index) => PROPERTIES_BY_TERM.get(words[index - 1] === 'tree' ? `tree ${word}` : word) ?? []);
+  return words.flatMap(
+    (word, index) => PROPERTIES_BY_TERM.get(words[index - 1] === 'tree' ? `tree ${word}` : word) ?? [],
+  );
 }
 
 /** Returns true for a statement in which every term is absent: "free from gluten, egg and soy", "no nuts". */
@@ -49,10 +51,15 @@ function readStatement(statement: string): LabelFacts {
     return { contents: { ...NO_CONTENTS, properties: new Set(properties) }, claims: [] };
   }
   if (isAbsenceStatement(statement)) {
-    return { contents: NO_CONTENTS, claims: [...claims, { start: 0, end: 0, absentProperties: listTermProperties(statement) }] };
+    return {
+      contents: NO_CONTENTS,
+      claims: [...claims, { start: 0, end: 0, absentProperties: listTermProperties(statement) }],
+    };
   }
   const contents = getNameContents({ words, claims: [] }, null);
-  const properties = [...contents.properties].filter(property => isAllergen(property) || !TRACE_STATEMENT.test(statement));
+  const properties = [...contents.properties].filter(
+    property => isAllergen(property) || !TRACE_STATEMENT.test(statement),
+  );
   return { contents: { ...contents, properties: new Set(properties) }, claims };
 }
 

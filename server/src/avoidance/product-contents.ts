@@ -16,7 +16,9 @@ export interface ProductDescription {
 /** Returns the words of `brand` that the lexicon lists as a brand. Others say nothing: Dairy Farmers sells juice. */
 function getKnownBrandWords(brand: string): string[] {
   const words = tokenizeWords(brand);
-  return findFoodMentions(words).flatMap(({ isBrand, start, end }) => (isBrand ? [...words.slice(start, end), ''] : []));
+  return findFoodMentions(words).flatMap(({ isBrand, start, end }) =>
+    isBrand ? [...words.slice(start, end), ''] : [],
+  );
 }
 
 export function getProductContents({ name, brand, labels, foodId }: ProductDescription): Contents {

@@ -47,13 +47,17 @@ function parseListEntry(kind: ConflictKind, entry: string): Exclusion[] {
   if (exclusions) return exclusions;
   // An allergy covers each food that it names, but a dislike of "mint ice cream" is not of mint.
   if (mentions.length === 0 || (kind === 'dislike' && mentions.length > 1)) return phrase ? [{ phrase }] : [];
-  return mentions.flatMap(({ food, start, end }) => parseName(kind, words.slice(start, end).join(' ')) ?? { foodId: food.id });
+  return mentions.flatMap(
+    ({ food, start, end }) => parseName(kind, words.slice(start, end).join(' ')) ?? { foodId: food.id },
+  );
 }
 
 function parseRestriction(kind: ConflictKind, value: string): Exclusion[] {
   const diet = DIETS.find(name => name === value);
   if (diet) return EXCLUDED_PROPERTIES_BY_DIET[diet].map(property => ({ property }));
-  return correctSpelling(value).split(LIST_SEPARATOR).flatMap(entry => parseListEntry(kind, entry));
+  return correctSpelling(value)
+    .split(LIST_SEPARATOR)
+    .flatMap(entry => parseListEntry(kind, entry));
 }
 
 const exclusionsCache = new LRUCache<string, Exclusion[]>({ max: 5000 });

@@ -49,7 +49,8 @@ function isIngredientAbsent(ingredientId: string, claims: readonly Claim[]): boo
   const properties = getFoodProperties(getFood(ingredientId));
   return claims.some(
     ({ absentFoodId, absentProperties }) =>
-      (absentFoodId && isKindOf(ingredientId, absentFoodId)) || properties.some(property => absentProperties.includes(property)),
+      (absentFoodId && isKindOf(ingredientId, absentFoodId)) ||
+      properties.some(property => absentProperties.includes(property)),
   );
 }
 
@@ -96,7 +97,10 @@ function splitClauses({ words, claims }: ClaimedText): ClaimedText[] {
   );
   return [0, ...separatorIndexes].map((start, index) => {
     const end = separatorIndexes[index] ?? words.length;
-    return { words: words.slice(start, end), claims: claims.filter(claim => claim.start >= start && claim.start < end) };
+    return {
+      words: words.slice(start, end),
+      claims: claims.filter(claim => claim.start >= start && claim.start < end),
+    };
   });
 }
 

@@ -13,7 +13,10 @@ export class FoodsController {
   /** Returns what the app needs offline for suggestions, aisles and avoidance prompts. */
   @Get('index')
   @Header('Cache-Control', 'private, no-cache')
-  async getFoodIndex(@CurrentUser() user: AuthenticatedUser, @Res({ passthrough: true }) reply: FastifyReply): Promise<FoodIndexDto> {
+  async getFoodIndex(
+    @CurrentUser() user: AuthenticatedUser,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<FoodIndexDto> {
     const index = buildFoodIndex(await this.peopleService.getRestrictions(user.householdId));
     const entityTag = getEntityTag(index);
     reply.header('ETag', entityTag);
