@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { CreateInviteData, CreateInviteResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetConfigData, GetConfigResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, PreviewInviteData, PreviewInviteResponses, RemoveMemberData, RemoveMemberResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, RevokeInvitesData, RevokeInvitesResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
+import type { CreateInviteData, CreateInviteResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetAiUsageData, GetAiUsageResponses, GetConfigData, GetConfigResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, ParseTextData, ParseTextResponses, PreviewInviteData, PreviewInviteResponses, RemoveMemberData, RemoveMemberResponses, ReplaceDishData, ReplaceDishResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, ReviewDishData, ReviewDishResponses, RevokeInvitesData, RevokeInvitesResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -18,6 +18,116 @@ export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends 
      */
     meta?: Record<string, unknown>;
 };
+
+export const parseText = <ThrowOnError extends boolean = true>(options: Options<ParseTextData, ThrowOnError>) => (options.client ?? client).post<ParseTextResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/ai/parse',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const replaceDish = <ThrowOnError extends boolean = true>(options: Options<ReplaceDishData, ThrowOnError>) => (options.client ?? client).post<ReplaceDishResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/ai/replace-dish',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const getAiUsage = <ThrowOnError extends boolean = true>(options?: Options<GetAiUsageData, ThrowOnError>) => (options?.client ?? client).get<GetAiUsageResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/ai/usage',
+    ...options
+});
+
+export const reviewDish = <ThrowOnError extends boolean = true>(options: Options<ReviewDishData, ThrowOnError>) => (options.client ?? client).post<ReviewDishResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/dishes/review',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const getHousehold = <ThrowOnError extends boolean = true>(options?: Options<GetHouseholdData, ThrowOnError>) => (options?.client ?? client).get<GetHouseholdResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/household',
+    ...options
+});
+
+export const updateHousehold = <ThrowOnError extends boolean = true>(options: Options<UpdateHouseholdData, ThrowOnError>) => (options.client ?? client).patch<UpdateHouseholdResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/household',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const leaveHousehold = <ThrowOnError extends boolean = true>(options?: Options<LeaveHouseholdData, ThrowOnError>) => (options?.client ?? client).post<LeaveHouseholdResponses, unknown, ThrowOnError>({ url: '/household/leave', ...options });
+
+export const removeMember = <ThrowOnError extends boolean = true>(options: Options<RemoveMemberData, ThrowOnError>) => (options.client ?? client).delete<RemoveMemberResponses, unknown, ThrowOnError>({ url: '/household/members/{id}', ...options });
+
+export const revokeInvites = <ThrowOnError extends boolean = true>(options?: Options<RevokeInvitesData, ThrowOnError>) => (options?.client ?? client).delete<RevokeInvitesResponses, unknown, ThrowOnError>({ url: '/invites', ...options });
+
+export const createInvite = <ThrowOnError extends boolean = true>(options?: Options<CreateInviteData, ThrowOnError>) => (options?.client ?? client).post<CreateInviteResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/invites',
+    ...options
+});
+
+/**
+ * Fails as joining would, but changes nothing.
+ */
+export const previewInvite = <ThrowOnError extends boolean = true>(options: Options<PreviewInviteData, ThrowOnError>) => (options.client ?? client).get<PreviewInviteResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/invites/{token}',
+    ...options
+});
+
+export const joinHousehold = <ThrowOnError extends boolean = true>(options: Options<JoinHouseholdData, ThrowOnError>) => (options.client ?? client).post<JoinHouseholdResponses, unknown, ThrowOnError>({
+    url: '/invites/{token}/join',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const getPeople = <ThrowOnError extends boolean = true>(options?: Options<GetPeopleData, ThrowOnError>) => (options?.client ?? client).get<GetPeopleResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/people',
+    ...options
+});
+
+export const createPerson = <ThrowOnError extends boolean = true>(options: Options<CreatePersonData, ThrowOnError>) => (options.client ?? client).post<CreatePersonResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/people',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const deletePerson = <ThrowOnError extends boolean = true>(options: Options<DeletePersonData, ThrowOnError>) => (options.client ?? client).delete<DeletePersonResponses, unknown, ThrowOnError>({ url: '/people/{id}', ...options });
+
+export const updatePerson = <ThrowOnError extends boolean = true>(options: Options<UpdatePersonData, ThrowOnError>) => (options.client ?? client).put<UpdatePersonResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/people/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
 
 export const requestSignInCode = <ThrowOnError extends boolean = true>(options: Options<RequestSignInCodeData, ThrowOnError>) => (options.client ?? client).post<RequestSignInCodeResponses, unknown, ThrowOnError>({
     url: '/auth/code',
@@ -94,80 +204,6 @@ export const getHealth = <ThrowOnError extends boolean = true>(options?: Options
     responseType: 'json',
     url: '/health',
     ...options
-});
-
-export const getHousehold = <ThrowOnError extends boolean = true>(options?: Options<GetHouseholdData, ThrowOnError>) => (options?.client ?? client).get<GetHouseholdResponses, unknown, ThrowOnError>({
-    responseType: 'json',
-    url: '/household',
-    ...options
-});
-
-export const updateHousehold = <ThrowOnError extends boolean = true>(options: Options<UpdateHouseholdData, ThrowOnError>) => (options.client ?? client).patch<UpdateHouseholdResponses, unknown, ThrowOnError>({
-    responseType: 'json',
-    url: '/household',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
-});
-
-export const leaveHousehold = <ThrowOnError extends boolean = true>(options?: Options<LeaveHouseholdData, ThrowOnError>) => (options?.client ?? client).post<LeaveHouseholdResponses, unknown, ThrowOnError>({ url: '/household/leave', ...options });
-
-export const removeMember = <ThrowOnError extends boolean = true>(options: Options<RemoveMemberData, ThrowOnError>) => (options.client ?? client).delete<RemoveMemberResponses, unknown, ThrowOnError>({ url: '/household/members/{id}', ...options });
-
-export const revokeInvites = <ThrowOnError extends boolean = true>(options?: Options<RevokeInvitesData, ThrowOnError>) => (options?.client ?? client).delete<RevokeInvitesResponses, unknown, ThrowOnError>({ url: '/invites', ...options });
-
-export const createInvite = <ThrowOnError extends boolean = true>(options?: Options<CreateInviteData, ThrowOnError>) => (options?.client ?? client).post<CreateInviteResponses, unknown, ThrowOnError>({
-    responseType: 'json',
-    url: '/invites',
-    ...options
-});
-
-/**
- * Fails as joining would, but changes nothing.
- */
-export const previewInvite = <ThrowOnError extends boolean = true>(options: Options<PreviewInviteData, ThrowOnError>) => (options.client ?? client).get<PreviewInviteResponses, unknown, ThrowOnError>({
-    responseType: 'json',
-    url: '/invites/{token}',
-    ...options
-});
-
-export const joinHousehold = <ThrowOnError extends boolean = true>(options: Options<JoinHouseholdData, ThrowOnError>) => (options.client ?? client).post<JoinHouseholdResponses, unknown, ThrowOnError>({
-    url: '/invites/{token}/join',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
-});
-
-export const getPeople = <ThrowOnError extends boolean = true>(options?: Options<GetPeopleData, ThrowOnError>) => (options?.client ?? client).get<GetPeopleResponses, unknown, ThrowOnError>({
-    responseType: 'json',
-    url: '/people',
-    ...options
-});
-
-export const createPerson = <ThrowOnError extends boolean = true>(options: Options<CreatePersonData, ThrowOnError>) => (options.client ?? client).post<CreatePersonResponses, unknown, ThrowOnError>({
-    responseType: 'json',
-    url: '/people',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
-});
-
-export const deletePerson = <ThrowOnError extends boolean = true>(options: Options<DeletePersonData, ThrowOnError>) => (options.client ?? client).delete<DeletePersonResponses, unknown, ThrowOnError>({ url: '/people/{id}', ...options });
-
-export const updatePerson = <ThrowOnError extends boolean = true>(options: Options<UpdatePersonData, ThrowOnError>) => (options.client ?? client).put<UpdatePersonResponses, unknown, ThrowOnError>({
-    responseType: 'json',
-    url: '/people/{id}',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
 });
 
 /**

@@ -5,6 +5,290 @@ export type ClientOptions = {
     baseURL: string;
 };
 
+export type ParseTextDto = {
+    /**
+     * Up to 20,000 characters. Longer text is refused with the code `textTooLong`.
+     */
+    text: string;
+};
+
+export type DishSource = 'recipe' | 'library' | 'languageModel';
+
+export type MealType = 'breakfast' | 'lunch' | 'dinner' | 'side' | 'snack' | 'dessert' | 'sauce' | 'drink';
+
+export type Diet = 'vegetarian' | 'vegan' | 'pescatarian' | 'gluten-free' | 'dairy-free' | 'no-pork';
+
+export type MealRequestDto = {
+    mealType: MealType;
+    diet: Diet | null;
+};
+
+export type ConflictKind = 'allergy' | 'diet' | 'dislike';
+
+export type ConflictDto = {
+    kind: ConflictKind;
+    /**
+     * The allergy, diet or dislike as the household recorded it.
+     */
+    value: string;
+    /**
+     * The `displayLabel` of each person who has this restriction.
+     */
+    personLabels: Array<string>;
+};
+
+export type ParsedIngredientDto = {
+    /**
+     * The person's words without the amount, with typos corrected.
+     */
+    name: string;
+    /**
+     * Null when no amount was stated.
+     */
+    quantity: number | null;
+    /**
+     * Canonical and singular, or null for a count.
+     */
+    unit: string | null;
+    note: string | null;
+    foodId: string | null;
+    /**
+     * Null when the food is unknown.
+     */
+    illustration: string | null;
+    isRecognized: boolean;
+    /**
+     * True only within a dish: the household probably has it, so it starts unselected.
+     */
+    isStaple: boolean;
+    conflicts: Array<ConflictDto>;
+};
+
+export type OmittedIngredientDto = {
+    /**
+     * The person's words without the amount, with typos corrected.
+     */
+    name: string;
+    /**
+     * Null when no amount was stated.
+     */
+    quantity: number | null;
+    /**
+     * Canonical and singular, or null for a count.
+     */
+    unit: string | null;
+    note: string | null;
+    foodId: string | null;
+    /**
+     * Null when the food is unknown.
+     */
+    illustration: string | null;
+    isRecognized: boolean;
+    /**
+     * True only within a dish: the household probably has it, so it starts unselected.
+     */
+    isStaple: boolean;
+    conflicts: Array<ConflictDto>;
+    /**
+     * A replacement without conflicts, in the same amount. It is not among the dish's `items`.
+     */
+    substitute: ParsedIngredientDto | null;
+};
+
+export type ParsedDishDto = {
+    source: DishSource;
+    name: string;
+    /**
+     * The servings that the amounts in `items` and `omittedItems` are for.
+     */
+    servings: number;
+    illustration: string;
+    /**
+     * The household recipe's id when `source` is `recipe`.
+     */
+    recipeId: string | null;
+    /**
+     * Set when the dish was proposed for a request such as "three dinners". `replaceDish` takes these values.
+     */
+    mealRequest: MealRequestDto | null;
+    /**
+     * The ingredients without conflicts. Tap water is omitted.
+     */
+    items: Array<ParsedIngredientDto>;
+    /**
+     * The ingredients that were left out because of their `conflicts`.
+     */
+    omittedItems: Array<OmittedIngredientDto>;
+    /**
+     * The ready-made product, when the same words could mean it.
+     */
+    alternativeItem: ParsedIngredientDto | null;
+};
+
+export type ParsedItemDto = {
+    /**
+     * The dish, when the same words could mean cooking it.
+     */
+    alternativeDish: ParsedDishDto | null;
+    /**
+     * The person's words without the amount, with typos corrected.
+     */
+    name: string;
+    /**
+     * Null when no amount was stated.
+     */
+    quantity: number | null;
+    /**
+     * Canonical and singular, or null for a count.
+     */
+    unit: string | null;
+    note: string | null;
+    foodId: string | null;
+    /**
+     * Null when the food is unknown.
+     */
+    illustration: string | null;
+    isRecognized: boolean;
+    /**
+     * True only within a dish: the household probably has it, so it starts unselected.
+     */
+    isStaple: boolean;
+    conflicts: Array<ConflictDto>;
+};
+
+export type ParseResultDto = {
+    /**
+     * The single items. Both arrays are empty when the text retracts everything: "milk, never mind".
+     */
+    items: Array<ParsedItemDto>;
+    dishes: Array<ParsedDishDto>;
+    /**
+     * The number of requested meals for which no dish suits the household.
+     */
+    unplannedMealCount: number;
+};
+
+export type ReplaceDishDto = {
+    mealType: MealType;
+    diet?: Diet | null;
+    servings: number;
+    /**
+     * The names of the dishes that are shown or were already replaced.
+     */
+    excludedNames: Array<string>;
+};
+
+export type AiUsageMonthDto = {
+    /**
+     * The UTC month, as `YYYY-MM`.
+     */
+    month: string;
+    requestCount: number;
+    tokensIn: number;
+    tokensOut: number;
+};
+
+export type AiUsageDto = {
+    /**
+     * Earlier months with any use, latest first.
+     */
+    previousMonths: Array<AiUsageMonthDto>;
+    /**
+     * False when the built-in rules do all parsing, so that no text leaves the server.
+     */
+    hasLanguageModel: boolean;
+    /**
+     * The UTC month, as `YYYY-MM`.
+     */
+    month: string;
+    requestCount: number;
+    tokensIn: number;
+    tokensOut: number;
+};
+
+export type IngredientDto = {
+    quantity: number | null;
+    unit: string | null;
+    name: string;
+    note: string | null;
+};
+
+export type ReviewDishDto = {
+    name: string;
+    servings: number;
+    ingredients: Array<IngredientDto>;
+    targetServings: number;
+};
+
+export type Role = 'owner' | 'member';
+
+export type MemberDto = {
+    role: Role;
+    id: string;
+    displayName: string | null;
+};
+
+export type InviteDto = {
+    url: string;
+    expiresAt: string;
+};
+
+export type HouseholdDto = {
+    id: string;
+    name: string;
+    defaultServings: number;
+    maxMemberCount: number;
+    /**
+     * The owner is first.
+     */
+    members: Array<MemberDto>;
+    /**
+     * The open invite. Only the owner receives it.
+     */
+    invite: InviteDto | null;
+};
+
+export type UpdateHouseholdDto = {
+    name?: string;
+    defaultServings?: number;
+};
+
+export type InvitePreviewDto = {
+    householdName: string;
+    ownerName: string | null;
+    memberCount: number;
+    isAlreadyMember: boolean;
+};
+
+export type JoinHouseholdDto = {
+    displayName?: string;
+    /**
+     * People of the joiner's own household whose allergies, diets and dislikes come along.
+     */
+    personIds?: Array<string>;
+};
+
+export type PersonDto = {
+    diets: Array<Diet>;
+    id: string;
+    displayLabel: string;
+    /**
+     * Allergen ids, such as `tree-nuts`, or free text.
+     */
+    allergies: Array<string>;
+    dislikes: Array<string>;
+};
+
+export type SavePersonDto = {
+    diets: Array<Diet>;
+    displayLabel: string;
+    /**
+     * Allergen ids, such as `tree-nuts`, or free text.
+     */
+    allergies: Array<string>;
+    dislikes: Array<string>;
+};
+
 export type RequestCodeDto = {
     email: string;
 };
@@ -13,8 +297,6 @@ export type VerifyCodeDto = {
     email: string;
     code: string;
 };
-
-export type Role = 'owner' | 'member';
 
 export type SubscriptionStatus = 'none' | 'trial' | 'active' | 'lapsed';
 
@@ -83,75 +365,6 @@ export type HealthDto = {
     status: string;
 };
 
-export type MemberDto = {
-    role: Role;
-    id: string;
-    displayName: string | null;
-};
-
-export type InviteDto = {
-    url: string;
-    expiresAt: string;
-};
-
-export type HouseholdDto = {
-    id: string;
-    name: string;
-    defaultServings: number;
-    maxMemberCount: number;
-    /**
-     * The owner is first.
-     */
-    members: Array<MemberDto>;
-    /**
-     * The open invite. Only the owner receives it.
-     */
-    invite: InviteDto | null;
-};
-
-export type UpdateHouseholdDto = {
-    name?: string;
-    defaultServings?: number;
-};
-
-export type InvitePreviewDto = {
-    householdName: string;
-    ownerName: string | null;
-    memberCount: number;
-    isAlreadyMember: boolean;
-};
-
-export type JoinHouseholdDto = {
-    displayName?: string;
-    /**
-     * People of the joiner's own household whose allergies, diets and dislikes come along.
-     */
-    personIds?: Array<string>;
-};
-
-export type Diet = 'vegetarian' | 'vegan' | 'pescatarian' | 'gluten-free' | 'dairy-free' | 'no-pork';
-
-export type PersonDto = {
-    diets: Array<Diet>;
-    id: string;
-    displayLabel: string;
-    /**
-     * Allergen ids, such as `tree-nuts`, or free text.
-     */
-    allergies: Array<string>;
-    dislikes: Array<string>;
-};
-
-export type SavePersonDto = {
-    diets: Array<Diet>;
-    displayLabel: string;
-    /**
-     * Allergen ids, such as `tree-nuts`, or free text.
-     */
-    allergies: Array<string>;
-    dislikes: Array<string>;
-};
-
 export type MatchProductsDto = {
     branchId: string;
     /**
@@ -176,20 +389,6 @@ export type UnitPriceMeasure = '100g' | 'kg' | '100ml' | 'l' | 'each';
  * The allergens that `labels` declare.
  */
 export type Allergen = 'gluten' | 'crustaceans' | 'eggs' | 'fish' | 'peanuts' | 'soy' | 'milk' | 'tree-nuts' | 'celery' | 'mustard' | 'sesame' | 'sulphites' | 'lupin' | 'molluscs';
-
-export type ConflictKind = 'allergy' | 'diet' | 'dislike';
-
-export type ConflictDto = {
-    kind: ConflictKind;
-    /**
-     * The allergy, diet or dislike as the household recorded it.
-     */
-    value: string;
-    /**
-     * The `displayLabel` of each person who has this restriction.
-     */
-    personLabels: Array<string>;
-};
 
 export type ProductMatchDto = {
     aisle: Aisle;
@@ -294,14 +493,14 @@ export type SearchProductsDto = {
 export type RecipeSourceType = 'text' | 'link' | 'photo' | 'share';
 
 export type MarkedIngredientDto = {
-    /**
-     * The household's allergies, diets and dislikes that the ingredient conflicts with.
-     */
-    conflicts: Array<ConflictDto>;
     quantity: number | null;
     unit: string | null;
     name: string;
     note: string | null;
+    /**
+     * The household's allergies, diets and dislikes that the ingredient conflicts with.
+     */
+    conflicts: Array<ConflictDto>;
 };
 
 export type RecipeDto = {
@@ -321,13 +520,6 @@ export type RecipeDto = {
      */
     isReadOnly: boolean;
     updatedAt: string;
-};
-
-export type IngredientDto = {
-    quantity: number | null;
-    unit: string | null;
-    name: string;
-    note: string | null;
 };
 
 export type CreateRecipeDto = {
@@ -418,140 +610,57 @@ export type StoreConfigDto = {
     chains: Array<ChainDto>;
 };
 
-export type RequestSignInCodeData = {
-    body: RequestCodeDto;
+export type ParseTextData = {
+    body: ParseTextDto;
     path?: never;
     query?: never;
-    url: '/auth/code';
+    url: '/ai/parse';
 };
 
-export type RequestSignInCodeResponses = {
-    204: void;
+export type ParseTextResponses = {
+    200: ParseResultDto;
 };
 
-export type RequestSignInCodeResponse = RequestSignInCodeResponses[keyof RequestSignInCodeResponses];
+export type ParseTextResponse = ParseTextResponses[keyof ParseTextResponses];
 
-export type VerifySignInCodeData = {
-    body: VerifyCodeDto;
+export type ReplaceDishData = {
+    body: ReplaceDishDto;
     path?: never;
     query?: never;
-    url: '/auth/verify';
+    url: '/ai/replace-dish';
 };
 
-export type VerifySignInCodeResponses = {
-    200: SessionDto;
+export type ReplaceDishResponses = {
+    200: ParsedDishDto;
 };
 
-export type VerifySignInCodeResponse = VerifySignInCodeResponses[keyof VerifySignInCodeResponses];
+export type ReplaceDishResponse = ReplaceDishResponses[keyof ReplaceDishResponses];
 
-export type SignOutData = {
+export type GetAiUsageData = {
     body?: never;
     path?: never;
     query?: never;
-    url: '/auth/sign-out';
+    url: '/ai/usage';
 };
 
-export type SignOutResponses = {
-    204: void;
+export type GetAiUsageResponses = {
+    200: AiUsageDto;
 };
 
-export type SignOutResponse = SignOutResponses[keyof SignOutResponses];
+export type GetAiUsageResponse = GetAiUsageResponses[keyof GetAiUsageResponses];
 
-export type DeleteAccountData = {
-    body?: never;
-    path?: never;
-    query?: {
-        /**
-         * The member who becomes the owner. Required of an owner who has members.
-         */
-        successorId?: string;
-    };
-    url: '/me';
-};
-
-export type DeleteAccountResponses = {
-    204: void;
-};
-
-export type DeleteAccountResponse = DeleteAccountResponses[keyof DeleteAccountResponses];
-
-export type GetAccountData = {
-    body?: never;
+export type ReviewDishData = {
+    body: ReviewDishDto;
     path?: never;
     query?: never;
-    url: '/me';
+    url: '/dishes/review';
 };
 
-export type GetAccountResponses = {
-    200: AccountDto;
+export type ReviewDishResponses = {
+    200: ParsedDishDto;
 };
 
-export type GetAccountResponse = GetAccountResponses[keyof GetAccountResponses];
-
-export type UpdateAccountData = {
-    body: UpdateAccountDto;
-    path?: never;
-    query?: never;
-    url: '/me';
-};
-
-export type UpdateAccountResponses = {
-    200: AccountDto;
-};
-
-export type UpdateAccountResponse = UpdateAccountResponses[keyof UpdateAccountResponses];
-
-export type SetAiConsentData = {
-    body: AiConsentDto;
-    path?: never;
-    query?: never;
-    url: '/me/ai-consent';
-};
-
-export type SetAiConsentResponses = {
-    200: AccountDto;
-};
-
-export type SetAiConsentResponse = SetAiConsentResponses[keyof SetAiConsentResponses];
-
-export type GetSubscriptionData = {
-    body?: never;
-    path?: never;
-    query?: never;
-    url: '/subscription';
-};
-
-export type GetSubscriptionResponses = {
-    200: SubscriptionDto;
-};
-
-export type GetSubscriptionResponse = GetSubscriptionResponses[keyof GetSubscriptionResponses];
-
-export type SubmitReceiptData = {
-    body: ReceiptDto;
-    path?: never;
-    query?: never;
-    url: '/subscription/receipts';
-};
-
-export type SubmitReceiptResponses = {
-    200: SubscriptionDto;
-};
-
-export type SubmitReceiptResponse = SubmitReceiptResponses[keyof SubmitReceiptResponses];
-
-export type GetHealthData = {
-    body?: never;
-    path?: never;
-    query?: never;
-    url: '/health';
-};
-
-export type GetHealthResponses = {
-    200: HealthDto;
-};
-
-export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
+export type ReviewDishResponse = ReviewDishResponses[keyof ReviewDishResponses];
 
 export type GetHouseholdData = {
     body?: never;
@@ -718,6 +827,141 @@ export type UpdatePersonResponses = {
 };
 
 export type UpdatePersonResponse = UpdatePersonResponses[keyof UpdatePersonResponses];
+
+export type RequestSignInCodeData = {
+    body: RequestCodeDto;
+    path?: never;
+    query?: never;
+    url: '/auth/code';
+};
+
+export type RequestSignInCodeResponses = {
+    204: void;
+};
+
+export type RequestSignInCodeResponse = RequestSignInCodeResponses[keyof RequestSignInCodeResponses];
+
+export type VerifySignInCodeData = {
+    body: VerifyCodeDto;
+    path?: never;
+    query?: never;
+    url: '/auth/verify';
+};
+
+export type VerifySignInCodeResponses = {
+    200: SessionDto;
+};
+
+export type VerifySignInCodeResponse = VerifySignInCodeResponses[keyof VerifySignInCodeResponses];
+
+export type SignOutData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/auth/sign-out';
+};
+
+export type SignOutResponses = {
+    204: void;
+};
+
+export type SignOutResponse = SignOutResponses[keyof SignOutResponses];
+
+export type DeleteAccountData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * The member who becomes the owner. Required of an owner who has members.
+         */
+        successorId?: string;
+    };
+    url: '/me';
+};
+
+export type DeleteAccountResponses = {
+    204: void;
+};
+
+export type DeleteAccountResponse = DeleteAccountResponses[keyof DeleteAccountResponses];
+
+export type GetAccountData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type GetAccountResponses = {
+    200: AccountDto;
+};
+
+export type GetAccountResponse = GetAccountResponses[keyof GetAccountResponses];
+
+export type UpdateAccountData = {
+    body: UpdateAccountDto;
+    path?: never;
+    query?: never;
+    url: '/me';
+};
+
+export type UpdateAccountResponses = {
+    200: AccountDto;
+};
+
+export type UpdateAccountResponse = UpdateAccountResponses[keyof UpdateAccountResponses];
+
+export type SetAiConsentData = {
+    body: AiConsentDto;
+    path?: never;
+    query?: never;
+    url: '/me/ai-consent';
+};
+
+export type SetAiConsentResponses = {
+    200: AccountDto;
+};
+
+export type SetAiConsentResponse = SetAiConsentResponses[keyof SetAiConsentResponses];
+
+export type GetSubscriptionData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/subscription';
+};
+
+export type GetSubscriptionResponses = {
+    200: SubscriptionDto;
+};
+
+export type GetSubscriptionResponse = GetSubscriptionResponses[keyof GetSubscriptionResponses];
+
+export type SubmitReceiptData = {
+    body: ReceiptDto;
+    path?: never;
+    query?: never;
+    url: '/subscription/receipts';
+};
+
+export type SubmitReceiptResponses = {
+    200: SubscriptionDto;
+};
+
+export type SubmitReceiptResponse = SubmitReceiptResponses[keyof SubmitReceiptResponses];
+
+export type GetHealthData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/health';
+};
+
+export type GetHealthResponses = {
+    200: HealthDto;
+};
+
+export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
 
 export type MatchProductsData = {
     body: MatchProductsDto;
