@@ -1,4 +1,4 @@
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { NotifierWrapper } from 'react-native-notifier';
@@ -10,7 +10,7 @@ import { SessionProvider } from './contexts/SessionContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppConfig, PlatformServices } from './platform/types';
 import './theme/global.css';
-import { useThemeColors } from './theme/useThemeColors';
+import { useIsDarkTheme, useThemeColors } from './theme/useThemeColors';
 
 export interface AppProps {
   platform: PlatformServices;
@@ -19,7 +19,7 @@ export interface AppProps {
 
 export function App({ platform, config }: AppProps) {
   const colors = useThemeColors();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDarkTheme();
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

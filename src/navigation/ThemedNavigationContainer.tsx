@@ -1,13 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { usePlatform } from '../contexts/PlatformContext';
-import { useThemeColors } from '../theme/useThemeColors';
+import { useIsDarkTheme, useThemeColors } from '../theme/useThemeColors';
 
 export function ThemedNavigationContainer({ children }: { children: ReactNode }) {
   const { launchScreen } = usePlatform();
   const colors = useThemeColors();
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
   const theme = useMemo(
     () => ({
       ...baseTheme,

@@ -6,7 +6,7 @@ const SANS_SEMIBOLD = 'PlusJakartaSans-SemiBold';
 const SANS_BOLD = 'PlusJakartaSans-Bold';
 
 export const TEXT_STYLES = {
-  display: { fontFamily: SERIF_BOLD, fontSize: 32, lineHeight: 38 },
+  display: { fontFamily: SERIF_BOLD, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
   title: { fontFamily: SERIF_BOLD, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: SERIF_BOLD, fontSize: 18, lineHeight: 24 },
   itemLarge: { fontFamily: SANS_SEMIBOLD, fontSize: 22, lineHeight: 28 },

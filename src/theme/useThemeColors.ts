@@ -1,7 +1,17 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { darkColors, lightColors, type ThemeColors } from './colors';
+
+function subscribeToAppearance(onChange: () => void) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+export function useIsDarkTheme(): boolean {
+  return useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme() === 'dark');
+}
 
 /** Returns token values for props that take no class name: icons, navigation bars, sheets. */
 export function useThemeColors(): ThemeColors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useIsDarkTheme() ? darkColors : lightColors;
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Illustration } from '../../components/illustrations/Illustration';
 
@@ -13,10 +14,16 @@ const PICTURES = [
 
 const FULL_SIZE_HEIGHT = 320;
 
-export function WelcomeArtwork({ height }: { height: number }) {
+/** Takes the height that the form leaves free. */
+export function WelcomeArtwork() {
+  const [height, setHeight] = useState(FULL_SIZE_HEIGHT);
   const scale = Math.min(1, height / FULL_SIZE_HEIGHT + 0.15);
   return (
-    <View aria-hidden className="overflow-hidden rounded-sheet bg-primaryMuted" style={{ height }}>
+    <View
+      aria-hidden
+      className="min-h-28 grow overflow-hidden rounded-sheet bg-primaryMuted"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {PICTURES.map(({ name, left, top, size, rotate }) => (
         <View
           key={name}

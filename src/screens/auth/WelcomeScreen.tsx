@@ -17,21 +17,18 @@ import type { SignedOutScreenProps } from '../../navigation/types';
 import { getErrorMessage } from '../../services/apiErrors';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
-/** The height of everything below the artwork at the default text size. */
-const FORM_HEIGHT = 410;
-const MIN_ARTWORK_HEIGHT = 120;
-const MAX_ARTWORK_HEIGHT = 360;
+/** Narrower than this, a line of the headline does not fit at the display size. */
+const DISPLAY_HEADLINE_MIN_WIDTH = 385;
 /** Keeps the button below the field above the keyboard too. */
 const KEYBOARD_CLEARANCE = 84;
 
 export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
   const { hasExpired } = useSessionState();
   const { pendingLink } = usePendingLink();
   const [emailText, setEmailText] = useState('');
   const codeRequest = useRequestSignInCode();
-  const freeHeight = windowHeight - insets.top - insets.bottom - FORM_HEIGHT;
 
   function submitEmail() {
     const email = emailText.trim();
@@ -45,13 +42,17 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingTop: 12, paddingBottom: insets.bottom }}
       >
-        <WelcomeArtwork height={Math.max(MIN_ARTWORK_HEIGHT, Math.min(MAX_ARTWORK_HEIGHT, freeHeight))} />
-        <View className="grow justify-center gap-3 px-2 pt-6">
+        <WelcomeArtwork />
+        <View className="gap-3 px-1 pt-5">
           <View className="gap-1">
             <AppText variant="heading" color="primary">
               Punnet
             </AppText>
-            <AppText variant="display" role="heading" maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant={windowWidth < DISPLAY_HEADLINE_MIN_WIDTH ? 'title' : 'display'}
+              role="heading"
+              maxFontSizeMultiplier={1.3}
+            >
               {'Say what’s for dinner.\nWe’ll price the shop.'}
             </AppText>
           </View>
