@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { CreateInviteData, CreateInviteResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetAiUsageData, GetAiUsageResponses, GetConfigData, GetConfigResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, ParseTextData, ParseTextResponses, PreviewInviteData, PreviewInviteResponses, RemoveMemberData, RemoveMemberResponses, ReplaceDishData, ReplaceDishResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, ReviewDishData, ReviewDishResponses, RevokeInvitesData, RevokeInvitesResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
+import type { CreateInviteData, CreateInviteResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetAiUsageData, GetAiUsageResponses, GetConfigData, GetConfigResponses, GetFoodIndexData, GetFoodIndexResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, ParseTextData, ParseTextResponses, PreviewInviteData, PreviewInviteResponses, RemoveMemberData, RemoveMemberResponses, ReplaceDishData, ReplaceDishResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, ReviewDishData, ReviewDishResponses, RevokeInvitesData, RevokeInvitesResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -195,6 +195,15 @@ export const submitReceipt = <ThrowOnError extends boolean = true>(options: Opti
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * Returns what the app needs offline for suggestions, aisles and avoidance prompts.
+ */
+export const getFoodIndex = <ThrowOnError extends boolean = true>(options?: Options<GetFoodIndexData, ThrowOnError>) => (options?.client ?? client).get<GetFoodIndexResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/foods/index',
+    ...options
 });
 
 /**

@@ -361,6 +361,34 @@ export type ReceiptDto = {
     token: string;
 };
 
+export type Aisle = 'produce' | 'bakery' | 'deli' | 'meat-fish' | 'dairy-eggs' | 'pasta-rice' | 'canned' | 'sauces-oils' | 'herbs-spices' | 'baking' | 'breakfast' | 'snacks' | 'drinks' | 'alcohol' | 'frozen' | 'household' | 'health-beauty' | 'baby' | 'pet' | 'other';
+
+export type FoodIndexEntryDto = {
+    aisle: Aisle;
+    id: string;
+    name: string;
+    /**
+     * Regional names and other spellings.
+     */
+    synonyms: Array<string>;
+    /**
+     * Brands that stand for the food. Two brands of one food are separate rows on a list.
+     */
+    brands: Array<string>;
+    illustration: string;
+    /**
+     * The conflicts of the plain food with the caller's household.
+     */
+    conflicts: Array<ConflictDto>;
+};
+
+export type FoodIndexDto = {
+    /**
+     * In the order for suggestions: the most commonly bought foods come first.
+     */
+    foods: Array<FoodIndexEntryDto>;
+};
+
 export type HealthDto = {
     status: string;
 };
@@ -378,8 +406,6 @@ export type MatchProductsDto = {
      */
     acceptedConflicts?: Array<string>;
 };
-
-export type Aisle = 'produce' | 'bakery' | 'deli' | 'meat-fish' | 'dairy-eggs' | 'pasta-rice' | 'canned' | 'sauces-oils' | 'herbs-spices' | 'baking' | 'breakfast' | 'snacks' | 'drinks' | 'alcohol' | 'frozen' | 'household' | 'health-beauty' | 'baby' | 'pet' | 'other';
 
 export type PricingUnit = 'each' | 'kg';
 
@@ -949,6 +975,19 @@ export type SubmitReceiptResponses = {
 };
 
 export type SubmitReceiptResponse = SubmitReceiptResponses[keyof SubmitReceiptResponses];
+
+export type GetFoodIndexData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/foods/index';
+};
+
+export type GetFoodIndexResponses = {
+    200: FoodIndexDto;
+};
+
+export type GetFoodIndexResponse = GetFoodIndexResponses[keyof GetFoodIndexResponses];
 
 export type GetHealthData = {
     body?: never;
