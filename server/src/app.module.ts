@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AiModule } from './ai/ai.module';
+import { AisleOrdersModule } from './aisle-orders/aisle-orders.module';
 import { AuthModule } from './auth/auth.module';
 import { DependenciesModule } from './config/dependencies.module';
 import type { ExternalServices } from './config/external-services';
@@ -10,10 +11,14 @@ import { FoodsModule } from './foods/foods.module';
 import { HealthModule } from './health/health.module';
 import { HouseholdsModule } from './households/households.module';
 import { HttpPipelineModule } from './http/http-pipeline.module';
+import { ListsModule } from './lists/lists.module';
+import { LiveModule } from './live/live.module';
 import { LoggingModule } from './logging/logging.module';
 import { MatchingModule } from './matching/matching.module';
 import { PagesModule } from './pages/pages.module';
+import { PricingModule } from './pricing/pricing.module';
 import { RecipesModule } from './recipes/recipes.module';
+import { StoreSetsModule } from './store-sets/store-sets.module';
 import { StoresModule } from './stores/stores.module';
 import { SubscriptionsModule } from './subscriptions/subscriptions.module';
 import { UsersModule } from './users/users.module';
@@ -22,16 +27,21 @@ import { UsersModule } from './users/users.module';
   imports: [
     // One module a line, in alphabetical order.
     AiModule,
+    AisleOrdersModule,
     AuthModule,
     EventsModule,
     FoodsModule,
     HealthModule,
     HouseholdsModule,
     HttpPipelineModule,
+    ListsModule,
+    LiveModule,
     LoggingModule,
     MatchingModule,
     PagesModule,
+    PricingModule,
     RecipesModule,
+    StoreSetsModule,
     StoresModule,
     SubscriptionsModule,
     UsersModule,

@@ -7,7 +7,7 @@ function normalizeText(value: unknown): unknown {
   return value
     .normalize('NFC')
     .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 }
 

@@ -1,0 +1,78 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Injectable } from '@nestjs/common';
+import { EventEmitter2 } from '@nestjs/event-emitter';
+import type { EntityManager } from 'typeorm';
+import { ListItem } from './entities/list-item.entity';
+import { List } from './entities/list.entity';
+import { deriveStatus } from './item-conflicts';
+import { publishNotification } from './list-notifications';
+import { groupRows } from './rows/group-rows';
+
+/** Carries the id of a list that has rows to match. */
+export const MATCHES_OUTDATED_EVENT = 'matchesOutdated';
+
+/** A list with all of its unremoved items, or with all of those of some foods. */
+export interface ListState {
+  list: List;
+  items: ListItem[];
+}
+
+/** Derives the status and the row of each item. */
+export function deriveItems({ list, items }: ListState): ListItem[] {
+  return groupRows(items.map(deriveStatus), list.branchIds);
+}
+
+function getPricedState(item: ListItem | undefined): unknown {
+  return item?.rowState ? { status: item.status, rowState: item.rowState } : null;
+}
+
+/** Whether a total of `next` can differ from that of `previous`. Checking an item alone does not change one. */
+function affectsTotals(previous: ListState, next: ListState): boolean {
+  const previousItems = new Map(previous.items.map(item => [item.id, item]));
+  return (
+    !isDeepStrictEqual(previous.list.branchIds, next.list.branchIds) ||
+    next.items.some(item => !isDeepStrictEqual(getPricedState(previousItems.get(item.id)), getPricedState(item)))
+  );
+}
+
+/** Versions and publishes changes to a list. The caller holds the list's lock. */
+@Injectable()
+export class ListWriter {
+  constructor(private readonly emitter: EventEmitter2) {}
+
+  /** Derives statuses and rows, saves the difference, and has the rows matched if their prices can have changed. */
+  async saveEdit(manager: EntityManager, previous: ListState, edited: ListState): Promise<ListState> {
+    const next = { list: edited.list, items: deriveItems(edited) };
+    if (!affectsTotals(previous, next)) return this.saveState(manager, previous, next);
+
+    const saved = await this.saveState(manager, previous, {
+      ...next,
+      list: { ...next.list, matchedCatalogVersions: {} },
+    });
+    if (next.list.branchIds.length > 0) this.emitter.emit(MATCHES_OUTDATED_EVENT, next.list.id);
+    return saved;
+  }
+
+  /** Saves what differs from `previous`, if anything does. */
+  async saveState(manager: EntityManager, previous: ListState, next: ListState): Promise<ListState> {
+    const version = previous.list.version + 1;
+    const previousItems = new Map(previous.items.map(item => [item.id, item]));
+    const items = next.items.map(item =>
+      isDeepStrictEqual(item, previousItems.get(item.id)) ? item : { ...item, version },
+    );
+    const changedItems = items.filter(item => item.version === version);
+    if (changedItems.length === 0 && isDeepStrictEqual(previous.list, next.list)) return next;
+    return { list: await this.saveNextVersion(manager, next.list, changedItems), items };
+  }
+
+  /** Saves the list under its next version, which `changedItems` already carry, and notifies every server process. */
+  async saveNextVersion(manager: EntityManager, editedList: List, changedItems: ListItem[]): Promise<List> {
+    const { id: listId, householdId, version: sinceVersion } = editedList;
+    const list = { ...editedList, version: sinceVersion + 1 };
+    const { branches, ...columns } = list;
+    await manager.update(List, listId, columns);
+    if (changedItems.length > 0) await manager.upsert(ListItem, changedItems, ['listId', 'id']);
+    await publishNotification(manager, { type: 'listChanged', listId, householdId, sinceVersion });
+    return list;
+  }
+}

@@ -1,0 +1,87 @@
+import type { ItemFieldsDto, ProductSelectionDto } from '../dto/operation.dto';
+import type { ListItem } from '../entities/list-item.entity';
+import { describeItem } from '../item-food';
+
+function setEntry<Value>(record: Record<string, Value>, key: string, value: Value | null): Record<string, Value> {
+  const otherEntries = Object.entries(record).filter(([otherKey]) => otherKey !== key);
+  return Object.fromEntries(value === null ? otherEntries : [...otherEntries, [key, value]]);
+}
+
+/** Last write wins: applies `changes` unless `field` was written after `timestamp`. */
+function writeField(item: ListItem, field: string, timestamp: number, changes: Partial<ListItem>): ListItem {
+  if (timestamp < (item.fieldTimestamps[field] ?? 0)) return item;
+  return { ...item, ...changes, fieldTimestamps: { ...item.fieldTimestamps, [field]: timestamp } };
+}
+
+function writeAmount(item: ListItem, fields: Pick<ItemFieldsDto, 'quantity' | 'unit'>, timestamp: number): ListItem {
+  const { quantity = item.quantity, unit = item.unit } = fields;
+  const isUnchanged = quantity === item.quantity && unit === item.unit;
+  return writeField(item, 'amount', timestamp, {
+    quantity,
+    unit: quantity === null ? null : unit,
+    purchaseQuantities: isUnchanged ? item.purchaseQuantities : {},
+  });
+}
+
+function writeText(item: ListItem, text: string, isPlain: boolean, timestamp: number): ListItem {
+  const { quantity, unit, ...description } = describeItem(text, isPlain);
+  const renamedItem = writeField(item, 'text', timestamp, {
+    text,
+    isPlain,
+    ...description,
+    ...(text !== item.text && { acceptedConflicts: [] }),
+    ...(description.mergeKey !== item.mergeKey && {
+      selectedProductIds: {},
+      purchaseQuantities: {},
+      productConflicts: [],
+    }),
+  });
+  const hasNewAmount = quantity !== null && renamedItem.text !== item.text;
+  return hasNewAmount ? writeAmount(renamedItem, { quantity, unit }, timestamp) : renamedItem;
+}
+
+function writeSelectedProduct(item: ListItem, selection: ProductSelectionDto, timestamp: number): ListItem {
+  const { branchId, productId = null } = selection;
+  const previousProductId = item.selectedProductIds[branchId];
+  const isReplacement = previousProductId !== undefined && previousProductId !== productId;
+  return writeField(item, `selectedProduct ${branchId}`, timestamp, {
+    selectedProductIds: setEntry(item.selectedProductIds, branchId, productId),
+    isPriceRequested: true,
+    ...(isReplacement && { productConflicts: [] }),
+    ...(previousProductId !== productId && { purchaseQuantities: setEntry(item.purchaseQuantities, branchId, null) }),
+  });
+}
+
+/** Returns `original` with each of `fields` that is not older than its last write. */
+export function writeFields(
+  original: ListItem,
+  fields: ItemFieldsDto,
+  timestamp: number,
+  branchIds: string[],
+): ListItem {
+  const { text, isPlain, quantity, unit, checked, status, note, dishName, aisle } = fields;
+  const { acceptedConflicts, selectedProduct, purchaseQuantity } = fields;
+  let item = original;
+  if (text !== undefined) item = writeText(item, text, isPlain ?? item.isPlain, timestamp);
+  // A null quantity beside plain text leaves the amount that the text states.
+  const isAmountInText = text !== undefined && item.name !== item.text && !quantity;
+  if ((quantity !== undefined || unit !== undefined) && !isAmountInText) item = writeAmount(item, fields, timestamp);
+  if (checked !== undefined) item = writeField(item, 'checked', timestamp, { checked });
+  if (status !== undefined) item = writeField(item, 'status', timestamp, { status });
+  if (note !== undefined) item = writeField(item, 'note', timestamp, { note: note || null });
+  if (dishName !== undefined) item = writeField(item, 'dishName', timestamp, { dishName: dishName || null });
+  if (aisle !== undefined) item = writeField(item, 'aisle', timestamp, { customAisle: aisle });
+  if (selectedProduct && branchIds.includes(selectedProduct.branchId)) {
+    item = writeSelectedProduct(item, selectedProduct, timestamp);
+  }
+  if (purchaseQuantity && branchIds.includes(purchaseQuantity.branchId)) {
+    const { branchId, quantity: packCount = null } = purchaseQuantity;
+    const purchaseQuantities = setEntry(item.purchaseQuantities, branchId, packCount);
+    item = writeField(item, `purchaseQuantity ${branchId}`, timestamp, { purchaseQuantities });
+  }
+  // An acceptance that predates a rename was given for another text.
+  if (acceptedConflicts && timestamp >= (item.fieldTimestamps.text ?? 0)) {
+    item = { ...item, acceptedConflicts: [...new Set([...item.acceptedConflicts, ...acceptedConflicts])] };
+  }
+  return item;
+}

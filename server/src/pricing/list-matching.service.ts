@@ -1,0 +1,86 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { OnEvent } from '@nestjs/event-emitter';
+import { DataSource, type EntityManager } from 'typeorm';
+import type { PersonRestrictions } from '../avoidance/avoidance.types';
+import { KeyedQueue } from '../concurrency/keyed-queue';
+import { PeopleService } from '../households/people.service';
+import type { ListBranch } from '../lists/entities/list.entity';
+import { findUnremovedItems, lockList } from '../lists/list-queries';
+import { ListWriter, MATCHES_OUTDATED_EVENT, type ListState } from '../lists/list-writer';
+import { applyMatches, findOutdatedRows, isAwaitingMatches, type MatchResult } from './apply-matches';
+import { BranchMatcher } from './branch-matcher';
+
+/** Edits that arrive within this delay share one matching pass. */
+const BATCH_DELAY_MS = 50;
+
+type Snapshot = ListState & { people: PersonRestrictions[] };
+
+/** Matches a list's rows at its branches, without holding the list's lock while it does so. */
+@Injectable()
+export class ListMatchingService implements OnModuleDestroy {
+  private readonly logger = new Logger(ListMatchingService.name);
+  private readonly queue = new KeyedQueue();
+  private readonly scheduledListIds = new Set<string>();
+  private isStopping = false;
+
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly peopleService: PeopleService,
+    private readonly branchMatcher: BranchMatcher,
+    private readonly listWriter: ListWriter,
+  ) {}
+
+  /** A pass that fails or is interrupted leaves the list outdated, so that its next read schedules another. */
+  @OnEvent(MATCHES_OUTDATED_EVENT)
+  scheduleMatching(listId: string): void {
+    if (this.isStopping || this.scheduledListIds.has(listId)) return;
+    this.scheduledListIds.add(listId);
+    this.queue
+      .enqueue(listId, async () => {
+        await sleep(BATCH_DELAY_MS);
+        this.scheduledListIds.delete(listId);
+        const state = await this.matchOutdatedRows(listId);
+        if (state && isAwaitingMatches(state.items)) this.scheduleMatching(listId);
+      })
+      .catch((error: unknown) => this.logger.warn({ err: error, listId }, 'Background matching failed'));
+  }
+
+  /** Returns the list as saved, or null when it is deleted. A row that was edited meanwhile is still `matching`. */
+  async matchOutdatedRows(listId: string): Promise<ListState | null> {
+    // The lock waits for the transaction that scheduled this pass to commit.
+    const snapshot = await this.dataSource.transaction(manager => this.lockSnapshot(manager, listId));
+    if (!snapshot) return null;
+    const results = await Promise.all(snapshot.list.branches.map(branch => this.matchBranch(snapshot, branch)));
+
+    return this.dataSource.transaction(async manager => {
+      const current = await this.lockSnapshot(manager, listId, snapshot);
+      if (!current) return null;
+      const validResults = isDeepStrictEqual(current.people, snapshot.people) ? results.flat() : [];
+      return this.listWriter.saveState(manager, current, applyMatches(current, validResults));
+    });
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    this.isStopping = true;
+    await this.queue.waitUntilIdle();
+  }
+
+  private async lockSnapshot(manager: EntityManager, listId: string, previous?: Snapshot): Promise<Snapshot | null> {
+    const list = await lockList(manager, listId);
+    if (!list || list.isDeleted) return null;
+    const items = previous?.list.version === list.version ? previous.items : await findUnremovedItems(manager, listId);
+    return { list, items, people: await this.peopleService.getRestrictions(list.householdId, manager) };
+  }
+
+  private async matchBranch({ list, items, people }: Snapshot, branch: ListBranch): Promise<MatchResult[]> {
+    const rows = findOutdatedRows(items, branch);
+    const matches = await this.branchMatcher.matchRows(list.householdId, branch.id, rows, people);
+    return rows.flatMap(({ rowId, rowState: { request } }, index) => {
+      const match = matches[index];
+      const catalogVersion = match?.status === 'failed' ? null : branch.catalogVersion;
+      return match ? { rowId, request, match: { ...match, catalogVersion } } : [];
+    });
+  }
+}
