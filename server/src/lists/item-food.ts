@@ -1,6 +1,6 @@
-import { getMergeKey } from '../foods/attributes';
+import { getAisle, getMergeKey } from '../foods/attributes';
 import type { Aisle, Food } from '../foods/food.types';
-import { getFood, identifyFood } from '../foods/lexicon';
+import { findFoodById, identifyFood } from '../foods/lexicon';
 import { parseAmountText } from '../parsing/parse-amount-text';
 import type { ListItem } from './entities/list-item.entity';
 import { MAX_QUANTITY } from './list.types';
@@ -9,6 +9,7 @@ import type { OptionalAmount } from './rows/row-amounts';
 export interface ItemDescription extends OptionalAmount {
   name: string;
   foodId: string | null;
+  foodAisle: Aisle;
   mergeKey: string;
 }
 
@@ -22,15 +23,17 @@ function splitPlainText(text: string): OptionalAmount & { name: string } {
 
 export function describeItem(text: string, isPlain: boolean): ItemDescription {
   const { name, quantity, unit } = isPlain ? splitPlainText(text) : { name: text, quantity: null, unit: null };
-  // Text without a word, such as an emoji, has an empty merge key.
-  return { name, quantity, unit, foodId: identifyFood(name)?.id ?? null, mergeKey: getMergeKey(name) || name };
+  return { name, quantity, unit, foodId: identifyFood(name)?.id ?? null, foodAisle: getAisle(name), mergeKey: getMergeKey(name) };
 }
 
 export function getItemFood({ foodId }: Pick<ListItem, 'foodId'>): Food | null {
-  return foodId === null ? null : (getFood(foodId) ?? null);
+  return findFoodById(foodId);
 }
 
-export function getItemAisle(item: Pick<ListItem, 'foodId' | 'customAisle' | 'rowState'>): Aisle {
+/** An unknown food takes the aisle of the product that it matched. */
+export function getItemAisle(item: Pick<ListItem, 'foodAisle' | 'customAisle' | 'rowState'>): Aisle {
+  const aisle = item.customAisle ?? item.foodAisle;
+  if (item.customAisle || aisle !== 'other') return aisle;
   const matchedProduct = item.rowState?.matches.find(({ product }) => product && !product.isLowConfidence)?.product;
-  return item.customAisle ?? getItemFood(item)?.aisle ?? matchedProduct?.aisle ?? 'other';
+  return matchedProduct?.aisle ?? aisle;
 }

@@ -7,15 +7,16 @@ import { getItemAisle, getItemFood } from './item-food';
 
 const MAX_PAST_ITEM_COUNT = 300;
 
-type PastItemRecord = Pick<ListItem, 'name' | 'quantity' | 'unit' | 'mergeKey' | 'foodId' | 'customAisle'> & {
+type PastItemRecord = Pick<ListItem, 'name' | 'quantity' | 'unit' | 'mergeKey' | 'foodId' | 'foodAisle' | 'customAisle'> & {
   purchaseCount: number;
 };
 
 // An item that was removed unchecked is a mistake or a change of mind. A dish's amount does not suit another week.
 const PAST_ITEMS_QUERY = `
-  SELECT name, quantity, unit, "mergeKey", "foodId", "customAisle", "purchaseCount" FROM (
+  SELECT name, quantity, unit, "mergeKey", "foodId", "foodAisle", "customAisle", "purchaseCount" FROM (
     SELECT DISTINCT ON (merge_key)
-      items.name, merge_key AS "mergeKey", food_id AS "foodId", custom_aisle AS "customAisle", items.updated_at,
+      items.name, merge_key AS "mergeKey", food_id AS "foodId", items.updated_at,
+      food_aisle AS "foodAisle", custom_aisle AS "customAisle",
       CASE WHEN dish_name IS NULL THEN quantity END AS quantity,
       CASE WHEN dish_name IS NULL THEN unit END AS unit,
       (count(*) FILTER (WHERE checked) OVER (PARTITION BY merge_key))::integer AS "purchaseCount"
@@ -35,9 +36,9 @@ export class PastItemsService {
   async getPastItems(user: AuthenticatedUser): Promise<PastItemDto[]> {
     const parameters = [user.householdId, user.id, MAX_PAST_ITEM_COUNT];
     const records = await this.dataSource.query<PastItemRecord[]>(PAST_ITEMS_QUERY, parameters);
-    return records.map(({ foodId, customAisle, ...record }) => ({
+    return records.map(({ foodId, foodAisle, customAisle, ...record }) => ({
       ...record,
-      aisle: getItemAisle({ foodId, customAisle, rowState: null }),
+      aisle: getItemAisle({ foodAisle, customAisle, rowState: null }),
       illustration: getItemFood({ foodId })?.illustration ?? null,
     }));
   }

@@ -36,6 +36,7 @@ export class CreateLists1798000003000 implements MigrationInterface {
         is_price_requested boolean NOT NULL,
         food_id text,
         merge_key text NOT NULL,
+        food_aisle text NOT NULL,
         custom_aisle text,
         text_conflicts json NOT NULL,
         product_conflicts json NOT NULL,

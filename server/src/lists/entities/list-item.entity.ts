@@ -55,6 +55,9 @@ export class ListItem {
   @Column('text')
   mergeKey!: string;
 
+  @Column('text')
+  foodAisle!: Aisle;
+
   /** The aisle that a person moved the item to. */
   @Column('text', { nullable: true })
   customAisle!: Aisle | null;

@@ -40,6 +40,7 @@ export function createBlankItem(listId: string, id: string, addedBy: string | nu
     isPriceRequested: false,
     foodId: null,
     mergeKey: '',
+    foodAisle: 'other',
     customAisle: null,
     textConflicts: [],
     productConflicts: [],
