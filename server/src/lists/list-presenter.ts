@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { AuthenticatedUser } from '../auth/authenticated-user';
+import { BranchesService } from '../stores/branches.service';
 import type { BranchDto } from '../stores/dto/branch.dto';
-import { StoreConfigService } from '../stores/store-config.service';
 import type { ListDeltaDto, ListDto } from './dto/list-delta.dto';
 import type { ListItemDto, RowDto } from './dto/list-item.dto';
 import type { ListItem } from './entities/list-item.entity';
@@ -55,11 +55,10 @@ function toListItemDto(item: ListItem): ListItemDto {
 
 @Injectable()
 export class ListPresenter {
-  constructor(private readonly storeConfigService: StoreConfigService) {}
+  constructor(private readonly branchesService: BranchesService) {}
 
-  toBranchDto({ id, chain, name, region, pricesUpdatedAt }: ListBranch): BranchDto {
-    const chainName = this.storeConfigService.getChain(chain).name;
-    return { id, chain, chainName, name, region, pricesUpdatedAt: new Date(pricesUpdatedAt).toISOString() };
+  toBranchDto(branch: ListBranch): BranchDto {
+    return this.branchesService.toBranchDto({ ...branch, pricesUpdatedAt: new Date(branch.pricesUpdatedAt) });
   }
 
   toListDto(user: AuthenticatedUser, list: List): ListDto {

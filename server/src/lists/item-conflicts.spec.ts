@@ -1,0 +1,121 @@
+import { ListClient } from '../../test/list-client';
+import { useTestServer } from '../../test/test-server';
+
+const server = useTestServer();
+
+function createPerson(allergies) {
+  return { displayLabel: 'Robin', allergies, diets: [], dislikes: [] };
+}
+
+async function createList(allergies = ['peanuts']) {
+  const user = await server.createUser();
+  const { body: person } = await user.api.post('/people').send(createPerson(allergies)).expect(201);
+  const setAllergies = values => user.api.put(`/people/${person.id}`).send(createPerson(values)).expect(200);
+  return { list: await ListClient.create(user), setAllergies };
+}
+
+const PENDING = { status: 'pending', avoidFlag: 'asked' };
+const KEPT = { status: 'confirmed', avoidFlag: 'keptAnyway' };
+const UNFLAGGED = { status: 'confirmed', avoidFlag: 'none', conflicts: [] };
+
+describe('a conflicting item', () => {
+  it.each([
+    { text: 'peanut butter' },
+    { text: '2 jars of satay sauce', isPlain: true },
+    { text: 'peanut butter', status: 'confirmed' },
+    { text: 'peanut butter', acceptedConflicts: ['milk'] },
+  ])('is pending when added as %j', async fields => {
+    const { list } = await createList();
+
+    await list.addItems(fields);
+
+    expect(await list.getItems()).toMatchObject([
+      { ...PENDING, conflicts: [{ kind: 'allergy', value: 'peanuts', personLabels: ['Robin'] }] },
+    ]);
+  });
+
+  it('is confirmed once its conflict is accepted', async () => {
+    const { list } = await createList();
+    const [id] = await list.addItems('peanut butter');
+
+    expect((await list.editItem(id, { acceptedConflicts: ['peanuts'] })).items).toMatchObject([KEPT]);
+  });
+
+  it('stays pending while one of its conflicts is unaccepted', async () => {
+    const { list } = await createList(['tree-nuts', 'milk']);
+
+    await list.addItems({ text: 'pesto', acceptedConflicts: ['milk'] });
+
+    expect(await list.getItems()).toMatchObject([PENDING]);
+  });
+
+  it('does not join a row that was accepted earlier', async () => {
+    const { list } = await createList();
+
+    await list.addItems({ text: 'peanuts', quantity: 1, acceptedConflicts: ['peanuts'] }, { text: 'peanuts', quantity: 2 });
+
+    expect(await list.getRowLabels()).toEqual(['1 peanuts', '2 peanuts']);
+  });
+});
+
+describe('a rename', () => {
+  it('clears the acceptance', async () => {
+    const { list } = await createList();
+    const [id] = await list.addItems({ text: 'peanut butter', acceptedConflicts: ['peanuts'] });
+
+    expect((await list.editItem(id, { text: 'satay sauce' })).items).toMatchObject([PENDING]);
+  });
+
+  it('voids an acceptance that was made before it and arrives after it', async () => {
+    const { list } = await createList();
+    const [id] = await list.addItems('peanut butter');
+    await list.editItem(id, { text: 'satay sauce' });
+
+    expect((await list.editItem(id, { acceptedConflicts: ['peanuts'] }, -60_000)).items).toMatchObject([PENDING]);
+  });
+
+  it('to a harmless food confirms the item', async () => {
+    const { list } = await createList();
+    const [id] = await list.addItems('peanut butter');
+
+    expect((await list.editItem(id, { text: 'jam' })).items).toMatchObject([UNFLAGGED]);
+  });
+});
+
+describe('a change to the people', () => {
+  it('flags a checked item in the next delta', async () => {
+    const { list, setAllergies } = await createList([]);
+    await list.addItems({ text: 'peanut butter', checked: true }, 'jam');
+    const { version } = await list.getDelta();
+
+    await setAllergies(['peanuts']);
+
+    expect((await list.getDelta(version)).items).toMatchObject([{ ...PENDING, checked: true }]);
+  });
+
+  it('asks again about a kept item that has a new conflict', async () => {
+    const { list, setAllergies } = await createList(['milk']);
+    await list.addItems({ text: 'pesto', acceptedConflicts: ['milk'] });
+
+    await setAllergies(['milk', 'tree-nuts']);
+
+    expect(await list.getItems()).toMatchObject([PENDING]);
+  });
+
+  it('clears the flags of a removed allergy', async () => {
+    const { list, setAllergies } = await createList();
+    await list.addItems('peanut butter', { text: 'peanuts', acceptedConflicts: ['peanuts'] });
+
+    await setAllergies([]);
+
+    expect(await list.getItems()).toMatchObject([UNFLAGGED, UNFLAGGED]);
+  });
+
+  it('applies to an item that is restored afterwards', async () => {
+    const { list, setAllergies } = await createList([]);
+    const [id] = await list.addItems({ text: 'peanut butter', status: 'removed' });
+    await setAllergies(['peanuts']);
+
+    expect((await list.editItem(id, { status: 'confirmed' })).items).toMatchObject([PENDING]);
+  });
+});
