@@ -1,9 +1,11 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { seedHousehold } from './accounts/seed-household';
 import { seedCatalog } from './catalog/seed-catalog';
+import { seedLists } from './lists/seed-lists';
 
 /** Fills a new development database. */
 export async function seedDatabase(app: INestApplicationContext): Promise<void> {
   await seedCatalog(app);
-  await seedHousehold(app);
+  const household = await seedHousehold(app);
+  await seedLists(app, household);
 }

@@ -25,7 +25,12 @@ export const PRODUCT_LINES = {
   C: ['milk-2l,Whole Milk,Dale,2 l,3.00,,Contains milk', 'mince-400g,Beef Mince,Hill,400 g,7.00,,'],
 };
 
-export async function importBranch(server: TestServer, id: string, chain: Chain, lines = PRODUCT_LINES[chain]): Promise<void> {
+export async function importBranch(
+  server: TestServer,
+  id: string,
+  chain: Chain,
+  lines = PRODUCT_LINES[chain],
+): Promise<void> {
   const content = Buffer.from([HEADER, ...lines].join('\n'));
   await server.app.get(CatalogImportService).importCatalog({ id, chain, name: id, region: 'North' }, content);
 }

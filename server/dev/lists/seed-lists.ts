@@ -32,7 +32,11 @@ const LISTS: SeedList[] = [
     isPrivate: true,
     items: [
       { addedBy: 'owner', lines: '500 g strawberries, 300 ml cream' },
-      { addedBy: 'owner', lines: '6 eggs, 250 g butter, caster sugar, self-raising flour, strawberry jam', checked: true },
+      {
+        addedBy: 'owner',
+        lines: '6 eggs, 250 g butter, caster sugar, self-raising flour, strawberry jam',
+        checked: true,
+      },
     ],
   },
   {
@@ -50,13 +54,25 @@ const LISTS: SeedList[] = [
       { addedBy: 'owner', lines: '6 bananas, 2 broccoli, 2 l milk, bread, fresh basil, 12 eggs, 250 g beef mince' },
       { addedBy: 'owner', lines: '500 g beef mince, 8 tortillas, 3 tomatoes, 500 g cheddar', dishName: 'Beef tacos' },
       { addedBy: 'member', lines: '2 avocados', note: 'Ripe by Tuesday' },
-      { addedBy: 'member', lines: 'Greek yoghurt, 600 g chicken thighs, spaghetti, frozen peas, coffee, toilet paper, dishwasher tablets' },
-      { addedBy: 'member', lines: '1 kg carrots, 6 apples, butter, 2 cans chopped tomatoes, rice, olive oil', checked: true },
+      {
+        addedBy: 'member',
+        lines: 'Greek yoghurt, 600 g chicken thighs, spaghetti, frozen peas, coffee, toilet paper, dishwasher tablets',
+      },
+      {
+        addedBy: 'member',
+        lines: '1 kg carrots, 6 apples, butter, 2 cans chopped tomatoes, rice, olive oil',
+        checked: true,
+      },
     ],
   },
 ];
 
-async function addItems(app: INestApplicationContext, user: AuthenticatedUser, listId: string, items: SeedItems): Promise<void> {
+async function addItems(
+  app: INestApplicationContext,
+  user: AuthenticatedUser,
+  listId: string,
+  items: SeedItems,
+): Promise<void> {
   const { addedBy, lines, ...fields } = items;
   const operations = lines.split(', ').map(line => {
     const { name, quantity, unit } = parseAmountText(line);

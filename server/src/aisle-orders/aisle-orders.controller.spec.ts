@@ -24,7 +24,10 @@ describe('aisle orders', () => {
 
   it('keeps a manual order after a shop', async () => {
     const user = await server.createUser();
-    await user.api.put('/aisle-orders/a-north').send({ aisles: ['bakery', 'produce'] }).expect(200);
+    await user.api
+      .put('/aisle-orders/a-north')
+      .send({ aisles: ['bakery', 'produce'] })
+      .expect(200);
 
     await finishShop(user, ['deli', 'produce', 'bakery']);
 
@@ -33,7 +36,10 @@ describe('aisle orders', () => {
 
   it('learns again after a reset', async () => {
     const user = await server.createUser();
-    await user.api.put('/aisle-orders/a-north').send({ aisles: ['bakery', 'produce'] }).expect(200);
+    await user.api
+      .put('/aisle-orders/a-north')
+      .send({ aisles: ['bakery', 'produce'] })
+      .expect(200);
     await user.api.delete('/aisle-orders/a-north').expect(200);
 
     await finishShop(user, ['deli', 'produce', 'bakery']);

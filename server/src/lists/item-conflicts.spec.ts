@@ -52,7 +52,10 @@ describe('a conflicting item', () => {
   it('does not join a row that was accepted earlier', async () => {
     const { list } = await createList();
 
-    await list.addItems({ text: 'peanuts', quantity: 1, acceptedConflicts: ['peanuts'] }, { text: 'peanuts', quantity: 2 });
+    await list.addItems(
+      { text: 'peanuts', quantity: 1, acceptedConflicts: ['peanuts'] },
+      { text: 'peanuts', quantity: 2 },
+    );
 
     expect(await list.getRowLabels()).toEqual(['1 peanuts', '2 peanuts']);
   });

@@ -23,7 +23,14 @@ function splitPlainText(text: string): OptionalAmount & { name: string } {
 
 export function describeItem(text: string, isPlain: boolean): ItemDescription {
   const { name, quantity, unit } = isPlain ? splitPlainText(text) : { name: text, quantity: null, unit: null };
-  return { name, quantity, unit, foodId: identifyFood(name)?.id ?? null, foodAisle: getAisle(name), mergeKey: getMergeKey(name) };
+  return {
+    name,
+    quantity,
+    unit,
+    foodId: identifyFood(name)?.id ?? null,
+    foodAisle: getAisle(name),
+    mergeKey: getMergeKey(name),
+  };
 }
 
 export function getItemFood({ foodId }: Pick<ListItem, 'foodId'>): Food | null {

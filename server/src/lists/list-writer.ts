@@ -58,10 +58,10 @@ export class ListWriter {
     const version = previous.list.version + 1;
     const previousItems = new Map(previous.items.map(item => [item.id, item]));
     const items = next.items.map(item =>
-      isDeepStrictEqual(item, previousItems.get(item.id)) ? item : { ...item, version },
+      isDeepStrictEqual({ ...item }, { ...previousItems.get(item.id) }) ? item : { ...item, version },
     );
     const changedItems = items.filter(item => item.version === version);
-    if (changedItems.length === 0 && isDeepStrictEqual(previous.list, next.list)) return next;
+    if (changedItems.length === 0 && isDeepStrictEqual({ ...previous.list }, { ...next.list })) return next;
     return { list: await this.saveNextVersion(manager, next.list, changedItems), items };
   }
 

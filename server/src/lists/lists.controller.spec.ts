@@ -97,7 +97,10 @@ describe('GET /lists', () => {
 
     const { body } = await owner.api.get('/lists').expect(200);
 
-    expect(body.lists.map(list => list.members.map(member => member.displayName))).toEqual([['Maya'], ['Maya', 'Jordan']]);
+    expect(body.lists.map(list => list.members.map(member => member.displayName))).toEqual([
+      ['Maya'],
+      ['Maya', 'Jordan'],
+    ]);
   });
 
   it('puts the most recently edited list first', async () => {
@@ -128,7 +131,12 @@ describe('GET /past-items', () => {
     const { owner, member } = await server.createHousehold();
     const list = await ListClient.create(owner);
     const purchase = { checked: true, status: 'removed' };
-    await list.addItems('jam', { text: 'tea', ...purchase }, { text: 'milk', ...purchase }, { text: 'milk', ...purchase });
+    await list.addItems(
+      'jam',
+      { text: 'tea', ...purchase },
+      { text: 'milk', ...purchase },
+      { text: 'milk', ...purchase },
+    );
 
     expect(await getPastItems(member)).toMatchObject([
       { name: 'milk', purchaseCount: 2, aisle: 'dairy-eggs' },

@@ -7,7 +7,10 @@ import { getItemAisle, getItemFood } from './item-food';
 
 const MAX_PAST_ITEM_COUNT = 300;
 
-type PastItemRecord = Pick<ListItem, 'name' | 'quantity' | 'unit' | 'mergeKey' | 'foodId' | 'foodAisle' | 'customAisle'> & {
+type PastItemRecord = Pick<
+  ListItem,
+  'name' | 'quantity' | 'unit' | 'mergeKey' | 'foodId' | 'foodAisle' | 'customAisle'
+> & {
   purchaseCount: number;
 };
 

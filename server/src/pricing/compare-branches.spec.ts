@@ -66,7 +66,9 @@ describe('compareBranches, for any table', () => {
 
   it('totals exactly the priced lines of each branch', () => {
     assertForTables(table => {
-      const expectedTotals = BRANCH_IDS.map((_, index) => table.reduce((sum, row) => sum + (Number(row[index]) || 0), 0));
+      const expectedTotals = BRANCH_IDS.map((_, index) =>
+        table.reduce((sum, row) => sum + (Number(row[index]) || 0), 0),
+      );
 
       expect(compareTable(table).totals.map(total => total.totalCents)).toEqual(expectedTotals);
     });
@@ -89,7 +91,8 @@ describe('compareBranches, for any table', () => {
 
       const betterTotals = totals.filter(
         ({ missingRowIds, totalCents }) =>
-          missingRowIds.length < missingCount || (missingRowIds.length === missingCount && totalCents < cheapest?.totalCents),
+          missingRowIds.length < missingCount ||
+          (missingRowIds.length === missingCount && totalCents < cheapest?.totalCents),
       );
 
       expect(betterTotals).toEqual([]);
@@ -105,7 +108,10 @@ describe('compareBranches, for any table', () => {
 
 describe('findCheapestBranchIds', () => {
   it.each([
-    [[300, 200, 200], ['b', 'c']],
+    [
+      [300, 200, 200],
+      ['b', 'c'],
+    ],
     [[300, 'conflicting', 400], ['a']],
     [[200, 200, 'notFound'], []],
   ])('of %j is %j', (cells, expectedBranchIds) => {

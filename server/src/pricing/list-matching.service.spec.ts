@@ -59,7 +59,10 @@ describe('background matching', () => {
 
     const result = await list.editItem(id, { checked: true });
 
-    expect(result).toMatchObject({ cheapestTotal: { isOutdated: false }, items: [{ row: { matches: [{ status: 'matched' }] } }] });
+    expect(result).toMatchObject({
+      cheapestTotal: { isOutdated: false },
+      items: [{ row: { matches: [{ status: 'matched' }] } }],
+    });
   });
 
   it('discards a result for an item that was renamed meanwhile', async () => {
@@ -111,14 +114,21 @@ describe('the cheapest total', () => {
 
     const { body } = await user.api.get('/lists');
 
-    expect(body.lists[0].cheapestTotal).toMatchObject({ branch: { id: 'b-north' }, totalCents: 670, isOutdated: false });
+    expect(body.lists[0].cheapestTotal).toMatchObject({
+      branch: { id: 'b-north' },
+      totalCents: 670,
+      isOutdated: false,
+    });
   });
 
-  it.each([{ quantity: 3 }, { status: 'removed' }, { text: 'beef mince' }])('is outdated by the edit %j', async fields => {
-    const { list, milkId } = await createPricedList();
+  it.each([{ quantity: 3 }, { status: 'removed' }, { text: 'beef mince' }])(
+    'is outdated by the edit %j',
+    async fields => {
+      const { list, milkId } = await createPricedList();
 
-    expect((await list.editItem(milkId, fields)).cheapestTotal).toMatchObject({ totalCents: 670, isOutdated: true });
-  });
+      expect((await list.editItem(milkId, fields)).cheapestTotal).toMatchObject({ totalCents: 670, isOutdated: true });
+    },
+  );
 
   it('stays outdated while a plain item is unpriced', async () => {
     const { list } = await createPricedList();
@@ -181,7 +191,10 @@ describe('a selected product', () => {
 
   it('makes its item pending when a new allergy conflicts with it', async () => {
     const { user, list } = await createList();
-    await list.addItems({ text: 'dark chocolate', selectedProduct: { branchId: 'a-north', productId: 'chocolate-traces' } });
+    await list.addItems({
+      text: 'dark chocolate',
+      selectedProduct: { branchId: 'a-north', productId: 'chocolate-traces' },
+    });
     await list.waitForMatches();
 
     await user.api.post('/people').send(PEANUT_ALLERGY).expect(201);

@@ -70,7 +70,10 @@ describe("a list's own branches", () => {
     const user = await server.createUser();
     const list = await ListClient.create(user);
     await list.addItems('milk');
-    await user.api.patch(list.path).send({ branchIds: ['a-south'] }).expect(200);
+    await user.api
+      .patch(list.path)
+      .send({ branchIds: ['a-south'] })
+      .expect(200);
     await saveDefaults(user, BRANCH_IDS);
     return { user, list };
   }

@@ -265,7 +265,11 @@ describe('after a lapse', () => {
 
     const result = await memberList.editItem(itemId, { checked: true });
 
-    expect(result).toMatchObject({ isReadOnly: true, items: [{ checked: false }], rejectedOperations: [{ code: 'listReadOnly' }] });
+    expect(result).toMatchObject({
+      isReadOnly: true,
+      items: [{ checked: false }],
+      rejectedOperations: [{ code: 'listReadOnly' }],
+    });
   });
 
   it("accepts a member's edit from before the lapse", async () => {
@@ -279,7 +283,10 @@ describe('after a lapse', () => {
   it("accepts the owner's edit", async () => {
     const { list, itemId } = await createLapsedList();
 
-    expect(await list.editItem(itemId, { checked: true })).toMatchObject({ isReadOnly: false, items: [{ checked: true }] });
+    expect(await list.editItem(itemId, { checked: true })).toMatchObject({
+      isReadOnly: false,
+      items: [{ checked: true }],
+    });
   });
 
   it("makes a member's new list private and editable", async () => {

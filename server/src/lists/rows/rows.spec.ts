@@ -14,18 +14,72 @@ function createFields(text, quantity = null, unit = null) {
 
 describe('merging', () => {
   it.each([
-    [[['beef mince', 400, 'g'], ['beef mince', 0.6, 'kg']], ['1 kg beef mince']],
-    [[['flour', 100, 'g'], ['flour', 0.25, 'kg']], ['350 g flour']],
-    [[['potato', 1], ['Potatoes', 4]], ['5 Potatoes']],
-    [[['courgettes', 2], ['zucchini', 1]], ['3 courgettes']],
-    [[['milk', 0.1, 'l'], ['milk', 0.2, 'l']], ['0.3 l milk']],
+    [
+      [
+        ['beef mince', 400, 'g'],
+        ['beef mince', 0.6, 'kg'],
+      ],
+      ['1 kg beef mince'],
+    ],
+    [
+      [
+        ['flour', 100, 'g'],
+        ['flour', 0.25, 'kg'],
+      ],
+      ['350 g flour'],
+    ],
+    [
+      [
+        ['potato', 1],
+        ['Potatoes', 4],
+      ],
+      ['5 Potatoes'],
+    ],
+    [
+      [
+        ['courgettes', 2],
+        ['zucchini', 1],
+      ],
+      ['3 courgettes'],
+    ],
+    [
+      [
+        ['milk', 0.1, 'l'],
+        ['milk', 0.2, 'l'],
+      ],
+      ['0.3 l milk'],
+    ],
     [[['milk'], ['milk']], ['milk']],
     [[['milk'], ['milk', 2, 'l']], ['2 l milk']],
-    [[['salt', 1, 'pinch'], ['salt', 2, 'tsp']], ['2 tsp salt']],
-    [[['potatoes', 2], ['sweet potatoes', 2]], ['2 potatoes', '2 sweet potatoes']],
-    [[['butter'], ['unsalted butter']], ['butter', 'unsalted butter']],
-    [[['tuna', 2, 'can'], ['tuna', 300, 'g']], ['2 can tuna', '300 g tuna']],
-    [[['🥑'], ['🧻']], ['🥑', '🧻']],
+    [
+      [
+        ['salt', 1, 'pinch'],
+        ['salt', 2, 'tsp'],
+      ],
+      ['2 tsp salt'],
+    ],
+    [
+      [
+        ['potatoes', 2],
+        ['sweet potatoes', 2],
+      ],
+      ['2 potatoes', '2 sweet potatoes'],
+    ],
+    [
+      [['butter'], ['unsalted butter']],
+      ['butter', 'unsalted butter'],
+    ],
+    [
+      [
+        ['tuna', 2, 'can'],
+        ['tuna', 300, 'g'],
+      ],
+      ['2 can tuna', '300 g tuna'],
+    ],
+    [
+      [['🥑'], ['🧻']],
+      ['🥑', '🧻'],
+    ],
   ])('shows %j as %j', async (items, expectedLabels) => {
     const list = await createList();
 
@@ -124,7 +178,14 @@ describe('plain items', () => {
     await list.addItems({ text: '500 g beef mince', isPlain: true, quantity: null, unit: null });
 
     expect(await list.getItems()).toMatchObject([
-      { text: '500 g beef mince', name: 'beef mince', quantity: 500, unit: 'g', foodId: 'beef-mince', aisle: 'meat-fish' },
+      {
+        text: '500 g beef mince',
+        name: 'beef mince',
+        quantity: 500,
+        unit: 'g',
+        foodId: 'beef-mince',
+        aisle: 'meat-fish',
+      },
     ]);
   });
 
