@@ -1,10 +1,11 @@
+import { findAllFoodMentions } from '../foods/lexicon';
 import { tokenizeWords } from '../foods/text';
 import { getNameKey } from './create-dish';
-import type { LibraryDish } from './dish.types';
+import type { Dish, LibraryDish } from './dish.types';
 import { loadDishes } from './load-dishes';
 
 export interface DishMention {
-  dish: LibraryDish;
+  dish: Dish;
   /** Index of the first word. */
   start: number;
   /** Index after the last word. */
@@ -25,15 +26,36 @@ const nameWordLists = [...entriesByNameKey.keys()].map(nameKey => nameKey.split(
 const dishWords = new Set(nameWordLists.flat());
 const MAX_NAME_WORD_COUNT = Math.max(...nameWordLists.map(words => words.length));
 
+/** The base names of the plainest preparations. They are the head of a phrase only when it names no other dish. */
+const COOKING_METHOD_BASE_NAMES = ['baked', 'grilled', 'fried', 'crumbed'];
+const cookingMethodDishes = new Set<Dish>(COOKING_METHOD_BASE_NAMES.flatMap(findBaseDishes));
+
+export function findBaseDishes(baseName: string): LibraryDish[] {
+  const nameKey = getNameKey(baseName);
+  return DISHES.filter(({ baseNames }) => baseNames.some(name => getNameKey(name) === nameKey));
+}
+
+export function isCookingMethod({ dish, isBaseName }: DishMention): boolean {
+  return isBaseName && cookingMethodDishes.has(dish);
+}
+
 /** Whether `word` occurs in a dish name, so that spelling correction can leave it unchanged. */
 export function isDishWord(word: string): boolean {
   return tokenizeWords(word).some(token => dishWords.has(token));
 }
 
+/** "Peanut butter cookies" are not "butter cookies": a dish's name cannot start inside a food's name. */
+function splitsFoodName(words: readonly string[], start: number, end: number): boolean {
+  const offset = Math.max(0, start - MAX_NAME_WORD_COUNT);
+  return findAllFoodMentions(words.slice(offset, end - 1)).some(
+    mention => mention.start + offset < start && start < mention.end + offset,
+  );
+}
+
 function findMentionEndingAt(words: readonly string[], end: number): DishMention | null {
   for (let start = Math.max(0, end - MAX_NAME_WORD_COUNT); start < end; start++) {
     const entry = entriesByNameKey.get(words.slice(start, end).join(' '));
-    if (entry) return { ...entry, start, end };
+    if (entry && !splitsFoodName(words, start, end)) return { ...entry, start, end };
   }
   return null;
 }

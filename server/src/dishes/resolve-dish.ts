@@ -1,7 +1,12 @@
-import { tokenizeWords } from '../foods/text';
-import { createHouseholdDish, getNameKey } from './create-dish';
-import { findDishMentions } from './dish-library';
-import type { Dish, HouseholdRecipe } from './dish.types';
+import { isDeepStrictEqual } from 'node:util';
+import { findFoodByName, identifyFood } from '../foods/lexicon';
+import { getNameCategory, type FoodCategory } from '../recipe-changes/food-categories';
+import { capitalize } from '../recipe-changes/rewrite-text';
+import { createDish, createHouseholdDish, getNameKey } from './create-dish';
+import { findBaseDishes, findDishMentions, isCookingMethod, type DishMention } from './dish-library';
+import type { BareNameReading, Dish, HouseholdRecipe } from './dish.types';
+import { parseDishPhrase, type DishPhrase } from './parse-dish-phrase';
+import { varyDish } from './vary-dish';
 
 export interface ResolveDishOptions {
   /** The text came with servings or a verb such as "make", so it is known to name something to cook. */
@@ -9,11 +14,93 @@ export interface ResolveDishOptions {
   householdRecipes?: readonly HouseholdRecipe[];
 }
 
+/** No dish phrase is longer, and the limit bounds the work on arbitrary text. */
+const MAX_PHRASE_LENGTH = 150;
+
+/** The base for a phrase that names a protein but no dish: "honey garlic salmon". */
+const DEFAULT_BASE_NAME = 'baked';
+
+/** Without "make" or servings, only these foods read as part of a dish's name and not as the previous list item. */
+const DISH_MODIFIER_CATEGORIES = new Set<FoodCategory>([
+  'protein',
+  'curedMeat',
+  'pulse',
+  'vegetable',
+  'cheese',
+  'pasta',
+]);
+
+const BAKING_VEGETABLE_IDS = new Set(['carrots', 'courgettes', 'pumpkin', 'sweet-potatoes', 'beetroot']);
+
+function isSavoury(name: string): boolean {
+  return DISH_MODIFIER_CATEGORIES.has(getNameCategory(name)) && !BAKING_VEGETABLE_IDS.has(identifyFood(name)?.id ?? '');
+}
+
+/** A base name such as "pie" can have a sweet and a savoury dish. */
+function selectBaseDish(baseName: string, foods: readonly string[]): Dish | null {
+  const dishes = findBaseDishes(baseName);
+  return dishes.find(({ mealTypes }) => mealTypes.includes('dessert') !== foods.some(isSavoury)) ?? dishes[0] ?? null;
+}
+
+/** Returns the mentions in `words`, in which a household recipe overrides the library dishes that it covers. */
+function findMentionsWithRecipes(words: readonly string[], recipes: readonly HouseholdRecipe[]): DishMention[] {
+  const mentions = findDishMentions(words);
+  const text = ` ${words.join(' ')} `;
+  const [match] = recipes
+    .map(recipe => ({ recipe, nameKey: getNameKey(recipe.name) }))
+    .filter(({ nameKey }) => nameKey !== '' && text.includes(` ${nameKey} `))
+    .sort((first, second) => second.nameKey.length - first.nameKey.length);
+  if (!match) return mentions;
+  const start = text.slice(0, text.indexOf(` ${match.nameKey} `)).split(' ').length - 1;
+  const end = start + match.nameKey.split(' ').length;
+  const overlapping = mentions.filter(mention => mention.start < end && start < mention.end);
+  if (overlapping.some(mention => mention.start < start || mention.end > end)) return mentions;
+  const dish = createHouseholdDish(match.recipe, overlapping.at(-1)?.dish ?? null);
+  const others = mentions.filter(mention => !overlapping.includes(mention));
+  return [...others, { dish, start, end, isBaseName: false }].sort((first, second) => first.start - second.start);
+}
+
+function selectDish(phrase: DishPhrase, foods: readonly string[], recipes: readonly HouseholdRecipe[]): Dish | null {
+  const { head, headText } = phrase;
+  if (!head) {
+    const hasProtein = foods.some(name => getNameCategory(name) === 'protein');
+    return hasProtein ? selectBaseDish(DEFAULT_BASE_NAME, foods) : null;
+  }
+  if (head.isBaseName) return foods.length === 0 && isCookingMethod(head) ? null : selectBaseDish(headText, foods);
+  const recipe = recipes.find(({ name }) => getNameKey(name) === getNameKey(head.dish.name));
+  return recipe && !head.dish.recipeId ? createHouseholdDish(recipe, head.dish) : head.dish;
+}
+
+/** Whether a phrase without "make" or servings is one dish, and not a product or several list items. */
+function isSingleDish({ head, hasUnknownWords, foodsBeforeHead, foodsAfterHead }: DishPhrase): boolean {
+  if (!head || hasUnknownWords) return false;
+  const isProteinAfterBase = head.isBaseName && foodsAfterHead.every(name => getNameCategory(name) === 'protein');
+  if (foodsAfterHead.length > 0 && !isProteinAfterBase) return false;
+  const acceptsAnyFlavour = head.dish.bareNameReading !== 'dish';
+  return acceptsAnyFlavour || foodsBeforeHead.every(name => DISH_MODIFIER_CATEGORIES.has(getNameCategory(name)));
+}
+
+function getBareNameReading(dish: Dish, phrase: DishPhrase, foods: readonly string[]): BareNameReading {
+  if (phrase.isHomemade) return 'dish';
+  if (!phrase.head?.isBaseName) return dish.bareNameReading;
+  const isProductName = findFoodByName(foods.length > 0 ? phrase.displayWords.join(' ') : phrase.headText) !== null;
+  const isDishName = dish.bareNameReading === 'dish' && !/^(chilli|chili|roast|hash)$/.test(phrase.headText);
+  return isProductName && !isDishName ? 'product' : dish.bareNameReading;
+}
+
+/** Returns the dish that the whole of `text` names, with its variations applied: "a quick veggie lasagne". */
 export function resolveDish(text: string, options: ResolveDishOptions = {}): Dish | null {
-  const words = tokenizeWords(text);
-  const mention = findDishMentions(words).at(-1);
-  const isComplete = mention?.start === 0 && mention.end === words.length;
-  const libraryDish = mention && (isComplete || options.isCookingRequested) ? mention.dish : null;
-  const recipe = options.householdRecipes?.find(({ name }) => getNameKey(name) === words.join(' '));
-  return recipe ? createHouseholdDish(recipe, libraryDish) : libraryDish;
+  if (text.length > MAX_PHRASE_LENGTH) return null;
+  const { isCookingRequested = false, householdRecipes = [] } = options;
+  const phrase = parseDishPhrase(text, words => findMentionsWithRecipes(words, householdRecipes));
+  if (!isCookingRequested && !isSingleDish(phrase)) return null;
+  const foods = [...phrase.foodsBeforeHead, ...phrase.foodsAfterHead];
+  const dish = selectDish(phrase, foods, householdRecipes);
+  const varied = dish && varyDish(dish, phrase, foods);
+  if (!dish || !varied) return null;
+  const bareNameReading = getBareNameReading(dish, phrase, foods);
+  const isUnchanged = isDeepStrictEqual(varied.ingredients, dish.ingredients);
+  if (isUnchanged && (foods.length === 0 || !phrase.head?.isBaseName)) return { ...dish, bareNameReading };
+  const name = capitalize(phrase.displayWords.join(' ').replace(/^and | and$/g, ''));
+  return createDish({ ...varied, name }, { ...dish, bareNameReading, recipeId: null });
 }

@@ -35,7 +35,7 @@ dishes:
       - Serve in the buns with onion, gherkins, lettuce and ketchup.
 
   - name: Chicken burgers
-    aliases: [chicken sandwich burgers, fried chicken sandwich]
+    aliases: [fried chicken sandwich]
     bareNameReading: either
     ingredients: 600 g chicken breast, 4 burger buns, 100 g breadcrumbs, 1 egg, 1 lettuce, 4 tbsp mayonnaise,
       3 tbsp vegetable oil
@@ -68,7 +68,7 @@ dishes:
       - Serve in the buns with ketchup and mustard.
 
   - name: Chilli con carne
-    aliases: [chili con carne, beef chilli, texas chilli]
+    aliases: [beef chilli, texas chilli]
     baseNames: [chilli]
     ingredients: 500 g beef mince, 1 onion, 1 red pepper, 2 cloves garlic, 2 cans chopped tomatoes, 1 can kidney beans,
       2 tsp chilli powder, 2 tsp ground cumin, 300 g rice
@@ -114,14 +114,13 @@ dishes:
       - Shred, mix with barbecue sauce and serve in the buns.
 
   - name: Barbecue ribs
-    aliases: [bbq ribs, sticky ribs, barbecue pork ribs, bbq pork ribs]
+    aliases: [sticky ribs, barbecue pork ribs, baby back ribs]
     ingredients: 1.6 kg pork ribs, 300 ml barbecue sauce, 3 tbsp brown sugar, 1 tbsp smoked paprika, 2 tsp garlic powder
     steps:
       - Rub the ribs with the sugar and spices, wrap in foil and bake at 150°C for 3 hours.
       - Brush with barbecue sauce and grill until sticky.
 
   - name: Barbecue chicken
-    aliases: [bbq chicken]
     bareNameReading: either
     ingredients: 1 kg chicken thighs, 250 ml barbecue sauce, 2 tsp smoked paprika, 1 tbsp vegetable oil
     steps:
@@ -129,7 +128,7 @@ dishes:
       - Brush with barbecue sauce for the last 10 minutes.
 
   - name: Barbecue brisket
-    aliases: [bbq brisket, smoked brisket, braised brisket]
+    aliases: [smoked brisket, braised brisket]
     servings: 8
     ingredients: 2 kg beef brisket, 2 onions, 3 tbsp brown sugar, 2 tbsp smoked paprika, 250 ml beef stock,
       250 ml barbecue sauce

@@ -2,7 +2,7 @@ cuisine: australian
 mealTypes: [dinner]
 dishes:
   - name: Meat pie
-    aliases: [aussie meat pie, beef pie, mince pie with gravy]
+    aliases: [aussie meat pie, beef pie]
     bareNameReading: product
     ingredients:
       500 g beef mince, 1 onion, 300 ml beef stock, 2 tbsp tomato paste, 1 tbsp cornflour, 300 g shortcrust pastry,

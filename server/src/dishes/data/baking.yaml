@@ -323,7 +323,7 @@ dishes:
       - Press into a tin and bake at 170°C for 25 minutes.
 
   - name: Caramel slice
-    aliases: [millionaires shortbread, millionaire shortbread]
+    aliases: [millionaires shortbread]
     bareNameReading: either
     servings: 16
     ingredients: 220 g plain flour, 250 g butter, 140 g brown sugar, 1 can condensed milk, 200 g dark chocolate

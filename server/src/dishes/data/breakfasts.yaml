@@ -1,7 +1,7 @@
 mealTypes: [breakfast]
 dishes:
   - name: Pancakes
-    aliases: [american pancakes, hotcakes, flapjack pancakes]
+    aliases: [american pancakes, hotcakes]
     bareNameReading: either
     ingredients: 250 g plain flour, 2 eggs, 350 ml milk, 2 tbsp sugar, 1 tbsp baking powder, 40 g butter, 80 ml maple syrup
     steps:
@@ -95,7 +95,7 @@ dishes:
       - Serve on the toasted muffins with warm hollandaise sauce.
 
   - name: Full English breakfast
-    aliases: [full english, fry up, english breakfast, cooked breakfast, big breakfast]
+    aliases: [full english, fry up, cooked breakfast, big breakfast]
     ingredients: 8 pork sausages, 250 g bacon, 4 eggs, 1 can baked beans, 200 g mushrooms, 2 tomatoes, 4 slices bread
     steps:
       - Fry the sausages, bacon, mushrooms and tomatoes, then the eggs.

@@ -186,7 +186,6 @@ dishes:
       - Cool, cover with pastry, glaze with egg and bake at 200°C for 30 minutes.
 
   - name: Chicken and leek pie
-    aliases: [chicken pie]
     bareNameReading: either
     ingredients:
       600 g chicken thighs, 2 leeks, 40 g butter, 2 tbsp plain flour, 300 ml chicken stock, 150 ml double cream,
@@ -196,7 +195,7 @@ dishes:
       - Cover with pastry, glaze with egg and bake at 200°C for 30 minutes.
 
   - name: Cornish pasties
-    aliases: [pasties, pasty]
+    aliases: [pasties]
     bareNameReading: product
     ingredients: 400 g beef steak, 300 g potatoes, 150 g swede, 1 onion, 500 g shortcrust pastry, 1 egg
     steps:
@@ -293,3 +292,13 @@ dishes:
     steps:
       - Fry the finely chopped onion, carrot and mushrooms.
       - Mix with everything else, press into a loaf tin and bake at 180°C for 50 minutes.
+
+  - name: Chicken pie
+    bareNameReading: either
+    baseNames: [pie]
+    ingredients:
+      600 g chicken thighs, 1 onion, 40 g butter, 2 tbsp plain flour, 300 ml chicken stock, 120 ml double cream,
+      375 g puff pastry, 1 egg
+    steps:
+      - Cook the chicken and onion in the butter, stir in the flour, stock and cream and simmer until thick.
+      - Cover with pastry, glaze with egg and bake at 200°C for 30 minutes.

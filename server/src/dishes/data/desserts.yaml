@@ -372,3 +372,13 @@ dishes:
     steps:
       - Butter the bread and cover with sprinkles.
       - Cut into triangles.
+
+  - name: Strawberry tart
+    aliases: [fruit tart]
+    bareNameReading: either
+    servings: 8
+    baseNames: [tart]
+    ingredients: 500 g strawberries, 320 g shortcrust pastry, 400 ml custard, 3 tbsp apricot jam
+    steps:
+      - Bake the pastry blind and cool.
+      - Fill with the custard, arrange the strawberries on top and brush with warm jam.

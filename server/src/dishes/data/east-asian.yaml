@@ -105,7 +105,6 @@ dishes:
       - Add the soy sauce, vinegar, sugar and peanuts and serve with boiled rice.
 
   - name: General Tso's chicken
-    aliases: [general tso chicken]
     ingredients: 700 g chicken thighs, 70 g cornflour, 4 tbsp soy sauce, 3 tbsp rice vinegar, 4 tbsp sugar,
       1 tsp chilli flakes, 3 cloves garlic, 20 g ginger, 300 g rice, 250 ml vegetable oil
     steps:

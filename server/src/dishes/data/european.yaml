@@ -126,7 +126,7 @@ dishes:
       - Add the beans, tomatoes and stock, top with breadcrumbs and bake at 160°C for 2 hours.
 
   - name: Moules marinière
-    aliases: [steamed mussels, mussels in white wine, moules frites, moules]
+    aliases: [steamed mussels, mussels in white wine, moules frites]
     ingredients: 2 kg mussels, 3 shallots, 3 cloves garlic, 250 ml white wine, 40 g butter, 1 bunch parsley, 1 baguette
     steps:
       - Soften the shallots and garlic in the butter, add the wine and mussels and cover for 4 minutes.

@@ -99,7 +99,7 @@ dishes:
       - Serve with the spinach, avocado and tahini thinned with lemon juice.
 
   - name: Vegetable lasagne
-    aliases: [veggie lasagne, vegetarian lasagne, veg lasagne, vegetable lasagna, veggie lasagna, vegetarian lasagna]
+    aliases: [veggie lasagne, vegetarian lasagne, veg lasagne]
     bareNameReading: either
     servings: 6
     ingredients:

@@ -29,7 +29,7 @@ dishes:
       - Toss everything together off the heat with a splash of the cooking water.
 
   - name: Lasagne
-    aliases: [lasagna, beef lasagne]
+    aliases: [beef lasagne]
     bareNameReading: either
     servings: 6
     ingredients: 750 g beef mince, 250 g lasagne sheets, 1 onion, 2 cloves garlic, 2 cans chopped tomatoes,
@@ -60,7 +60,7 @@ dishes:
 
   - name: Tomato pasta
     aliases: [pasta pomodoro, spaghetti pomodoro, pasta napoletana, spaghetti napolitana]
-    bareNameReading: product
+    bareNameReading: either
     baseNames: [pasta, spaghetti, penne, linguine, rigatoni, tagliatelle, fettuccine, orzo]
     ingredients: 2 cans chopped tomatoes, 400 g pasta, 1 onion, 3 cloves garlic, 2 tbsp olive oil, 1 bunch basil,
       40 g parmesan
