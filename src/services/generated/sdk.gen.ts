@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { CreateInviteData, CreateInviteResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetAiUsageData, GetAiUsageResponses, GetConfigData, GetConfigResponses, GetFoodIndexData, GetFoodIndexResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, ParseTextData, ParseTextResponses, PreviewInviteData, PreviewInviteResponses, RemoveMemberData, RemoveMemberResponses, ReplaceDishData, ReplaceDishResponses, RequestSignInCodeData, RequestSignInCodeResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, ReviewDishData, ReviewDishResponses, RevokeInvitesData, RevokeInvitesResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
+import type { ApplyOperationsData, ApplyOperationsResponses, CreateInviteData, CreateInviteResponses, CreateListData, CreateListResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeleteListData, DeleteListResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetAisleOrdersData, GetAisleOrdersResponses, GetAiUsageData, GetAiUsageResponses, GetConfigData, GetConfigResponses, GetFoodIndexData, GetFoodIndexResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetListData, GetListResponses, GetListsData, GetListsResponses, GetPastItemsData, GetPastItemsResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetStoreSetData, GetStoreSetResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LearnAisleOrderData, LearnAisleOrderResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, ParseTextData, ParseTextResponses, PreviewInviteData, PreviewInviteResponses, PreviewItemsData, PreviewItemsResponses, PriceListData, PriceListResponses, RemoveMemberData, RemoveMemberResponses, ReplaceDishData, ReplaceDishResponses, RequestSignInCodeData, RequestSignInCodeResponses, ResetAisleOrderData, ResetAisleOrderResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, ReviewDishData, ReviewDishResponses, RevokeInvitesData, RevokeInvitesResponses, SaveAisleOrderData, SaveAisleOrderResponses, SaveStoreSetData, SaveStoreSetResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdateListData, UpdateListResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -129,6 +129,47 @@ export const updatePerson = <ThrowOnError extends boolean = true>(options: Optio
     }
 });
 
+export const getAisleOrders = <ThrowOnError extends boolean = true>(options?: Options<GetAisleOrdersData, ThrowOnError>) => (options?.client ?? client).get<GetAisleOrdersResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/aisle-orders',
+    ...options
+});
+
+/**
+ * Returns the branch to the default order, which shops then change again.
+ */
+export const resetAisleOrder = <ThrowOnError extends boolean = true>(options: Options<ResetAisleOrderData, ThrowOnError>) => (options.client ?? client).delete<ResetAisleOrderResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/aisle-orders/{branchId}',
+    ...options
+});
+
+/**
+ * Arranges the branch's aisles by hand.
+ */
+export const saveAisleOrder = <ThrowOnError extends boolean = true>(options: Options<SaveAisleOrderData, ThrowOnError>) => (options.client ?? client).put<SaveAisleOrderResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/aisle-orders/{branchId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Learns from a finished shop. `aisles` holds the aisle of each row, in the order in which they were checked.
+ */
+export const learnAisleOrder = <ThrowOnError extends boolean = true>(options: Options<LearnAisleOrderData, ThrowOnError>) => (options.client ?? client).post<LearnAisleOrderResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/aisle-orders/{branchId}/shops',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
 export const requestSignInCode = <ThrowOnError extends boolean = true>(options: Options<RequestSignInCodeData, ThrowOnError>) => (options.client ?? client).post<RequestSignInCodeResponses, unknown, ThrowOnError>({
     url: '/auth/code',
     ...options,
@@ -215,6 +256,83 @@ export const getHealth = <ThrowOnError extends boolean = true>(options?: Options
     ...options
 });
 
+export const getLists = <ThrowOnError extends boolean = true>(options?: Options<GetListsData, ThrowOnError>) => (options?.client ?? client).get<GetListsResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/lists',
+    ...options
+});
+
+/**
+ * Repeating the request changes nothing.
+ */
+export const createList = <ThrowOnError extends boolean = true>(options: Options<CreateListData, ThrowOnError>) => (options.client ?? client).post<CreateListResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/lists',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const deleteList = <ThrowOnError extends boolean = true>(options: Options<DeleteListData, ThrowOnError>) => (options.client ?? client).delete<DeleteListResponses, unknown, ThrowOnError>({ url: '/lists/{id}', ...options });
+
+/**
+ * Returns the items changed after version `since`, removed ones included. Without it, returns the whole list.
+ */
+export const getList = <ThrowOnError extends boolean = true>(options: Options<GetListData, ThrowOnError>) => (options.client ?? client).get<GetListResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/lists/{id}',
+    ...options
+});
+
+export const updateList = <ThrowOnError extends boolean = true>(options: Options<UpdateListData, ThrowOnError>) => (options.client ?? client).patch<UpdateListResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/lists/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Applies the operations in order. The response holds every item that they name, changed or not.
+ */
+export const applyOperations = <ThrowOnError extends boolean = true>(options: Options<ApplyOperationsData, ThrowOnError>) => (options.client ?? client).post<ApplyOperationsResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/lists/{id}/operations',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Returns the foods on the user's readable lists in the past year, most often checked first.
+ */
+export const getPastItems = <ThrowOnError extends boolean = true>(options?: Options<GetPastItemsData, ThrowOnError>) => (options?.client ?? client).get<GetPastItemsResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/past-items',
+    ...options
+});
+
+/**
+ * Returns branches ordered by region, chain and name.
+ */
+export const searchBranches = <ThrowOnError extends boolean = true>(options?: Options<SearchBranchesData, ThrowOnError>) => (options?.client ?? client).get<SearchBranchesResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/branches',
+    ...options
+});
+
+export const getConfig = <ThrowOnError extends boolean = true>(options?: Options<GetConfigData, ThrowOnError>) => (options?.client ?? client).get<GetConfigResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/config',
+    ...options
+});
+
 /**
  * Returns the products at a branch that are the item.
  */
@@ -234,6 +352,32 @@ export const matchProducts = <ThrowOnError extends boolean = true>(options: Opti
 export const searchProducts = <ThrowOnError extends boolean = true>(options: Options<SearchProductsData, ThrowOnError>) => (options.client ?? client).post<SearchProductsResponses, unknown, ThrowOnError>({
     responseType: 'json',
     url: '/products/search',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Prices the list at each of its branches. A branch that failed is tried again.
+ */
+export const priceList = <ThrowOnError extends boolean = true>(options: Options<PriceListData, ThrowOnError>) => (options.client ?? client).post<PriceListResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/price',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Returns the match of each proposed item, and the row that it would join. Saves nothing.
+ */
+export const previewItems = <ThrowOnError extends boolean = true>(options: Options<PreviewItemsData, ThrowOnError>) => (options.client ?? client).post<PreviewItemsResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/lists/{id}/preview',
     ...options,
     headers: {
         'Content-Type': 'application/json',
@@ -298,16 +442,20 @@ export const restoreRecipeVersion = <ThrowOnError extends boolean = true>(option
 });
 
 /**
- * Returns branches ordered by region, chain and name.
+ * Returns the branches at which the account's lists are priced, unless they have their own.
  */
-export const searchBranches = <ThrowOnError extends boolean = true>(options?: Options<SearchBranchesData, ThrowOnError>) => (options?.client ?? client).get<SearchBranchesResponses, unknown, ThrowOnError>({
+export const getStoreSet = <ThrowOnError extends boolean = true>(options?: Options<GetStoreSetData, ThrowOnError>) => (options?.client ?? client).get<GetStoreSetResponses, unknown, ThrowOnError>({
     responseType: 'json',
-    url: '/branches',
+    url: '/store-set',
     ...options
 });
 
-export const getConfig = <ThrowOnError extends boolean = true>(options?: Options<GetConfigData, ThrowOnError>) => (options?.client ?? client).get<GetConfigResponses, unknown, ThrowOnError>({
+export const saveStoreSet = <ThrowOnError extends boolean = true>(options: Options<SaveStoreSetData, ThrowOnError>) => (options.client ?? client).put<SaveStoreSetResponses, unknown, ThrowOnError>({
     responseType: 'json',
-    url: '/config',
-    ...options
+    url: '/store-set',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });

@@ -289,6 +289,38 @@ export type SavePersonDto = {
     dislikes: Array<string>;
 };
 
+/**
+ * The order at a branch that `orders` lacks.
+ */
+export type Aisle = 'produce' | 'bakery' | 'deli' | 'meat-fish' | 'dairy-eggs' | 'pasta-rice' | 'canned' | 'sauces-oils' | 'herbs-spices' | 'baking' | 'breakfast' | 'snacks' | 'drinks' | 'alcohol' | 'frozen' | 'household' | 'health-beauty' | 'baby' | 'pet' | 'other';
+
+export type AisleOrderDto = {
+    /**
+     * Every aisle, once.
+     */
+    aisles: Array<Aisle>;
+    branchId: string;
+    /**
+     * Arranged by hand, so shops no longer change it.
+     */
+    isManual: boolean;
+};
+
+export type AisleOrdersDto = {
+    /**
+     * The order at a branch that `orders` lacks.
+     */
+    defaultAisles: Array<Aisle>;
+    orders: Array<AisleOrderDto>;
+};
+
+export type AisleSequenceDto = {
+    /**
+     * May repeat aisles. Omitted aisles keep their index.
+     */
+    aisles: Array<Aisle>;
+};
+
 export type RequestCodeDto = {
     email: string;
 };
@@ -361,8 +393,6 @@ export type ReceiptDto = {
     token: string;
 };
 
-export type Aisle = 'produce' | 'bakery' | 'deli' | 'meat-fish' | 'dairy-eggs' | 'pasta-rice' | 'canned' | 'sauces-oils' | 'herbs-spices' | 'baking' | 'breakfast' | 'snacks' | 'drinks' | 'alcohol' | 'frozen' | 'household' | 'health-beauty' | 'baby' | 'pet' | 'other';
-
 export type FoodIndexEntryDto = {
     aisle: Aisle;
     id: string;
@@ -393,28 +423,46 @@ export type HealthDto = {
     status: string;
 };
 
-export type MatchProductsDto = {
-    branchId: string;
-    /**
-     * The item. It may include an amount, which `quantity` and `unit` override.
-     */
-    text: string;
-    quantity?: number | null;
-    unit?: string | null;
-    /**
-     * The `value` of each conflict accepted on the item.
-     */
-    acceptedConflicts?: Array<string>;
+export type TokenDto = {
+    token: string;
 };
+
+export type AuthenticateMessageDto = {
+    event: 'authenticate';
+    data: TokenDto;
+};
+
+export type AuthenticatedMessageDto = {
+    event: 'authenticated';
+};
+
+export type PingMessageDto = {
+    event: 'ping';
+};
+
+export type PongMessageDto = {
+    event: 'pong';
+};
+
+export type ItemStatus = 'pending' | 'confirmed' | 'removed';
+
+export type AvoidFlag = 'none' | 'asked' | 'keptAnyway';
+
+/**
+ * The allergens on the labels of the products in `row.matches`.
+ */
+export type Allergen = 'gluten' | 'crustaceans' | 'eggs' | 'fish' | 'peanuts' | 'soy' | 'milk' | 'tree-nuts' | 'celery' | 'mustard' | 'sesame' | 'sulphites' | 'lupin' | 'molluscs';
+
+/**
+ * Only `matched` counts towards a total. `unpriced`: a plain item, until the list is priced. `matching`: a later
+ * delta brings the result. `conflicting`: `product.conflicts` must be accepted first. `failed`: the branch's
+ * catalogue could not be read.
+ */
+export type MatchStatus = 'unpriced' | 'matching' | 'matched' | 'conflicting' | 'notFound' | 'failed';
 
 export type PricingUnit = 'each' | 'kg';
 
 export type UnitPriceMeasure = '100g' | 'kg' | '100ml' | 'l' | 'each';
-
-/**
- * The allergens that `labels` declare.
- */
-export type Allergen = 'gluten' | 'crustaceans' | 'eggs' | 'fish' | 'peanuts' | 'soy' | 'milk' | 'tree-nuts' | 'celery' | 'mustard' | 'sesame' | 'sulphites' | 'lupin' | 'molluscs';
 
 export type ProductMatchDto = {
     aisle: Aisle;
@@ -491,6 +539,428 @@ export type ProductMatchDto = {
     conflicts: Array<ConflictDto>;
 };
 
+export type BranchMatchDto = {
+    /**
+     * Only `matched` counts towards a total. `unpriced`: a plain item, until the list is priced. `matching`: a later
+     * delta brings the result. `conflicting`: `product.conflicts` must be accepted first. `failed`: the branch's
+     * catalogue could not be read.
+     */
+    status: MatchStatus;
+    branchId: string;
+    /**
+     * Set when `status` is `matched` or `conflicting`.
+     */
+    product: ProductMatchDto | null;
+};
+
+export type RowDto = {
+    name: string;
+    /**
+     * The sum of the amounts of the row's items. Null when none of them states an amount.
+     */
+    quantity: number | null;
+    unit: string | null;
+    /**
+     * One entry for each of the list's branches, in their order.
+     */
+    matches: Array<BranchMatchDto>;
+};
+
+export type ListItemDto = {
+    status: ItemStatus;
+    avoidFlag: AvoidFlag;
+    /**
+     * The allergens on the labels of the products in `row.matches`.
+     */
+    allergens: Array<Allergen>;
+    aisle: Aisle;
+    id: string;
+    /**
+     * As the person entered it. The text of a plain item may include its amount.
+     */
+    text: string;
+    /**
+     * `text` without its amount, for display.
+     */
+    name: string;
+    /**
+     * Null when no amount is stated.
+     */
+    quantity: number | null;
+    unit: string | null;
+    note: string | null;
+    /**
+     * The dish or recipe that the item was added for.
+     */
+    dishName: string | null;
+    checked: boolean;
+    /**
+     * The item's current conflicts with the household, accepted or not.
+     */
+    conflicts: Array<ConflictDto>;
+    /**
+     * The `value` of each accepted conflict.
+     */
+    acceptedConflicts: Array<string>;
+    /**
+     * The item has not been through the parser.
+     */
+    isPlain: boolean;
+    foodId: string | null;
+    /**
+     * Equal for items of the same food.
+     */
+    mergeKey: string;
+    /**
+     * Null for an unknown food.
+     */
+    illustration: string | null;
+    /**
+     * The id of the first item of this item's row.
+     */
+    rowId: string;
+    /**
+     * Set on the first item of a row only.
+     */
+    row: RowDto | null;
+    /**
+     * A user id; null once that account is deleted.
+     */
+    addedBy: string | null;
+    /**
+     * Ascends in the order in which items reached the server.
+     */
+    position: number;
+    /**
+     * The list version at which the item last changed.
+     */
+    version: number;
+    /**
+     * ISO 8601 time of the latest edit.
+     */
+    updatedAt: string;
+};
+
+export type Chain = 'A' | 'B' | 'C';
+
+export type BranchDto = {
+    chain: Chain;
+    id: string;
+    /**
+     * The display name of `chain`.
+     */
+    chainName: string;
+    name: string;
+    region: string;
+    /**
+     * ISO 8601 time of the last catalogue import.
+     */
+    pricesUpdatedAt: string;
+};
+
+export type CheapestTotalDto = {
+    branch: BranchDto;
+    totalCents: number;
+    /**
+     * The number of rows that `totalCents` leaves out because the branch lacks them.
+     */
+    missingCount: number;
+    /**
+     * The list or the prices have changed since the total was computed.
+     */
+    isOutdated: boolean;
+};
+
+export type ListDeltaDto = {
+    /**
+     * `items` holds every item changed after this version. At 0, it is the whole list.
+     */
+    sinceVersion: number;
+    items: Array<ListItemDto>;
+    /**
+     * ISO 8601, for correcting the client's clock.
+     */
+    serverTime: string;
+    id: string;
+    name: string;
+    ownerId: string;
+    isPrivate: boolean;
+    /**
+     * The subscription has lapsed and the reader is a member.
+     */
+    isReadOnly: boolean;
+    /**
+     * The branches at which the list is priced: its own, else its owner's defaults, else the household owner's.
+     */
+    branches: Array<BranchDto>;
+    hasOwnBranches: boolean;
+    cheapestTotal: CheapestTotalDto | null;
+    version: number;
+    /**
+     * ISO 8601 time of the latest edit.
+     */
+    updatedAt: string;
+};
+
+export type ListChangedMessageDto = {
+    event: 'listChanged';
+    data: ListDeltaDto;
+};
+
+export type RemovedListDto = {
+    id: string;
+};
+
+export type ListRemovedMessageDto = {
+    event: 'listRemoved';
+    data: RemovedListDto;
+};
+
+export type ChangedResourceDto = {
+    resource: 'account' | 'household' | 'people' | 'recipes' | 'stores' | 'lists';
+};
+
+export type ResourceChangedMessageDto = {
+    event: 'resourceChanged';
+    data: ChangedResourceDto;
+};
+
+export type ListMemberDto = {
+    id: string;
+    displayName: string | null;
+};
+
+export type ListSummaryDto = {
+    /**
+     * The number of rows.
+     */
+    itemCount: number;
+    /**
+     * The number of unchecked rows.
+     */
+    remainingCount: number;
+    /**
+     * The number of rows with an unaccepted conflict.
+     */
+    pendingCount: number;
+    /**
+     * Up to four distinct illustration keys, unchecked rows first.
+     */
+    illustrations: Array<string>;
+    /**
+     * The users who can read the list.
+     */
+    members: Array<ListMemberDto>;
+    id: string;
+    name: string;
+    ownerId: string;
+    isPrivate: boolean;
+    /**
+     * The subscription has lapsed and the reader is a member.
+     */
+    isReadOnly: boolean;
+    /**
+     * The branches at which the list is priced: its own, else its owner's defaults, else the household owner's.
+     */
+    branches: Array<BranchDto>;
+    hasOwnBranches: boolean;
+    cheapestTotal: CheapestTotalDto | null;
+    version: number;
+    /**
+     * ISO 8601 time of the latest edit.
+     */
+    updatedAt: string;
+};
+
+export type ListSummariesDto = {
+    /**
+     * Most recently edited first.
+     */
+    lists: Array<ListSummaryDto>;
+    /**
+     * ISO 8601, for correcting the client's clock.
+     */
+    serverTime: string;
+};
+
+export type CreateListDto = {
+    /**
+     * Generated by the client, so that a repeated request creates nothing.
+     */
+    id: string;
+    name: string;
+    isPrivate?: boolean;
+};
+
+export type UpdateListDto = {
+    name?: string;
+    /**
+     * Only the list's owner can change it.
+     */
+    isPrivate?: boolean;
+    /**
+     * The list's own branches. An empty array returns it to the defaults.
+     */
+    branchIds?: Array<string>;
+};
+
+export type WritableItemStatus = 'confirmed' | 'removed';
+
+export type ProductSelectionDto = {
+    branchId: string;
+    /**
+     * Null returns the row to automatic matching.
+     */
+    productId: string | null;
+};
+
+export type PurchaseQuantityDto = {
+    branchId: string;
+    /**
+     * Packs, or kilograms of a product sold by weight. Null returns to the computed quantity.
+     */
+    quantity: number | null;
+};
+
+export type ItemFieldsDto = {
+    status?: WritableItemStatus;
+    aisle?: Aisle;
+    /**
+     * Creates the item when `itemId` is new. A rename clears the accepted conflicts.
+     */
+    text?: string;
+    checked?: boolean;
+    note?: string | null;
+    dishName?: string | null;
+    /**
+     * Describes `text`: true when it has not been through the parser. The server then reads the amount from it.
+     */
+    isPlain?: boolean;
+    selectedProduct?: ProductSelectionDto;
+    /**
+     * Applies while every item of the row has it. A new amount or another product resets it.
+     */
+    purchaseQuantity?: PurchaseQuantityDto;
+    /**
+     * Null when no amount is stated. Shares its timestamp with `unit`.
+     */
+    quantity?: number | null;
+    unit?: string | null;
+    /**
+     * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
+     */
+    acceptedConflicts?: Array<string>;
+};
+
+export type OperationDto = {
+    id: string;
+    itemId: string;
+    /**
+     * ISO 8601 time of the edit, with its offset.
+     */
+    updatedAt: string;
+    fields: ItemFieldsDto;
+};
+
+export type ApplyOperationsDto = {
+    /**
+     * Each is validated on its own, so that an invalid one is rejected without the others.
+     */
+    operations: Array<OperationDto>;
+    /**
+     * The list version that the client holds.
+     */
+    since?: number;
+};
+
+export type RejectionCode = 'invalidOperation' | 'itemNotFound' | 'listFull' | 'listReadOnly';
+
+export type RejectedOperationDto = {
+    code: RejectionCode;
+    id: string;
+    /**
+     * Safe to show.
+     */
+    message: string;
+};
+
+export type OperationsResultDto = {
+    /**
+     * `items` holds every item changed after this version. At 0, it is the whole list.
+     */
+    sinceVersion: number;
+    items: Array<ListItemDto>;
+    /**
+     * ISO 8601, for correcting the client's clock.
+     */
+    serverTime: string;
+    id: string;
+    name: string;
+    ownerId: string;
+    isPrivate: boolean;
+    /**
+     * The subscription has lapsed and the reader is a member.
+     */
+    isReadOnly: boolean;
+    /**
+     * The branches at which the list is priced: its own, else its owner's defaults, else the household owner's.
+     */
+    branches: Array<BranchDto>;
+    hasOwnBranches: boolean;
+    cheapestTotal: CheapestTotalDto | null;
+    version: number;
+    /**
+     * ISO 8601 time of the latest edit.
+     */
+    updatedAt: string;
+    rejectedOperations: Array<RejectedOperationDto>;
+};
+
+export type PastItemDto = {
+    aisle: Aisle;
+    name: string;
+    quantity: number | null;
+    unit: string | null;
+    mergeKey: string;
+    illustration: string | null;
+    /**
+     * How many times it was checked.
+     */
+    purchaseCount: number;
+};
+
+export type ChainDto = {
+    id: Chain;
+    name: string;
+    siteUrl: string | null;
+};
+
+export type StoreConfigDto = {
+    /**
+     * ISO 4217 code.
+     */
+    currency: string;
+    /**
+     * BCP 47 language tag.
+     */
+    locale: string;
+    chains: Array<ChainDto>;
+};
+
+export type MatchProductsDto = {
+    branchId: string;
+    /**
+     * The item. It may include an amount, which `quantity` and `unit` override.
+     */
+    text: string;
+    quantity?: number | null;
+    unit?: string | null;
+    /**
+     * The `value` of each conflict accepted on the item.
+     */
+    acceptedConflicts?: Array<string>;
+};
+
 export type CandidatesDto = {
     /**
      * Best first; empty when nothing is found.
@@ -514,6 +984,136 @@ export type SearchProductsDto = {
      * What to search for. The other fields describe the item that a result would replace.
      */
     query: string;
+};
+
+export type PriceListDto = {
+    listId: string;
+};
+
+export type BranchTotalDto = {
+    branch: BranchDto;
+    /**
+     * The sum of the line totals of the rows that the branch has.
+     */
+    totalCents: number;
+    /**
+     * The total of the rows that every priced branch has. Null unless the branches lack different rows.
+     */
+    commonTotalCents: number | null;
+    /**
+     * `totalCents` minus the cheapest branch's. Null when the branch lacks more rows than that one.
+     */
+    extraCents: number | null;
+    missingRowIds: Array<string>;
+    substitutedRowIds: Array<string>;
+    lowConfidenceRowIds: Array<string>;
+    /**
+     * Why the branch could not be priced, safe to show. Its rows then count as missing.
+     */
+    failureMessage: string | null;
+};
+
+export type ComparisonRowDto = {
+    aisle: Aisle;
+    rowId: string;
+    checked: boolean;
+    illustration: string | null;
+    /**
+     * The branches with the lowest line total. Empty when no branch is dearer.
+     */
+    cheapestBranchIds: Array<string>;
+    name: string;
+    /**
+     * The sum of the amounts of the row's items. Null when none of them states an amount.
+     */
+    quantity: number | null;
+    unit: string | null;
+    /**
+     * One entry for each of the list's branches, in their order.
+     */
+    matches: Array<BranchMatchDto>;
+};
+
+export type ComparisonDto = {
+    listId: string;
+    listName: string;
+    /**
+     * The list version that was priced.
+     */
+    version: number;
+    /**
+     * In the order of the list's branches. Empty when it has none.
+     */
+    totals: Array<BranchTotalDto>;
+    /**
+     * The lowest total among the branches with the fewest missing rows. Null when no row has a price.
+     */
+    cheapestBranchId: string | null;
+    /**
+     * The number of rows in `commonTotalCents`.
+     */
+    commonRowCount: number;
+    /**
+     * The confirmed rows, checked or not, in aisle order.
+     */
+    rows: Array<ComparisonRowDto>;
+    /**
+     * The number of rows left out because a conflict is unaccepted.
+     */
+    pendingCount: number;
+    /**
+     * ISO 8601 time of the oldest of the branches' catalogue imports.
+     */
+    pricesUpdatedAt: string | null;
+};
+
+export type ProposedItemDto = {
+    text: string;
+    /**
+     * Null when no amount is stated. Shares its timestamp with `unit`.
+     */
+    quantity?: number | null;
+    unit?: string | null;
+    /**
+     * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
+     */
+    acceptedConflicts?: Array<string>;
+};
+
+export type PreviewItemsDto = {
+    /**
+     * One of the list's branches. Defaults to the first.
+     */
+    branchId?: string;
+    items: Array<ProposedItemDto>;
+};
+
+export type ExistingRowDto = {
+    rowId: string;
+    name: string;
+    /**
+     * The row's amount before the addition.
+     */
+    quantity: number | null;
+    unit: string | null;
+};
+
+export type ItemPreviewDto = {
+    /**
+     * The match for the proposed amount alone. Null when the list has no branch.
+     */
+    match: BranchMatchDto | null;
+    /**
+     * The unchecked row that the item would join.
+     */
+    existingRow: ExistingRowDto | null;
+};
+
+export type PreviewDto = {
+    /**
+     * One entry for each proposed item, in their order.
+     */
+    items: Array<ItemPreviewDto>;
 };
 
 export type RecipeSourceType = 'text' | 'link' | 'photo' | 'share';
@@ -601,39 +1201,19 @@ export type RecipeVersionDto = {
     createdAt: string;
 };
 
-export type Chain = 'A' | 'B' | 'C';
-
-export type BranchDto = {
-    chain: Chain;
-    id: string;
+export type StoreSetDto = {
+    branches: Array<BranchDto>;
     /**
-     * The display name of `chain`.
+     * The account has no defaults of its own, and `branches` are the household owner's.
      */
-    chainName: string;
-    name: string;
-    region: string;
-    /**
-     * ISO 8601 time of the last catalogue import.
-     */
-    pricesUpdatedAt: string;
+    isInherited: boolean;
 };
 
-export type ChainDto = {
-    id: Chain;
-    name: string;
-    siteUrl: string | null;
-};
-
-export type StoreConfigDto = {
+export type SaveStoreSetDto = {
     /**
-     * ISO 4217 code.
+     * At most one branch of each chain. An empty array clears the account's defaults.
      */
-    currency: string;
-    /**
-     * BCP 47 language tag.
-     */
-    locale: string;
-    chains: Array<ChainDto>;
+    branchIds: Array<string>;
 };
 
 export type ParseTextData = {
@@ -854,6 +1434,64 @@ export type UpdatePersonResponses = {
 
 export type UpdatePersonResponse = UpdatePersonResponses[keyof UpdatePersonResponses];
 
+export type GetAisleOrdersData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/aisle-orders';
+};
+
+export type GetAisleOrdersResponses = {
+    200: AisleOrdersDto;
+};
+
+export type GetAisleOrdersResponse = GetAisleOrdersResponses[keyof GetAisleOrdersResponses];
+
+export type ResetAisleOrderData = {
+    body?: never;
+    path: {
+        branchId: string;
+    };
+    query?: never;
+    url: '/aisle-orders/{branchId}';
+};
+
+export type ResetAisleOrderResponses = {
+    200: AisleOrderDto;
+};
+
+export type ResetAisleOrderResponse = ResetAisleOrderResponses[keyof ResetAisleOrderResponses];
+
+export type SaveAisleOrderData = {
+    body: AisleSequenceDto;
+    path: {
+        branchId: string;
+    };
+    query?: never;
+    url: '/aisle-orders/{branchId}';
+};
+
+export type SaveAisleOrderResponses = {
+    200: AisleOrderDto;
+};
+
+export type SaveAisleOrderResponse = SaveAisleOrderResponses[keyof SaveAisleOrderResponses];
+
+export type LearnAisleOrderData = {
+    body: AisleSequenceDto;
+    path: {
+        branchId: string;
+    };
+    query?: never;
+    url: '/aisle-orders/{branchId}/shops';
+};
+
+export type LearnAisleOrderResponses = {
+    201: AisleOrderDto;
+};
+
+export type LearnAisleOrderResponse = LearnAisleOrderResponses[keyof LearnAisleOrderResponses];
+
 export type RequestSignInCodeData = {
     body: RequestCodeDto;
     path?: never;
@@ -1002,6 +1640,141 @@ export type GetHealthResponses = {
 
 export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
 
+export type GetListsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/lists';
+};
+
+export type GetListsResponses = {
+    200: ListSummariesDto;
+};
+
+export type GetListsResponse = GetListsResponses[keyof GetListsResponses];
+
+export type CreateListData = {
+    body: CreateListDto;
+    path?: never;
+    query?: never;
+    url: '/lists';
+};
+
+export type CreateListResponses = {
+    201: ListDeltaDto;
+};
+
+export type CreateListResponse = CreateListResponses[keyof CreateListResponses];
+
+export type DeleteListData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/lists/{id}';
+};
+
+export type DeleteListResponses = {
+    204: void;
+};
+
+export type DeleteListResponse = DeleteListResponses[keyof DeleteListResponses];
+
+export type GetListData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: {
+        /**
+         * The list version that the client holds.
+         */
+        since?: number;
+    };
+    url: '/lists/{id}';
+};
+
+export type GetListResponses = {
+    200: ListDeltaDto;
+};
+
+export type GetListResponse = GetListResponses[keyof GetListResponses];
+
+export type UpdateListData = {
+    body: UpdateListDto;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/lists/{id}';
+};
+
+export type UpdateListResponses = {
+    200: ListDeltaDto;
+};
+
+export type UpdateListResponse = UpdateListResponses[keyof UpdateListResponses];
+
+export type ApplyOperationsData = {
+    body: ApplyOperationsDto;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/lists/{id}/operations';
+};
+
+export type ApplyOperationsResponses = {
+    200: OperationsResultDto;
+};
+
+export type ApplyOperationsResponse = ApplyOperationsResponses[keyof ApplyOperationsResponses];
+
+export type GetPastItemsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/past-items';
+};
+
+export type GetPastItemsResponses = {
+    200: Array<PastItemDto>;
+};
+
+export type GetPastItemsResponse = GetPastItemsResponses[keyof GetPastItemsResponses];
+
+export type SearchBranchesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Words of a chain, branch or region name. Without it, every branch is returned.
+         */
+        query?: string;
+    };
+    url: '/branches';
+};
+
+export type SearchBranchesResponses = {
+    200: Array<BranchDto>;
+};
+
+export type SearchBranchesResponse = SearchBranchesResponses[keyof SearchBranchesResponses];
+
+export type GetConfigData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/config';
+};
+
+export type GetConfigResponses = {
+    200: StoreConfigDto;
+};
+
+export type GetConfigResponse = GetConfigResponses[keyof GetConfigResponses];
+
 export type MatchProductsData = {
     body: MatchProductsDto;
     path?: never;
@@ -1027,6 +1800,34 @@ export type SearchProductsResponses = {
 };
 
 export type SearchProductsResponse = SearchProductsResponses[keyof SearchProductsResponses];
+
+export type PriceListData = {
+    body: PriceListDto;
+    path?: never;
+    query?: never;
+    url: '/price';
+};
+
+export type PriceListResponses = {
+    200: ComparisonDto;
+};
+
+export type PriceListResponse = PriceListResponses[keyof PriceListResponses];
+
+export type PreviewItemsData = {
+    body: PreviewItemsDto;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/lists/{id}/preview';
+};
+
+export type PreviewItemsResponses = {
+    200: PreviewDto;
+};
+
+export type PreviewItemsResponse = PreviewItemsResponses[keyof PreviewItemsResponses];
 
 export type GetRecipesData = {
     body?: never;
@@ -1145,33 +1946,28 @@ export type RestoreRecipeVersionResponses = {
 
 export type RestoreRecipeVersionResponse = RestoreRecipeVersionResponses[keyof RestoreRecipeVersionResponses];
 
-export type SearchBranchesData = {
-    body?: never;
-    path?: never;
-    query?: {
-        /**
-         * Words of a chain, branch or region name. Without it, every branch is returned.
-         */
-        query?: string;
-    };
-    url: '/branches';
-};
-
-export type SearchBranchesResponses = {
-    200: Array<BranchDto>;
-};
-
-export type SearchBranchesResponse = SearchBranchesResponses[keyof SearchBranchesResponses];
-
-export type GetConfigData = {
+export type GetStoreSetData = {
     body?: never;
     path?: never;
     query?: never;
-    url: '/config';
+    url: '/store-set';
 };
 
-export type GetConfigResponses = {
-    200: StoreConfigDto;
+export type GetStoreSetResponses = {
+    200: StoreSetDto;
 };
 
-export type GetConfigResponse = GetConfigResponses[keyof GetConfigResponses];
+export type GetStoreSetResponse = GetStoreSetResponses[keyof GetStoreSetResponses];
+
+export type SaveStoreSetData = {
+    body: SaveStoreSetDto;
+    path?: never;
+    query?: never;
+    url: '/store-set';
+};
+
+export type SaveStoreSetResponses = {
+    200: StoreSetDto;
+};
+
+export type SaveStoreSetResponse = SaveStoreSetResponses[keyof SaveStoreSetResponses];
