@@ -52,6 +52,8 @@ export interface Classification {
   packSize: PackSize;
 }
 
+export type KnownBrand = Pick<Classification, 'brandKey' | 'aisle'>;
+
 export interface ClassifiedProduct {
   details: ProductDetails;
   classification: Classification;

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { DataSource, type EntityManager } from 'typeorm';
 import { BranchCatalog } from './branch-catalog';
-import type { ClassifiedProduct, OfferDetails } from './catalog.types';
+import type { ClassifiedProduct, KnownBrand, OfferDetails } from './catalog.types';
 import { ProductCatalog } from './product-catalog';
 
 /** Both caches are bounded by product count, which bounds memory whatever the number of branches. */
@@ -40,13 +40,12 @@ export class DatabaseProductCatalog extends ProductCatalog {
     return branch ? this.catalogs.forceFetch(`${branch.version}:${branchId}`, { context: branchId }) : null;
   }
 
-  async findBrandKeys(brandKeys: readonly string[]): Promise<Set<string>> {
-    if (brandKeys.length === 0) return new Set();
-    const rows = await this.dataSource.query<{ key: string }[]>(
-      'SELECT key FROM unnest($1::text[]) AS key WHERE EXISTS (SELECT FROM products WHERE brand_key = key)',
+  async findBrands(brandKeys: readonly string[]): Promise<KnownBrand[]> {
+    if (brandKeys.length === 0) return [];
+    return this.dataSource.query<KnownBrand[]>(
+      `SELECT DISTINCT brand_key AS "brandKey", classification->>'aisle' AS aisle FROM products WHERE brand_key = ANY($1)`,
       [brandKeys],
     );
-    return new Set(rows.map(({ key }) => key));
   }
 
   /** Reads offers and products in one snapshot, because an import deletes the products that it no longer offers. */

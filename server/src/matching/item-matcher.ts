@@ -1,7 +1,7 @@
 import type { Conflict, PersonRestrictions } from '../avoidance/avoidance.types';
 import { findProductConflicts } from '../avoidance/conflicts';
 import type { BranchCatalog } from '../catalog/branch-catalog';
-import type { CatalogEntry } from '../catalog/catalog.types';
+import type { CatalogEntry, KnownBrand } from '../catalog/catalog.types';
 import { findFoodById } from '../foods/lexicon';
 import type { ProductMatchDto } from './dto/product-match.dto';
 import { readItem, type Item } from './item';
@@ -12,13 +12,14 @@ import { searchProductsByText } from './ranking/search-products';
 import { toProductMatch } from './to-product-match';
 
 const MAX_CONFIDENCE = 0.98;
-/** The confidence of a search result that the matcher would not choose for the search text. */
-const TEXT_RESULT_CONFIDENCE = 0.2;
+const MIN_CONFIDENCE = 0.1;
+/** A penalty above 0.25, which one foreign ingredient or one missing attribute costs, is low confidence. */
+const CONFIDENCE_PER_PENALTY = 1.5;
 const MAX_CANDIDATE_COUNT = 12;
 const MAX_SEARCH_RESULT_COUNT = 40;
 
 function getConfidence(penalty: number): number {
-  return Math.round(100 * (MAX_CONFIDENCE - penalty)) / 100;
+  return Math.round(100 * Math.max(MIN_CONFIDENCE, MAX_CONFIDENCE - CONFIDENCE_PER_PENALTY * penalty)) / 100;
 }
 
 /** Matches items at one branch for one household. */
@@ -26,7 +27,7 @@ export class ItemMatcher {
   constructor(
     private readonly catalog: BranchCatalog,
     private readonly people: readonly PersonRestrictions[],
-    private readonly knownBrandKeys: ReadonlySet<string>,
+    private readonly knownBrands: readonly KnownBrand[],
   ) {}
 
   /** Returns the selected product, else the remembered one, else the best candidate; null when there is none. */
@@ -53,17 +54,17 @@ export class ItemMatcher {
   /** Returns anything that `searchText` finds, with conflicts marked and quantities that cover the amount of `item`. */
   searchProducts(searchText: string, item: Item): ProductMatchDto[] {
     const { queries, need } = readItem({ text: searchText, quantity: null, unit: null });
-    const scoredProducts = [...orderProducts(findProducts(queries, this.catalog, this.knownBrandKeys), need)];
+    const scoredProducts = [...orderProducts(findProducts(queries, this.catalog, this.knownBrands), need)];
     const confidences = new Map(scoredProducts.map(({ entry, penalty }) => [entry, getConfidence(penalty)]));
     return [...new Set([...confidences.keys(), ...searchProductsByText(searchText, this.catalog)])]
       .slice(0, MAX_SEARCH_RESULT_COUNT)
-      .map(entry => this.createMatch(entry, item, confidences.get(entry) ?? TEXT_RESULT_CONFIDENCE));
+      .map(entry => this.createMatch(entry, item, confidences.get(entry) ?? MIN_CONFIDENCE));
   }
 
   private selectProducts(item: Item, limit: number): ScoredProduct[] {
     const allowedProducts: ScoredProduct[] = [];
     const conflictingProducts: ScoredProduct[] = [];
-    for (const product of orderProducts(findProducts(item.queries, this.catalog, this.knownBrandKeys), item.need)) {
+    for (const product of orderProducts(findProducts(item.queries, this.catalog, this.knownBrands), item.need)) {
       (this.findConflicts(product.entry, item).length === 0 ? allowedProducts : conflictingProducts).push(product);
       if (allowedProducts.length === limit) break;
     }

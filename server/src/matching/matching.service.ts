@@ -49,11 +49,11 @@ export class MatchingService {
     items: readonly Item[],
     people: readonly PersonRestrictions[],
   ): Promise<ItemMatcher> {
-    const [catalog, knownBrandKeys] = await Promise.all([
+    const [catalog, knownBrands] = await Promise.all([
       this.productCatalog.getBranchCatalog(branchId),
-      this.productCatalog.findBrandKeys(items.flatMap(({ queries }) => queries.flatMap(listPossibleBrandKeys))),
+      this.productCatalog.findBrands(items.flatMap(({ queries }) => queries.flatMap(listPossibleBrandKeys))),
     ]);
     if (!catalog) throw createNotFoundException("We couldn't find that store.");
-    return new ItemMatcher(catalog, people, knownBrandKeys);
+    return new ItemMatcher(catalog, people, knownBrands);
   }
 }

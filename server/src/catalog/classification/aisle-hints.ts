@@ -32,14 +32,14 @@ const CATEGORY_RULES: readonly [RegExp, Aisle[]][] = [
   [/\b(dried|nuts)\b/, ['baking', 'snacks']],
   [/\b(pickle|condiment|sauce|dressing|oils?\b|vinegar)/, ['sauces-oils', 'canned']],
   [/\b(pantry|cupboard|grocery|groceries|international|(world|asian|indian|mexican|health) foods?)\b/, AMBIENT_AISLES],
-  [/\b(snacks?|confectionery|candy|sweets|chocolates?|biscuits?|cookies|crisps)\b/, ['snacks']],
+  [/\b(snacks?|confectionery|candy|sweets|lollies|gum|chocolates?|biscuits?|cookies|crisps)\b/, ['snacks']],
   [/\b(bakery|bread)\b/, ['bakery']],
   [/\b(drinks?|softdrinks|beverages?|juices?|coffee|tea|water)\b/, ['drinks']],
   [/\b(cereals?|breakfast|spreads)\b(?<!chilled spreads)/, ['breakfast']],
   [/\b(baking|flour|sugar)\b/, ['baking']],
   [/\b(meats?|poultry|seafood|fish|beef|lamb|pork|chicken|butcher)\b/, ['meat-fish', 'deli']],
   [/\b(fruits?|veg|vegetables?|produce|salads?|herbs)\b/, ['produce']],
-  [/\b(dairy|fridge|chilled|refrigerated|deli|smallgoods|cheese|milk|eggs|yogh?urts?|meals)\b/, CHILLED_AISLES],
+  [/\b(dairy|fridge|chilled|refrigerated|deli|smallgoods|cheese|milk|eggs|yogh?urts?|meals|desserts?)\b/, CHILLED_AISLES],
 ];
 
 function findCategoryAisles(category: string): Aisle[] {
@@ -66,10 +66,11 @@ function getPairMismatch(foodAisle: Aisle, shelfAisle: Aisle): number {
   if (includesEither(['alcohol']))
     return includesBoth(['alcohol', 'drinks']) ? 0.3 : foodAisle === 'alcohol' ? 0.45 : EXCLUSIVE_MISMATCH;
   if (includesBoth(CHILLED_AISLES)) return 0;
+  if (foodAisle === 'dairy-eggs' && shelfAisle === 'frozen') return 0.1;
   if (foodAisle === 'produce' || foodAisle === 'meat-fish') {
     if (shelfAisle === 'frozen') return foodAisle === 'produce' ? 0.3 : 0.1;
     if (['snacks', 'drinks', 'bakery', 'breakfast'].includes(shelfAisle)) return 0.8;
-    return CHILLED_AISLES.includes(shelfAisle) ? 0.25 : 0.45;
+    return 0.45;
   }
   if (includesEither(['frozen'])) return 0.25;
   if (includesBoth(AMBIENT_AISLES)) return includesEither(['snacks', 'drinks']) ? 0.2 : 0.05;

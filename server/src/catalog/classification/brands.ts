@@ -1,5 +1,6 @@
-import type { Aisle } from '../../foods/food.types';
+import type { Aisle, Food } from '../../foods/food.types';
 import { findPhraseMatches } from './food-phrases';
+import { getHeadScore } from './head-food';
 import { ATTRIBUTE_TERMS, DESCRIPTIVE_TERMS, NEUTRAL_TERMS, PROCESSED_TERMS } from './vocabulary';
 
 const MAX_BRAND_LENGTH = 4;
@@ -9,7 +10,7 @@ const MIN_PRODUCT_COUNT_FOR_ORDINARY_WORDS = 5;
 const MIN_CONTINUATION_SHARE = 0.7;
 const MIN_AISLE_SAMPLE_SIZE = 3;
 const MIN_DOMINANT_AISLE_SHARE = 0.4;
-const MIN_AISLE_SHARE = 0.15;
+const MIN_SHARE_OF_TOP_AISLE = 0.25;
 
 function isOrdinaryWord(term: string): boolean {
   return (
@@ -57,12 +58,17 @@ export function createBrandDetector(names: readonly string[][]): (terms: readonl
   };
 }
 
-/** Returns the aisles in which a brand specialises, given its products' aisles; none for a store's own brand. */
-export function getBrandAisles(productAisles: readonly Aisle[]): Aisle[] {
-  if (productAisles.length < MIN_AISLE_SAMPLE_SIZE) return [];
-  const shares = [...countValues(productAisles)]
-    .map(([aisle, count]) => ({ aisle, share: count / productAisles.length }))
-    .sort((a, b) => b.share - a.share);
-  const isSpecialised = shares.some(({ share }) => share >= MIN_DOMINANT_AISLE_SHARE);
-  return isSpecialised ? shares.filter(({ share }) => share >= MIN_AISLE_SHARE).map(({ aisle }) => aisle) : [];
+/**
+ * Returns the aisles in which a brand specialises, given the foods that its products name; none for a store's own brand.
+ * Manufactured foods weigh more: a pet food brand names "tuna" and "chicken" more often than "cat food".
+ */
+export function getBrandAisles(foods: readonly Food[]): Aisle[] {
+  if (foods.length < MIN_AISLE_SAMPLE_SIZE) return [];
+  const weights = new Map<Aisle, number>();
+  for (const food of foods) weights.set(food.aisle, (weights.get(food.aisle) ?? 0) + 1 + getHeadScore(food) ** 2 / 3);
+  const totalWeight = [...weights.values()].reduce((sum, weight) => sum + weight, 0);
+  const shares = [...weights].map(([aisle, weight]) => ({ aisle, share: weight / totalWeight })).sort((a, b) => b.share - a.share);
+  const topShare = shares[0]?.share ?? 0;
+  if (topShare < MIN_DOMINANT_AISLE_SHARE) return [];
+  return shares.filter(({ share }) => share >= MIN_SHARE_OF_TOP_AISLE * topShare).map(({ aisle }) => aisle);
 }

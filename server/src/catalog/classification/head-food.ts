@@ -13,7 +13,7 @@ const HEAD_SCORES: Record<Aisle, number> = {
   'herbs-spices': 0.5,
   'meat-fish': 1,
   baking: 1.5,
-  'dairy-eggs': 2,
+  'dairy-eggs': 1.6,
   deli: 2,
   canned: 2,
   'sauces-oils': 2,
@@ -59,11 +59,14 @@ export interface HeadContext {
   categoryFoods: readonly Food[];
 }
 
+/** Returns how manufactured `food` is, from 0 (produce) to 5 (pet food). */
+export function getHeadScore(food: Food): number {
+ return HEAD_SCORES_BY_FOOD_ID.find(([foodId]) => isKindOf(food.id, foodId))?.[1] ?? HEAD_SCORES[food.aisle];
+}
+
 function getFoodScore(food: Food, { shelfAisles, categoryFoods }: HeadContext): number {
-  const baseScore =
-    HEAD_SCORES_BY_FOOD_ID.find(([foodId]) => isKindOf(food.id, foodId))?.[1] ?? HEAD_SCORES[food.aisle];
   const isInCategory = categoryFoods.some(({ id }) => isKindOf(food.id, id));
-  return baseScore + (isInCategory ? 1 : 0) - 6 * getAisleMismatch(food.aisle, shelfAisles);
+  return getHeadScore(food) + (isInCategory ? 1 : 0) - 6 * getAisleMismatch(food.aisle, shelfAisles);
 }
 
 export function isFlavourMatch(match: PhraseMatch, terms: readonly string[]): boolean {
@@ -83,7 +86,7 @@ function getPositionScore(match: PhraseMatch, matches: readonly PhraseMatch[], t
     0.3 * (match.terms.length - 1) +
     0.01 * match.end -
     (match.layout === 'reordered' ? 0.2 : 0) -
-    (match.isBrand ? 0.6 : 0) -
+    (match.isBrand ? 0.8 : 0) -
     (modifiesNextFood ? 0.7 : 0) -
     (isFlavourMatch(match, terms) ? 2 : 0) -
     (isAccompaniment(match, matches, terms) ? 2.5 : 0)

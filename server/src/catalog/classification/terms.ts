@@ -10,8 +10,10 @@ const WORDS_BY_ABBREVIATION = new Map(
     brst: 'breast',
     chkn: 'chicken',
     chse: 'cheese',
+ coke: 'coca cola',
     cond: 'conditioner',
     crm: 'cream',
+ crmb: 'crumbed',
     deod: 'deodorant',
     flav: 'flavour',
     flt: 'fillet',
@@ -25,7 +27,8 @@ const WORDS_BY_ABBREVIATION = new Map(
     mlk: 'milk',
     org: 'organic',
     orig: 'original',
-    pwdr: 'powder',
+    pste: 'paste',
+ pwdr: 'powder',
     sce: 'sauce',
     slcd: 'sliced',
     smkd: 'smoked',
@@ -33,6 +36,7 @@ const WORDS_BY_ABBREVIATION = new Map(
     stk: 'steak',
     swt: 'sweet',
     wht: 'white',
+ whte: 'white',
     ygt: 'yoghurt',
     yog: 'yoghurt',
     n: 'and',
@@ -53,7 +57,7 @@ function normalizeCompounds(words: readonly string[]): string[] {
   const result: string[] = [];
   for (const word of words) {
     const closedForm = `${result.at(-1)}${word}`;
-    if (lexiconWords.has(closedForm) && !lexiconBigrams.has(closedForm) && word.length > 2)
+    if (lexiconWords.has(closedForm)  && word.length > 2)
       result.splice(-1, 1, closedForm);
     else result.push(...((!lexiconWords.has(word) && lexiconBigrams.get(word)) || [word]));
   }
@@ -76,7 +80,7 @@ function foldAttributes(words: string[]): string[] {
  * phrase as one term ("no added salt" is "unsalted", "gluten free" is "gluten-free").
  */
 export function extractTerms(text: string): string[] {
-  const words = tokenizeWords(text).map(word => WORDS_BY_ABBREVIATION.get(word) ?? word);
+  const words = tokenizeWords(text).flatMap(word => WORDS_BY_ABBREVIATION.get(word)?.split(' ') ?? word);
   return foldAttributes(normalizeCompounds(words));
 }
 

@@ -1,12 +1,12 @@
 import type { BranchCatalog } from '../../catalog/branch-catalog';
-import type { CatalogEntry } from '../../catalog/catalog.types';
+import type { CatalogEntry, KnownBrand } from '../../catalog/catalog.types';
 import { calculateLineTotalCents, calculatePurchase, type Need } from '../purchase-quantity';
 import { createQuery, type Query } from './query';
 import { scoreProducts, type ScoredProduct } from './score-products';
 import { respellForCatalog } from './spelling';
 
 /** Products within this penalty of the best one fit equally well, and cost decides between them. */
-const EQUAL_FIT_TOLERANCE = 0.065;
+const EQUAL_FIT_TOLERANCE = 0.05;
 const RESPELLING_PENALTY = 0.1;
 /** Without an amount, a pack below this share of the median size is a single serve, not a household size. */
 const MIN_SHARE_OF_MEDIAN_SIZE = 0.55;
@@ -71,16 +71,16 @@ function getBestPenalty(products: readonly ScoredProduct[]): number {
 export function findProducts(
   queries: readonly Query[],
   catalog: BranchCatalog,
-  knownBrandKeys: ReadonlySet<string>,
+  knownBrands: readonly KnownBrand[],
 ): ScoredProduct[] {
   const selectBest = (a: ScoredProduct[], b: ScoredProduct[]) => (getBestPenalty(b) < getBestPenalty(a) ? b : a);
-  const products = queries.map(query => scoreProducts(query, catalog, knownBrandKeys)).reduce(selectBest, []);
+  const products = queries.map(query => scoreProducts(query, catalog, knownBrands)).reduce(selectBest, []);
   const [query] = queries;
   if (!query || query.modifiers.length === 0 || getBestPenalty(products) <= 2 * RESPELLING_PENALTY) return products;
   const respelledProducts = scoreProducts(
     createQuery(respellForCatalog(query.terms, catalog)),
     catalog,
-    knownBrandKeys,
+    knownBrands,
   );
   return selectBest(
     products,

@@ -9,79 +9,111 @@ import {
   PRODUCT_TYPE_TERMS,
 } from '../../catalog/classification/vocabulary';
 import type { Aisle, Food } from '../../foods/food.types';
-import { isEdible } from '../../foods/lexicon';
+import { isEdible, isKindOf } from '../../foods/lexicon';
 
 /** A penalty that rules a product out. */
 export const EXCLUDED = Number.POSITIVE_INFINITY;
 
-/** Type nouns that are only the form in which an aisle's foods are sold: a chocolate bar is chocolate. */
+/** The forms and packing liquids in which an aisle's foods are sold: a chocolate bar is chocolate. */
 const FORM_TERMS_BY_AISLE: Partial<Record<Aisle, ReadonlySet<string>>> = {
   produce: createTermSet('cup'),
-  bakery: createTermSet('slice roll'),
-  deli: createTermSet('slice dip pot meal stick'),
-  'meat-fish': createTermSet('slice'),
+  bakery: createTermSet('slice'),
+  deli: createTermSet('slice dip pot meal brine oil'),
+  'meat-fish': createTermSet('slice portion'),
   'dairy-eggs': createTermSet('slice cup pot spread blend drink'),
-  'pasta-rice': createTermSet('cup'),
-  canned: createTermSet('slice mix'),
-  'sauces-oils': createTermSet('paste dressing blend'),
-  'herbs-spices': createTermSet('powder seasoning blend mix refill stick'),
-  baking: createTermSet('powder mix'),
-  breakfast: createTermSet('spread blend'),
-  snacks: createTermSet('bar snack chip crisp mix bite'),
-  drinks: createTermSet('drink blend mixer infusion powder'),
+  canned: createTermSet('slice mix chunk flake brine oil olive water spring springwater juice syrup liquid'),
+  'sauces-oils': createTermSet('paste dressing blend brine vinegar wine salt squeeze squeezy'),
+  'herbs-spices': createTermSet('powder seasoning blend mix refill flake granule grinder'),
+  baking: createTermSet('powder mix crystal sachet'),
+  breakfast: createTermSet('spread blend squeeze'),
+  snacks: createTermSet('bar snack chip crisp share'),
+  drinks: createTermSet('drink blend mixer infusion powder granule'),
   alcohol: createTermSet('blend'),
-  frozen: createTermSet('meal stick mix'),
+  frozen: createTermSet('meal snap'),
 };
 
 const UNPROCESSED_AISLES: readonly Aisle[] = ['produce', 'meat-fish'];
+const FRESH_AISLES: readonly Aisle[] = [...UNPROCESSED_AISLES, 'bakery', 'dairy-eggs', 'deli'];
 /** Nearly every product of these aisles has a flavour, so one is no sign of a different food. */
 const FLAVOURED_AISLES: readonly Aisle[] = ['snacks', 'drinks', 'alcohol', 'frozen', 'baby'];
-const STATE_TERMS = createTermSet('frozen canned dried cooked smoked roasted');
-const MINOR_ATTRIBUTE_TERMS = createTermSet(
-  'raw boneless skinless seedless pitted sliced grated smooth salted lean cooked roasted',
-);
-const SPECIAL_PURPOSE_TERMS = createTermSet('kid kids junior baby toddler travel mini trial pet dog cat car refill');
+const PRESERVED_TERMS = createTermSet('frozen canned dried');
+const COOKED_TERMS = createTermSet('cooked smoked roasted');
+const PRESERVING_CONTAINER_TERMS = createTermSet('jar tin can bottle pouch tube');
+const CUT_TERMS = createTermSet('sliced grated chopped diced minced crushed ground peeled cubed flaked piece');
+const DIET_TERMS = createTermSet('vegan vegetarian');
+const NOTABLE_ATTRIBUTE_TERMS = new Set(['low-fat', 'fat-free', 'reduced-salt', 'wholemeal', 'long-life', 'smoked', 'frozen', 'dried']);
+/** Names often omit these, so their absence does not mean the opposite. */
+const MINOR_ATTRIBUTE_TERMS = createTermSet('raw boneless skinless seedless pitted sliced grated smooth salted lean cooked roasted unsmoked');
+const SPECIAL_PURPOSE_TERMS = createTermSet('kid junior baby toddler travel mini trial dog cat car refill party compound baking');
+const PET_TERMS = createTermSet('pet dog cat puppy kitten');
 
 /** The terms that name a food alone, so that in another food's name they are a flavour or an ingredient. */
-const FOOD_TERMS = new Set(FOOD_PHRASES.flatMap(({ terms, isBrand }) => (terms.length === 1 && !isBrand ? terms : [])));
+const FOODS_BY_TERM = new Map(FOOD_PHRASES.flatMap(({ terms, food, isBrand }) => (terms.length === 1 && !isBrand ? [[terms[0], food]] : [])));
+
+/** A term that most of an item's products have keeps this share of its penalty. */
+const MIN_TYPICAL_WEIGHT = 0.15;
+const MIN_FLAVOUR_WEIGHT = 0.45;
+const WEIGHT_PER_SHARE = 2.5;
 
 function getExtraAttributePenalty(term: string, food: Food): number {
-  if (['vegan', 'vegetarian', 'dairy-free'].includes(term) && food.animalOrigins.length > 0) return 0.45;
-  if (STATE_TERMS.has(term) && food.aisle === 'produce') return term === 'frozen' ? 0.15 : 0.4;
-  if (STATE_TERMS.has(term) && food.aisle === 'meat-fish') return term === 'frozen' ? 0.05 : 0.25;
-  if (FREE_FROM_TERMS.has(term)) return 0.15;
-  if (['low-fat', 'fat-free', 'reduced-salt', 'wholemeal', 'long-life', 'smoked', 'frozen'].includes(term)) return 0.1;
-  return food.aisle === 'produce' && ['sliced', 'grated'].includes(term) ? 0.12 : 0.01;
+  if ((DIET_TERMS.has(term) || term === 'dairy-free') && food.animalOrigins.length > 0) return 0.45;
+  if (UNPROCESSED_AISLES.includes(food.aisle) && term === 'frozen') return food.aisle === 'produce' ? 0.1 : 0.06;
+  if (UNPROCESSED_AISLES.includes(food.aisle) && PRESERVED_TERMS.has(term)) return 0.4;
+  if (UNPROCESSED_AISLES.includes(food.aisle) && COOKED_TERMS.has(term)) return 0.2;
+  if (FREE_FROM_TERMS.has(term)) return 0.12;
+  return NOTABLE_ATTRIBUTE_TERMS.has(term) && !(term === 'dried' && food.aisle === 'herbs-spices') ? 0.08 : 0.01;
 }
 
-function getExtraGoodsTermPenalty(term: string): number {
+function getExtraGoodsPenalty(term: string): number {
   if (SPECIAL_PURPOSE_TERMS.has(term)) return 0.12;
-  return PRODUCT_TYPE_TERMS.has(term) ? 0.1 : 0.015;
+  return PRODUCT_TYPE_TERMS.has(term) ? 0.08 : 0.015;
 }
 
-/** Returns the penalty for a term that a product has and the query lacks. */
-export function getExtraTermPenalty(term: string, food: Food | null): number {
-  if (NEUTRAL_TERMS.has(term) || /^\d/.test(term)) return 0;
-  if (!food || !isEdible(food)) return getExtraGoodsTermPenalty(term);
-  if (ATTRIBUTE_TERMS.has(term)) return getExtraAttributePenalty(term, food);
-  const isFlavoured = FLAVOURED_AISLES.includes(food.aisle);
+function getFlavourPenalty(food: Food): number {
+  if (FLAVOURED_AISLES.includes(food.aisle)) return 0.12;
+  return UNPROCESSED_AISLES.includes(food.aisle) ? 0.4 : 0.22;
+}
+
+function getExtraFoodPenalty(term: string, food: Food, share: number): number {
   const isUnprocessed = UNPROCESSED_AISLES.includes(food.aisle);
-  if (FORM_TERMS_BY_AISLE[food.aisle]?.has(term)) return 0.03;
-  if (PRODUCT_TYPE_TERMS.has(term)) return isUnprocessed ? 0.55 : 0.35;
-  if (PROCESSED_TERMS.has(term) || FOOD_TERMS.has(term)) return isFlavoured ? 0.13 : isUnprocessed ? 0.4 : 0.25;
-  if (SPECIAL_PURPOSE_TERMS.has(term)) return 0.1;
-  if (DESCRIPTIVE_TERMS.has(term)) return 0.04;
-  return isUnprocessed ? 0.1 : 0.06;
+  const weight = Math.max(MIN_TYPICAL_WEIGHT, 1 - WEIGHT_PER_SHARE * share);
+  const termFood = FOODS_BY_TERM.get(term);
+  if (PET_TERMS.has(term) && isUnprocessed) return EXCLUDED;
+  if (food.aisle === 'produce' && PRESERVING_CONTAINER_TERMS.has(term)) return 0.3;
+  if (isUnprocessed && CUT_TERMS.has(term)) return food.aisle === 'produce' ? 0.12 : 0.08;
+  if (NEUTRAL_TERMS.has(term)) return 0;
+  if (ATTRIBUTE_TERMS.has(term)) return getExtraAttributePenalty(term, food);
+  if (FORM_TERMS_BY_AISLE[food.aisle]?.has(term)) return 0.03 * weight;
+  if (termFood && isKindOf(termFood.id, food.id)) return 0.04 * weight;
+  if (PRODUCT_TYPE_TERMS.has(term)) return (isUnprocessed ? 0.55 : 0.3) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
+  if (termFood || PROCESSED_TERMS.has(term)) return getFlavourPenalty(food) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
+  if (SPECIAL_PURPOSE_TERMS.has(term)) return 0.1 * weight;
+  if (DESCRIPTIVE_TERMS.has(term)) return 0.04 * weight;
+  return (isUnprocessed ? 0.09 : 0.07) * weight;
+}
+
+/** Returns the penalty for a term that a product has and the query lacks. `share` of the item's products have it. */
+export function getExtraTermPenalty(term: string, food: Food | null, share: number): number {
+  if (/^\d/.test(term)) return 0;
+  if (food && isEdible(food)) return getExtraFoodPenalty(term, food, share);
+  return NEUTRAL_TERMS.has(term) ? 0 : getExtraGoodsPenalty(term) * Math.max(MIN_TYPICAL_WEIGHT, 1 - WEIGHT_PER_SHARE * share);
+}
+
+function getMissingStatePenalty(term: string, food: Food, productTerms: readonly string[]): number {
+  if (term === 'fresh') {
+    const isPreserved = productTerms.some(productTerm => PRESERVED_TERMS.has(productTerm));
+    return isPreserved || !FRESH_AISLES.includes(food.aisle) ? 0.3 : 0;
+  }
+  if (term === food.aisle) return 0;
+  return term === 'dried' && !FRESH_AISLES.includes(food.aisle) && food.aisle !== 'canned' ? 0.06 : 0.4;
 }
 
 /** Returns the penalty for a modifier that the query has and a product of the requested food lacks. */
-export function getMissingTermPenalty(term: string, food: Food): number {
+export function getMissingTermPenalty(term: string, food: Food, productTerms: readonly string[]): number {
   if (FREE_FROM_TERMS.has(term)) return EXCLUDED;
-  if (NEUTRAL_TERMS.has(term)) return 0.07;
-  if (MINOR_ATTRIBUTE_TERMS.has(term) || /^\d/.test(term)) return 0.2;
-  if (term === 'dried' && !UNPROCESSED_AISLES.includes(food.aisle)) return 0.1;
-  if (term === 'canned' && food.aisle === 'canned') return 0;
-  if (term === 'frozen' && food.aisle === 'frozen') return 0;
-  if (ATTRIBUTE_TERMS.has(term)) return 0.42;
-  return DESCRIPTIVE_TERMS.has(term) ? 0.22 : EXCLUDED;
+  if (term === 'fresh' || PRESERVED_TERMS.has(term)) return getMissingStatePenalty(term, food, productTerms);
+  if (NEUTRAL_TERMS.has(term)) return 0.055;
+  if (MINOR_ATTRIBUTE_TERMS.has(term) || CUT_TERMS.has(term) || /^\d/.test(term)) return 0.11;
+  if (ATTRIBUTE_TERMS.has(term)) return 0.35;
+  return DESCRIPTIVE_TERMS.has(term) ? 0.2 : EXCLUDED;
 }

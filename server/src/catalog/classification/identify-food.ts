@@ -1,0 +1,79 @@
+import type { Aisle, Food } from '../../foods/food.types';
+import { isKindOf } from '../../foods/lexicon';
+import { EXCLUSIVE_MISMATCH, getAisleMismatch } from './aisle-hints';
+import { findPhraseMatches, type PhraseMatch } from './food-phrases';
+import { isFlavourMatch, selectHead } from './head-food';
+import type { ParsedProduct } from './parse-products';
+import { FRESH_PRODUCE_TERMS, PRODUCT_TYPE_TERMS } from './vocabulary';
+
+/** The state that an aisle implies although names omit it. */
+export const STATE_TERMS_BY_AISLE: Partial<Record<Aisle, string>> = { frozen: 'frozen', canned: 'canned', 'herbs-spices': 'dried' };
+
+/** A brand is weaker evidence than a category, because brands extend into other aisles. */
+const BRAND_MISMATCH_WEIGHT = 0.7;
+const CATEGORY_FOOD_PENALTY = 0.2;
+const SOLID_FOOD_AISLES: readonly Aisle[] = ['produce', 'meat-fish', 'bakery', 'pasta-rice', 'snacks'];
+const MEAT_FREE_PATTERN = /\b(vegan|vegetarian|meat[ -]?free|plant[ -]based)\b/i;
+
+interface Evidence {
+  product: ParsedProduct;
+  head: PhraseMatch;
+  food: Food;
+}
+
+/** Signs that a product only mentions `food`, each with its penalty. */
+const DOUBTS: readonly [penalty: number, applies: (evidence: Evidence) => boolean][] = [
+  // "Chicken Flavoured".
+  [0.5, ({ product, head }) => isFlavourMatch(head, product.terms) && product.terms[head.end] !== 'style'],
+  // "Aloe Mango 500 ml".
+  [0.5, ({ product, food }) => product.packSize.millilitres !== null && SOLID_FOOD_AISLES.includes(food.aisle)],
+  // "Sausages" in a meat-free range.
+  [0.4, ({ product, food }) => food.aisle === 'meat-fish' && isMeatFree(product)],
+  // Branded "Sliced Beetroot" without a category is more often a can than a vegetable.
+  [0.15, ({ product, food }) => food.aisle === 'produce' && product.brandKey !== '' && !hasFreshEvidence(product)],
+  // "Peg Basket": the noun that follows is the head.
+  [0.12, ({ product, head }) => PRODUCT_TYPE_TERMS.has(product.terms[head.end] ?? '') && head.end === product.terms.length - 1],
+  // Only the brand says what the product is.
+  [0.08, ({ head }) => head.isBrand],
+  [0.03, ({ head }) => head.layout === 'scattered'],
+];
+
+function isMeatFree({ details, matches }: ParsedProduct): boolean {
+  const hasMeatFreeBrand = matches.some(({ isBrand, food }) => isBrand && food.aisle === 'dairy-eggs');
+  return hasMeatFreeBrand || [details.category, details.brand, ...details.labels].some(text => MEAT_FREE_PATTERN.test(text));
+}
+
+function hasFreshEvidence({ category, terms }: ParsedProduct): boolean {
+  return category.shelfAisles.length > 0 || terms.some(term => FRESH_PRODUCE_TERMS.has(term));
+}
+
+/** Returns the food that `head` is in the state of its aisle: peas in the freezer are frozen peas. */
+function findPreservedFood(head: PhraseMatch, shelfAisles: readonly Aisle[]): Food | undefined {
+  if (shelfAisles.includes(head.food.aisle)) return undefined;
+  return shelfAisles
+    .flatMap(aisle => STATE_TERMS_BY_AISLE[aisle] ?? [])
+    .flatMap(stateTerm => findPhraseMatches([stateTerm, ...head.terms]))
+    .find(match => match.terms.length > head.terms.length && match.layout === 'ordered')?.food;
+}
+
+/** Returns the one food that the category names, for a name that omits its noun. */
+function findCategoryFood({ category }: ParsedProduct, shelfAisles: readonly Aisle[]): Food | undefined {
+  const [food, ...otherFoods] = category.categoryFoods;
+  const isOnlyFood = food && otherFoods.every(({ id }) => isKindOf(id, food.id));
+  return isOnlyFood && getAisleMismatch(food.aisle, shelfAisles) === 0 ? food : undefined;
+}
+
+/** Returns what `product` is, with the evidence against that as a penalty; null when it is no food of the lexicon. */
+export function identifyProductFood(product: ParsedProduct, shelfAisles: readonly Aisle[]): { food: Food; penalty: number } | null {
+  const { terms, matches, category } = product;
+  const head = selectHead(matches, terms, { ...category, shelfAisles });
+  const food = head && (findPreservedFood(head, shelfAisles) ?? head.food);
+  const mismatch = food ? getAisleMismatch(food.aisle, shelfAisles) : EXCLUSIVE_MISMATCH;
+  if (!head || !food || mismatch >= EXCLUSIVE_MISMATCH) {
+    const categoryFood = findCategoryFood(product, shelfAisles);
+    return categoryFood ? { food: categoryFood, penalty: CATEGORY_FOOD_PENALTY } : null;
+  }
+  const mismatchPenalty = mismatch * (category.shelfAisles.length > 0 ? 1 : BRAND_MISMATCH_WEIGHT);
+  const evidence = { product, head, food };
+  return { food, penalty: DOUBTS.reduce((sum, [penalty, applies]) => sum + (applies(evidence) ? penalty : 0), mismatchPenalty) };
+}

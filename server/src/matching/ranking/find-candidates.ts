@@ -1,0 +1,83 @@
+import { getBrandTerms, type BranchCatalog } from '../../catalog/branch-catalog';
+import type { CatalogEntry } from '../../catalog/catalog.types';
+import { findPhraseMatches, getFoodPhrases } from '../../catalog/classification/food-phrases';
+import { NEUTRAL_TERMS, PRODUCT_TYPE_TERMS } from '../../catalog/classification/vocabulary';
+import type { Food } from '../../foods/food.types';
+import { findFoodById, isKindOf } from '../../foods/lexicon';
+import { isRelaxableTerm, type Query } from './query';
+import { EXCLUDED } from './term-penalties';
+
+const TEXT_PENALTY = 0.05;
+const RELATED_FOOD_PENALTY = 0.08;
+const PRODUCT_LINE_PENALTY = 0.12;
+const MODIFIER_PENALTY = 0.3;
+const OTHER_FOOD_PENALTY = 0.4;
+const GENERAL_FOOD_PENALTY = 0.3;
+
+/** Each product that could be the item, with its penalty for being the food that it is. */
+export type Candidates = Map<CatalogEntry, number>;
+
+function addCandidates(candidates: Candidates, entries: readonly CatalogEntry[], getPenalty: (entry: CatalogEntry) => number): void {
+  for (const entry of entries) {
+    const penalty = getPenalty(entry);
+    if (penalty < (candidates.get(entry) ?? EXCLUDED)) candidates.set(entry, penalty);
+  }
+}
+
+function getTextPenalty({ classification }: CatalogEntry, query: Query, terms: readonly string[]): number {
+  const { foodId, nameTerms } = classification;
+  const [firstBrandTerm] = getBrandTerms(classification);
+  if (foodId === null) {
+    const nextTerm = nameTerms[nameTerms.indexOf(terms.at(-1) ?? '') + 1] ?? '';
+    // "Tyre Foam" is no tyre.
+    return !terms.includes(firstBrandTerm ?? '') && PRODUCT_TYPE_TERMS.has(nextTerm) ? MODIFIER_PENALTY : TEXT_PENALTY;
+  }
+  // A brand or a product line leads the name. Further inside, the same words are a flavour or a shade.
+  const leadsName = terms[0] === firstBrandTerm || terms[0] === nameTerms[0];
+  if (query.foodTerms.length === 0 && leadsName) return PRODUCT_LINE_PENALTY;
+  const isPhrase = terms.length > 1 && nameTerms.join(' ').includes(terms.join(' '));
+  return leadsName || isPhrase || query.food ? OTHER_FOOD_PENALTY : EXCLUDED;
+}
+
+function addTextCandidates(candidates: Candidates, query: Query, catalog: BranchCatalog): void {
+  const significantTerms = query.terms.filter(term => !NEUTRAL_TERMS.has(term));
+  const terms = significantTerms.length > 0 ? significantTerms : query.terms;
+  addCandidates(candidates, catalog.getEntriesByTerms(terms), entry => getTextPenalty(entry, query, terms));
+}
+
+/** "Greek Yoghurt Strawberry" is classified as Greek yoghurt, and is strawberry yoghurt too. */
+function addRelatedCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
+  for (const { terms } of getFoodPhrases(food.id)) {
+    const baseFoodIds = findPhraseMatches(terms)
+      .filter(match => match.end === terms.length && match.food.aisle === food.aisle)
+      .map(match => match.food.id);
+    const relatedIds = food.parentId ? [food.parentId, ...baseFoodIds] : baseFoodIds;
+    addCandidates(candidates, catalog.getEntriesByTerms(terms), ({ classification: { foodId, foodPenalty } }) =>
+      foodId && relatedIds.some(relatedId => isKindOf(foodId, relatedId)) ? RELATED_FOOD_PENALTY + foodPenalty : EXCLUDED,
+    );
+  }
+}
+
+/** Returns the parent of a variety ("jasmine rice"), but not of a food that another food defines ("quail eggs"). */
+function findGeneralFood({ foodTerms }: Query, food: Food): Food | null {
+  const partMatches = findPhraseMatches(foodTerms).filter(match => match.food !== food);
+  const isVariety = partMatches.length > 0 && partMatches.every(match => isKindOf(food.id, match.food.id));
+  return isVariety ? findFoodById(food.parentId) : null;
+}
+
+function addFoodCandidates(candidates: Candidates, food: Food, basePenalty: number, catalog: BranchCatalog): void {
+  addCandidates(candidates, catalog.getEntriesByFood(food.id), ({ classification }) => basePenalty + classification.foodPenalty);
+}
+
+/** Finds products by food, and by text when the query says more than the lexicon understands. */
+export function findCandidates(query: Query, catalog: BranchCatalog): Candidates {
+  const { food } = query;
+  const candidates: Candidates = new Map();
+  if (!food || !query.modifiers.every(isRelaxableTerm)) addTextCandidates(candidates, query, catalog);
+  if (!food) return candidates;
+  addFoodCandidates(candidates, food, 0, catalog);
+  addRelatedCandidates(candidates, food, catalog);
+  const generalFood = candidates.size === 0 && findGeneralFood(query, food);
+  if (generalFood) addFoodCandidates(candidates, generalFood, GENERAL_FOOD_PENALTY, catalog);
+  return candidates;
+}
