@@ -7,5 +7,5 @@ export abstract class ProductCatalog {
   abstract getBranchCatalog(branchId: string): Promise<BranchCatalog | null>;
 
   /** Returns those of `brandKeys` that any chain sells, once for each aisle in which it does. */
- abstract findBrands(brandKeys: readonly string[]): Promise<KnownBrand[]>;
+  abstract findBrands(brandKeys: readonly string[]): Promise<KnownBrand[]>;
 }

@@ -5,6 +5,9 @@ import type { MatchRequest } from './matching.types';
 import type { Need } from './purchase-quantity';
 import { createQuery, extractQueryTerms, type Query } from './ranking/query';
 
+/** The unit of a count may end the name: "3 garlic cloves". */
+const TRAILING_PORTION_PATTERN = /\S (clove|stalk|sprig|rasher)s?$/i;
+
 /** A request with everything that is derived from its text, which is the same at every branch. */
 export interface Item {
   request: MatchRequest;
@@ -18,9 +21,17 @@ function isPluralName(text: string): boolean {
   return pluralize.singular(lastWord) !== lastWord;
 }
 
+/** The amount can say what the food is: "2 tins of tomatoes" are canned tomatoes. */
+function createItemQuery(text: string, unit: string | null): Query {
+  const query = createQuery(extractQueryTerms(text));
+  const isCanned = unit === 'can' && (query.food?.aisle === 'produce' || query.food?.aisle === 'meat-fish');
+  return isCanned ? createQuery(['canned', ...query.terms]) : query;
+}
+
 export function readItem(request: MatchRequest): Item {
-  const { text, quantity, unit } = request;
-  const queries = [...new Set([correctSpelling(text), text])].map(reading => createQuery(extractQueryTerms(reading)));
+  const { text, quantity } = request;
+  const unit = request.unit ?? (quantity ? (TRAILING_PORTION_PATTERN.exec(text)?.[1]?.toLowerCase() ?? null) : null);
+  const queries = [...new Set([correctSpelling(text), text])].map(reading => createItemQuery(reading, unit));
   const amount = quantity === null && unit === null ? null : { quantity: quantity ?? 1, unit };
   return { request, queries, need: { amount, food: queries[0]?.food ?? null, isPlural: isPluralName(text) } };
 }

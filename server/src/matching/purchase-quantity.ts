@@ -22,6 +22,9 @@ const MIN_KILOGRAMS = 0.01;
 const DEFAULT_WEIGHED_GRAMS = 500;
 const DEFAULT_SMALL_WEIGHED_GRAMS = 250;
 const MIN_LOOSE_PIECE_GRAMS = 50;
+const MIN_UNBAGGED_PIECE_GRAMS = 150;
+/** Cloves in a bulb, stalks in a head, sprigs in a bunch. */
+const PORTIONS_PER_UNSIZED_PACK = 10;
 const MAX_DEFAULT_PIECE_COUNT = 5;
 
 /** Units that name a whole retail pack, and those that may also be one piece of a multipack. */
@@ -51,16 +54,23 @@ function roundUp(packCount: number): number {
   return Math.max(1, Math.ceil(packCount - ROUNDING_TOLERANCE));
 }
 
-function getPackGrams({ classification: { packSize, aisle } }: ClassifiedProduct, food: Food | null): number | null {
-  if (packSize.grams) return packSize.grams;
-  if (packSize.millilitres) return packSize.millilitres * (food?.densityGramsPerMl ?? 1);
-  const pieceCount = packSize.count ?? (aisle === 'produce' ? 1 : null);
-  return pieceCount && food?.pieceWeightGrams ? pieceCount * food.pieceWeightGrams : null;
+/** A pack without a stated size is one piece only if it says so, or the piece is too large to be bagged. */
+function isLoosePiece({ details, classification: { packSize, aisle } }: ClassifiedProduct, food: Food | null): boolean {
+  const text = `${details.name} ${details.size}`;
+  if (aisle !== 'produce' || packSize.count || /\b(bunch|punnet|bag|pack|prepack)/i.test(text)) return false;
+  if (/\b(each|ea|loose|single)\b/i.test(text)) return true;
+  const pieceWeightGrams = food?.pieceWeightGrams ?? 0;
+  return packSize.grams
+    ? /approx/i.test(text) && packSize.grams < 2 * pieceWeightGrams
+    : pieceWeightGrams >= MIN_UNBAGGED_PIECE_GRAMS;
 }
 
-function isLoosePiece({ details, classification: { packSize, aisle } }: ClassifiedProduct): boolean {
-  const isSingle = !packSize.count && (!packSize.grams || /approx|each/i.test(`${details.name} ${details.size}`));
-  return aisle === 'produce' && isSingle && !/\b(bunch|punnet|bag|pack)/i.test(`${details.name} ${details.size}`);
+function getPackGrams(product: ClassifiedProduct, food: Food | null): number | null {
+  const { grams, millilitres, count } = product.classification.packSize;
+  if (grams) return grams;
+  if (millilitres) return millilitres * (food?.densityGramsPerMl ?? 1);
+  const pieceCount = count ?? (isLoosePiece(product, food) ? 1 : null);
+  return pieceCount && food?.pieceWeightGrams ? pieceCount * food.pieceWeightGrams : null;
 }
 
 /** Without a density, a millilitre counts as a gram. */
@@ -101,36 +111,40 @@ function getWeighedGrams(need: Need): number {
     : getNeededGrams(amount, food);
 }
 
-function getPackCountForPieces(pieceCount: number, need: Need, product: ClassifiedProduct): number {
+function getPackCountForPieces(pieceCount: number, need: Need, product: ClassifiedProduct): number | null {
   const { count } = product.classification.packSize;
   const pieceWeightGrams = need.food?.pieceWeightGrams;
   const isCountedInPieces =
     need.isPlural || pieceCount <= 1 || need.amount?.unit === 'piece' || need.food?.aisle === 'produce';
-  if (!isCountedInPieces || isLoosePiece(product)) return pieceCount;
+  if (!isCountedInPieces || isLoosePiece(product, need.food)) return pieceCount;
   if (count) return pieceCount / count;
   const packGrams = getPackGrams(product, need.food);
-  return pieceWeightGrams && packGrams ? Math.min(pieceCount, (pieceCount * pieceWeightGrams) / packGrams) : pieceCount;
+  if (!pieceWeightGrams) return pieceCount;
+  if (packGrams) return Math.min(pieceCount, (pieceCount * pieceWeightGrams) / packGrams);
+  return need.isPlural ? null : pieceCount;
 }
 
 /** Returns the fractional number of packs that hold `amount`, or null when the sizes are not comparable. */
 function getPackCount(amount: Amount, need: Need, product: ClassifiedProduct): number | null {
   const { quantity, unit } = amount;
-  const { count, millilitres } = product.classification.packSize;
+  const { count, grams, millilitres } = product.classification.packSize;
   if (isPieceUnit(unit)) return getPackCountForPieces(quantity, need, product);
   if (MULTIPACK_UNITS.has(unit ?? '')) return quantity / (count ?? 1);
-  if (isRetailUnit(unit)) return quantity * (isLoosePiece(product) ? getDefaultPieceCount(need) : 1);
+  if (isRetailUnit(unit)) return quantity * (isLoosePiece(product, need.food) ? getDefaultPieceCount(need) : 1);
   if (count && ['slice', 'sheet', 'rasher', 'cube'].includes(unit ?? '')) return quantity / count;
   if (millilitres && getDimension(unit) === 'volume') return (convertAmount(amount, 'ml', null) ?? 0) / millilitres;
+  if (getDimension(unit) === 'other' && !grams && !millilitres)
+    return quantity / (PORTIONS_PER_UNSIZED_PACK * (count ?? 1));
   const packGrams = getPackGrams(product, need.food);
-  if (packGrams) return getNeededGrams(amount, need.food) / packGrams;
-  return getDimension(unit) === 'other' ? 1 : null;
+  return packGrams && getNeededGrams(amount, need.food) / packGrams;
 }
 
 export function calculatePurchase(need: Need, product: ClassifiedProduct): Purchase {
   if (product.details.pricingUnit === 'kg') {
     return { quantity: Math.max(MIN_KILOGRAMS, Math.round(getWeighedGrams(need)) / 1000), isAmountCovered: true };
   }
-  if (!need.amount) return { quantity: isLoosePiece(product) ? getDefaultPieceCount(need) : 1, isAmountCovered: true };
+  if (!need.amount)
+    return { quantity: isLoosePiece(product, need.food) ? getDefaultPieceCount(need) : 1, isAmountCovered: true };
   const packCount = getPackCount(need.amount, need, product);
   return { quantity: roundUp(packCount ?? 1), isAmountCovered: packCount !== null };
 }

@@ -39,7 +39,10 @@ const CATEGORY_RULES: readonly [RegExp, Aisle[]][] = [
   [/\b(baking|flour|sugar)\b/, ['baking']],
   [/\b(meats?|poultry|seafood|fish|beef|lamb|pork|chicken|butcher)\b/, ['meat-fish', 'deli']],
   [/\b(fruits?|veg|vegetables?|produce|salads?|herbs)\b/, ['produce']],
-  [/\b(dairy|fridge|chilled|refrigerated|deli|smallgoods|cheese|milk|eggs|yogh?urts?|meals|desserts?)\b/, CHILLED_AISLES],
+  [
+    /\b(dairy|fridge|chilled|refrigerated|deli|smallgoods|cheese|milk|eggs|yogh?urts?|meals|desserts?)\b/,
+    CHILLED_AISLES,
+  ],
 ];
 
 function findCategoryAisles(category: string): Aisle[] {

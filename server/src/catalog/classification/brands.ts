@@ -67,7 +67,9 @@ export function getBrandAisles(foods: readonly Food[]): Aisle[] {
   const weights = new Map<Aisle, number>();
   for (const food of foods) weights.set(food.aisle, (weights.get(food.aisle) ?? 0) + 1 + getHeadScore(food) ** 2 / 3);
   const totalWeight = [...weights.values()].reduce((sum, weight) => sum + weight, 0);
-  const shares = [...weights].map(([aisle, weight]) => ({ aisle, share: weight / totalWeight })).sort((a, b) => b.share - a.share);
+  const shares = [...weights]
+    .map(([aisle, weight]) => ({ aisle, share: weight / totalWeight }))
+    .sort((a, b) => b.share - a.share);
   const topShare = shares[0]?.share ?? 0;
   if (topShare < MIN_DOMINANT_AISLE_SHARE) return [];
   return shares.filter(({ share }) => share >= MIN_SHARE_OF_TOP_AISLE * topShare).map(({ aisle }) => aisle);

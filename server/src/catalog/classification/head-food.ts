@@ -61,7 +61,7 @@ export interface HeadContext {
 
 /** Returns how manufactured `food` is, from 0 (produce) to 5 (pet food). */
 export function getHeadScore(food: Food): number {
- return HEAD_SCORES_BY_FOOD_ID.find(([foodId]) => isKindOf(food.id, foodId))?.[1] ?? HEAD_SCORES[food.aisle];
+  return HEAD_SCORES_BY_FOOD_ID.find(([foodId]) => isKindOf(food.id, foodId))?.[1] ?? HEAD_SCORES[food.aisle];
 }
 
 function getFoodScore(food: Food, { shelfAisles, categoryFoods }: HeadContext): number {

@@ -1,5 +1,5 @@
 import type { Aisle, Food } from '../../foods/food.types';
-import { isKindOf } from '../../foods/lexicon';
+import { isEdible, isKindOf } from '../../foods/lexicon';
 import { EXCLUSIVE_MISMATCH, getAisleMismatch } from './aisle-hints';
 import { findPhraseMatches, type PhraseMatch } from './food-phrases';
 import { isFlavourMatch, selectHead } from './head-food';
@@ -7,7 +7,11 @@ import type { ParsedProduct } from './parse-products';
 import { FRESH_PRODUCE_TERMS, PRODUCT_TYPE_TERMS } from './vocabulary';
 
 /** The state that an aisle implies although names omit it. */
-export const STATE_TERMS_BY_AISLE: Partial<Record<Aisle, string>> = { frozen: 'frozen', canned: 'canned', 'herbs-spices': 'dried' };
+export const STATE_TERMS_BY_AISLE: Partial<Record<Aisle, string>> = {
+  frozen: 'frozen',
+  canned: 'canned',
+  'herbs-spices': 'dried',
+};
 
 /** A brand is weaker evidence than a category, because brands extend into other aisles. */
 const BRAND_MISMATCH_WEIGHT = 0.7;
@@ -32,7 +36,17 @@ const DOUBTS: readonly [penalty: number, applies: (evidence: Evidence) => boolea
   // Branded "Sliced Beetroot" without a category is more often a can than a vegetable.
   [0.15, ({ product, food }) => food.aisle === 'produce' && product.brandKey !== '' && !hasFreshEvidence(product)],
   // "Peg Basket": the noun that follows is the head.
-  [0.12, ({ product, head }) => PRODUCT_TYPE_TERMS.has(product.terms[head.end] ?? '') && head.end === product.terms.length - 1],
+  [
+    0.12,
+    ({ product, head }) =>
+      PRODUCT_TYPE_TERMS.has(product.terms[head.end] ?? '') && head.end === product.terms.length - 1,
+  ],
+  // A confectionery brand's "Dark Chocolate Block" is that confectionery.
+  [
+    0.1,
+    ({ product, food }) =>
+      isEdible(food) && product.matches.some(match => match.isBrand && !isKindOf(food.id, match.food.id)),
+  ],
   // Only the brand says what the product is.
   [0.08, ({ head }) => head.isBrand],
   [0.03, ({ head }) => head.layout === 'scattered'],
@@ -40,11 +54,13 @@ const DOUBTS: readonly [penalty: number, applies: (evidence: Evidence) => boolea
 
 function isMeatFree({ details, matches }: ParsedProduct): boolean {
   const hasMeatFreeBrand = matches.some(({ isBrand, food }) => isBrand && food.aisle === 'dairy-eggs');
-  return hasMeatFreeBrand || [details.category, details.brand, ...details.labels].some(text => MEAT_FREE_PATTERN.test(text));
+  return (
+    hasMeatFreeBrand || [details.category, details.brand, ...details.labels].some(text => MEAT_FREE_PATTERN.test(text))
+  );
 }
 
-function hasFreshEvidence({ category, terms }: ParsedProduct): boolean {
-  return category.shelfAisles.length > 0 || terms.some(term => FRESH_PRODUCE_TERMS.has(term));
+function hasFreshEvidence({ category, nameTerms }: ParsedProduct): boolean {
+  return category.shelfAisles.length > 0 || nameTerms.some(term => FRESH_PRODUCE_TERMS.has(term));
 }
 
 /** Returns the food that `head` is in the state of its aisle: peas in the freezer are frozen peas. */
@@ -64,7 +80,10 @@ function findCategoryFood({ category }: ParsedProduct, shelfAisles: readonly Ais
 }
 
 /** Returns what `product` is, with the evidence against that as a penalty; null when it is no food of the lexicon. */
-export function identifyProductFood(product: ParsedProduct, shelfAisles: readonly Aisle[]): { food: Food; penalty: number } | null {
+export function identifyProductFood(
+  product: ParsedProduct,
+  shelfAisles: readonly Aisle[],
+): { food: Food; penalty: number } | null {
   const { terms, matches, category } = product;
   const head = selectHead(matches, terms, { ...category, shelfAisles });
   const food = head && (findPreservedFood(head, shelfAisles) ?? head.food);
@@ -75,5 +94,8 @@ export function identifyProductFood(product: ParsedProduct, shelfAisles: readonl
   }
   const mismatchPenalty = mismatch * (category.shelfAisles.length > 0 ? 1 : BRAND_MISMATCH_WEIGHT);
   const evidence = { product, head, food };
-  return { food, penalty: DOUBTS.reduce((sum, [penalty, applies]) => sum + (applies(evidence) ? penalty : 0), mismatchPenalty) };
+  return {
+    food,
+    penalty: DOUBTS.reduce((sum, [penalty, applies]) => sum + (applies(evidence) ? penalty : 0), mismatchPenalty),
+  };
 }

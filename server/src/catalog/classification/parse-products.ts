@@ -33,21 +33,41 @@ function parseCategory(category: string): HeadContext {
   };
 }
 
-function parseProduct(details: ProductDetails, fullNameTerms: string[], brandTerms: string[], category: HeadContext): ParsedProduct {
+function parseProduct(
+  details: ProductDetails,
+  fullNameTerms: string[],
+  brandTerms: string[],
+  category: HeadContext,
+): ParsedProduct {
   const startsWithBrand = brandTerms.every((term, index) => fullNameTerms[index] === term);
   const nameTerms = startsWithBrand ? fullNameTerms.slice(brandTerms.length) : fullNameTerms;
   const terms = [...brandTerms, ...nameTerms];
   // A food word in a brand ("Apple Tree Farm") is not the product, unless it is the whole name.
   const isInName = ({ start, end, isBrand, layout }: PhraseMatch) =>
-    isBrand || start >= brandTerms.length || nameTerms.length === 0 || (layout === 'ordered' && end > brandTerms.length);
+    isBrand ||
+    start >= brandTerms.length ||
+    nameTerms.length === 0 ||
+    (layout === 'ordered' && end > brandTerms.length);
   const matches = findPhraseMatches(terms).filter(isInName);
-  return { details, brandKey: brandTerms.join(' '), nameTerms, terms, matches, category, packSize: parsePackSize(details) };
+  return {
+    details,
+    brandKey: brandTerms.join(' '),
+    nameTerms,
+    terms,
+    matches,
+    category,
+    packSize: parsePackSize(details),
+  };
 }
 
 /** Splits each name into brand, terms and size. A missing brand is detected from the names that share a prefix. */
-export function parseProducts<Product extends { details: ProductDetails }>(products: readonly Product[]): { product: Product; parsed: ParsedProduct }[] {
+export function parseProducts<Product extends { details: ProductDetails }>(
+  products: readonly Product[],
+): { product: Product; parsed: ParsedProduct }[] {
   const entries = products.map(product => ({ product, terms: extractTerms(removeSizes(product.details.name)) }));
-  const getBrandLength = createBrandDetector(entries.flatMap(({ product, terms }) => (product.details.brand ? [] : [terms])));
+  const getBrandLength = createBrandDetector(
+    entries.flatMap(({ product, terms }) => (product.details.brand ? [] : [terms])),
+  );
   const categories = new Map<string, HeadContext>();
   return entries.map(({ product, terms }) => {
     const { details } = product;

@@ -10,10 +10,10 @@ const WORDS_BY_ABBREVIATION = new Map(
     brst: 'breast',
     chkn: 'chicken',
     chse: 'cheese',
- coke: 'coca cola',
+    coke: 'coca cola',
     cond: 'conditioner',
     crm: 'cream',
- crmb: 'crumbed',
+    crmb: 'crumbed',
     deod: 'deodorant',
     flav: 'flavour',
     flt: 'fillet',
@@ -28,7 +28,7 @@ const WORDS_BY_ABBREVIATION = new Map(
     org: 'organic',
     orig: 'original',
     pste: 'paste',
- pwdr: 'powder',
+    pwdr: 'powder',
     sce: 'sauce',
     slcd: 'sliced',
     smkd: 'smoked',
@@ -36,7 +36,7 @@ const WORDS_BY_ABBREVIATION = new Map(
     stk: 'steak',
     swt: 'sweet',
     wht: 'white',
- whte: 'white',
+    whte: 'white',
     ygt: 'yoghurt',
     yog: 'yoghurt',
     n: 'and',
@@ -57,8 +57,7 @@ function normalizeCompounds(words: readonly string[]): string[] {
   const result: string[] = [];
   for (const word of words) {
     const closedForm = `${result.at(-1)}${word}`;
-    if (lexiconWords.has(closedForm)  && word.length > 2)
-      result.splice(-1, 1, closedForm);
+    if (lexiconWords.has(closedForm) && word.length > 2) result.splice(-1, 1, closedForm);
     else result.push(...((!lexiconWords.has(word) && lexiconBigrams.get(word)) || [word]));
   }
   return result;

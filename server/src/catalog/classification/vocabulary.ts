@@ -23,7 +23,7 @@ export const NEUTRAL_TERMS = createTermSet(`
   prepacked bag box bottle jar carton tub punnet tray bunch loose net block pouch loaf piece size sized value family bulk
   twin multipack fresh freshly original classic regular standard traditional plain natural pure premium finest select
   selected quality choice everyday essential simply real best good great nice farm grown local imported class grade rw
-  approved certified brand style type variety range new australian british scottish irish welsh english american
+  approved certified brand style type variety range new australian aussie british scottish irish welsh english american
   zealand nz usa uk large medium small big extra jumbo ripe ready eat washed whole some more any cheap favourite usual
   ordinary normal basic household store bought shop`);
 
@@ -34,7 +34,7 @@ export const DESCRIPTIVE_TERMS = createTermSet(`
   italian french greek spanish mexican thai indian chinese japanese asian turkish lebanese dutch swiss wild kosher
   chopped diced minced crushed ground cracked peeled trimmed halved cubed flaked toasted blanched shelled deveined
   melted softened cold warm chilled boiled beaten squeezed packed half leaf sprig stalk fillet cut bone skin unwaxed
-  grass fed barn cage homemade instant quick virgin pressed refill spare kid mens womens sensitive heavy duty`);
+  grain grass fed barn cage homemade instant quick virgin pressed refill spare kid mens womens sensitive heavy duty`);
 
 /** Words that make a food a prepared or flavoured version of itself. */
 export const PROCESSED_TERMS = createTermSet(`

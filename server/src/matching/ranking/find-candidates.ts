@@ -17,7 +17,11 @@ const GENERAL_FOOD_PENALTY = 0.3;
 /** Each product that could be the item, with its penalty for being the food that it is. */
 export type Candidates = Map<CatalogEntry, number>;
 
-function addCandidates(candidates: Candidates, entries: readonly CatalogEntry[], getPenalty: (entry: CatalogEntry) => number): void {
+function addCandidates(
+  candidates: Candidates,
+  entries: readonly CatalogEntry[],
+  getPenalty: (entry: CatalogEntry) => number,
+): void {
   for (const entry of entries) {
     const penalty = getPenalty(entry);
     if (penalty < (candidates.get(entry) ?? EXCLUDED)) candidates.set(entry, penalty);
@@ -53,7 +57,9 @@ function addRelatedCandidates(candidates: Candidates, food: Food, catalog: Branc
       .map(match => match.food.id);
     const relatedIds = food.parentId ? [food.parentId, ...baseFoodIds] : baseFoodIds;
     addCandidates(candidates, catalog.getEntriesByTerms(terms), ({ classification: { foodId, foodPenalty } }) =>
-      foodId && relatedIds.some(relatedId => isKindOf(foodId, relatedId)) ? RELATED_FOOD_PENALTY + foodPenalty : EXCLUDED,
+      foodId && relatedIds.some(relatedId => isKindOf(foodId, relatedId))
+        ? RELATED_FOOD_PENALTY + foodPenalty
+        : EXCLUDED,
     );
   }
 }
@@ -66,7 +72,11 @@ function findGeneralFood({ foodTerms }: Query, food: Food): Food | null {
 }
 
 function addFoodCandidates(candidates: Candidates, food: Food, basePenalty: number, catalog: BranchCatalog): void {
-  addCandidates(candidates, catalog.getEntriesByFood(food.id), ({ classification }) => basePenalty + classification.foodPenalty);
+  addCandidates(
+    candidates,
+    catalog.getEntriesByFood(food.id),
+    ({ classification }) => basePenalty + classification.foodPenalty,
+  );
 }
 
 /** Finds products by food, and by text when the query says more than the lexicon understands. */

@@ -41,7 +41,7 @@ function selectQueryHead(terms: readonly string[]): PhraseMatch | null {
 }
 
 export function createQuery(terms: string[]): Query {
- const head = selectQueryHead(terms);
+  const head = selectQueryHead(terms);
   const foodTerms = head && !head.isBrand ? head.terms : [];
   return { terms, food: head?.food ?? null, foodTerms, modifiers: terms.filter(term => !foodTerms.includes(term)) };
 }

@@ -77,11 +77,7 @@ export function findProducts(
   const products = queries.map(query => scoreProducts(query, catalog, knownBrands)).reduce(selectBest, []);
   const [query] = queries;
   if (!query || query.modifiers.length === 0 || getBestPenalty(products) <= 2 * RESPELLING_PENALTY) return products;
-  const respelledProducts = scoreProducts(
-    createQuery(respellForCatalog(query.terms, catalog)),
-    catalog,
-    knownBrands,
-  );
+  const respelledProducts = scoreProducts(createQuery(respellForCatalog(query.terms, catalog)), catalog, knownBrands);
   return selectBest(
     products,
     respelledProducts.map(product => ({ ...product, penalty: product.penalty + RESPELLING_PENALTY })),

@@ -7,6 +7,7 @@ import type { Food } from '../../foods/food.types';
 import { findCandidates } from './find-candidates';
 import { isRelaxableTerm, listPossibleBrandKeys, type Query } from './query';
 import { getExtraTermPenalty, getMissingTermPenalty } from './term-penalties';
+import { getUsualKindIds } from './usual-kinds';
 
 /** A product with a higher penalty is not the requested item. */
 const MAX_PENALTY = 0.65;
@@ -36,7 +37,10 @@ function findBrandTerms(query: Query, food: Food, knownBrands: readonly KnownBra
   if (query.foodTerms.length === 0) return query.modifiers.filter(term => !isRelaxableTerm(term));
   const brandKeys = listPossibleBrandKeys(query);
   return knownBrands
-    .filter(({ brandKey, aisle }) => brandKeys.includes(brandKey) && getAisleMismatch(food.aisle, [aisle]) <= MAX_BRAND_AISLE_MISMATCH)
+    .filter(
+      ({ brandKey, aisle }) =>
+        brandKeys.includes(brandKey) && getAisleMismatch(food.aisle, [aisle]) <= MAX_BRAND_AISLE_MISMATCH,
+    )
     .flatMap(({ brandKey }) => brandKey.split(' '));
 }
 
@@ -50,7 +54,9 @@ function applyModifiers(products: ScoredProduct[], query: Query, knownBrands: re
     const entryTerms = getAllTerms(entry.classification);
     const missingTerms = modifiers.filter(term => !entryTerms.includes(term));
     const isSubstituted = missingTerms.some(term => brandTerms.includes(term) && !NEUTRAL_TERMS.has(term));
-    const termPenalty = sumPenalties(missingTerms, term => (brandTerms.includes(term) ? 0 : getMissingTermPenalty(term, food, entryTerms)));
+    const termPenalty = sumPenalties(missingTerms, term =>
+      brandTerms.includes(term) ? 0 : getMissingTermPenalty(term, food, entryTerms),
+    );
     return { entry, isSubstituted, penalty: penalty + termPenalty + (isSubstituted ? brandPenalty : 0) };
   });
 }
@@ -62,12 +68,16 @@ function getTermShares(products: readonly ScoredProduct[]): Map<string, number> 
   for (const { entry } of sample) {
     for (const term of entry.classification.nameTerms) counts.set(term, (counts.get(term) ?? 0) + 1);
   }
-  return new Map([...counts].filter(([, count]) => count >= MIN_TYPICAL_TERM_COUNT).map(([term, count]) => [term, count / sample.length]));
+  return new Map(
+    [...counts]
+      .filter(([, count]) => count >= MIN_TYPICAL_TERM_COUNT)
+      .map(([term, count]) => [term, count / sample.length]),
+  );
 }
 
 /** Adds the penalties for what a product says and the query does not. */
 function applyExtraTerms(products: ScoredProduct[], { terms, food }: Query): ScoredProduct[] {
-  const foodPhrases = getLineageIds(food?.id ?? null).flatMap(getFoodPhrases);
+  const foodPhrases = food ? [...getLineageIds(food.id), ...getUsualKindIds(food.id)].flatMap(getFoodPhrases) : [];
   const termShares = getTermShares(products);
   const penalties = new Map([...terms, ...foodPhrases.flatMap(phrase => phrase.terms)].map(term => [term, 0]));
   const getPenalty = (term: string) => {
@@ -75,21 +85,36 @@ function applyExtraTerms(products: ScoredProduct[], { terms, food }: Query): Sco
     penalties.set(term, penalty);
     return penalty;
   };
-  return products.map(product => ({ ...product, penalty: product.penalty + sumPenalties(product.entry.classification.nameTerms, getPenalty) }));
+  return products.map(product => ({
+    ...product,
+    penalty: product.penalty + sumPenalties(product.entry.classification.nameTerms, getPenalty),
+  }));
 }
 
 /** Prefers the person's own words to a synonym, when some product uses them. */
 function applySynonyms(products: ScoredProduct[], { food, foodTerms }: Query): ScoredProduct[] {
+  const usualKindIds = getUsualKindIds(food?.id ?? '');
   const usesSynonym = ({ entry: { classification } }: ScoredProduct) =>
-    classification.foodId === food?.id && !foodTerms.every(term => getAllTerms(classification).includes(term));
+    !usualKindIds.includes(classification.foodId ?? '') &&
+    !foodTerms.every(term => getAllTerms(classification).includes(term));
   if (products.every(usesSynonym)) return products;
-  return products.map(product => (usesSynonym(product) ? { ...product, penalty: product.penalty + SYNONYM_PENALTY } : product));
+  return products.map(product =>
+    usesSynonym(product) ? { ...product, penalty: product.penalty + SYNONYM_PENALTY } : product,
+  );
 }
 
 /** Returns the available products that could be the item of `query`, in no particular order. */
-export function scoreProducts(query: Query, catalog: BranchCatalog, knownBrands: readonly KnownBrand[]): ScoredProduct[] {
+export function scoreProducts(
+  query: Query,
+  catalog: BranchCatalog,
+  knownBrands: readonly KnownBrand[],
+): ScoredProduct[] {
   const isPlausible = ({ entry, penalty }: ScoredProduct) => entry.offer.available && penalty <= MAX_PENALTY;
-  const candidates = [...findCandidates(query, catalog)].map(([entry, penalty]) => ({ entry, penalty, isSubstituted: false }));
+  const candidates = [...findCandidates(query, catalog)].map(([entry, penalty]) => ({
+    entry,
+    penalty,
+    isSubstituted: false,
+  }));
   const requestedProducts = applyModifiers(candidates, query, knownBrands).filter(isPlausible);
   return applySynonyms(applyExtraTerms(requestedProducts, query).filter(isPlausible), query);
 }

@@ -41,14 +41,29 @@ const COOKED_TERMS = createTermSet('cooked smoked roasted');
 const PRESERVING_CONTAINER_TERMS = createTermSet('jar tin can bottle pouch tube');
 const CUT_TERMS = createTermSet('sliced grated chopped diced minced crushed ground peeled cubed flaked piece');
 const DIET_TERMS = createTermSet('vegan vegetarian');
-const NOTABLE_ATTRIBUTE_TERMS = new Set(['low-fat', 'fat-free', 'reduced-salt', 'wholemeal', 'long-life', 'smoked', 'frozen', 'dried']);
+const NOTABLE_ATTRIBUTE_TERMS = new Set([
+  'low-fat',
+  'fat-free',
+  'reduced-salt',
+  'wholemeal',
+  'long-life',
+  'smoked',
+  'frozen',
+  'dried',
+]);
 /** Names often omit these, so their absence does not mean the opposite. */
-const MINOR_ATTRIBUTE_TERMS = createTermSet('raw boneless skinless seedless pitted sliced grated smooth salted lean cooked roasted unsmoked');
-const SPECIAL_PURPOSE_TERMS = createTermSet('kid junior baby toddler travel mini trial dog cat car refill party compound baking');
+const MINOR_ATTRIBUTE_TERMS = createTermSet(
+  'raw boneless skinless seedless pitted sliced grated smooth salted lean cooked roasted unsmoked',
+);
+const SPECIAL_PURPOSE_TERMS = createTermSet(
+  'kid junior baby toddler travel mini trial dog cat car refill party compound baking',
+);
 const PET_TERMS = createTermSet('pet dog cat puppy kitten');
 
 /** The terms that name a food alone, so that in another food's name they are a flavour or an ingredient. */
-const FOODS_BY_TERM = new Map(FOOD_PHRASES.flatMap(({ terms, food, isBrand }) => (terms.length === 1 && !isBrand ? [[terms[0], food]] : [])));
+const FOODS_BY_TERM = new Map(
+  FOOD_PHRASES.flatMap(({ terms, food, isBrand }) => (terms.length === 1 && !isBrand ? [[terms[0], food]] : [])),
+);
 
 /** A term that most of an item's products have keeps this share of its penalty. */
 const MIN_TYPICAL_WEIGHT = 0.15;
@@ -84,7 +99,7 @@ function getExtraFoodPenalty(term: string, food: Food, share: number): number {
   if (NEUTRAL_TERMS.has(term)) return 0;
   if (ATTRIBUTE_TERMS.has(term)) return getExtraAttributePenalty(term, food);
   if (FORM_TERMS_BY_AISLE[food.aisle]?.has(term)) return 0.03 * weight;
-  if (termFood && isKindOf(termFood.id, food.id)) return 0.04 * weight;
+  if (termFood && isKindOf(termFood.id, food.id)) return 0.08 * weight;
   if (PRODUCT_TYPE_TERMS.has(term)) return (isUnprocessed ? 0.55 : 0.3) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
   if (termFood || PROCESSED_TERMS.has(term)) return getFlavourPenalty(food) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
   if (SPECIAL_PURPOSE_TERMS.has(term)) return 0.1 * weight;
@@ -96,7 +111,9 @@ function getExtraFoodPenalty(term: string, food: Food, share: number): number {
 export function getExtraTermPenalty(term: string, food: Food | null, share: number): number {
   if (/^\d/.test(term)) return 0;
   if (food && isEdible(food)) return getExtraFoodPenalty(term, food, share);
-  return NEUTRAL_TERMS.has(term) ? 0 : getExtraGoodsPenalty(term) * Math.max(MIN_TYPICAL_WEIGHT, 1 - WEIGHT_PER_SHARE * share);
+  return NEUTRAL_TERMS.has(term)
+    ? 0
+    : getExtraGoodsPenalty(term) * Math.max(MIN_TYPICAL_WEIGHT, 1 - WEIGHT_PER_SHARE * share);
 }
 
 function getMissingStatePenalty(term: string, food: Food, productTerms: readonly string[]): number {
