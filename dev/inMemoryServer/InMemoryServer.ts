@@ -2,6 +2,8 @@ import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from '
 import { OpenAPIRouter, type Document } from 'openapi-backend';
 import openApiDocument from '../../server/openapi.json';
 import { AccountRecords, createAccountHandlers } from './accountRoutes';
+import { ListRecords } from './ListRecords';
+import { createListHandlers } from './listRoutes';
 import { RouteError, type RouteHandlers, type RouteRequest } from './routeHandlers';
 
 const PUBLIC_OPERATION_IDS = ['requestSignInCode', 'verifySignInCode'];
@@ -13,9 +15,11 @@ const router = new OpenAPIRouter({ definition: openApiDocument as unknown as Doc
  */
 export class InMemoryServer {
   readonly accounts = new AccountRecords();
+  readonly lists = new ListRecords();
 
   readonly handlers: RouteHandlers = {
     ...createAccountHandlers(this.accounts),
+    ...createListHandlers(this.lists, this.accounts),
   };
 
   readonly requests: (RouteRequest & { operationId: string })[] = [];

@@ -4,7 +4,7 @@ import { TONES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;

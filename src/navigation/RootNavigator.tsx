@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { AccountQueryProvider, SignedOutQueryProvider } from '../contexts/QueryProviders';
 import { useSessionState } from '../contexts/SessionContext';
+import { SyncProvider } from '../contexts/SyncContext';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -19,11 +20,13 @@ export function RootNavigator() {
   // Sheets render at BottomSheetModalProvider, so every provider that their content reads goes above it.
   return (
     <AccountQueryProvider key={session.token}>
-      <ThemedNavigationContainer>
-        <BottomSheetModalProvider>
-          <SignedInNavigator />
-        </BottomSheetModalProvider>
-      </ThemedNavigationContainer>
+      <SyncProvider>
+        <ThemedNavigationContainer>
+          <BottomSheetModalProvider>
+            <SignedInNavigator />
+          </BottomSheetModalProvider>
+        </ThemedNavigationContainer>
+      </SyncProvider>
     </AccountQueryProvider>
   );
 }

@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ListDetailScreen } from '../screens/listDetail/ListDetailScreen';
+import { ShopInStoreScreen } from '../screens/shop/ShopInStoreScreen';
 import { TabNavigator } from './TabNavigator';
 import type { SignedInParamList } from './types';
 
@@ -11,6 +13,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
 
       {/* Lists */}
+      <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+      <Stack.Screen name="ShopInStore" component={ShopInStoreScreen} />
 
       {/* Input */}
 

@@ -1,0 +1,28 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { getConfig } from '../../services/generated';
+import { PERSISTED_QUERY } from '../../services/queryClient';
+import { queryKeys } from '../../services/queryKeys';
+
+const CONFIG_STALE_TIME_MS = 60 * 60 * 1000;
+
+export const storeConfigQuery = queryOptions({
+  ...PERSISTED_QUERY,
+  queryKey: queryKeys.storeConfig,
+  queryFn: async () => (await getConfig()).data,
+  staleTime: CONFIG_STALE_TIME_MS,
+});
+
+export type FormatPrice = (cents: number) => string;
+
+/** Returns a formatter for the server's currency and locale. Until they are known, prices have no symbol. */
+export function useFormatPrice(): FormatPrice {
+  const { locale, currency } = useQuery(storeConfigQuery).data ?? {};
+  return useMemo(() => {
+    const format = new Intl.NumberFormat(
+      locale,
+      currency ? { style: 'currency', currency } : { minimumFractionDigits: 2 },
+    );
+    return cents => format.format(cents / 100);
+  }, [locale, currency]);
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { CheckPackNote } from '../../components/CheckPackNote';
+import { AisleList } from '../../components/lists/AisleList';
+import { ListGate } from '../../components/lists/ListGate';
+import { ReadOnlyBanner } from '../../components/lists/ReadOnlyBanner';
+import { RejectionCards } from '../../components/lists/RejectionCards';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useSyncActions } from '../../contexts/SyncContext';
+import { useActiveBranch } from '../../hooks/lists/useLists';
+import { useRefresh } from '../../hooks/lists/useRefresh';
+import { useAisleOrder } from '../../hooks/stores/useAisleOrder';
+import type { ScreenProps } from '../../navigation/types';
+import type { ListRow, ListView } from '../../sync/types';
+import { describePendingRows, describeProgress } from '../../utils/listProgress';
+import { ItemRow } from './ItemRow';
+import { ListFooter } from './ListFooter';
+import { ListMenu } from './ListMenu';
+import { StoreBar } from './StoreBar';
+import { StoreChoiceCard } from './StoreChoiceCard';
+
+function ListDetail({ list }: { list: ListView }) {
+  const { id: listId, rows, isReadOnly } = list;
+  const navigation = useNavigation();
+  const { refreshList } = useSyncActions();
+  const activeBranch = useActiveBranch(listId);
+  const aisleOrder = useAisleOrder(activeBranch?.id).aisles;
+  const refresh = useRefresh(() => refreshList(listId));
+  const openRow = useCallback(
+    (row: ListRow) => navigation.navigate('ItemDetail', { listId, rowId: row.id }),
+    [listId, navigation],
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={list.name}
+        subtitle={[describeProgress(rows), describePendingRows(rows), list.isPrivate && 'Only you']
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={<ListMenu list={list} aisleOrder={aisleOrder} />}
+      />
+      <OfflineBanner className="mx-4 mb-2" />
+      {activeBranch && <StoreBar list={list} activeBranch={activeBranch} />}
+      <AisleList
+        list={list}
+        aisleOrder={aisleOrder}
+        refresh={refresh}
+        renderRow={rowProps => (
+          <ItemRow
+            {...rowProps}
+            listId={listId}
+            branchId={activeBranch?.id}
+            isReadOnly={isReadOnly}
+            onOpenRow={openRow}
+          />
+        )}
+        header={
+          <>
+            <RejectionCards listId={listId} />
+            {!activeBranch && !isReadOnly && <StoreChoiceCard list={list} />}
+          </>
+        }
+        footer={<ListFooter list={list} />}
+      />
+      <ScreenFooter>
+        {isReadOnly && <ReadOnlyBanner />}
+        <CheckPackNote />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+export function ListDetailScreen({ route }: ScreenProps<'ListDetail'>) {
+  const { listId } = route.params;
+  return (
+    <ListGate key={listId} listId={listId}>
+      {list => <ListDetail list={list} />}
+    </ListGate>
+  );
+}

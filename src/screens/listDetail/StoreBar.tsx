@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Store from 'lucide-react-native/icons/store';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RowCard } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { useSyncActions } from '../../contexts/SyncContext';
+import { useFormatPrice } from '../../hooks/stores/useStoreConfig';
+import type { BranchDto } from '../../services/generated';
+import { getPricedProduct, sumLineTotals } from '../../sync/rowPricing';
+import type { ListRow, ListView } from '../../sync/types';
+import { formatBranchName } from '../../utils/branches';
+
+/** Says how many rows a total leaves out, or returns null when it covers them all. */
+function describeUnpricedRows(rows: ListRow[], branchId: string): string | null {
+  const unpricedCount = rows.filter(row => !row.isPending && !getPricedProduct(row, branchId)).length;
+  return unpricedCount === 0 ? null : `${unpricedCount} not priced`;
+}
+
+/** The active branch with the list's total there, and a sheet for choosing another. */
+export function StoreBar({ list, activeBranch }: { list: ListView; activeBranch: BranchDto }) {
+  const navigation = useNavigation();
+  const { setListPreferences } = useSyncActions();
+  const formatPrice = useFormatPrice();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const formatTotal = (branchId: string) => formatPrice(sumLineTotals(list.rows, branchId));
+  const unpricedLabel = describeUnpricedRows(list.rows, activeBranch.id);
+
+  function chooseBranch(activeBranchId: string) {
+    setListPreferences(list.id, { activeBranchId });
+    setIsChoosing(false);
+  }
+
+  function openListStores() {
+    setIsChoosing(false);
+    navigation.navigate('ListStores', { listId: list.id });
+  }
+
+  return (
+    <View className="flex-row items-center justify-between gap-3 pb-1 pl-4 pr-6">
+      <Chip
+        label={formatBranchName(activeBranch)}
+        accessibleName={`Change store, now ${formatBranchName(activeBranch)}`}
+        leading={<Icon icon={Store} size={16} />}
+        trailing={<Icon icon={ChevronDown} size={16} />}
+        onPress={() => setIsChoosing(true)}
+      />
+      {list.rows.length > 0 && (
+        <View className="items-end">
+          <AppText variant="total" testID="list-total" maxFontSizeMultiplier={1.4}>
+            {formatTotal(activeBranch.id)}
+          </AppText>
+          {unpricedLabel && (
+            <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.2}>
+              {unpricedLabel}
+            </AppText>
+          )}
+        </View>
+      )}
+      <Sheet isVisible={isChoosing} onClose={() => setIsChoosing(false)} title="Show prices at">
+        <RowCard>
+          {list.branches.map(branch => (
+            <Row
+              key={branch.id}
+              icon={Store}
+              title={formatBranchName(branch)}
+              subtitle={[formatTotal(branch.id), describeUnpricedRows(list.rows, branch.id)]
+                .filter(Boolean)
+                .join(' · ')}
+              trailing={branch.id === activeBranch.id ? <Icon icon={Check} color="primary" strokeWidth={2.6} /> : null}
+              onPress={() => chooseBranch(branch.id)}
+            />
+          ))}
+        </RowCard>
+        {!list.isReadOnly && (
+          <Button label="Change this list’s stores" variant="link" className="mt-2" onPress={openListStores} />
+        )}
+      </Sheet>
+    </View>
+  );
+}

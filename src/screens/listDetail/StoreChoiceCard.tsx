@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Search from 'lucide-react-native/icons/search';
+import Store from 'lucide-react-native/icons/store';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { useSession } from '../../contexts/SessionContext';
+import { useBranchesQuery } from '../../hooks/stores/useBranches';
+import { useSaveStoreSetMutation } from '../../hooks/stores/useStoreSet';
+import { getErrorMessage } from '../../services/apiErrors';
+import type { ListView } from '../../sync/types';
+import { pickBranchPerChain } from '../../utils/branches';
+import { groupBy } from '../../utils/groupBy';
+
+const MAX_REGION_COUNT = 4;
+
+/** Offers branches to a list that has none. Choosing a region saves one of each chain as the account's defaults. */
+export function StoreChoiceCard({ list }: { list: ListView }) {
+  const navigation = useNavigation();
+  const isListOwner = useSession().account.id === list.ownerId;
+  const { data: branches = [] } = useBranchesQuery();
+  const saveStoreSet = useSaveStoreSetMutation();
+  const branchesByRegion = [...groupBy(branches, branch => branch.region)];
+  // Another member's defaults do not apply to this list.
+  const offersRegions = isListOwner && branchesByRegion.length > 0 && branchesByRegion.length <= MAX_REGION_COUNT;
+
+  return (
+    <Card className="mt-1 gap-3 p-4">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={Store} />
+        <View className="flex-1">
+          <AppText variant="item">Where do you shop?</AppText>
+          <AppText variant="caption" color="textSecondary">
+            Choose your stores to see prices.
+          </AppText>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {offersRegions &&
+          branchesByRegion.map(([region, regionBranches]) => (
+            <Chip
+              key={region}
+              label={region}
+              accessibleName={`Use the stores in ${region}`}
+              leading={<Icon icon={MapPin} color="primary" size={16} />}
+              isDisabled={saveStoreSet.isPending}
+              onPress={() => saveStoreSet.mutate(pickBranchPerChain(regionBranches).map(branch => branch.id))}
+            />
+          ))}
+        <Chip
+          label="Find a store"
+          leading={<Icon icon={Search} color="primary" size={16} />}
+          onPress={() => navigation.navigate('ListStores', { listId: list.id })}
+        />
+      </View>
+      {saveStoreSet.isError && (
+        <AppText variant="caption" color="danger" role="alert">
+          {getErrorMessage(saveStoreSet.error)}
+        </AppText>
+      )}
+    </Card>
+  );
+}
