@@ -16,10 +16,30 @@ interface ListRecord extends ListFields {
 
 function createItem(id: string, text: string, addedBy: string, position: number): ListItemDto {
   return {
-    ...{ id, text, name: text, mergeKey: text, rowId: id, row: null, addedBy, position, version: 0 },
-    ...{ quantity: null, unit: null, note: null, dishName: null, checked: false, isPlain: false },
-    ...{ status: 'confirmed', avoidFlag: 'none', conflicts: [], acceptedConflicts: [], allergens: [] },
-    ...{ foodId: null, aisle: 'other', illustration: null, updatedAt: new Date(0).toISOString() },
+    id,
+    text,
+    name: text,
+    mergeKey: text,
+    rowId: id,
+    row: null,
+    addedBy,
+    position,
+    version: 0,
+    quantity: null,
+    unit: null,
+    note: null,
+    dishName: null,
+    checked: false,
+    isPlain: false,
+    status: 'confirmed',
+    avoidFlag: 'none',
+    conflicts: [],
+    acceptedConflicts: [],
+    allergens: [],
+    foodId: null,
+    aisle: 'other',
+    illustration: null,
+    updatedAt: new Date(0).toISOString(),
   };
 }
 

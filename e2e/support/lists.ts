@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { createUser } from './api';
+import { SERVER_URL } from './urls';
+
+export const CITY_BRANCH_IDS = ['tally-city', 'fernfield-city', 'harbour-city'];
+
+export async function createHousehold() {
+  const owner = await createUser({ displayName: 'Maya', subscriptionStatus: 'active' });
+  const member = await createUser({ displayName: 'Jo', householdId: owner.account.householdId });
+  return { owner, member };
+}
+
+export async function editItems(user, listId, fieldsByItemId) {
+  const updatedAt = new Date().toISOString();
+  const operations = Object.entries(fieldsByItemId).map(([itemId, fields]) => ({
+    id: randomUUID(),
+    itemId,
+    updatedAt,
+    fields,
+  }));
+  await user.api.post(`/lists/${listId}/operations`, { operations });
+}
+
+/** An item is its text, or its fields. Returns the new ids. */
+export async function addItems(user, listId, items) {
+  const entries = items.map(item => [randomUUID(), typeof item === 'string' ? { text: item } : item]);
+  await editItems(user, listId, Object.fromEntries(entries));
+  return entries.map(([itemId]) => itemId);
+}
+
+/** Returns the id of a new list, priced at `branchIds`. */
+export async function createList(user, items = [], { name = 'Weekly shop', branchIds = CITY_BRANCH_IDS } = {}) {
+  const listId = randomUUID();
+  await user.api.put('/store-set', { branchIds });
+  await user.api.post('/lists', { id: listId, name });
+  await addItems(user, listId, items);
+  await user.api.post('/price', { listId });
+  return listId;
+}
+
+export async function getItems(user, listId) {
+  return (await user.api.get(`/lists/${listId}`)).data.items;
+}
+
+/** Finds a row's check box on the screen in front. */
+export function getCheckbox(page, name) {
+  return page.getByRole('checkbox', { name: new RegExp(name, 'i') });
+}
+
+export async function openShopInStore(page) {
+  await page.getByRole('button', { name: 'List menu' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Shop in store' }).click();
+  await page.getByRole('heading', { name: 'Shop in store' }).waitFor();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+/**
+ * Makes the server unreachable from the next page load on, while the preview itself still loads. Returns a function
+ * that makes it reachable again.
+ */
+export async function blockServer(page) {
+  let isBlocked = true;
+  await page.route(`${SERVER_URL}/**`, route => (isBlocked ? route.abort() : route.fallback()));
+  await page.routeWebSocket(/\/live$/, socket => (isBlocked ? socket.close() : socket.connectToServer()));
+  return () => {
+    isBlocked = false;
+  };
+}
