@@ -1,20 +1,23 @@
 import { readFileSync } from 'node:fs';
 import { distance } from 'fastest-levenshtein';
-import { ATTRIBUTES } from './attributes';
+import { ATTRIBUTES, findAttributeMentions } from './attributes';
 import { readDataFile } from './data-files';
-import { FOODS, findFoodByName } from './lexicon';
-import { getCanonicalWord, splitWords } from './text';
+import { getEditCost, getMaxEditCost } from './edit-cost';
+import { FOODS, findAllFoodMentions, findFoodByName } from './lexicon';
+import { CANONICAL_SPELLINGS, getCanonicalWord, splitWords } from './text';
 
 const MIN_WORD_LENGTH = 4;
 const MAX_WORD_LENGTH = 20;
-const MIN_LENGTH_FOR_ONE_EDIT = 5;
-const MIN_LENGTH_FOR_TWO_EDITS = 8;
+const MIN_OBSCURE_WORD_LENGTH = 8;
+const MAX_EDIT_COUNT = 3;
+const CONTEXT_WORD_COUNT = 3;
 
-/** SCOWL frequency levels; the levels above 50 hold rare words that are more often typing errors. */
-const DICTIONARY_LEVELS = [10, 20, 35, 40, 50];
+/** SCOWL frequency levels; the levels above 60 hold rare words that are more often typing errors. */
+const DICTIONARY_LEVELS = [10, 20, 35, 40, 50, 55, 60];
 const DICTIONARY_DIALECTS = ['english', 'british', 'american', 'australian'];
 
 const WORD_IN_TEXT = /[\p{L}\p{N}\p{M}'’]+/gu;
+const POSSESSIVE = /['’]s$/i;
 
 function readDictionary(): string[] {
   return DICTIONARY_DIALECTS.flatMap(dialect =>
@@ -25,72 +28,64 @@ function readDictionary(): string[] {
   );
 }
 
-function collapseDoubleLetters(word: string): string {
-  return word.replace(/(.)\1+/g, '$1');
+interface Candidate {
+  word: string;
+  /** How often the word occurs in the lexicon, which stands in for how often people mean it. */
+  occurrenceCount: number;
 }
 
-/** Returns `word` and each form of it with one letter deleted. Two words that share a form are at most two edits apart. */
-function listDeletions(word: string): string[] {
-  return [word, ...Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1))];
+function listLexiconWords(): string[] {
+  const names = [...FOODS.flatMap(food => [food.name, ...food.synonyms, ...food.brands]), ...ATTRIBUTES];
+  const words = names.flatMap(splitWords).flatMap(word => [...new Set([word, getCanonicalWord(word)])]);
+  return [...words, ...CANONICAL_SPELLINGS.keys()];
 }
 
-function countWords(words: readonly string[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  words.forEach(word => counts.set(word, (counts.get(word) ?? 0) + 1));
-  return counts;
-}
-
-function buildDeletionIndex(words: Iterable<string>): Map<string, string[]> {
-  const index = new Map<string, string[]>();
-  for (const word of words) {
-    listDeletions(collapseDoubleLetters(word)).forEach(key => index.set(key, [...(index.get(key) ?? []), word]));
+/** Indexes the words by initial, which people rarely mistype. Obscure short words are left out: they attract brands. */
+function buildCandidateIndex(
+  lexiconWords: readonly string[],
+  dictionary: ReadonlySet<string>,
+): Map<string, Candidate[]> {
+  const occurrenceCounts = new Map<string, number>();
+  lexiconWords.forEach(word => occurrenceCounts.set(word, (occurrenceCounts.get(word) ?? 0) + 1));
+  const index = new Map<string, Candidate[]>();
+  for (const [word, occurrenceCount] of occurrenceCounts) {
+    const isObscure = occurrenceCount === 1 && !dictionary.has(word) && word.length < MIN_OBSCURE_WORD_LENGTH;
+    const candidates = index.get(word.charAt(0)) ?? [];
+    if (!isObscure) candidates.push({ word, occurrenceCount });
+    index.set(word.charAt(0), candidates);
   }
   return index;
 }
 
-const lexiconWords = [...FOODS.flatMap(food => [food.name, ...food.synonyms, ...food.brands]), ...ATTRIBUTES].flatMap(
-  splitWords,
-);
-const occurrenceCounts = countWords(lexiconWords.flatMap(word => [word, getCanonicalWord(word)]));
-const candidatesByDeletion = buildDeletionIndex(occurrenceCounts.keys());
-const validWords = new Set([
-  ...readDictionary(),
-  ...splitWords(readDataFile('known-words.txt')),
-  ...occurrenceCounts.keys(),
-]);
-
-function isTransposition(word: string, candidate: string): boolean {
-  const index = [...word].findIndex((letter, letterIndex) => letter !== candidate[letterIndex]);
-  return candidate === word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
-}
-
-/** Returns the edit distance, where a doubled letter or a transposition costs less than one edit. */
-function getEditCost(word: string, candidate: string): number {
-  const collapsedDistance = distance(collapseDoubleLetters(word), collapseDoubleLetters(candidate));
-  if (collapsedDistance === 0 || isTransposition(word, candidate)) return 0.5;
-  return Math.min(distance(word, candidate), collapsedDistance + 0.5);
-}
-
-function getMaxEditCost(word: string): number {
-  if (word.length >= MIN_LENGTH_FOR_TWO_EDITS) return 2;
-  return word.length >= MIN_LENGTH_FOR_ONE_EDIT ? 1.5 : 0.5;
-}
+const lexiconWords = listLexiconWords();
+const dictionary = new Set(readDictionary());
+const knownWords = new Set([...lexiconWords, ...splitWords(readDataFile('known-words.txt'))]);
+const candidatesByInitial = buildCandidateIndex(lexiconWords, dictionary);
 
 /** Returns true when `word` is in the English dictionary, the lexicon or `data/known-words.txt`. */
 export function isValidWord(word: string): boolean {
-  return validWords.has(word) || validWords.has(getCanonicalWord(word)) || findFoodByName(word) !== null;
+  const isListed = [word, getCanonicalWord(word)].some(form => dictionary.has(form) || knownWords.has(form));
+  return isListed || findFoodByName(word) !== null;
 }
 
-function findCorrection(word: string): string | null {
-  if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH || /\d/.test(word) || isValidWord(word))
-    return null;
-  const [best] = listDeletions(collapseDoubleLetters(word))
-    .flatMap(key => candidatesByDeletion.get(key) ?? [])
-    .filter(candidate => candidate[0] === word[0])
-    .map(candidate => ({ candidate, cost: getEditCost(word, candidate), count: occurrenceCounts.get(candidate) ?? 0 }))
-    .filter(({ cost }) => cost <= getMaxEditCost(word))
-    .sort((a, b) => a.cost - b.cost || b.count - a.count);
-  return best?.candidate ?? null;
+/** Returns the lexicon words that `word` can be a misspelling of, most likely first. */
+function listCandidates(word: string): string[] {
+  const isCorrectable = word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH && !/\d/.test(word);
+  if (!isCorrectable || isValidWord(word)) return [];
+  return (candidatesByInitial.get(word.charAt(0)) ?? [])
+    .filter(candidate => Math.abs(candidate.word.length - word.length) <= MAX_EDIT_COUNT)
+    .filter(candidate => distance(word, candidate.word) <= MAX_EDIT_COUNT)
+    .map(candidate => ({ ...candidate, cost: getEditCost(word, candidate.word) }))
+    .filter(candidate => candidate.cost <= getMaxEditCost(word, candidate.word))
+    .sort((a, b) => a.cost - b.cost || b.occurrenceCount - a.occurrenceCount)
+    .map(candidate => candidate.word);
+}
+
+/** Returns true when `candidate`, between the words `before` and `after`, is part of a food name or an attribute. */
+function isPartOfName(before: string[], candidate: string, after: string[]): boolean {
+  const words = [...before, candidate, ...after].map(getCanonicalWord);
+  const mentions = [...findAllFoodMentions(words), ...findAttributeMentions(words)];
+  return mentions.some(({ start, end }) => start <= before.length && before.length < end);
 }
 
 function copyInitialCase(source: string, word: string): string {
@@ -99,8 +94,21 @@ function copyInitialCase(source: string, word: string): string {
 
 /** Returns `text` with each misspelled food word corrected. Valid words, brands and punctuation stay as they are. */
 export function correctSpelling(text: string): string {
+  const originals = text.match(WORD_IN_TEXT) ?? [];
+  const words = originals.map(original => splitWords(original).join(''));
+  // A possessive is usually a maker's name.
+  const candidateLists = words.map((word, index) =>
+    POSSESSIVE.test(originals[index] ?? '') ? [] : listCandidates(word),
+  );
+  const likelyWords = words.map((word, index) => candidateLists[index]?.[0] ?? word);
+  const corrections = candidateLists.map((candidates, index) => {
+    const before = likelyWords.slice(Math.max(0, index - CONTEXT_WORD_COUNT), index);
+    const after = likelyWords.slice(index + 1, index + 1 + CONTEXT_WORD_COUNT);
+    return candidates.find(candidate => isPartOfName(before, candidate, after));
+  });
+  let wordIndex = 0;
   return text.replace(WORD_IN_TEXT, original => {
-    const correction = findCorrection(splitWords(original).join(''));
+    const correction = corrections[wordIndex++];
     return correction ? copyInitialCase(original, correction) : original;
   });
 }

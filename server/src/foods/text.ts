@@ -9,6 +9,7 @@ export const CANONICAL_SPELLINGS: ReadonlyMap<string, string> = new Map(
     bbq: 'barbecue',
     chile: 'chilli',
     chili: 'chilli',
+    chily: 'chilli',
     chilly: 'chilli',
     choc: 'chocolate',
     color: 'colour',
@@ -39,15 +40,10 @@ export const CANONICAL_SPELLINGS: ReadonlyMap<string, string> = new Map(
   }),
 );
 
-/** The plurals that `pluralize` gets wrong. */
-const IRREGULAR_SINGULARS = new Map(
-  Object.entries({
-    brioches: 'brioche',
-    chilies: 'chilli',
-    chillies: 'chilli',
-    mousses: 'mousse',
-    quiches: 'quiche',
-  }),
+/** Plurals that only add "s", from which `pluralize` removes more. */
+const SIMPLE_PLURALS = new Set(
+  `bikkies blondies bries brioches brownies cookies ganaches mousses quiches sarnies scrunchies smoothies stotties
+  tiramisus toasties veggies vegies yorkies`.split(/\s+/),
 );
 
 /** Plurals whose singular means something else: "pepper" is a spice, and "sweet" and "green" are adjectives. */
@@ -63,9 +59,13 @@ const PLURAL_WORD = /^\p{L}{2,}s$/u;
 
 const canonicalWordCache = new LRUCache<string, string>({ max: 50_000, memoMethod: computeCanonicalWord });
 
+function singularize(word: string): string {
+  if (!PLURAL_WORD.test(word) || PLURAL_ONLY_WORDS.has(word)) return word;
+  return SIMPLE_PLURALS.has(word) ? word.slice(0, -1) : pluralize.singular(word);
+}
+
 function computeCanonicalWord(word: string): string {
-  const isPlural = PLURAL_WORD.test(word) && !PLURAL_ONLY_WORDS.has(word);
-  const singularWord = isPlural ? (IRREGULAR_SINGULARS.get(word) ?? pluralize.singular(word)) : word;
+  const singularWord = singularize(word);
   return CANONICAL_SPELLINGS.get(singularWord) ?? singularWord;
 }
 
