@@ -3,10 +3,11 @@ import { AuthModule } from '../src/auth/auth.module';
 import { AccountFactoryModule } from './accounts/account-factory.module';
 import { DevAccountsController } from './accounts/dev-accounts.controller';
 import { DevInbox } from './mail/dev-inbox';
+import { DevRecipePagesController } from './recipes/dev-recipe-pages.controller';
 
 @Module({
   imports: [AccountFactoryModule, AuthModule],
-  controllers: [DevAccountsController],
+  controllers: [DevAccountsController, DevRecipePagesController],
 })
 export class DevModule {
   static forRoot(inbox: DevInbox): DynamicModule {

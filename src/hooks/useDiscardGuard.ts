@@ -9,8 +9,14 @@ export function useDiscardGuard(hasUnsavedWork: boolean, title = 'Discard your c
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    const options = { title, message: 'What you have here isn’t saved.', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
-    if (isLeavingAllowedRef.current || (await confirm({ ...options, isDestructive: true }))) navigation.dispatch(data.action);
+    const options = {
+      title,
+      message: 'What you have here isn’t saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    };
+    if (isLeavingAllowedRef.current || (await confirm({ ...options, isDestructive: true })))
+      navigation.dispatch(data.action);
   });
 
   return () => {

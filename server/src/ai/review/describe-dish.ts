@@ -12,7 +12,7 @@ const TAP_WATER_PATTERN =
   /^((very|tap|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|fresh|pasta|cooking|or)[ -])*water$/i;
 const MIN_QUANTITY = 0.01;
 
-function scaleIngredient(ingredient: Ingredient, factor: number): Ingredient {
+export function scaleIngredient(ingredient: Ingredient, factor: number): Ingredient {
   const { quantity } = ingredient;
   return {
     ...ingredient,
