@@ -8,10 +8,10 @@ import { StoreSet } from '../store-sets/entities/store-set.entity';
 import { List } from './entities/list.entity';
 import { checkConflicts } from './item-conflicts';
 import { publishNotification } from './list-notifications';
-import { findUnremovedItems, lockLists } from './list-queries';
+import { findUnremovedItems, lockHouseholdLists } from './list-queries';
 import { ListWriter } from './list-writer';
 
-/** Keeps lists in step with their household's members, people, subscription and default branches. */
+/** Keeps lists consistent with their household's members, people, subscription and default branches. */
 @Injectable()
 export class HouseholdListsService {
   constructor(
@@ -19,15 +19,14 @@ export class HouseholdListsService {
     private readonly listWriter: ListWriter,
   ) {}
 
-  /** Gives each list without branches of its own its owner's defaults, else those of `householdOwnerId`. */
-  async applyDefaultBranches(manager: EntityManager, householdId: string, householdOwnerId: string): Promise<void> {
-    const lists = await lockLists(manager, { householdId, isDeleted: false, hasOwnBranches: false });
-    const storeSets = await manager.findBy(StoreSet, {
-      userId: In([householdOwnerId, ...lists.map(list => list.ownerId)]),
-    });
+  /** Gives each list without branches of its own its owner's defaults, else the household owner's. */
+  async applyDefaultBranches(manager: EntityManager, householdId: string): Promise<void> {
+    const { ownerId } = await manager.findOneByOrFail(Household, { id: householdId });
+    const lists = (await lockHouseholdLists(manager, householdId)).filter(list => !list.hasOwnBranches);
+    const storeSets = await manager.findBy(StoreSet, { userId: In([ownerId, ...lists.map(list => list.ownerId)]) });
     const branchIdsByUserId = new Map(storeSets.map(({ userId, branchIds }) => [userId, branchIds]));
     for (const list of lists) {
-      const branchIds = branchIdsByUserId.get(list.ownerId) ?? branchIdsByUserId.get(householdOwnerId) ?? [];
+      const branchIds = branchIdsByUserId.get(list.ownerId) ?? branchIdsByUserId.get(ownerId) ?? [];
       const items = await findUnremovedItems(manager, list.id);
       await this.listWriter.saveEdit(manager, { list, items }, { list: { ...list, branchIds }, items });
     }
@@ -35,28 +34,27 @@ export class HouseholdListsService {
 
   @OnDomainEvent('peopleChanged')
   async recheckLists({ manager, householdId }: HouseholdEvent): Promise<void> {
-    await this.recheckItems(manager, householdId, await lockLists(manager, { householdId, isDeleted: false }));
+    await this.recheckItems(manager, householdId, await lockHouseholdLists(manager, householdId));
   }
 
   /** Raises the version of each shared list, because its delta carries `isReadOnly`. */
   @OnDomainEvent('subscriptionChanged')
   async republishSharedLists({ manager, householdId }: HouseholdEvent): Promise<void> {
-    for (const list of await lockLists(manager, { householdId, isDeleted: false, isPrivate: false })) {
-      await this.listWriter.saveNextVersion(manager, list, []);
-    }
+    const lists = await lockHouseholdLists(manager, householdId);
+    for (const list of lists.filter(({ isPrivate }) => !isPrivate))
+      await this.listWriter.saveNextVersion(manager, list);
   }
 
   @OnDomainEvent('memberJoined')
-  async moveListsOfJoiner({ manager, householdId, userId }: MemberJoinedEvent): Promise<void> {
-    await manager.update(List, { ownerId: userId }, { isPrivate: true });
-    await this.moveOwnLists(manager, userId, householdId);
+  async moveListsOfJoiner({ manager, householdId, previousHouseholdId, userId }: MemberJoinedEvent): Promise<void> {
+    await this.moveOwnLists(manager, userId, previousHouseholdId, householdId);
   }
 
   @OnDomainEvent('memberLeft')
   async divideListsOfLeaver({ manager, householdId, userId, ownerId, newHouseholdId }: MemberLeftEvent): Promise<void> {
     const sharedLists = await this.transferSharedLists(manager, householdId, userId, ownerId);
-    await this.moveOwnLists(manager, userId, newHouseholdId);
-    await this.applyDefaultBranches(manager, householdId, ownerId);
+    await this.moveOwnLists(manager, userId, householdId, newHouseholdId);
+    await this.applyDefaultBranches(manager, householdId);
     for (const { id: listId } of sharedLists) {
       await publishNotification(manager, { type: 'listRemoved', listId, householdId, userId });
     }
@@ -67,7 +65,7 @@ export class HouseholdListsService {
     await publishNotification(manager, { type: 'accessChanged', userId });
     if (successorId === null) return;
     await this.transferSharedLists(manager, householdId, userId, successorId);
-    await this.applyDefaultBranches(manager, householdId, successorId);
+    await this.applyDefaultBranches(manager, householdId);
   }
 
   /** Returns all of the household's shared lists. */
@@ -77,20 +75,30 @@ export class HouseholdListsService {
     previousOwnerId: string,
     ownerId: string,
   ): Promise<List[]> {
-    const lists = await lockLists(manager, { householdId, isPrivate: false });
-    for (const list of lists.filter(candidate => candidate.ownerId === previousOwnerId)) {
-      await this.listWriter.saveNextVersion(manager, { ...list, ownerId }, []);
+    const sharedLists = (await lockHouseholdLists(manager, householdId)).filter(list => !list.isPrivate);
+    for (const list of sharedLists.filter(candidate => candidate.ownerId === previousOwnerId)) {
+      await this.listWriter.saveNextVersion(manager, { ...list, ownerId });
     }
-    return lists.filter(list => !list.isDeleted);
+    // Deleted lists hold the household's past items.
+    await manager.update(List, { ownerId: previousOwnerId, isPrivate: false, isDeleted: true }, { ownerId });
+    return sharedLists;
   }
 
-  private async moveOwnLists(manager: EntityManager, userId: string, householdId: string): Promise<void> {
+  /** Makes the user's lists private lists of `householdId`. */
+  private async moveOwnLists(
+    manager: EntityManager,
+    userId: string,
+    previousHouseholdId: string,
+    householdId: string,
+  ): Promise<void> {
     await publishNotification(manager, { type: 'accessChanged', userId });
-    const lists = (await lockLists(manager, { ownerId: userId })).map(list => ({ ...list, householdId }));
-    for (const list of lists) await this.listWriter.saveNextVersion(manager, list, []);
-    await this.recheckItems(manager, householdId, await lockLists(manager, { ownerId: userId, isDeleted: false }));
-    const household = await manager.findOneByOrFail(Household, { id: householdId });
-    await this.applyDefaultBranches(manager, householdId, household.ownerId);
+    const changes = { householdId, isPrivate: true };
+    const lists = (await lockHouseholdLists(manager, previousHouseholdId)).filter(list => list.ownerId === userId);
+    const movedLists: List[] = [];
+    for (const list of lists) movedLists.push(await this.listWriter.saveNextVersion(manager, { ...list, ...changes }));
+    await manager.update(List, { ownerId: userId, isDeleted: true }, changes);
+    await this.recheckItems(manager, householdId, movedLists);
+    await this.applyDefaultBranches(manager, householdId);
   }
 
   /** Checks every item against the household's people, and drops the matches, which were chosen for other people. */

@@ -22,10 +22,12 @@ export function getEditDeadline(user: AuthenticatedUser, list: List): number {
   return isListReadOnly(user, list) ? (user.lapsedAt?.getTime() ?? 0) : Infinity;
 }
 
-export function requireReadableList(user: AuthenticatedUser, list: List | null): List {
-  if (!list || !canReadList(user, list)) {
-    throw createNotFoundException('This list is no longer available.');
-  }
+export function createListNotFoundException(): ApiException {
+  return createNotFoundException('This list is no longer available.');
+}
+
+export function requireReadableList(user: AuthenticatedUser, list: List | undefined): List {
+  if (!list || !canReadList(user, list)) throw createListNotFoundException();
   return list;
 }
 

@@ -9,6 +9,7 @@ import type { List, ListBranch } from './entities/list.entity';
 import { getAvoidFlag, getItemConflicts } from './item-conflicts';
 import { getItemAisle, getItemFood } from './item-food';
 import { isListReadOnly } from './list-access';
+import type { ListState } from './list-queries';
 import type { RowState } from './rows/row.types';
 
 export function hasOutdatedMatches(list: List): boolean {
@@ -86,7 +87,7 @@ export class ListPresenter {
     };
   }
 
-  toDeltaDto(user: AuthenticatedUser, list: List, sinceVersion: number, items: ListItem[]): ListDeltaDto {
+  toDeltaDto(user: AuthenticatedUser, { list, items }: ListState, sinceVersion: number): ListDeltaDto {
     return {
       ...this.toListDto(user, list),
       sinceVersion,

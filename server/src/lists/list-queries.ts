@@ -1,39 +1,90 @@
-import { MoreThan, Not, type EntityManager, type FindOptionsWhere } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user';
+import { getAssignmentList, getSelectList, toRecordSet } from '../database/entity-sql';
 import { ListItem } from './entities/list-item.entity';
 import { List } from './entities/list.entity';
+import { LIST_CHANNEL, type ListChangedNotification } from './list-notifications';
 
-export function findList(manager: EntityManager, id: string): Promise<List | null> {
-  return manager.findOneBy(List, { id });
+/** A list with some of its items. */
+export interface ListState {
+  list: List;
+  items: ListItem[];
 }
 
-/** Serializes changes to the list and its items until the transaction ends. */
-export function lockList(manager: EntityManager, id: string): Promise<List | null> {
-  return manager.findOne(List, { where: { id }, lock: { mode: 'for_no_key_update' } });
+export interface ItemStatistics {
+  itemCount: number;
+  lastPosition: number;
 }
 
-/** Locks in the order of ids, so that two transactions cannot deadlock. */
-export function lockLists(manager: EntityManager, where: FindOptionsWhere<List>): Promise<List[]> {
-  return manager.find(List, { where, order: { id: 'ASC' }, lock: { mode: 'for_no_key_update' } });
+type JsonItem = Omit<ListItem, 'updatedAt'> & { updatedAt: string };
+
+const IS_UNREMOVED = "status <> 'removed'";
+
+function selectLists(manager: EntityManager, clauses: string, parameters: unknown[]): Promise<List[]> {
+  return manager.query(`SELECT ${getSelectList(manager, List)} FROM lists ${clauses}`, parameters);
+}
+
+/** The query's one value is the JSON array of the items of list `$1` that meet `condition`. */
+function getItemsQuery(manager: EntityManager, condition: string): string {
+  return `SELECT coalesce(json_agg(item), '[]') AS items FROM (
+    SELECT ${getSelectList(manager, ListItem)} FROM list_items WHERE list_id = $1 AND (${condition}) ORDER BY position
+  ) item`;
+}
+
+function reviveItem(item: JsonItem): ListItem {
+  return { ...item, updatedAt: new Date(item.updatedAt) };
+}
+
+async function selectItems(manager: EntityManager, condition: string, parameters: unknown[]): Promise<ListItem[]> {
+  const [{ items }] = await manager.query<[{ items: JsonItem[] }]>(getItemsQuery(manager, condition), parameters);
+  return items.map(reviveItem);
+}
+
+export async function findList(manager: EntityManager, id: string): Promise<List | undefined> {
+  return (await selectLists(manager, 'WHERE id = $1', [id]))[0];
 }
 
 export function findReadableLists(manager: EntityManager, user: AuthenticatedUser): Promise<List[]> {
-  const where = { householdId: user.householdId, isDeleted: false };
-  return manager.find(List, {
-    where: [
-      { ...where, isPrivate: false },
-      { ...where, ownerId: user.id },
-    ],
-    order: { updatedAt: 'DESC', id: 'ASC' },
-  });
+  const clauses =
+    'WHERE household_id = $1 AND NOT is_deleted AND (NOT is_private OR owner_id = $2) ORDER BY updated_at DESC, id';
+  return selectLists(manager, clauses, [user.householdId, user.id]);
+}
+
+/** Serializes changes to the list and its items until the transaction ends. */
+export async function lockList(manager: EntityManager, id: string): Promise<List | undefined> {
+  return (await selectLists(manager, 'WHERE id = $1 FOR NO KEY UPDATE', [id]))[0];
+}
+
+/** Locks the household's undeleted lists in the order of their ids, so that two such transactions cannot deadlock. */
+export function lockHouseholdLists(manager: EntityManager, householdId: string): Promise<List[]> {
+  return selectLists(manager, 'WHERE household_id = $1 AND NOT is_deleted ORDER BY id FOR NO KEY UPDATE', [
+    householdId,
+  ]);
+}
+
+/** Reads, in one snapshot, the list with its items changed after `sinceVersion`, or else its unremoved items. */
+export async function findDelta(
+  manager: EntityManager,
+  listId: string,
+  sinceVersion?: number,
+): Promise<ListState | undefined> {
+  const [condition, parameters] =
+    sinceVersion === undefined ? [IS_UNREMOVED, [listId]] : ['version > $2', [listId, sinceVersion]];
+  const [record] = await manager.query<(List & { items: JsonItem[] })[]>(
+    `SELECT ${getSelectList(manager, List)}, (${getItemsQuery(manager, condition)}) AS items FROM lists WHERE id = $1`,
+    parameters,
+  );
+  if (!record) return undefined;
+  const { items, ...list } = record;
+  return { list, items: items.map(reviveItem) };
 }
 
 export function findUnremovedItems(manager: EntityManager, listId: string): Promise<ListItem[]> {
-  return manager.find(ListItem, { where: { listId, status: Not('removed') }, order: { position: 'ASC' } });
+  return selectItems(manager, IS_UNREMOVED, [listId]);
 }
 
 export function findChangedItems(manager: EntityManager, listId: string, sinceVersion: number): Promise<ListItem[]> {
-  return manager.find(ListItem, { where: { listId, version: MoreThan(sinceVersion) }, order: { position: 'ASC' } });
+  return selectItems(manager, 'version > $2', [listId, sinceVersion]);
 }
 
 /** Returns the items with `itemIds`, and every unremoved item that has one of their merge keys or of `mergeKeys`. */
@@ -43,27 +94,41 @@ export function findRelatedItems(
   itemIds: string[],
   mergeKeys: string[],
 ): Promise<ListItem[]> {
-  return manager
-    .createQueryBuilder(ListItem, 'item')
-    .where(
-      `list_id = :listId AND (id = ANY(:itemIds) OR status <> 'removed' AND merge_key = ANY(
-        CAST(:mergeKeys AS text[]) || ARRAY(SELECT merge_key FROM list_items WHERE list_id = :listId AND id = ANY(:itemIds))
-      ))`,
-      { listId, itemIds, mergeKeys },
-    )
-    .getMany();
-}
-
-export interface ItemStatistics {
-  itemCount: number;
-  lastPosition: number;
+  const allMergeKeys = '$3::text[] || ARRAY(SELECT merge_key FROM list_items WHERE list_id = $1 AND id = ANY($2))';
+  const condition = `id = ANY($2) OR (${IS_UNREMOVED} AND merge_key = ANY(${allMergeKeys}))`;
+  return selectItems(manager, condition, [listId, itemIds, mergeKeys]);
 }
 
 export async function getItemStatistics(manager: EntityManager, listId: string): Promise<ItemStatistics> {
   const [statistics] = await manager.query<[ItemStatistics]>(
     `SELECT count(*)::integer AS "itemCount", coalesce(max(position), 0) AS "lastPosition"
-    FROM list_items WHERE list_id = $1 AND status <> 'removed'`,
+    FROM list_items WHERE list_id = $1 AND ${IS_UNREMOVED}`,
     [listId],
   );
   return statistics;
+}
+
+/** Updates the list, upserts `items` and sends `notification`, in one round trip. */
+export async function writeList(
+  manager: EntityManager,
+  { list, items }: ListState,
+  notification: ListChangedNotification,
+): Promise<void> {
+  await manager.query(
+    `WITH updated_list AS (
+      UPDATE lists SET ${getAssignmentList(manager, List, 'edited')}
+      FROM json_populate_recordset(NULL::lists, $2) edited WHERE lists.id = $1
+    ), upserted_items AS (
+      INSERT INTO list_items SELECT * FROM json_populate_recordset(NULL::list_items, $3)
+      ON CONFLICT (list_id, id) DO UPDATE SET ${getAssignmentList(manager, ListItem, 'excluded')}
+    )
+    SELECT pg_notify($4, $5)`,
+    [
+      list.id,
+      toRecordSet(manager, List, [list]),
+      toRecordSet(manager, ListItem, items),
+      LIST_CHANNEL,
+      JSON.stringify(notification),
+    ],
+  );
 }

@@ -2,20 +2,14 @@ import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
 import type { EntityManager } from 'typeorm';
-import { ListItem } from './entities/list-item.entity';
-import { List } from './entities/list.entity';
+import type { ListItem } from './entities/list-item.entity';
+import type { List } from './entities/list.entity';
 import { deriveStatus } from './item-conflicts';
-import { publishNotification } from './list-notifications';
+import { writeList, type ListState } from './list-queries';
 import { groupRows } from './rows/group-rows';
 
 /** Carries the id of a list that has rows to match. */
 export const MATCHES_OUTDATED_EVENT = 'matchesOutdated';
-
-/** A list with all of its unremoved items, or with all of those of some foods. */
-export interface ListState {
-  list: List;
-  items: ListItem[];
-}
 
 /** Derives the status and the row of each item. */
 export function deriveItems({ list, items }: ListState): ListItem[] {
@@ -35,22 +29,22 @@ function affectsTotals(previous: ListState, next: ListState): boolean {
   );
 }
 
-/** Versions and publishes changes to a list. The caller holds the list's lock. */
+/**
+ * Versions and publishes changes to a list. The caller holds the list's lock, and passes every unremoved item of each
+ * food that it passes an item of.
+ */
 @Injectable()
 export class ListWriter {
   constructor(private readonly emitter: EventEmitter2) {}
 
   /** Derives statuses and rows, saves the difference, and has the rows matched if their prices can have changed. */
-  async saveEdit(manager: EntityManager, previous: ListState, edited: ListState): Promise<ListState> {
-    const next = { list: edited.list, items: deriveItems(edited) };
-    if (!affectsTotals(previous, next)) return this.saveState(manager, previous, next);
+  saveEdit(manager: EntityManager, previous: ListState, edited: ListState): Promise<ListState> {
+    const { list } = edited;
+    const items = deriveItems(edited);
+    if (!affectsTotals(previous, { list, items })) return this.saveState(manager, previous, { list, items });
 
-    const saved = await this.saveState(manager, previous, {
-      ...next,
-      list: { ...next.list, matchedCatalogVersions: {} },
-    });
-    if (next.list.branchIds.length > 0) this.emitter.emit(MATCHES_OUTDATED_EVENT, next.list.id);
-    return saved;
+    if (list.branchIds.length > 0) this.emitter.emit(MATCHES_OUTDATED_EVENT, list.id);
+    return this.saveState(manager, previous, { list: { ...list, matchedCatalogVersions: {} }, items });
   }
 
   /** Saves what differs from `previous`, if anything does. */
@@ -58,21 +52,18 @@ export class ListWriter {
     const version = previous.list.version + 1;
     const previousItems = new Map(previous.items.map(item => [item.id, item]));
     const items = next.items.map(item =>
-      isDeepStrictEqual({ ...item }, { ...previousItems.get(item.id) }) ? item : { ...item, version },
+      isDeepStrictEqual(item, previousItems.get(item.id)) ? item : { ...item, version },
     );
     const changedItems = items.filter(item => item.version === version);
-    if (changedItems.length === 0 && isDeepStrictEqual({ ...previous.list }, { ...next.list })) return next;
+    if (changedItems.length === 0 && isDeepStrictEqual(previous.list, next.list)) return next;
     return { list: await this.saveNextVersion(manager, next.list, changedItems), items };
   }
 
   /** Saves the list under its next version, which `changedItems` already carry, and notifies every server process. */
-  async saveNextVersion(manager: EntityManager, editedList: List, changedItems: ListItem[]): Promise<List> {
+  async saveNextVersion(manager: EntityManager, editedList: List, changedItems: ListItem[] = []): Promise<List> {
     const { id: listId, householdId, version: sinceVersion } = editedList;
     const list = { ...editedList, version: sinceVersion + 1 };
-    const { branches, ...columns } = list;
-    await manager.update(List, listId, columns);
-    if (changedItems.length > 0) await manager.upsert(ListItem, changedItems, ['listId', 'id']);
-    await publishNotification(manager, { type: 'listChanged', listId, householdId, sinceVersion });
+    await writeList(manager, { list, items: changedItems }, { type: 'listChanged', listId, householdId, sinceVersion });
     return list;
   }
 }

@@ -9,10 +9,16 @@ import type { ListDeltaDto } from './dto/list-delta.dto';
 import type { CreateListDto, UpdateListDto } from './dto/save-list.dto';
 import { ListItem } from './entities/list-item.entity';
 import { List } from './entities/list.entity';
-import { assertEditableList, canEditSharedLists, requireReadableList } from './list-access';
+import {
+  assertEditableList,
+  canEditSharedLists,
+  canReadList,
+  createListNotFoundException,
+  requireReadableList,
+} from './list-access';
 import { publishNotification } from './list-notifications';
 import { hasOutdatedMatches, ListPresenter } from './list-presenter';
-import { findChangedItems, findList, findUnremovedItems, lockList } from './list-queries';
+import { findDelta, findUnremovedItems, lockList } from './list-queries';
 import { ListWriter, MATCHES_OUTDATED_EVENT } from './list-writer';
 
 function publishRemoval(manager: EntityManager, { id, householdId, ownerId, isPrivate }: List): Promise<void> {
@@ -35,15 +41,12 @@ export class ListsService {
 
   /** Returns the items changed after version `since`, or the whole list without its removed items. */
   async getDelta(user: AuthenticatedUser, listId: string, since?: number): Promise<ListDeltaDto> {
-    const { manager } = this.dataSource;
-    // The list is read before its items, so the delta never lacks a change up to the version that it reports.
-    const list = requireReadableList(user, await findList(manager, listId));
-    if (hasOutdatedMatches(list)) this.emitter.emit(MATCHES_OUTDATED_EVENT, list.id);
-    if (since === undefined || since > list.version) {
-      return this.listPresenter.toDeltaDto(user, list, 0, await findUnremovedItems(manager, listId));
-    }
-    const items = since < list.version ? await findChangedItems(manager, listId, since) : [];
-    return this.listPresenter.toDeltaDto(user, list, since, items);
+    const delta = await findDelta(this.dataSource.manager, listId, since);
+    if (!delta || !canReadList(user, delta.list)) throw createListNotFoundException();
+    // The client is ahead of a database that was restored from a backup.
+    if (since !== undefined && since > delta.list.version) return this.getDelta(user, listId);
+    if (hasOutdatedMatches(delta.list)) this.emitter.emit(MATCHES_OUTDATED_EVENT, listId);
+    return this.listPresenter.toDeltaDto(user, delta, since ?? 0);
   }
 
   async createList(user: AuthenticatedUser, { id, name, isPrivate }: CreateListDto): Promise<ListDeltaDto> {

@@ -7,7 +7,7 @@ import { canReadList } from '../lists/list-access';
 import { publishNotification } from '../lists/list-notifications';
 import type { ListChangedNotification, ListNotification, ListRemovedNotification } from '../lists/list-notifications';
 import { ListPresenter } from '../lists/list-presenter';
-import { findChangedItems, findList } from '../lists/list-queries';
+import { findDelta, findList } from '../lists/list-queries';
 import { ConnectionRegistry } from './connection-registry';
 import { CLOSE_CODES, sendMessage, type LiveConnection } from './live-connection';
 import { NotificationListener } from './notification-listener';
@@ -82,18 +82,12 @@ export class NotificationRelay implements OnModuleDestroy {
     connections: LiveConnection[],
     { listId, sinceVersion }: ListChangedNotification,
   ): Promise<void> {
-    const { manager } = this.dataSource;
-    const [recipients, list] = await Promise.all([
-      this.registry.reauthenticate(connections),
-      findList(manager, listId),
-    ]);
-    if (!list) return;
-    const items = await findChangedItems(manager, listId, sinceVersion);
-    for (const { socket, user } of recipients.filter(recipient => canReadList(recipient.user, list))) {
-      sendMessage(socket, {
-        event: 'listChanged',
-        data: this.listPresenter.toDeltaDto(user, list, sinceVersion, items),
-      });
+    // Access is read after the delta, so that no change made after a user lost access can reach them.
+    const delta = await findDelta(this.dataSource.manager, listId, sinceVersion);
+    for (const { socket, user } of await this.registry.reauthenticate(connections)) {
+      if (delta && canReadList(user, delta.list)) {
+        sendMessage(socket, { event: 'listChanged', data: this.listPresenter.toDeltaDto(user, delta, sinceVersion) });
+      }
     }
   }
 

@@ -21,6 +21,7 @@ export class CreateLists1798000003000 implements MigrationInterface {
       CREATE INDEX ON lists (household_id);
       CREATE INDEX ON lists (owner_id);
 
+      -- An item with three matches is just over the default size at which each write would compress it.
       CREATE TABLE list_items (
         list_id uuid NOT NULL REFERENCES lists ON DELETE CASCADE,
         id uuid NOT NULL,
@@ -52,7 +53,7 @@ export class CreateLists1798000003000 implements MigrationInterface {
         field_timestamps json NOT NULL,
         operation_ids json NOT NULL,
         PRIMARY KEY (list_id, id)
-      );
+      ) WITH (toast_tuple_target = 8160);
       CREATE INDEX ON list_items (list_id, version);
       CREATE INDEX ON list_items (list_id, merge_key) WHERE status <> 'removed';
       CREATE INDEX ON list_items (added_by);

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ListItem } from '../lists/entities/list-item.entity';
 import type { List, ListBranch } from '../lists/entities/list.entity';
-import { deriveItems, type ListState } from '../lists/list-writer';
+import type { ListState } from '../lists/list-queries';
+import { deriveItems } from '../lists/list-writer';
 import { isFirstItem, type FirstItem } from '../lists/rows/group-rows';
 import type { RowRequest, StoredMatch } from '../lists/rows/row.types';
 import { compareBranches } from './compare-branches';

@@ -4,10 +4,10 @@ import type { AuthenticatedUser } from '../auth/authenticated-user';
 import { ApiException } from '../errors/api.exception';
 import { AISLES } from '../foods/food.types';
 import { getItemAisle, getItemFood } from '../lists/item-food';
-import { requireReadableList } from '../lists/list-access';
+import { canReadList, createListNotFoundException, requireReadableList } from '../lists/list-access';
 import { ListPresenter, toRowDto } from '../lists/list-presenter';
-import { findUnremovedItems, lockList } from '../lists/list-queries';
-import { ListWriter, type ListState } from '../lists/list-writer';
+import { findUnremovedItems, lockList, type ListState } from '../lists/list-queries';
+import { ListWriter } from '../lists/list-writer';
 import { isFirstItem, type FirstItem } from '../lists/rows/group-rows';
 import { getConfirmedRows, isAwaitingMatches } from './apply-matches';
 import { compareBranches, findCheapestBranchIds } from './compare-branches';
@@ -42,8 +42,8 @@ export class ComparisonService {
     await this.requestPrices(user, listId);
     for (let passCount = 0; passCount < MAX_PASS_COUNT; passCount++) {
       const state = await this.listMatchingService.matchOutdatedRows(listId);
-      requireReadableList(user, state?.list ?? null);
-      if (state && !isAwaitingMatches(state.items)) return this.toComparisonDto(state);
+      if (!state || !canReadList(user, state.list)) throw createListNotFoundException();
+      if (!isAwaitingMatches(state.items)) return this.toComparisonDto(state);
     }
     throw new ApiException(HttpStatus.CONFLICT, 'listChanging', 'This list is being edited. Try again in a moment.');
   }

@@ -7,8 +7,8 @@ import type { PersonRestrictions } from '../avoidance/avoidance.types';
 import { KeyedQueue } from '../concurrency/keyed-queue';
 import { PeopleService } from '../households/people.service';
 import type { ListBranch } from '../lists/entities/list.entity';
-import { findUnremovedItems, lockList } from '../lists/list-queries';
-import { ListWriter, MATCHES_OUTDATED_EVENT, type ListState } from '../lists/list-writer';
+import { findUnremovedItems, lockList, type ListState } from '../lists/list-queries';
+import { ListWriter, MATCHES_OUTDATED_EVENT } from '../lists/list-writer';
 import { applyMatches, findOutdatedRows, isAwaitingMatches, type MatchResult } from './apply-matches';
 import { BranchMatcher } from './branch-matcher';
 

@@ -32,7 +32,7 @@ export class StoreSetsService {
       const household = await lockHousehold(manager, user.householdId);
       if (branchIds.length > 0) await manager.upsert(StoreSet, { userId: user.id, branchIds }, ['userId']);
       else await manager.delete(StoreSet, { userId: user.id });
-      await this.householdListsService.applyDefaultBranches(manager, household.id, household.ownerId);
+      await this.householdListsService.applyDefaultBranches(manager, household.id);
       await this.changePublisher.publish(manager, { householdId: household.id }, 'stores');
     });
     return this.getStoreSet(user);

@@ -8,8 +8,8 @@ import { checkConflicts } from '../item-conflicts';
 import { describeItem } from '../item-food';
 import { getEditDeadline, requireReadableList } from '../list-access';
 import { ListPresenter } from '../list-presenter';
-import { findChangedItems, findRelatedItems, getItemStatistics, lockList } from '../list-queries';
-import { ListWriter, type ListState } from '../list-writer';
+import { findChangedItems, findRelatedItems, getItemStatistics, lockList, type ListState } from '../list-queries';
+import { ListWriter } from '../list-writer';
 import { applyOperations } from './apply-operations';
 import { rememberSelections } from './remember-selections';
 import { validateOperations, type Operation } from './validate-operations';
@@ -57,7 +57,7 @@ export class OperationsService {
       const savedItems = saved.items.filter(item => item.version > list.version || itemIds.has(item.id));
       const items = [...new Map([...missedItems, ...savedItems].map(item => [item.id, item])).values()];
       return {
-        ...this.listPresenter.toDeltaDto(user, saved.list, sinceVersion, items),
+        ...this.listPresenter.toDeltaDto(user, { list: saved.list, items }, sinceVersion),
         rejectedOperations: [...invalidOperations, ...rejectedOperations],
       };
     });
