@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { ApplyOperationsData, ApplyOperationsResponses, CreateInviteData, CreateInviteResponses, CreateListData, CreateListResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeleteListData, DeleteListResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, GetAccountData, GetAccountResponses, GetAisleOrdersData, GetAisleOrdersResponses, GetAiUsageData, GetAiUsageResponses, GetConfigData, GetConfigResponses, GetFoodIndexData, GetFoodIndexResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetListData, GetListResponses, GetListsData, GetListsResponses, GetPastItemsData, GetPastItemsResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetStoreSetData, GetStoreSetResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LearnAisleOrderData, LearnAisleOrderResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, ParseTextData, ParseTextResponses, PreviewInviteData, PreviewInviteResponses, PreviewItemsData, PreviewItemsResponses, PriceListData, PriceListResponses, RemoveMemberData, RemoveMemberResponses, ReplaceDishData, ReplaceDishResponses, RequestSignInCodeData, RequestSignInCodeResponses, ResetAisleOrderData, ResetAisleOrderResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, ReviewDishData, ReviewDishResponses, RevokeInvitesData, RevokeInvitesResponses, SaveAisleOrderData, SaveAisleOrderResponses, SaveStoreSetData, SaveStoreSetResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdateListData, UpdateListResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
+import type { ApplyOperationsData, ApplyOperationsResponses, ChangeRecipeData, ChangeRecipeResponses, CreateInviteData, CreateInviteResponses, CreateListData, CreateListResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeleteListData, DeleteListResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, ExtractRecipeData, ExtractRecipeResponses, GetAccountData, GetAccountResponses, GetAisleOrdersData, GetAisleOrdersResponses, GetAiUsageData, GetAiUsageResponses, GetConfigData, GetConfigResponses, GetFoodIndexData, GetFoodIndexResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetListData, GetListResponses, GetListsData, GetListsResponses, GetPastItemsData, GetPastItemsResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetStoreSetData, GetStoreSetResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LearnAisleOrderData, LearnAisleOrderResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, ParseTextData, ParseTextResponses, PreviewInviteData, PreviewInviteResponses, PreviewItemsData, PreviewItemsResponses, PriceListData, PriceListResponses, ReadRecipePhotoTextData, ReadRecipePhotoTextResponses, ReadRecipeTextData, ReadRecipeTextResponses, RemoveMemberData, RemoveMemberResponses, ReplaceDishData, ReplaceDishResponses, RequestSignInCodeData, RequestSignInCodeResponses, ResetAisleOrderData, ResetAisleOrderResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, ReviewDishData, ReviewDishResponses, RevokeInvitesData, RevokeInvitesResponses, SaveAisleOrderData, SaveAisleOrderResponses, SaveStoreSetData, SaveStoreSetResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdateListData, UpdateListResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -378,6 +378,46 @@ export const priceList = <ThrowOnError extends boolean = true>(options: Options<
 export const previewItems = <ThrowOnError extends boolean = true>(options: Options<PreviewItemsData, ThrowOnError>) => (options.client ?? client).post<PreviewItemsResponses, unknown, ThrowOnError>({
     responseType: 'json',
     url: '/lists/{id}/preview',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const extractRecipe = <ThrowOnError extends boolean = true>(options: Options<ExtractRecipeData, ThrowOnError>) => (options.client ?? client).post<ExtractRecipeResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/recipes/extract',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const readRecipeText = <ThrowOnError extends boolean = true>(options: Options<ReadRecipeTextData, ThrowOnError>) => (options.client ?? client).post<ReadRecipeTextResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/ai/recipe-text',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const readRecipePhotoText = <ThrowOnError extends boolean = true>(options: Options<ReadRecipePhotoTextData, ThrowOnError>) => (options.client ?? client).post<ReadRecipePhotoTextResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/ai/recipe-photo-text',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const changeRecipe = <ThrowOnError extends boolean = true>(options: Options<ChangeRecipeData, ThrowOnError>) => (options.client ?? client).post<ChangeRecipeResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/ai/recipe-change',
     ...options,
     headers: {
         'Content-Type': 'application/json',

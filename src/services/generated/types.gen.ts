@@ -1116,7 +1116,13 @@ export type PreviewDto = {
     items: Array<ItemPreviewDto>;
 };
 
-export type RecipeSourceType = 'text' | 'link' | 'photo' | 'share';
+export type ExtractRecipeDto = {
+    /**
+     * The address that the app downloaded `html` from. The server never requests it.
+     */
+    url: string;
+    html: string;
+};
 
 export type MarkedIngredientDto = {
     quantity: number | null;
@@ -1128,6 +1134,64 @@ export type MarkedIngredientDto = {
      */
     conflicts: Array<ConflictDto>;
 };
+
+export type RecipeDraftDto = {
+    /**
+     * Empty when the source has no title.
+     */
+    name: string;
+    /**
+     * Null when the source has no yield.
+     */
+    servings: number | null;
+    ingredients: Array<MarkedIngredientDto>;
+    steps: Array<string>;
+    illustration: string;
+};
+
+export type RecipeTextDto = {
+    /**
+     * A whole recipe, or the description of a dish.
+     */
+    text: string;
+};
+
+export type RecognizedLineDto = {
+    text: string;
+    x: number;
+    y: number;
+    width: number;
+    height: number;
+};
+
+export type RecognizedPageDto = {
+    lines: Array<RecognizedLineDto>;
+};
+
+export type RecipePhotoTextDto = {
+    pages: Array<RecognizedPageDto>;
+};
+
+export type RecipeContentDto = {
+    name: string;
+    servings: number;
+    ingredients: Array<IngredientDto>;
+    steps: Array<string>;
+};
+
+export type RecipeChangeRequestDto = {
+    recipe: RecipeContentDto;
+    request: string;
+};
+
+export type ChangedRecipeDto = {
+    name: string;
+    servings: number;
+    ingredients: Array<MarkedIngredientDto>;
+    steps: Array<string>;
+};
+
+export type RecipeSourceType = 'text' | 'link' | 'photo' | 'share';
 
 export type RecipeDto = {
     sourceType: RecipeSourceType;
@@ -1163,6 +1227,10 @@ export type CreateRecipeDto = {
 };
 
 export type UpdateRecipeDto = {
+    name: string;
+    servings: number;
+    ingredients: Array<IngredientDto>;
+    steps: Array<string>;
     /**
      * The version that the edit started from. The answer is 409 when it is no longer current.
      */
@@ -1171,21 +1239,10 @@ export type UpdateRecipeDto = {
      * The "Ask for a change" request that produced the content. It becomes the reason of the kept version.
      */
     changeRequest?: string;
-    name: string;
-    servings: number;
-    ingredients: Array<IngredientDto>;
-    steps: Array<string>;
 };
 
 export type RecipeSharingDto = {
     isPrivate: boolean;
-};
-
-export type RecipeContentDto = {
-    name: string;
-    servings: number;
-    ingredients: Array<IngredientDto>;
-    steps: Array<string>;
 };
 
 export type RecipeVersionDto = {
@@ -1828,6 +1885,58 @@ export type PreviewItemsResponses = {
 };
 
 export type PreviewItemsResponse = PreviewItemsResponses[keyof PreviewItemsResponses];
+
+export type ExtractRecipeData = {
+    body: ExtractRecipeDto;
+    path?: never;
+    query?: never;
+    url: '/recipes/extract';
+};
+
+export type ExtractRecipeResponses = {
+    200: RecipeDraftDto;
+};
+
+export type ExtractRecipeResponse = ExtractRecipeResponses[keyof ExtractRecipeResponses];
+
+export type ReadRecipeTextData = {
+    body: RecipeTextDto;
+    path?: never;
+    query?: never;
+    url: '/ai/recipe-text';
+};
+
+export type ReadRecipeTextResponses = {
+    200: RecipeDraftDto;
+};
+
+export type ReadRecipeTextResponse = ReadRecipeTextResponses[keyof ReadRecipeTextResponses];
+
+export type ReadRecipePhotoTextData = {
+    body: RecipePhotoTextDto;
+    path?: never;
+    query?: never;
+    url: '/ai/recipe-photo-text';
+};
+
+export type ReadRecipePhotoTextResponses = {
+    200: RecipeDraftDto;
+};
+
+export type ReadRecipePhotoTextResponse = ReadRecipePhotoTextResponses[keyof ReadRecipePhotoTextResponses];
+
+export type ChangeRecipeData = {
+    body: RecipeChangeRequestDto;
+    path?: never;
+    query?: never;
+    url: '/ai/recipe-change';
+};
+
+export type ChangeRecipeResponses = {
+    200: ChangedRecipeDto;
+};
+
+export type ChangeRecipeResponse = ChangeRecipeResponses[keyof ChangeRecipeResponses];
 
 export type GetRecipesData = {
     body?: never;
