@@ -20,7 +20,10 @@ it('makes a joiner’s recipes private', async () => {
   await createRecipe(joiner, { name: 'Dal' });
   const { body: invite } = await owner.api.post('/invites');
 
-  await joiner.api.post(`/invites/${invite.token}/join`).send({ displayName: 'Sam' });
+  await joiner.api
+    .post(`/invites/${invite.url.split('/').at(-1)}/join`)
+    .send({})
+    .expect(204);
 
   expect(await getRecipes(joiner)).toMatchObject([{ name: 'Dal', isPrivate: true }]);
 });
