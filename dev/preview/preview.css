@@ -58,3 +58,6 @@ textarea:focus {
   border: 8px solid var(--textPrimary);
   border-radius: 36px;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea { field-sizing: content; }

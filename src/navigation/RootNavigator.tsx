@@ -1,4 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { AiConsentProvider } from '../contexts/AiConsentContext';
+import { DraftProvider } from '../contexts/DraftContext';
 import { AccountQueryProvider, SignedOutQueryProvider } from '../contexts/QueryProviders';
 import { useSessionState } from '../contexts/SessionContext';
 import { SyncProvider } from '../contexts/SyncContext';
@@ -20,13 +22,7 @@ export function RootNavigator() {
   // Sheets render at BottomSheetModalProvider, so every provider that their content reads goes above it.
   return (
     <AccountQueryProvider key={session.token}>
-      <SyncProvider>
-        <ThemedNavigationContainer>
-          <BottomSheetModalProvider>
-            <SignedInNavigator />
-          </BottomSheetModalProvider>
-        </ThemedNavigationContainer>
-      </SyncProvider>
+<SyncProvider><AiConsentProvider><DraftProvider><ThemedNavigationContainer><BottomSheetModalProvider><SignedInNavigator /></BottomSheetModalProvider></ThemedNavigationContainer></DraftProvider></AiConsentProvider></SyncProvider>
     </AccountQueryProvider>
   );
 }

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useAccount } from '../hooks/account/useAccount';
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
@@ -12,7 +11,6 @@ import { useOpenPendingLink } from './useOpenPendingLink';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
-  useAccount();
   useOpenPendingLink();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <PillTabBar {...props} />}>

@@ -1,5 +1,18 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ParseResultDto, ReviewDishDto } from '../services/generated';
+
+export interface TextReviewParams {
+  text: string;
+  result: ParseResultDto;
+  /** The plain items that `text` was made from. Adding the reviewed items removes them. */
+  replacedItemIds?: string[];
+}
+
+export interface RecipeReviewParams {
+  recipe: Pick<ReviewDishDto, 'name' | 'servings' | 'ingredients'>;
+  targetServings: number;
+}
 
 export type SignedOutParamList = {
   Welcome: undefined;
@@ -23,6 +36,7 @@ export type SignedInParamList = {
   ShopInStore: { listId: string };
 
   // Input
+  ParseReview: { listId: string } & (TextReviewParams | RecipeReviewParams);
 
   // Prices
   ItemDetail: { listId: string; rowId: string };
