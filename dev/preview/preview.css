@@ -60,4 +60,6 @@ textarea:focus {
 }
 
 /* A phone's multiline input grows with its text. */
-textarea { field-sizing: content; }
+textarea {
+  field-sizing: content;
+}

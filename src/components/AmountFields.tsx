@@ -47,9 +47,20 @@ export function AmountFields({ fields, onChange }: AmountFieldsProps) {
         selectTextOnFocus
         error={readAmountFields(fields) ? null : 'Enter a number above 0, such as 2 or 1.5.'}
       />
-      <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} className="-mx-4" contentContainerClassName="gap-2 px-4">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
         {[...new Set([fields.initialUnit, ...COMMON_UNITS])].map(unit => (
-          <Chip key={unit} label={formatUnit({ quantity: 1, unit }) || 'each'} isSelected={unit === fields.unit} onPress={() => onChange({ ...fields, unit })} />
+          <Chip
+            key={unit}
+            label={formatUnit({ quantity: 1, unit }) || 'each'}
+            isSelected={unit === fields.unit}
+            onPress={() => onChange({ ...fields, unit })}
+          />
         ))}
       </ScrollView>
     </View>

@@ -31,7 +31,12 @@ export function useDraftActions(listId: string) {
     appendToDraft: (text: string) => setDraft([getDraft().trim(), text].filter(Boolean).join(', ')),
     /** Removes `text` and keeps what was typed after it meanwhile. */
     removeFromDraft(text: string) {
-      if (getDraft().startsWith(text)) setDraft(getDraft().slice(text.length).replace(/^[\s,]+/, ''));
+      if (getDraft().startsWith(text))
+        setDraft(
+          getDraft()
+            .slice(text.length)
+            .replace(/^[\s,]+/, ''),
+        );
     },
   };
 }

@@ -22,7 +22,17 @@ export function RootNavigator() {
   // Sheets render at BottomSheetModalProvider, so every provider that their content reads goes above it.
   return (
     <AccountQueryProvider key={session.token}>
-<SyncProvider><AiConsentProvider><DraftProvider><ThemedNavigationContainer><BottomSheetModalProvider><SignedInNavigator /></BottomSheetModalProvider></ThemedNavigationContainer></DraftProvider></AiConsentProvider></SyncProvider>
+      <SyncProvider>
+        <AiConsentProvider>
+          <DraftProvider>
+            <ThemedNavigationContainer>
+              <BottomSheetModalProvider>
+                <SignedInNavigator />
+              </BottomSheetModalProvider>
+            </ThemedNavigationContainer>
+          </DraftProvider>
+        </AiConsentProvider>
+      </SyncProvider>
     </AccountQueryProvider>
   );
 }

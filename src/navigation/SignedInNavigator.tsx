@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ParseReviewScreen } from '../screens/input/review/ParseReviewScreen';
 import { ListDetailScreen } from '../screens/listDetail/ListDetailScreen';
 import { ShopInStoreScreen } from '../screens/shop/ShopInStoreScreen';
 import { TabNavigator } from './TabNavigator';
@@ -17,6 +18,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="ShopInStore" component={ShopInStoreScreen} />
 
       {/* Input */}
+      <Stack.Screen name="ParseReview" component={ParseReviewScreen} />
 
       {/* Prices */}
 

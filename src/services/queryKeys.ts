@@ -4,6 +4,13 @@ export const queryKeys = {
   aisleOrders: ['stores', 'aisleOrders'],
   branches: (query: string) => ['branches', query],
   foodIndex: ['people', 'foodIndex'],
+  itemPreviews: (listId: string, branchId: string | undefined, items: object) => [
+    'itemPreviews',
+    listId,
+    branchId,
+    items,
+  ],
+  recipeAsDish: (recipe: object) => ['recipeAsDish', recipe],
   pastItems: ['lists', 'pastItems'],
   storeConfig: ['storeConfig'],
   storeSet: ['stores', 'storeSet'],

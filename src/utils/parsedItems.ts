@@ -1,7 +1,17 @@
 import type { ParsedIngredientDto, ParsedItemDto, ParseResultDto } from '../services/generated';
 import type { NewItem } from '../sync/types';
 
-export function toNewItem({ name, quantity, unit, note, aisle, conflicts, foodId, illustration, mergeKey }: ParsedIngredientDto): NewItem {
+export function toNewItem({
+  name,
+  quantity,
+  unit,
+  note,
+  aisle,
+  conflicts,
+  foodId,
+  illustration,
+  mergeKey,
+}: ParsedIngredientDto): NewItem {
   return { text: name, quantity, unit, note, estimate: { aisle, conflicts, foodId, illustration, mergeKey } };
 }
 

@@ -3,7 +3,10 @@ import { MAX_ITEM_TEXT_LENGTH } from './limits';
 /** A line break, or a comma that is not between two digits. */
 const SEPARATOR_PATTERN = /[\n\r\u2028\u2029]|,(?!\d)|(?<!\d),/;
 /** Whole words up to the limit; a longer word is cut, but not inside a surrogate pair. */
-const CHUNK_PATTERN = new RegExp(`\\S.{0,${MAX_ITEM_TEXT_LENGTH - 1}}(?= |$)|\\S{1,${MAX_ITEM_TEXT_LENGTH - 1}}(?![\\udc00-\\udfff])`, 'g');
+const CHUNK_PATTERN = new RegExp(
+  `\\S.{0,${MAX_ITEM_TEXT_LENGTH - 1}}(?= |$)|\\S{1,${MAX_ITEM_TEXT_LENGTH - 1}}(?![\\udc00-\\udfff])`,
+  'g',
+);
 
 /** Splits `text` into items without interpreting it. A fragment over the length limit becomes several items. */
 export function splitPlainItems(text: string): string[] {

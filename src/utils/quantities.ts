@@ -1,4 +1,4 @@
-export const MAX_SERVINGS = 100;
+export const MAX_SERVINGS = 999;
 
 const FRACTION_BY_GLYPH: Record<string, string> = {
   '⅛': '1/8',

@@ -13,12 +13,17 @@ export function useParseText() {
   const mutation = useMutation({
     async mutationFn(text: string) {
       abortControllerRef.current = new AbortController();
-      return (await parseText({ body: { text }, timeout: PARSE_TIMEOUT_MS, signal: abortControllerRef.current.signal })).data;
+      return (await parseText({ body: { text }, timeout: PARSE_TIMEOUT_MS, signal: abortControllerRef.current.signal }))
+        .data;
     },
     onError(error) {
       // Consent was withdrawn on another phone.
       if (getErrorStatus(error) === 403) void queryClient.invalidateQueries({ queryKey: queryKeys.account });
     },
   });
-  return { parse: mutation.mutateAsync, isParsing: mutation.isPending, abortParse: () => abortControllerRef.current?.abort() };
+  return {
+    parse: mutation.mutateAsync,
+    isParsing: mutation.isPending,
+    abortParse: () => abortControllerRef.current?.abort(),
+  };
 }

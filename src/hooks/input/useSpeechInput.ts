@@ -97,7 +97,9 @@ export function useSpeechInput({ onFinished, onInterrupted }: SpeechHandlers) {
     onFinished(finalTranscript ?? '');
   }
 
-  const handleAppState = useEffectEvent((state: string) => (state === 'active' ? refreshAvailability() : interruptRecording(recordingRef.current)));
+  const handleAppState = useEffectEvent((state: string) =>
+    state === 'active' ? refreshAvailability() : interruptRecording(recordingRef.current),
+  );
 
   useEffect(() => {
     handleAppState('active');

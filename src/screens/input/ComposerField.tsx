@@ -34,14 +34,26 @@ export function ComposerField({ text, onChangeText, onSubmit, isBusy, idleButton
           multiline
           submitBehavior="submit"
           enterKeyHint="send"
-          style={[TEXT_STYLES.field, { maxHeight: 120, paddingHorizontal: 18, paddingTop: 12, paddingBottom: 12, color: colors.textPrimary }]}
+          style={[
+            TEXT_STYLES.field,
+            { maxHeight: 120, paddingHorizontal: 18, paddingTop: 12, paddingBottom: 12, color: colors.textPrimary },
+          ]}
         />
       </View>
       {text === '' ? (
         idleButton
       ) : (
-        <Tappable label="Add to list" onPress={onSubmit} aria-busy={isBusy} className="h-12 w-12 items-center justify-center rounded-full bg-primary">
-          {isBusy ? <ActivityIndicator color={colors.onPrimary} aria-label="Reading" /> : <Icon icon={ArrowUp} color="onPrimary" size={22} />}
+        <Tappable
+          label="Add to list"
+          onPress={onSubmit}
+          aria-busy={isBusy}
+          className="h-12 w-12 items-center justify-center rounded-full bg-primary"
+        >
+          {isBusy ? (
+            <ActivityIndicator color={colors.onPrimary} aria-label="Reading" />
+          ) : (
+            <Icon icon={ArrowUp} color="onPrimary" size={22} />
+          )}
         </Tappable>
       )}
     </View>

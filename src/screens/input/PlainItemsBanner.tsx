@@ -18,12 +18,16 @@ export function PlainItemsBanner({ listId }: { listId: string }) {
   const { hasConsent } = useAiConsent();
   const isOffline = useIsOffline();
   const { parse, isParsing } = useParseText();
-  const plainRows = useSyncState(useShallow(state => selectors.selectList(state, listId)?.rows.filter(row => row.isPlain && !row.checked) ?? []));
+  const plainRows = useSyncState(
+    useShallow(state => selectors.selectList(state, listId)?.rows.filter(row => row.isPlain && !row.checked) ?? []),
+  );
   if (!hasConsent || isOffline || plainRows.length === 0) return null;
 
   function reviewPlainRows() {
     if (isParsing) return;
-    const text = plainRows.map(({ name, amounts, note }) => formatItemLabel(name, amounts) + (note ? ` (${note})` : '')).join('\n');
+    const text = plainRows
+      .map(({ name, amounts, note }) => formatItemLabel(name, amounts) + (note ? ` (${note})` : ''))
+      .join('\n');
     const replacedItemIds = plainRows.flatMap(row => row.itemIds);
     parse(text).then(
       result => navigation.navigate('ParseReview', { listId, text, result, replacedItemIds }),

@@ -10,5 +10,9 @@ export function SlowParseBanner({ onSkip }: { onSkip: () => void }) {
     const timer = setTimeout(() => setIsSlow(true), SLOW_PARSE_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isSlow && <Banner tone="neutral" message="This is taking a while." action={{ label: 'Add as typed', onPress: onSkip }} />;
+  return (
+    isSlow && (
+      <Banner tone="neutral" message="This is taking a while." action={{ label: 'Add as typed', onPress: onSkip }} />
+    )
+  );
 }

@@ -17,11 +17,20 @@ export function SuggestionChips({ text, onSelect }: SuggestionChipsProps) {
   const foods = useFoodIndex()?.foods;
   const hasText = text !== '';
   // Built at the first keystroke, so that opening a list does not pay for it.
-  const candidates = useMemo(() => (hasText ? createSuggestionCandidates(pastItems, foods ?? []) : []), [hasText, pastItems, foods]);
+  const candidates = useMemo(
+    () => (hasText ? createSuggestionCandidates(pastItems, foods ?? []) : []),
+    [hasText, pastItems, foods],
+  );
   const suggestions = findSuggestions(candidates, text);
   if (suggestions.length === 0) return null;
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} className="-mx-4 grow-0" contentContainerClassName="gap-2 px-4">
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
       {suggestions.map(suggestion => (
         <Chip
           key={suggestion.name}

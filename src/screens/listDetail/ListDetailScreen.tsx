@@ -15,6 +15,7 @@ import { useAisleOrder } from '../../hooks/stores/useAisleOrder';
 import type { ScreenProps } from '../../navigation/types';
 import type { ListRow, ListView } from '../../sync/types';
 import { describePendingRows, describeProgress } from '../../utils/listProgress';
+import { ItemComposer } from '../input/ItemComposer';
 import { ItemRow } from './ItemRow';
 import { ListFooter } from './ListFooter';
 import { ListMenu } from './ListMenu';
@@ -65,10 +66,14 @@ function ListDetail({ list }: { list: ListView }) {
         }
         footer={<ListFooter list={list} />}
       />
-      <ScreenFooter>
-        {isReadOnly && <ReadOnlyBanner />}
-        <CheckPackNote />
-      </ScreenFooter>
+      {isReadOnly ? (
+        <ScreenFooter>
+          <ReadOnlyBanner />
+          <CheckPackNote />
+        </ScreenFooter>
+      ) : (
+        <ItemComposer listId={listId} />
+      )}
     </Screen>
   );
 }

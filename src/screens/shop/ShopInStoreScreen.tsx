@@ -21,6 +21,7 @@ import type { ScreenProps } from '../../navigation/types';
 import type { ListView } from '../../sync/types';
 import { formatBranchName } from '../../utils/branches';
 import { countRemainingRows, describePendingRows } from '../../utils/listProgress';
+import { ItemComposer } from '../input/ItemComposer';
 import { AisleOrderSheet } from './AisleOrderSheet';
 import { ShopProgress } from './ShopProgress';
 import { ShopRow } from './ShopRow';
@@ -87,7 +88,10 @@ function ShopInStore({ list }: { list: ListView }) {
       <ScreenFooter>
         <CheckPackNote />
         {isAdding && !isReadOnly ? (
-          <Button label="Done adding" variant="link" isCompact onPress={() => setIsAdding(false)} />
+          <>
+            <ItemComposer listId={listId} isInline />
+            <Button label="Done adding" variant="link" isCompact onPress={() => setIsAdding(false)} />
+          </>
         ) : (
           <View className="flex-row gap-2">
             {!isReadOnly && (

@@ -24,8 +24,22 @@ export function ConflictCard({ ingredient: { name, illustration, aisle, conflict
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button label="Keep anyway" accessibleName={`Keep anyway: ${name}`} variant="secondary" isCompact onPress={() => onAnswer(true)} className="grow" />
-        <Button label="Leave it out" accessibleName={`Leave it out: ${name}`} variant="inverse" isCompact onPress={() => onAnswer(false)} className="grow" />
+        <Button
+          label="Keep anyway"
+          accessibleName={`Keep anyway: ${name}`}
+          variant="secondary"
+          isCompact
+          onPress={() => onAnswer(true)}
+          className="grow"
+        />
+        <Button
+          label="Leave it out"
+          accessibleName={`Leave it out: ${name}`}
+          variant="inverse"
+          isCompact
+          onPress={() => onAnswer(false)}
+          className="grow"
+        />
       </View>
     </View>
   );

@@ -12,7 +12,14 @@ import { getErrorMessage } from '../../../services/apiErrors';
 import type { MealRequestDto } from '../../../services/generated';
 import { MAX_SERVINGS } from '../../../utils/quantities';
 import { capitalize } from '../../../utils/text';
-import { convertDishToItem, removeDish, replaceReviewDish, updateDish, type ReviewDish, type ReviewState } from './reviewState';
+import {
+  convertDishToItem,
+  removeDish,
+  replaceReviewDish,
+  updateDish,
+  type ReviewDish,
+  type ReviewState,
+} from './reviewState';
 
 const SOURCE_LABELS = { recipe: 'Your recipe', library: null, languageModel: 'Suggested by AI' };
 
@@ -62,12 +69,33 @@ export function DishHeader({ reviewDish, proposedNames, onUpdate }: DishHeaderPr
       <View className="-mb-1 -ml-2 flex-row flex-wrap">
         {mealRequest && (
           <>
-            <Button label="Try another" accessibleName={`Try another instead of ${dish.name}`} icon={Shuffle} variant="link" isCompact isLoading={replacement.isPending} onPress={() => requestReplacement(mealRequest)} />
-            <Button label="Remove" accessibleName={`Remove ${dish.name}`} icon={X} variant="link" isCompact onPress={() => onUpdate(state => removeDish(state, key))} />
+            <Button
+              label="Try another"
+              accessibleName={`Try another instead of ${dish.name}`}
+              icon={Shuffle}
+              variant="link"
+              isCompact
+              isLoading={replacement.isPending}
+              onPress={() => requestReplacement(mealRequest)}
+            />
+            <Button
+              label="Remove"
+              accessibleName={`Remove ${dish.name}`}
+              icon={X}
+              variant="link"
+              isCompact
+              onPress={() => onUpdate(state => removeDish(state, key))}
+            />
           </>
         )}
         {dish.alternativeItem && (
-          <Button label="Buy it ready-made instead" icon={Package} variant="link" isCompact onPress={() => onUpdate(state => convertDishToItem(state, reviewDish))} />
+          <Button
+            label="Buy it ready-made instead"
+            icon={Package}
+            variant="link"
+            isCompact
+            onPress={() => onUpdate(state => convertDishToItem(state, reviewDish))}
+          />
         )}
       </View>
     </View>

@@ -27,9 +27,21 @@ export function EditItemSheet({ initialValues, onSave, onClose }: EditItemSheetP
   return (
     <Sheet isVisible title="Edit item" onClose={onClose}>
       <View className="gap-3">
-        <TextField label="Name" value={name} onChangeText={setName} maxLength={MAX_ITEM_TEXT_LENGTH} error={isNameMissing ? 'Enter a name.' : null} />
+        <TextField
+          label="Name"
+          value={name}
+          onChangeText={setName}
+          maxLength={MAX_ITEM_TEXT_LENGTH}
+          error={isNameMissing ? 'Enter a name.' : null}
+        />
         <AmountFields fields={amountFields} onChange={setAmountFields} />
-        <TextField label="Note" value={note} onChangeText={setNote} maxLength={MAX_NOTE_LENGTH} placeholder="Ripe ones, any brand…" />
+        <TextField
+          label="Note"
+          value={note}
+          onChangeText={setNote}
+          maxLength={MAX_NOTE_LENGTH}
+          placeholder="Ripe ones, any brand…"
+        />
         <Button label="Save" onPress={saveItem} isDisabled={isNameMissing || !amount} />
       </View>
     </Sheet>

@@ -17,12 +17,22 @@ interface RecipeReviewProps extends RecipeReviewParams {
 
 function RecipeReview({ listId, onCompleted, ...params }: RecipeReviewProps) {
   const { data: dish, error, refetch } = useRecipeAsDish(params);
-  if (dish) return <Review listId={listId} result={{ items: [], dishes: [dish], unplannedMealCount: 0 }} onCompleted={onCompleted} />;
-  return <ScreenScrollView>{error ? <ErrorState title="Couldn’t check the ingredients" error={error} onRetry={refetch} /> : <SkeletonRows />}</ScreenScrollView>;
+  if (dish)
+    return (
+      <Review listId={listId} result={{ items: [], dishes: [dish], unplannedMealCount: 0 }} onCompleted={onCompleted} />
+    );
+  return (
+    <ScreenScrollView>
+      {error ? <ErrorState title="Couldn’t check the ingredients" error={error} onRetry={refetch} /> : <SkeletonRows />}
+    </ScreenScrollView>
+  );
 }
 
 function quoteText(text: string): string {
-  return `“${text.trim().slice(0, MAX_QUOTE_LENGTH).replace(/\s*\n\s*/g, ', ')}”`;
+  return `“${text
+    .trim()
+    .slice(0, MAX_QUOTE_LENGTH)
+    .replace(/\s*\n\s*/g, ', ')}”`;
 }
 
 export function ParseReviewScreen({ navigation, route: { params } }: ScreenProps<'ParseReview'>) {

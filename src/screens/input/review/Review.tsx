@@ -47,7 +47,13 @@ export function Review({ listId, result, replacedItemIds = [], onCompleted }: Re
 
   if (state.items.length === 0 && state.dishes.length === 0) {
     return (
-      <EmptyState illustration="basket" title="Nothing to add" message={result.unplannedMealCount > 0 ? `${unplannedMessage} Try naming a dish.` : 'Go back and say what you need.'}>
+      <EmptyState
+        illustration="basket"
+        title="Nothing to add"
+        message={
+          result.unplannedMealCount > 0 ? `${unplannedMessage} Try naming a dish.` : 'Go back and say what you need.'
+        }
+      >
         <Button label="Go back" onPress={navigation.goBack} />
       </EmptyState>
     );
@@ -65,7 +71,11 @@ export function Review({ listId, result, replacedItemIds = [], onCompleted }: Re
       />
       <ScreenFooter>
         <CheckPackNote />
-        <Button label={selectedCount === 0 ? 'Add items' : `Add ${pluralize('item', selectedCount, true)}`} isDisabled={selectedCount === 0} onPress={() => completeReview(state)} />
+        <Button
+          label={selectedCount === 0 ? 'Add items' : `Add ${pluralize('item', selectedCount, true)}`}
+          isDisabled={selectedCount === 0}
+          onPress={() => completeReview(state)}
+        />
       </ScreenFooter>
     </>
   );

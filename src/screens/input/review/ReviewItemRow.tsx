@@ -28,7 +28,9 @@ interface ReviewItemRowProps {
 function describePreview({ existingRow, match }: ItemPreviewDto, hasAmount: boolean): string | null {
   if (existingRow) {
     const { quantity, unit } = existingRow;
-    return hasAmount && quantity !== null ? `Joins the ${formatAmount({ quantity, unit })} on your list` : 'Already on your list';
+    return hasAmount && quantity !== null
+      ? `Joins the ${formatAmount({ quantity, unit })} on your list`
+      : 'Already on your list';
   }
   if (match?.status === 'notFound') return 'Not found at this store';
   return match?.product ? formatPurchase(match.product) : null;
@@ -44,7 +46,11 @@ export function ReviewItemRow({ item, ingredient, preview, onSelect, onEdit, onC
     <>
       <View className="min-h-16 flex-row pl-1.5">
         <Checkbox label={`Add ${name}`} isChecked={isSelected} onChange={onSelect} />
-        <Tappable label={`Edit ${name} ${amountText}`.trim()} onPress={onEdit} className="flex-1 flex-row items-center gap-3 py-2.5 pr-4">
+        <Tappable
+          label={`Edit ${name} ${amountText}`.trim()}
+          onPress={onEdit}
+          className="flex-1 flex-row items-center gap-3 py-2.5 pr-4"
+        >
           <ProductThumbnail product={product} illustration={illustration} aisle={aisle} />
           <View className="flex-1">
             <AppText variant="item" color={isSelected ? 'textPrimary' : 'textSecondary'}>
@@ -65,7 +71,14 @@ export function ReviewItemRow({ item, ingredient, preview, onSelect, onEdit, onC
         </Tappable>
       </View>
       {item.alternativeDish && (
-        <Button label="Make it from scratch instead" icon={ChefHat} variant="link" isCompact onPress={onConvertToDish} className="-mt-2 ml-8 self-start" />
+        <Button
+          label="Make it from scratch instead"
+          icon={ChefHat}
+          variant="link"
+          isCompact
+          onPress={onConvertToDish}
+          className="-mt-2 ml-8 self-start"
+        />
       )}
     </>
   );

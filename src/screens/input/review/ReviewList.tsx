@@ -13,7 +13,15 @@ import { NoteRow } from './NoteRow';
 import { getReviewEntries, type ReviewEntry } from './reviewEntries';
 import { ReviewItemRow } from './ReviewItemRow';
 import { getProposedItems } from './reviewItems';
-import { convertItemToDish, editItem, getScaledIngredient, updateDish, updateItem, type ReviewItem, type ReviewState } from './reviewState';
+import {
+  convertItemToDish,
+  editItem,
+  getScaledIngredient,
+  updateDish,
+  updateItem,
+  type ReviewItem,
+  type ReviewState,
+} from './reviewState';
 
 interface ReviewListProps {
   listId: string;
@@ -31,7 +39,9 @@ export function ReviewList({ listId, state, onUpdate, onAnswerConflict, replaced
 
   function getPreview({ key }: ReviewItem) {
     const preview = previewByKey?.[key];
-    return preview?.existingRow && replacedItemIds.includes(preview.existingRow.rowId) ? { ...preview, existingRow: null } : preview;
+    return preview?.existingRow && replacedItemIds.includes(preview.existingRow.rowId)
+      ? { ...preview, existingRow: null }
+      : preview;
   }
 
   function selectItem({ key, ingredient }: ReviewItem, isSelected: boolean) {
@@ -42,20 +52,42 @@ export function ReviewList({ listId, state, onUpdate, onAnswerConflict, replaced
   function renderContent(entry: ReviewEntry) {
     switch (entry.type) {
       case 'conflict':
-        return <ConflictCard ingredient={entry.item.ingredient} onAnswer={isKept => onAnswerConflict(entry.item, isKept)} />;
+        return (
+          <ConflictCard ingredient={entry.item.ingredient} onAnswer={isKept => onAnswerConflict(entry.item, isKept)} />
+        );
       case 'dishHeader':
-        return <DishHeader key={entry.key} reviewDish={entry.reviewDish} proposedNames={state.proposedNames} onUpdate={onUpdate} />;
+        return (
+          <DishHeader
+            key={entry.key}
+            reviewDish={entry.reviewDish}
+            proposedNames={state.proposedNames}
+            onUpdate={onUpdate}
+          />
+        );
       case 'sectionTitle':
         return <SectionTitle title={entry.title} />;
       case 'staples': {
         const onPress = () => onUpdate(current => updateDish(current, entry.dishKey, { areStaplesShown: true }));
         const names = entry.names.join(', ');
-        return <NoteRow text={`You probably have: ${names}`} color="textSecondary" action={{ label: 'Review', accessibleName: `Review ${names}`, onPress }} />;
+        return (
+          <NoteRow
+            text={`You probably have: ${names}`}
+            color="textSecondary"
+            action={{ label: 'Review', accessibleName: `Review ${names}`, onPress }}
+          />
+        );
       }
       case 'omitted': {
         const { name, conflicts } = entry.item.ingredient;
-        const onPress = () => onUpdate(current => updateItem(current, entry.key, { isOmitted: false, selection: 'selected' }));
-        return <NoteRow text={`Left out ${name}. ${describeConflicts(conflicts)}`} color="danger" action={{ label: 'Keep anyway', accessibleName: `Keep anyway: ${name}`, onPress }} />;
+        const onPress = () =>
+          onUpdate(current => updateItem(current, entry.key, { isOmitted: false, selection: 'selected' }));
+        return (
+          <NoteRow
+            text={`Left out ${name}. ${describeConflicts(conflicts)}`}
+            color="danger"
+            action={{ label: 'Keep anyway', accessibleName: `Keep anyway: ${name}`, onPress }}
+          />
+        );
       }
       case 'item':
         return (

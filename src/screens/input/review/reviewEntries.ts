@@ -23,14 +23,21 @@ function getDishEntries(reviewDish: ReviewDish, items: ReviewItem[]): ReviewEntr
   const staples = items.filter(item => item.ingredient.isStaple && !item.isOmitted);
   const rows = items.filter(item => !staples.includes(item)).map(toItemRow);
   if (areStaplesShown) rows.push(...staples.map(toItemRow));
-  else if (staples.length > 0) rows.push({ type: 'staples', key: `${key}/staples`, dishKey: key, names: staples.map(item => item.ingredient.name) });
+  else if (staples.length > 0)
+    rows.push({
+      type: 'staples',
+      key: `${key}/staples`,
+      dishKey: key,
+      names: staples.map(item => item.ingredient.name),
+    });
   return [{ type: 'dishHeader', key, reviewDish }, ...toCardEntries(rows)];
 }
 
 /** Flattens the review for the list: unanswered conflicts, then each dish, then the single items. */
 export function getReviewEntries({ items, dishes }: ReviewState): ReviewEntry[] {
   const undecidedItems = items.filter(item => item.selection === 'undecided');
-  const getItemsOfDish = (dishKey: string | null) => items.filter(item => item.dishKey === dishKey && item.selection !== 'undecided');
+  const getItemsOfDish = (dishKey: string | null) =>
+    items.filter(item => item.dishKey === dishKey && item.selection !== 'undecided');
   const singleItems = getItemsOfDish(null);
   const title = dishes.length > 0 || undecidedItems.length > 0 ? 'Other items' : 'Items';
   return [

@@ -6,7 +6,12 @@ import { getDishName, getScaledIngredient, type ReviewItem, type ReviewState } f
 function toListItem(state: ReviewState, item: ReviewItem): NewItem {
   const { estimate, ...fields } = toNewItem(getScaledIngredient(state, item));
   const acceptedConflicts = item.selection === 'selected' ? item.ingredient.conflicts.map(({ value }) => value) : [];
-  return { ...fields, acceptedConflicts, dishName: getDishName(state, item), estimate: item.isRenamed ? undefined : estimate };
+  return {
+    ...fields,
+    acceptedConflicts,
+    dishName: getDishName(state, item),
+    estimate: item.isRenamed ? undefined : estimate,
+  };
 }
 
 /** Returns what confirming the review adds. An undecided item is included, and waits under "Needs your OK". */

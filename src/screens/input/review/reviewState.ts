@@ -1,4 +1,9 @@
-import type { OmittedIngredientDto, ParsedDishDto, ParsedIngredientDto, ParseResultDto } from '../../../services/generated';
+import type {
+  OmittedIngredientDto,
+  ParsedDishDto,
+  ParsedIngredientDto,
+  ParseResultDto,
+} from '../../../services/generated';
 import { scaleQuantity } from '../../../utils/quantities';
 
 /** An `undecided` item has a conflict that the person has not answered. It is added as a pending item. */
@@ -39,7 +44,17 @@ export type ItemEdit = Pick<ParsedIngredientDto, 'name' | 'quantity' | 'unit' | 
 function createItem(key: string, ingredient: ParsedIngredientDto, overrides: Partial<ReviewItem> = {}): ReviewItem {
   const unconflictedSelection = ingredient.isStaple ? 'deselected' : 'selected';
   const selection = ingredient.conflicts.length > 0 ? 'undecided' : unconflictedSelection;
-  return { key, ingredient, selection, dishKey: null, alternativeDish: null, isOmitted: false, substitutedName: null, isRenamed: false, ...overrides };
+  return {
+    key,
+    ingredient,
+    selection,
+    dishKey: null,
+    alternativeDish: null,
+    isOmitted: false,
+    substitutedName: null,
+    isRenamed: false,
+    ...overrides,
+  };
 }
 
 function createOmittedItems(key: string, dishKey: string, omitted: OmittedIngredientDto): ReviewItem[] {
@@ -51,7 +66,9 @@ function createOmittedItems(key: string, dishKey: string, omitted: OmittedIngred
 function createDishItems({ key: dishKey, dish }: ReviewDish): ReviewItem[] {
   return [
     ...dish.items.map((ingredient, index) => createItem(`${dishKey}/${index}`, ingredient, { dishKey })),
-    ...dish.omittedItems.flatMap((omitted, index) => createOmittedItems(`${dishKey}/omitted-${index}`, dishKey, omitted)),
+    ...dish.omittedItems.flatMap((omitted, index) =>
+      createOmittedItems(`${dishKey}/omitted-${index}`, dishKey, omitted),
+    ),
   ];
 }
 
@@ -61,8 +78,14 @@ function createDish(key: string, dish: ParsedDishDto): ReviewDish {
 
 export function createReviewState(result: Pick<ParseResultDto, 'items' | 'dishes'>): ReviewState {
   const dishes = result.dishes.map((dish, index) => createDish(`dish-${index}`, dish));
-  const singleItems = result.items.map((item, index) => createItem(`item-${index}`, item, { alternativeDish: item.alternativeDish }));
-  return { dishes, items: [...dishes.flatMap(createDishItems), ...singleItems], proposedNames: result.dishes.map(({ name }) => name) };
+  const singleItems = result.items.map((item, index) =>
+    createItem(`item-${index}`, item, { alternativeDish: item.alternativeDish }),
+  );
+  return {
+    dishes,
+    items: [...dishes.flatMap(createDishItems), ...singleItems],
+    proposedNames: result.dishes.map(({ name }) => name),
+  };
 }
 
 export function updateItem(state: ReviewState, key: string, changes: Partial<ReviewItem>): ReviewState {
@@ -81,7 +104,10 @@ function findDish(state: ReviewState, item: ReviewItem): ReviewDish | undefined 
 export function getScaledIngredient(state: ReviewState, item: ReviewItem): ParsedIngredientDto {
   const reviewDish = findDish(state, item);
   if (!reviewDish) return item.ingredient;
-  return { ...item.ingredient, quantity: scaleQuantity(item.ingredient.quantity, reviewDish.dish.servings, reviewDish.servings) };
+  return {
+    ...item.ingredient,
+    quantity: scaleQuantity(item.ingredient.quantity, reviewDish.dish.servings, reviewDish.servings),
+  };
 }
 
 export function getDishName(state: ReviewState, item: ReviewItem): string | null {
@@ -92,7 +118,11 @@ export function getDishName(state: ReviewState, item: ReviewItem): string | null
 export function editItem(state: ReviewState, item: ReviewItem, edit: ItemEdit): ReviewState {
   const reviewDish = findDish(state, item);
   const servingsRatio = reviewDish ? reviewDish.dish.servings / reviewDish.servings : 1;
-  const ingredient = { ...item.ingredient, ...edit, quantity: edit.quantity === null ? null : edit.quantity * servingsRatio };
+  const ingredient = {
+    ...item.ingredient,
+    ...edit,
+    quantity: edit.quantity === null ? null : edit.quantity * servingsRatio,
+  };
   if (edit.name === item.ingredient.name) return updateItem(state, item.key, { ingredient, selection: 'selected' });
   return updateItem(state, item.key, {
     ingredient: { ...ingredient, conflicts: [], illustration: null },
@@ -103,7 +133,11 @@ export function editItem(state: ReviewState, item: ReviewItem, edit: ItemEdit): 
 }
 
 export function removeDish(state: ReviewState, key: string): ReviewState {
-  return { ...state, dishes: state.dishes.filter(dish => dish.key !== key), items: state.items.filter(item => item.dishKey !== key) };
+  return {
+    ...state,
+    dishes: state.dishes.filter(dish => dish.key !== key),
+    items: state.items.filter(item => item.dishKey !== key),
+  };
 }
 
 export function replaceReviewDish(state: ReviewState, key: string, dish: ParsedDishDto): ReviewState {
@@ -119,11 +153,18 @@ export function replaceReviewDish(state: ReviewState, key: string, dish: ParsedD
 export function convertItemToDish(state: ReviewState, { key, ingredient, alternativeDish }: ReviewItem): ReviewState {
   if (!alternativeDish) return state;
   const reviewDish = createDish(key, { ...alternativeDish, alternativeItem: ingredient });
-  return { ...state, dishes: [...state.dishes, reviewDish], items: [...state.items.filter(item => item.key !== key), ...createDishItems(reviewDish)] };
+  return {
+    ...state,
+    dishes: [...state.dishes, reviewDish],
+    items: [...state.items.filter(item => item.key !== key), ...createDishItems(reviewDish)],
+  };
 }
 
 export function convertDishToItem(state: ReviewState, { key, dish }: ReviewDish): ReviewState {
   if (!dish.alternativeItem) return state;
   const remainingState = removeDish(state, key);
-  return { ...remainingState, items: [...remainingState.items, createItem(key, dish.alternativeItem, { alternativeDish: dish })] };
+  return {
+    ...remainingState,
+    items: [...remainingState.items, createItem(key, dish.alternativeItem, { alternativeDish: dish })],
+  };
 }

@@ -20,13 +20,22 @@ export function HoldControls({ isFinishing }: { isFinishing: boolean }) {
       </View>
       <View className="-mr-3 h-20 w-20 items-center justify-center rounded-full bg-primaryMuted">
         {!isFinishing && (
-          <View accessible role="img" aria-label="Slide up to lock" className="absolute bottom-[92px] items-center gap-2 rounded-full bg-surfaceMuted px-3 py-3.5">
+          <View
+            accessible
+            role="img"
+            aria-label="Slide up to lock"
+            className="absolute bottom-[92px] items-center gap-2 rounded-full bg-surfaceMuted px-3 py-3.5"
+          >
             <Icon icon={Lock} color="textSecondary" size={18} />
             <Icon icon={ChevronUp} color="textSecondary" size={16} />
           </View>
         )}
         <View className="h-16 w-16 items-center justify-center rounded-full bg-primary">
-          {isFinishing ? <ActivityIndicator color={colors.onPrimary} aria-label="Finishing" /> : <Icon icon={Mic} color="onPrimary" size={26} />}
+          {isFinishing ? (
+            <ActivityIndicator color={colors.onPrimary} aria-label="Finishing" />
+          ) : (
+            <Icon icon={Mic} color="onPrimary" size={26} />
+          )}
         </View>
       </View>
     </>

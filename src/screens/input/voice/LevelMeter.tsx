@@ -9,7 +9,9 @@ const MAX_BAR_HEIGHT = 36;
 function LevelBar({ levels, index }: { levels: SharedValue<number[]>; index: number }) {
   const colors = useThemeColors();
   const heightStyle = useAnimatedStyle(() => ({
-    height: withTiming(MIN_BAR_HEIGHT + (levels.get()[index] ?? 0) * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT), { duration: 80 }),
+    height: withTiming(MIN_BAR_HEIGHT + (levels.get()[index] ?? 0) * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT), {
+      duration: 80,
+    }),
   }));
   return <Animated.View style={[{ width: 4, borderRadius: 2, backgroundColor: colors.primary }, heightStyle]} />;
 }

@@ -28,7 +28,10 @@ function ElapsedTime() {
 
 function Transcript({ transcript }: { transcript: string }) {
   const words = capitalize(transcript).split(' ');
-  const settledText = words.slice(-MAX_VISIBLE_WORD_COUNT, -PROVISIONAL_WORD_COUNT).map(word => `${word} `).join('');
+  const settledText = words
+    .slice(-MAX_VISIBLE_WORD_COUNT, -PROVISIONAL_WORD_COUNT)
+    .map(word => `${word} `)
+    .join('');
   return (
     <AppText variant="title" maxFontSizeMultiplier={1.3} className="min-h-[90px] pr-12">
       {words.length > MAX_VISIBLE_WORD_COUNT ? `… ${settledText}` : settledText}
@@ -45,7 +48,13 @@ export function ListeningPanel({ speech }: { speech: SpeechInput }) {
   const insets = useSafeAreaInsets();
   useHardwareBack(true, speech.interruptListening);
   return (
-    <View role="dialog" aria-modal aria-label="Listening" className="absolute inset-0 justify-end bg-scrim" style={{ top: -insets.top }}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label="Listening"
+      className="absolute inset-0 justify-end bg-scrim"
+      style={{ top: -insets.top }}
+    >
       <View className="gap-3 rounded-t-sheet bg-background px-5 pt-6" style={{ paddingBottom: insets.bottom + 12 }}>
         <View className="flex-row items-center gap-2">
           <Icon icon={ShieldCheck} color="primary" size={16} />

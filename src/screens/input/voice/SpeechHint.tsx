@@ -17,6 +17,9 @@ export function SpeechHint({ availability }: { availability: SpeechAvailability 
   const { links } = usePlatform();
   const message = HINTS[availability];
   if (!message) return null;
-  const action = availability === 'permissionDenied' ? { label: 'Settings', onPress: () => void links.openAppSettings() } : undefined;
+  const action =
+    availability === 'permissionDenied'
+      ? { label: 'Settings', onPress: () => void links.openAppSettings() }
+      : undefined;
   return <Banner tone="neutral" icon={MicOff} message={message} action={action} />;
 }
