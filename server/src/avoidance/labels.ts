@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { ALLERGENS } from '../foods/food.types';
 import type { Allergen } from '../foods/food.types';
 import { tokenizeWords } from '../foods/text';
@@ -15,11 +16,12 @@ export interface LabelFacts {
 
 /** Splits at the end of a sentence, and before each phrase that starts a new statement within one. */
 const STATEMENT_BOUNDARY =
-  /[.;\n]|(?=\b(?:may|but|made|produced|packed|does not|doesn['’]t|not suitable|free (?:from|of))\b)|(?<!\b(?:may|not|doesn['’]t|also) )(?=\bcontains?\b)|(?<!\bnot )(?=\bsuitable for\b)/i;
+  /[.;\n]|(?=\b(?:may|but|made|produced|packed|does not|doesn['’]t|not suitable)\b)|(?<!\b(?:not|be|guaranteed) )(?=\bfree (?:from|of)\b)|(?<!\b(?:may|not|doesn['’]t|also) )(?=\bcontains?\b)|(?<!\bnot )(?=\bsuitable for\b)/i;
 
 const ABSENCE_STATEMENT = /^\s*(free (from|of)|(does not|doesn['’]t) contain|contains no|made without|suitable for)\b/i;
 const TRACE_STATEMENT = /\b(may|traces?|factory|facility|equipment|premises)\b/i;
-const UNSUITABLE_STATEMENT = /^\s*not suitable\b/i;
+const UNSUITABLE_STATEMENT = /^\s*not suitable\b|\b(not|cannot|can['’]t)\b.*\bfree\b/i;
+const FREE_LIST = /(\band\b|&).*\bfree\W*$/i;
 const NEGATED_LIST = /^\s*(no|without)\s/i;
 
 const NO_CONTENTS = mergeContents([]);
@@ -36,7 +38,7 @@ function isAbsenceStatement(statement: string): boolean {
   if (ABSENCE_STATEMENT.test(statement)) return true;
   const secondWord = tokenizeWords(statement)[1] ?? '';
   const isNegatedList = NEGATED_LIST.test(statement) && (PROPERTIES_BY_TERM.has(secondWord) || secondWord === 'tree');
-  const isFreeList = /\bfree\W*$/i.test(statement) && !/\b(contains?|traces?)\b/i.test(statement);
+  const isFreeList = FREE_LIST.test(statement) && !/\b(contains?|traces?)\b/i.test(statement);
   return isNegatedList || isFreeList;
 }
 
@@ -63,8 +65,14 @@ function readStatement(statement: string): LabelFacts {
   return { contents: { ...contents, properties: new Set(properties) }, claims };
 }
 
+/** Catalogues repeat a small number of labels. */
+const factsByLabel = new LRUCache<string, LabelFacts[]>({
+  max: 10_000,
+  memoMethod: label => label.split(STATEMENT_BOUNDARY).map(readStatement),
+});
+
 export function readLabels(labels: readonly string[]): LabelFacts {
-  const facts = labels.flatMap(label => label.split(STATEMENT_BOUNDARY)).map(readStatement);
+  const facts = labels.flatMap(label => factsByLabel.memo(label));
   return { contents: mergeContents(facts.map(fact => fact.contents)), claims: facts.flatMap(fact => fact.claims) };
 }
 

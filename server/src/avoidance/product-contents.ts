@@ -1,7 +1,8 @@
+import { LRUCache } from 'lru-cache';
 import { findFoodById, findFoodMentions } from '../foods/lexicon';
-import { tokenizeWords } from '../foods/text';
 import type { Contents } from './avoidance.types';
 import { findClaims } from './claims';
+import type { ClaimedText } from './claims';
 import { readLabels } from './labels';
 import { getNameContents, mergeContents } from './text-contents';
 
@@ -13,23 +14,22 @@ export interface ProductDescription {
   foodId: string | null;
 }
 
-/** Returns the words of `brand` that the lexicon lists as a brand. Others say nothing: Dairy Farmers sells juice. */
-function getKnownBrandWords(brand: string): string[] {
-  const words = tokenizeWords(brand);
-  return findFoodMentions(words).flatMap(({ isBrand, start, end }) =>
-    isBrand ? [...words.slice(start, end), ''] : [],
-  );
+/** Keeps the claims of `brand` and the words that the lexicon lists as a brand. Dairy Farmers also sells juice. */
+function readBrand(brand: string): ClaimedText {
+  const { words, claims } = findClaims(brand);
+  const brandMentions = findFoodMentions(words).filter(({ isBrand }) => isBrand);
+  return { words: brandMentions.flatMap(({ start, end }) => [...words.slice(start, end), '']), claims };
 }
 
-export function getProductContents({ name, brand, labels, foodId }: ProductDescription): Contents {
-  const labelFacts = readLabels(labels);
-  const { words, claims } = findClaims(name);
+const brandCache = new LRUCache<string, ClaimedText>({ max: 10_000, memoMethod: readBrand });
+
+export function getProductContents(product: ProductDescription): Contents {
+  const labels = readLabels(product.labels);
+  const brand = brandCache.memo(product.brand ?? '');
+  const name = findClaims(product.name);
   const nameContents = getNameContents(
-    {
-      words: [...getKnownBrandWords(brand ?? ''), ...words],
-      claims: [...claims, ...findClaims(brand ?? '').claims, ...labelFacts.claims],
-    },
-    findFoodById(foodId),
+    { words: [...brand.words, ...name.words], claims: [...brand.claims, ...name.claims, ...labels.claims] },
+    findFoodById(product.foodId),
   );
-  return { ...mergeContents([nameContents, labelFacts.contents]), isEdible: nameContents.isEdible };
+  return { ...mergeContents([nameContents, labels.contents]), isEdible: nameContents.isEdible };
 }

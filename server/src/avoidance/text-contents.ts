@@ -20,6 +20,12 @@ function isConsumable(food: Food): boolean {
   return isEdible(food) || isKindOf(food.id, 'vitamins');
 }
 
+/** A texture is a food unless the name also holds a non-food: "Nivea soft cream". */
+function namesConsumable(headFood: Food | undefined, mentions: readonly FoodMention[]): boolean {
+  if (!headFood) return true;
+  return TEXTURE_FOOD_IDS.has(headFood.id) ? mentions.every(({ food }) => isConsumable(food)) : isConsumable(headFood);
+}
+
 export function mergeContents(parts: readonly Contents[]): Contents {
   return {
     properties: new Set(parts.flatMap(part => [...part.properties])),
@@ -36,7 +42,7 @@ function listUnmentionedWords(words: readonly string[], mentions: readonly FoodM
 }
 
 function getStemProperties(word: string): FoodProperty[] {
-  return word ? PROPERTIES_BY_STEM.flatMap(([stem, properties]) => (stem.test(word) ? properties : [])) : [];
+  return PROPERTIES_BY_STEM.filter(([stem]) => stem.test(word)).flatMap(([, properties]) => properties);
 }
 
 /** No claim overrides a nut that is named outright, since "nut free muesli, cashews" may be two things. */
@@ -56,9 +62,8 @@ function isIngredientAbsent(ingredientId: string, claims: readonly Claim[]): boo
 
 /** Returns the contents of a name that describes one thing. `classifiedFood` is what it is otherwise known to be. */
 export function getNameContents({ words, claims }: ClaimedText, classifiedFood: Food | null): Contents {
-  const headFood = classifiedFood ?? findHeadMention(words)?.food;
-  const isEdibleName = !headFood || isConsumable(headFood);
   const allMentions = findFoodMentions(words);
+  const isEdibleName = namesConsumable(classifiedFood ?? findHeadMention(words)?.food, allMentions);
   const mentions = allMentions.filter(({ food }) => isEdibleName || !TEXTURE_FOOD_IDS.has(food.id));
   const namedFoods = mentions.map(({ food }) => food);
   const unnamedFoods = classifiedFood && !namedFoods.includes(classifiedFood) ? [classifiedFood] : [];
@@ -68,7 +73,7 @@ export function getNameContents({ words, claims }: ClaimedText, classifiedFood: 
   const impliedProperties = [
     ...mentions.flatMap((mention, index) => getMentionProperties(mention, mentions[index - 1])),
     ...unnamedFoods.flatMap(getFoodProperties),
-    ...listUnmentionedWords(words, allMentions).flatMap(getStemProperties),
+    ...listUnmentionedWords(words, allMentions).filter(Boolean).flatMap(getStemProperties),
   ];
   const ingredientIds = [...new Set(foods.flatMap(food => food.ingredientIds))];
   return {

@@ -130,10 +130,13 @@ export function getMergeKey(text: string): string {
   const words = tokenizeWords(text);
   const head = findHeadMention(words);
   if (!head) return words.join(' ') || text.trim();
+  const food = identifyFood(text) ?? head.food;
+  const kindWords = food === head.food ? [] : tokenizeWords(food.name);
   const otherWords = head.isBrand ? words : words.toSpliced(head.start, head.end - head.start);
   const qualifiers = findAttributeMentions(otherWords).reduceRight(
     (result, { attribute, start, end }) => result.toSpliced(start, end - start, ...attribute.split(' ')),
     otherWords,
   );
-  return [head.food.id, ...qualifiers.filter(word => !MERGE_IGNORED_WORDS.has(word)).sort()].join(' ');
+  const significantWords = qualifiers.filter(word => !MERGE_IGNORED_WORDS.has(word) && !kindWords.includes(word));
+  return [food.id, ...significantWords.sort()].join(' ');
 }

@@ -9,6 +9,9 @@ const NON_FOOD_AISLES = new Set<Aisle>(['household', 'health-beauty', 'pet', 'ot
 /** The words that end the noun phrase of a name: "tuna in olive oil", "eggs for the cake". */
 const PREPOSITIONS = new Set(['with', 'without', 'in', 'for', 'from', 'or', 'no']);
 
+/** Shorter closed forms collide with ordinary words. */
+const MIN_CLOSED_FORM_LENGTH = 7;
+
 type NameEntry = Pick<FoodMention, 'food' | 'isBrand'>;
 
 function buildNameIndex(): Map<string, NameEntry> {
@@ -17,7 +20,9 @@ function buildNameIndex(): Map<string, NameEntry> {
     ...food.brands.map(name => ({ words: tokenizeWords(name), food, isBrand: true })),
   ]);
   // A two-word name is also written as one word ("icecream"). A listed name overrides such a form.
-  const closedForms = entries.filter(({ words }) => words.length === 2 && words.join('').length > 6);
+  const closedForms = entries.filter(
+    ({ words }) => words.length === 2 && words.join('').length >= MIN_CLOSED_FORM_LENGTH,
+  );
   return new Map([
     ...closedForms.map(({ words, food, isBrand }) => [words.join(''), { food, isBrand }] as const),
     ...entries.map(({ words, food, isBrand }) => [words.join(' '), { food, isBrand }] as const),

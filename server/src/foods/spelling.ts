@@ -64,8 +64,8 @@ const candidatesByInitial = buildCandidateIndex(lexiconWords, dictionary);
 
 /** Returns true when `word` is in the English dictionary, the lexicon or `data/known-words.txt`. */
 export function isValidWord(word: string): boolean {
-  const isListed = [word, getCanonicalWord(word)].some(form => dictionary.has(form) || knownWords.has(form));
-  return isListed || findFoodByName(word) !== null;
+  const isInDictionary = dictionary.has(word) || dictionary.has(getCanonicalWord(word));
+  return isInDictionary || knownWords.has(word) || findFoodByName(word) !== null;
 }
 
 /** Returns the lexicon words that `word` can be a misspelling of, most likely first. */
