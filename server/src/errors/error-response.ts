@@ -19,8 +19,8 @@ export function getErrorCode(error: unknown): string {
   return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
 }
 
-function isTransientError(error: Error): boolean {
-  return TRANSIENT_ERROR_CODE.test(getErrorCode(error)) || LOST_CONNECTION_MESSAGE.test(error.message);
+function isTransientError(error: unknown): boolean {
+  return TRANSIENT_ERROR_CODE.test(getErrorCode(error)) || LOST_CONNECTION_MESSAGE.test(String(error));
 }
 
 export function toErrorResponse(error: unknown): ErrorResponse {
@@ -37,7 +37,7 @@ export function toErrorResponse(error: unknown): ErrorResponse {
       message: "That contains a character or a number that can't be saved.",
     };
   }
-  if (error instanceof Error && isTransientError(error)) {
+  if (isTransientError(error)) {
     return {
       statusCode: HttpStatus.SERVICE_UNAVAILABLE,
       code: 'databaseUnavailable',
