@@ -1,0 +1,44 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Link from 'lucide-react-native/icons/link';
+import { useState } from 'react';
+import { RowCard } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { showToast } from '../../components/Toast';
+import { useConfirm } from '../../contexts/ConfirmContext';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useLeaveHousehold } from '../../hooks/household/useHousehold';
+import { getErrorMessage } from '../../services/apiErrors';
+import type { HouseholdDto } from '../../services/generated';
+import { PasteInviteSheet } from './join/PasteInviteSheet';
+
+export function MembershipActions({ household }: { household: HouseholdDto }) {
+  const isMember = useAccount().role === 'member';
+  const confirm = useConfirm();
+  const departure = useLeaveHousehold();
+  const [isPasting, setIsPasting] = useState(false);
+
+  async function confirmLeaving() {
+    const isConfirmed = await confirm({
+      title: `Leave ${household.name}?`,
+      message: 'Shared lists, recipes and household details stay with the household. You keep your private ones.',
+      confirmLabel: 'Leave',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await departure.mutateAsync().then(
+      () => showToast(`You left ${household.name}`),
+      error => showToast(getErrorMessage(error)),
+    );
+  }
+
+  if (!isMember && household.members.length > 1) return null;
+  return (
+    <>
+      <RowCard className="mt-5">
+        <Row icon={Link} title="Join another household" subtitle="Paste an invite link" onPress={() => setIsPasting(true)} />
+        {isMember && <Row icon={DoorOpen} title="Leave household" isDestructive trailing={null} onPress={confirmLeaving} />}
+      </RowCard>
+      <PasteInviteSheet isVisible={isPasting} onClose={() => setIsPasting(false)} />
+    </>
+  );
+}
