@@ -1,8 +1,8 @@
+import supertest from 'supertest';
 import { DevInbox } from '../dev/mail/dev-inbox';
 import { getServerEnvironment, ServerProcess } from './server-process';
 import { createTestDatabase } from './test-database';
 import { waitUntil } from './wait-until';
-import supertest from 'supertest';
 
 const EMAIL = 'robin.private@example.com';
 

@@ -39,13 +39,14 @@ export class ServerProcess {
   ) {}
 
   /** Resolves once `GET /health` succeeds. */
-  static async start(nodeArguments: string[], environment: Environment): Promise<ServerProcess> {
+  static async start(nodeArguments: string[], environment: Environment, onOutput?: (text: string) => void): Promise<ServerProcess> {
     const port = await findFreePort();
     const child = spawn(process.execPath, nodeArguments, {
       cwd: SERVER_DIRECTORY,
       env: { ...environment, PORT: String(port) },
-      stdio: ['ignore', 'ignore', 'inherit'],
+      stdio: ['ignore', onOutput ? 'pipe' : 'ignore', 'inherit'],
     });
+    child.stdout?.on('data', chunk => onOutput?.(String(chunk)));
     const server = new ServerProcess(child, `http://127.0.0.1:${port}`);
     await waitUntil(() => server.isHealthy(), `${server.url}/health`, START_TIMEOUT_MS).catch(async error => {
       await server.kill();

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { FakeBillingStore } from '../../dev/subscriptions/fake-billing-store';
 import { buildPerson, createInviteToken } from '../../test/household-builders';
 import { ListClient } from '../../test/list-client';
 import { BRANCH_IDS, importSmallCatalog } from '../../test/small-catalog';
 import { useTestServer } from '../../test/test-server';
-import { FakeBillingStore } from '../../dev/subscriptions/fake-billing-store';
 import { hashSecret } from '../auth/secrets';
 
 const server = useTestServer(() => ({ services: { billingStores: { google: new FakeBillingStore() } } }));
@@ -34,8 +35,8 @@ async function useEveryFeature(user) {
     const [itemId] = await list.addItems('milk', 'bread');
     await list.editItem(itemId, { selectedProduct: { branchId: 'a-north', productId: 'milk-premium' }, checked: true });
     await list.price();
-    const recipe = { name: 'Toast', servings: 1, ingredients: [{ name: 'bread' }], steps: [], sourceType: 'text', isPrivate };
-    await user.api.post('/recipes').send(recipe).expect(201);
+    const recipe = { name: 'Toast', servings: 1, ingredients: [{ name: 'bread', quantity: null, unit: null, note: null }], steps: [] };
+    await user.api.post('/recipes').send({ ...recipe, id: randomUUID(), sourceType: 'text', isPrivate }).expect(201);
   }
   await user.api.delete((await ListClient.create(user)).path).expect(204);
 }

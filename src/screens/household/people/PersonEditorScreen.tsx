@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
@@ -8,7 +8,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Scre
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useDeletePerson, useSavePerson } from '../../../hooks/household/usePeople';
-import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../../navigation/types';
 import type { PersonDto } from '../../../services/generated';
 import { NameField } from '../NameField';
@@ -23,18 +23,16 @@ export function PersonEditorScreen({ navigation, route }: ScreenProps<'PersonEdi
   const save = useSavePerson(person?.id);
   const deletion = useDeletePerson();
   const details = toPersonDetails(draft);
-  const isFinished = save.isSuccess || deletion.isSuccess;
+  const allowLeaving = useDiscardGuard(JSON.stringify(draft) !== JSON.stringify(createDraft(person)));
 
-  useDiscardConfirmation(!isFinished && JSON.stringify(draft) !== JSON.stringify(createDraft(person)));
-
-  // In an effect, so that the discard confirmation is already off.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+  function closeEditor() {
+    allowLeaving();
+    navigation.goBack();
+  }
 
   function submitDraft() {
     setIsSubmitted(true);
-    if (details.displayLabel) save.mutate(details);
+    if (details.displayLabel) save.mutate(details, { onSuccess: closeEditor });
   }
 
   async function confirmDeletion({ id, displayLabel }: PersonDto) {
@@ -44,7 +42,7 @@ export function PersonEditorScreen({ navigation, route }: ScreenProps<'PersonEdi
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(id);
+    if (isConfirmed) deletion.mutate(id, { onSuccess: closeEditor });
   }
 
   return (
