@@ -1,3 +1,4 @@
+import { FakeBilling } from '../dev/fakes/FakeBilling';
 import { FakeLinks } from '../dev/fakes/FakeLinks';
 import { FakeLocalNotifications } from '../dev/fakes/FakeLocalNotifications';
 import { FakePushGateway } from '../dev/fakes/FakePushGateway';
@@ -8,7 +9,12 @@ import { FakeTranscriber } from './FakeTranscriber';
 import { createInMemorySecureStorage, createInMemoryStorage } from './inMemoryStorage';
 
 export function createFakePlatform(overrides = {}) {
+  const secureStorage = createInMemorySecureStorage();
   return {
+    billing: new FakeBilling(
+      secureStorage,
+      jest.fn(async () => undefined),
+    ),
     clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn() },
     haptics: { playLightImpact: jest.fn() },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
@@ -18,7 +24,7 @@ export function createFakePlatform(overrides = {}) {
     pageDownloader: { downloadPage: jest.fn(async () => ({ outcome: 'failed' })) },
     photoPicker: { pickPhotos: jest.fn(async () => ({ outcome: 'cancelled' })) },
     pushGateway: new FakePushGateway(),
-    secureStorage: createInMemorySecureStorage(),
+    secureStorage,
     shareInbox: new InMemoryShareInbox(),
     shareSheet: { shareText: jest.fn(async () => undefined) },
     shortcutInbox: new InMemoryShortcutInbox(),

@@ -28,7 +28,11 @@ export class FakeBilling implements Billing {
 
   async getOffers(): Promise<PlanOffer[]> {
     this.assertReachable();
-    return PRICES.map(price => ({ ...price, currencyCode: 'USD', isTrialEligible: this.subscriptionStatus === 'none' }));
+    return PRICES.map(price => ({
+      ...price,
+      currencyCode: 'USD',
+      isTrialEligible: this.subscriptionStatus === 'none',
+    }));
   }
 
   async purchase(plan: Plan): Promise<PurchaseResult> {

@@ -2,6 +2,7 @@ import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from '
 import { OpenAPIRouter, type Document } from 'openapi-backend';
 import openApiDocument from '../../server/openapi.json';
 import { AccountRecords, createAccountHandlers } from './accountRoutes';
+import { createHouseholdHandlers, HouseholdRecords } from './householdRoutes';
 import { ListRecords } from './ListRecords';
 import { createListHandlers } from './listRoutes';
 import { RouteError, type RouteHandlers, type RouteRequest } from './routeHandlers';
@@ -15,10 +16,12 @@ const router = new OpenAPIRouter({ definition: openApiDocument as unknown as Doc
  */
 export class InMemoryServer {
   readonly accounts = new AccountRecords();
+  readonly household = new HouseholdRecords();
   readonly lists = new ListRecords();
 
   readonly handlers: RouteHandlers = {
     ...createAccountHandlers(this.accounts),
+    ...createHouseholdHandlers(this.household),
     ...createListHandlers(this.lists, this.accounts),
   };
 

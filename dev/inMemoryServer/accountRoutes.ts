@@ -1,8 +1,23 @@
 import { v4 as createUuid } from 'uuid';
-import type { AccountDto, AiConsentDto, SessionDto, VerifyCodeDto } from '../../src/services/generated';
+import type {
+  AccountDto,
+  AiConsentDto,
+  AiUsageDto,
+  SessionDto,
+  UpdateAccountDto,
+  VerifyCodeDto,
+} from '../../src/services/generated';
 import { RouteError, type RouteHandlers, type RouteRequest } from './routeHandlers';
 
 export const FIXED_SIGN_IN_CODE = '246810';
+const FIXED_AI_USAGE: AiUsageDto = {
+  month: '2030-01',
+  requestCount: 0,
+  tokensIn: 0,
+  tokensOut: 0,
+  previousMonths: [],
+  hasLanguageModel: false,
+};
 
 export class AccountRecords {
   readonly accountByToken = new Map<string, AccountDto>();
@@ -36,6 +51,9 @@ export function createAccountHandlers(records: AccountRecords): RouteHandlers {
     },
     signOut: () => undefined,
     getAccount: ({ account }) => account,
+    updateAccount: ({ account, body }: RouteRequest<UpdateAccountDto>) => Object.assign(account, body),
+    deleteAccount: () => undefined,
+    getAiUsage: () => FIXED_AI_USAGE,
     setAiConsent: ({ account, body }: RouteRequest<AiConsentDto>) =>
       Object.assign(account, { hasAiConsent: body.granted }),
   };

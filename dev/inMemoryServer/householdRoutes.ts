@@ -6,13 +6,17 @@ import type {
   ReceiptDto,
   SavePersonDto,
   SubscriptionDto,
-  UpdateAccountDto,
   UpdateHouseholdDto,
 } from '../../src/services/generated';
 import type { RouteHandlers, RouteRequest } from './routeHandlers';
 
 const FIXED_INVITE = { url: 'https://punnet.test/invite/fixed-token', expiresAt: '2099-01-01T12:00:00.000Z' };
-const FIXED_PREVIEW: InvitePreviewDto = { householdName: 'Flat 2', ownerName: 'Kim', memberCount: 1, isAlreadyMember: false };
+const FIXED_PREVIEW: InvitePreviewDto = {
+  householdName: 'Flat 2',
+  ownerName: 'Kim',
+  memberCount: 1,
+  isAlreadyMember: false,
+};
 
 /** One household, which every account sees. */
 export class HouseholdRecords {
@@ -42,7 +46,9 @@ function getSubscription({ account }: Pick<RouteRequest, 'account'>): Subscripti
 }
 
 export function createHouseholdHandlers(records: HouseholdRecords): RouteHandlers {
-  function getHousehold({ account: { id, displayName, role, householdId } }: Pick<RouteRequest, 'account'>): HouseholdDto {
+  function getHousehold({
+    account: { id, displayName, role, householdId },
+  }: Pick<RouteRequest, 'account'>): HouseholdDto {
     const members = [{ id, displayName, role }, ...records.otherMembers];
     return { ...records.settings, id: householdId, maxMemberCount: 5, members };
   }
@@ -53,7 +59,8 @@ export function createHouseholdHandlers(records: HouseholdRecords): RouteHandler
       Object.assign(records.settings, request.body);
       return getHousehold(request);
     },
-    removeMember: ({ params }) => void (records.otherMembers = records.otherMembers.filter(({ id }) => id !== params.id)),
+    removeMember: ({ params }) =>
+      void (records.otherMembers = records.otherMembers.filter(({ id }) => id !== params.id)),
     leaveHousehold: () => undefined,
 
     createInvite: () => (records.settings.invite = FIXED_INVITE),
@@ -69,10 +76,9 @@ export function createHouseholdHandlers(records: HouseholdRecords): RouteHandler
     getSubscription,
     submitReceipt({ account, body }: RouteRequest<ReceiptDto>) {
       const { status } = JSON.parse(body.token);
-      return getSubscription({ account: Object.assign(account, { subscriptionStatus: status, isSharingActive: status !== 'lapsed' }) });
+      return getSubscription({
+        account: Object.assign(account, { subscriptionStatus: status, isSharingActive: status !== 'lapsed' }),
+      });
     },
-
-    updateAccount: ({ account, body }: RouteRequest<UpdateAccountDto>) => Object.assign(account, body),
-    deleteAccount: () => undefined,
   };
 }

@@ -22,7 +22,11 @@ export function BillingSection({ billing, onClose }: { billing: FakeBilling; onC
   return (
     <>
       <SectionTitle title="App store" />
-      <ChoiceChips choices={BEHAVIOR_CHOICES} initialValue={billing.behavior} onChange={behavior => (billing.behavior = behavior)} />
+      <ChoiceChips
+        choices={BEHAVIOR_CHOICES}
+        initialValue={billing.behavior}
+        onChange={behavior => (billing.behavior = behavior)}
+      />
       <SectionTitle title="Subscription that Restore finds" />
       <ChoiceChips
         choices={STATUS_CHOICES}

@@ -4,6 +4,7 @@ import type { AppConfig } from '../../src/platform/types';
 import { AppText } from '../../src/components/AppText';
 import { Icon } from '../../src/components/Icon';
 import { Tappable } from '../../src/components/Tappable';
+import { BillingSection } from '../menu/BillingSection';
 import { DevApp } from '../menu/DevApp';
 import { SpeechSection } from '../menu/SpeechSection';
 import type { PreviewPlatform } from './previewPlatform';
@@ -26,6 +27,7 @@ export function PreviewApp({ platform, config }: { platform: PreviewPlatform; co
       </Tappable>
       <DevApp platform={platform} config={config} isMenuOpen={isMenuOpen} onCloseMenu={closeMenu}>
         <SpeechSection transcriber={platform.transcriber} />
+        <BillingSection billing={platform.billing} onClose={closeMenu} />
       </DevApp>
     </>
   );

@@ -1,5 +1,6 @@
 import { showToast } from '../../src/components/Toast';
 import type { PlatformServices } from '../../src/platform/types';
+import { FakeBilling } from '../fakes/FakeBilling';
 import { FakeLinks } from '../fakes/FakeLinks';
 import { FakeLocalNotifications } from '../fakes/FakeLocalNotifications';
 import { FakePushGateway } from '../fakes/FakePushGateway';
@@ -13,7 +14,9 @@ const doNothing = () => undefined;
 
 export function createPreviewPlatform(_serverUrl: string) {
   return {
-    billing: undefined as never,
+    billing: new FakeBilling(tabSecureStorage, async () =>
+      showToast('On a phone, this opens the store’s subscriptions.'),
+    ),
 
     clipboard: browserClipboard,
     haptics: { playLightImpact: doNothing },

@@ -23,7 +23,10 @@ export async function openTab(page, name) {
 }
 
 export async function pressButton(page, name) {
-  await page.getByRole('button', { name, exact: typeof name === 'string' }).last().click();
+  await page
+    .getByRole('button', { name, exact: typeof name === 'string' })
+    .last()
+    .click();
 }
 
 /** Picks a chip of the dev menu, then leaves the menu through `closingButton`. */

@@ -39,7 +39,11 @@ export class ServerProcess {
   ) {}
 
   /** Resolves once `GET /health` succeeds. */
-  static async start(nodeArguments: string[], environment: Environment, onOutput?: (text: string) => void): Promise<ServerProcess> {
+  static async start(
+    nodeArguments: string[],
+    environment: Environment,
+    onOutput?: (text: string) => void,
+  ): Promise<ServerProcess> {
     const port = await findFreePort();
     const child = spawn(process.execPath, nodeArguments, {
       cwd: SERVER_DIRECTORY,

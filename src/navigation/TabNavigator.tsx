@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useReceiptSync } from '../hooks/subscription/useSubscription';
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   useOpenPendingLink();
+  useReceiptSync();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <PillTabBar {...props} />}>
       <Tab.Screen name="Lists" component={ListsScreen} />

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ParseResultDto, ReviewDishDto } from '../services/generated';
+import type { ParseResultDto, PersonDto, ReviewDishDto } from '../services/generated';
 
 export interface TextReviewParams {
   text: string;
@@ -49,8 +49,12 @@ export type SignedInParamList = {
   // Recipes
 
   // Household and account
+  PersonEditor: { person?: PersonDto };
   JoinHousehold: { token: string };
+  HouseholdSetup: undefined;
   Subscription: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof SignedInParamList> = NativeStackScreenProps<SignedInParamList, Name>;

@@ -29,7 +29,9 @@ export function getYearlySavingPercent(offers: PlanOffer[]): number {
 
 export function describeRenewalTerms({ plan, displayPrice, isTrialEligible }: PlanOffer, now: Date): string {
   const price = `${displayPrice} ${PERIOD_NAMES[plan]}`;
-  const start = isTrialEligible ? `Then ${price} from ${format(addDays(now, TRIAL_DAY_COUNT), 'd MMMM')}` : `${price} from today`;
+  const start = isTrialEligible
+    ? `Then ${price} from ${format(addDays(now, TRIAL_DAY_COUNT), 'd MMMM')}`
+    : `${price} from today`;
   return `${start}, renewing until you cancel.`;
 }
 

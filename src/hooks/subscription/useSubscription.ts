@@ -25,7 +25,8 @@ export function usePlanOffers() {
 
 export function useManageSubscription(): () => void {
   const { billing } = usePlatform();
-  return () => void billing.openSubscriptionManagement().catch(() => showToast('We couldn’t open the store. Try again.'));
+  return () =>
+    void billing.openSubscriptionManagement().catch(() => showToast('We couldn’t open the store. Try again.'));
 }
 
 /** The store delivers a purchase again until it is finished, so it is finished only after the server has it. */

@@ -13,7 +13,9 @@ export function HouseholdBanner() {
   const isOffline = useIsOffline();
 
   if (isOffline) {
-    return <Banner tone="warning" icon={CloudOff} message="Offline – changes here need a connection" className="mb-3" />;
+    return (
+      <Banner tone="warning" icon={CloudOff} message="Offline – changes here need a connection" className="mb-3" />
+    );
   }
   if (subscriptionStatus !== 'lapsed') return null;
   if (role === 'member') {

@@ -51,7 +51,8 @@ export function HouseholdScreen() {
         title={household?.name ?? 'Household'}
         subtitle={household && describeMemberCount(household)}
         trailing={
-          household && isOwner && <IconButton icon={Pencil} label="Rename household" onPress={() => setIsRenaming(true)} />
+          household &&
+          isOwner && <IconButton icon={Pencil} label="Rename household" onPress={() => setIsRenaming(true)} />
         }
       />
       <ScreenScrollView refresh={refresh}>

@@ -87,7 +87,13 @@ function OpenInvite({ invite, householdName }: { invite: InviteDto; householdNam
           className="flex-1"
           onPress={() => void shareSheet.shareText(`Join ${householdName} on Punnet: ${invite.url}`)}
         />
-        <Button label="Revoke" variant="secondary" isCompact isLoading={revocation.isPending} onPress={confirmRevocation} />
+        <Button
+          label="Revoke"
+          variant="secondary"
+          isCompact
+          isLoading={revocation.isPending}
+          onPress={confirmRevocation}
+        />
       </View>
     </InviteFrame>
   );
@@ -114,13 +120,25 @@ export function InviteCard({ household }: { household: HouseholdDto }) {
   }
   if (!isSharingActive) return null;
   if (remainingCount === 0) {
-    return <InviteFrame illustration="house-with-garden" title="Household is full" message="Remove a member to invite someone else." />;
+    return (
+      <InviteFrame
+        illustration="house-with-garden"
+        title="Household is full"
+        message="Remove a member to invite someone else."
+      />
+    );
   }
   if (invite) return <OpenInvite invite={invite} householdName={name} />;
   return (
     <InviteFrame illustration="envelope" title="Invite someone" message={`There’s room for ${remainingCount} more.`}>
       <ErrorBanner error={creation.error} />
-      <Button label="Create invite link" icon={Link} isCompact isLoading={creation.isPending} onPress={creation.mutate} />
+      <Button
+        label="Create invite link"
+        icon={Link}
+        isCompact
+        isLoading={creation.isPending}
+        onPress={creation.mutate}
+      />
     </InviteFrame>
   );
 }

@@ -35,8 +35,15 @@ export function MembershipActions({ household }: { household: HouseholdDto }) {
   return (
     <>
       <RowCard className="mt-5">
-        <Row icon={Link} title="Join another household" subtitle="Paste an invite link" onPress={() => setIsPasting(true)} />
-        {isMember && <Row icon={DoorOpen} title="Leave household" isDestructive trailing={null} onPress={confirmLeaving} />}
+        <Row
+          icon={Link}
+          title="Join another household"
+          subtitle="Paste an invite link"
+          onPress={() => setIsPasting(true)}
+        />
+        {isMember && (
+          <Row icon={DoorOpen} title="Leave household" isDestructive trailing={null} onPress={confirmLeaving} />
+        )}
       </RowCard>
       <PasteInviteSheet isVisible={isPasting} onClose={() => setIsPasting(false)} />
     </>

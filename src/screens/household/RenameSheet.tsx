@@ -32,7 +32,11 @@ function RenameForm({ label, initialName, saveName, onClose }: RenameFormProps) 
   );
 }
 
-export function RenameSheet({ isVisible, title, ...formProps }: RenameFormProps & { isVisible: boolean; title: string }) {
+export function RenameSheet({
+  isVisible,
+  title,
+  ...formProps
+}: RenameFormProps & { isVisible: boolean; title: string }) {
   return (
     <Sheet isVisible={isVisible} title={title} onClose={formProps.onClose}>
       <RenameForm {...formProps} />

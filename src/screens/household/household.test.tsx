@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { RouteError } from '../../../dev/inMemoryServer/routeHandlers';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { pressControl } from '../../../test/pressControl';
+import { renderApp } from '../../../test/renderApp';
 
 const SUBSCRIBER = { subscriptionStatus: 'active', isSharingActive: true };
 const ROBIN = { displayLabel: 'Robin', allergies: ['peanuts'], diets: [], dislikes: [] };
@@ -114,7 +115,9 @@ describe('an invite', () => {
     await pressControl('Alex');
     await pressControl('Join household');
 
-    await waitFor(() => expect(server.getRequests('joinHousehold')).toMatchObject([{ body: { personIds: ['robin'] } }]));
+    await waitFor(() =>
+      expect(server.getRequests('joinHousehold')).toMatchObject([{ body: { personIds: ['robin'] } }]),
+    );
   });
 
   it('says that the household is full when it filled during the confirmation', async () => {

@@ -29,7 +29,9 @@ export function AccountCard() {
         <Row
           icon={CreditCard}
           title="Subscription"
-          subtitle={account.role === 'owner' ? describeSubscriptionStatus(account, new Date()) : `${ownerName} manages the plan`}
+          subtitle={
+            account.role === 'owner' ? describeSubscriptionStatus(account, new Date()) : `${ownerName} manages the plan`
+          }
           onPress={() => navigation.navigate('Subscription')}
         />
       </RowCard>

@@ -12,9 +12,13 @@ import { getErrorMessage } from '../../services/apiErrors';
 
 function AiUsageRow() {
   const { data: usage, error, refetch } = useAiUsage();
-  if (!usage && error) return <Row icon={Gauge} title="This month" subtitle="Couldn’t load. Tap to retry." trailing={null} onPress={refetch} />;
+  if (!usage && error)
+    return (
+      <Row icon={Gauge} title="This month" subtitle="Couldn’t load. Tap to retry." trailing={null} onPress={refetch} />
+    );
   if (!usage) return <Row icon={Gauge} title="This month" subtitle="Counting…" />;
-  const subtitle = usage.requestCount === 0 ? 'Not used yet' : `AI helped you ${pluralize('time', usage.requestCount, true)}`;
+  const subtitle =
+    usage.requestCount === 0 ? 'Not used yet' : `AI helped you ${pluralize('time', usage.requestCount, true)}`;
   return <Row icon={Gauge} title="This month" subtitle={subtitle} />;
 }
 
@@ -33,7 +37,9 @@ export function AiCard() {
         icon={Sparkles}
         title="Use AI"
         subtitle={hasConsent ? 'Sees only list and recipe text' : 'Off. Items are added as typed.'}
-        trailing={<Toggle label="Use AI" isOn={hasConsent} onChange={changeConsent} isDisabled={consentUpdate.isPending} />}
+        trailing={
+          <Toggle label="Use AI" isOn={hasConsent} onChange={changeConsent} isDisabled={consentUpdate.isPending} />
+        }
       />
       <AiUsageRow />
     </RowCard>

@@ -112,7 +112,11 @@ export function DeleteAccountScreen() {
         <DeleteAccountForm household={household} />
       ) : (
         <ScreenScrollView>
-          {error ? <ErrorState title="Couldn’t load your household" error={error} onRetry={refetch} /> : <SkeletonRows rowCount={2} />}
+          {error ? (
+            <ErrorState title="Couldn’t load your household" error={error} onRetry={refetch} />
+          ) : (
+            <SkeletonRows rowCount={2} />
+          )}
         </ScreenScrollView>
       )}
     </Screen>

@@ -24,7 +24,14 @@ const PERMISSION_DESCRIPTIONS = {
 
 function NotificationsRow() {
   const { permission, changePermission } = useNotificationPermission();
-  return <Row icon={Bell} title="Notifications" subtitle={permission && PERMISSION_DESCRIPTIONS[permission]} onPress={changePermission} />;
+  return (
+    <Row
+      icon={Bell}
+      title="Notifications"
+      subtitle={permission && PERMISSION_DESCRIPTIONS[permission]}
+      onPress={changePermission}
+    />
+  );
 }
 
 function SignOutRow() {
@@ -60,7 +67,12 @@ export function SettingsScreen() {
         <SectionTitle title="General" />
         <RowCard>
           <NotificationsRow />
-          <Row icon={ShieldCheck} title="Privacy" subtitle="What we keep and who sees it" onPress={() => navigation.navigate('Privacy')} />
+          <Row
+            icon={ShieldCheck}
+            title="Privacy"
+            subtitle="What we keep and who sees it"
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </RowCard>
         <RowCard className="mt-5">
           <SignOutRow />

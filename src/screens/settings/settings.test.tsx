@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { createFakePlatform } from '../../../test/fakePlatform';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { pressControl } from '../../../test/pressControl';
+import { renderApp } from '../../../test/renderApp';
 
 async function openSettings(options) {
   const app = await renderApp(options);
@@ -61,7 +62,7 @@ describe('Settings', () => {
     const { server } = await renderApp();
     await screen.findByText('No lists yet');
     server.isReachable = false;
-    await pressControl('Create');
+    await pressControl('Create a list');
     await pressControl('Create list');
     await pressControl('Back');
     await pressControl('Settings');

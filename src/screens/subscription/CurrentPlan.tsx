@@ -36,7 +36,9 @@ export function CurrentPlan({ subscription }: { subscription: SubscriptionDto })
         />
         <RowCard>
           {plan && <Row icon={CreditCard} title="Plan" subtitle={PLAN_NAMES[plan]} />}
-          {expiresAt && <Row icon={Calendar} title={getDateTitle(subscription)} subtitle={format(expiresAt, 'd MMMM yyyy')} />}
+          {expiresAt && (
+            <Row icon={Calendar} title={getDateTitle(subscription)} subtitle={format(expiresAt, 'd MMMM yyyy')} />
+          )}
           {household && (
             <Row
               icon={Users}

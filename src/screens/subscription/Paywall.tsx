@@ -50,7 +50,9 @@ export function Paywall({ subscription, purchase }: PaywallProps) {
         <Pitch hasLapsed={subscription.status === 'lapsed'} isTrialEligible={offer?.isTrialEligible ?? false} />
         <PlanBenefits />
         {offers && offer && <PlanPicker offers={offers} selectedPlan={offer.plan} onSelect={setSelectedPlan} />}
-        {!isAvailable && <Banner icon={Info} message="Subscriptions aren’t available yet. Everything but sharing is free." />}
+        {!isAvailable && (
+          <Banner icon={Info} message="Subscriptions aren’t available yet. Everything but sharing is free." />
+        )}
         {isAvailable && !offer && isFetching && <SkeletonRows rowCount={2} />}
         {isAvailable && !offer && !isFetching && (
           <Banner

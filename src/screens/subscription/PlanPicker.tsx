@@ -52,7 +52,9 @@ interface PlanPickerProps {
 }
 
 export function PlanPicker({ offers, selectedPlan, onSelect }: PlanPickerProps) {
-  const yearlyFirst = [...offers].sort((first, second) => Number(second.plan === 'yearly') - Number(first.plan === 'yearly'));
+  const yearlyFirst = [...offers].sort(
+    (first, second) => Number(second.plan === 'yearly') - Number(first.plan === 'yearly'),
+  );
   return (
     <View role="radiogroup" aria-label="Plan" className="gap-2.5">
       {yearlyFirst.map(offer => (

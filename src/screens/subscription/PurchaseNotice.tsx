@@ -10,14 +10,20 @@ import { isNetworkError } from '../../services/apiErrors';
 export function PurchaseNotice({ outcome, error }: { outcome: PurchaseOutcome | undefined; error: unknown }) {
   // Our server is asked only after the store has taken the purchase.
   if (isNetworkError(error)) {
-    return <Banner tone="warning" icon={Clock} message="Your purchase went through. Tap Restore when you’re back online." />;
+    return (
+      <Banner tone="warning" icon={Clock} message="Your purchase went through. Tap Restore when you’re back online." />
+    );
   }
   if (isAxiosError(error)) return <ErrorBanner error={error} />;
   if (error || outcome === 'inactive') {
     return <Banner tone="danger" icon={CircleAlert} message="The store couldn’t complete the purchase. Try again." />;
   }
   if (outcome === 'pending') {
-    return <Banner icon={Clock} message="Your purchase is waiting for approval. Sharing starts once it goes through." />;
+    return (
+      <Banner icon={Clock} message="Your purchase is waiting for approval. Sharing starts once it goes through." />
+    );
   }
-  return outcome === 'cancelled' ? <Banner icon={Info} message="Purchase cancelled. You haven’t been charged." /> : null;
+  return outcome === 'cancelled' ? (
+    <Banner icon={Info} message="Purchase cancelled. You haven’t been charged." />
+  ) : null;
 }

@@ -21,11 +21,14 @@ function RestoreButton() {
   function restorePurchases() {
     restoration.mutate(undefined, {
       onSuccess: isRestored => showToast(isRestored ? 'Subscription restored' : 'We found no subscription to restore.'),
-      onError: error => showToast(isAxiosError(error) ? getErrorMessage(error) : 'We couldn’t reach the store. Try again.'),
+      onError: error =>
+        showToast(isAxiosError(error) ? getErrorMessage(error) : 'We couldn’t reach the store. Try again.'),
     });
   }
 
-  return <Button label="Restore" variant="link" isCompact isLoading={restoration.isPending} onPress={restorePurchases} />;
+  return (
+    <Button label="Restore" variant="link" isCompact isLoading={restoration.isPending} onPress={restorePurchases} />
+  );
 }
 
 function OwnerSubscription({ onSubscribed }: { onSubscribed: () => void }) {
@@ -68,7 +71,11 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
   return (
     <Screen>
       <ScreenHeader isModal trailing={isOwner && <RestoreButton />} />
-      {isOwner ? <OwnerSubscription onSubscribed={() => navigation.replace('HouseholdSetup')} /> : <MemberSubscription />}
+      {isOwner ? (
+        <OwnerSubscription onSubscribed={() => navigation.replace('HouseholdSetup')} />
+      ) : (
+        <MemberSubscription />
+      )}
     </Screen>
   );
 }

@@ -29,7 +29,13 @@ export function JoinHouseholdScreen({ navigation, route }: ScreenProps<'JoinHous
     return (
       <Screen>
         <ScreenHeader isModal />
-        <JoinForm invite={invite} people={people.data} isJoining={join.isPending} error={join.error} onJoin={join.mutate} />
+        <JoinForm
+          invite={invite}
+          people={people.data}
+          isJoining={join.isPending}
+          error={join.error}
+          onJoin={join.mutate}
+        />
       </Screen>
     );
   }

@@ -20,7 +20,9 @@ function PasteInviteForm({ onToken }: { onToken: (token: string) => void }) {
   }
 
   function pasteText() {
-    clipboard.readText().then(changeText, () => setError('We couldn’t read the clipboard. Paste into the field instead.'));
+    clipboard
+      .readText()
+      .then(changeText, () => setError('We couldn’t read the clipboard. Paste into the field instead.'));
   }
 
   function submitText() {
@@ -42,7 +44,9 @@ function PasteInviteForm({ onToken }: { onToken: (token: string) => void }) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="go"
-        trailing={<IconButton icon={ClipboardPaste} label="Paste" color="primary" hasBackground={false} onPress={pasteText} />}
+        trailing={
+          <IconButton icon={ClipboardPaste} label="Paste" color="primary" hasBackground={false} onPress={pasteText} />
+        }
       />
       <Button label="Continue" onPress={submitText} />
     </View>

@@ -31,7 +31,9 @@ export function EntryField({ label, placeholder, entries, text, onChangeText, on
         autoCapitalize="none"
         returnKeyType="done"
         trailing={
-          text.trim() !== '' && <IconButton icon={Plus} label={`Add ${text}`} color="primary" hasBackground={false} onPress={onAdd} />
+          text.trim() !== '' && (
+            <IconButton icon={Plus} label={`Add ${text}`} color="primary" hasBackground={false} onPress={onAdd} />
+          )
         }
       />
       {entries.length > 0 && (

@@ -44,7 +44,12 @@ function splitEntries(text: string): string[] {
   return text
     .toLowerCase()
     .split(/[,;\n]/)
-    .map(entry => entry.replace(/\s+/g, ' ').trim().replace(/^(and|&) |\.$/g, ''))
+    .map(entry =>
+      entry
+        .replace(/\s+/g, ' ')
+        .trim()
+        .replace(/^(and|&) |\.$/g, ''),
+    )
     .filter(entry => entry !== '');
 }
 

@@ -67,7 +67,9 @@ export function HouseholdSetupScreen({ navigation }: ScreenProps<'HouseholdSetup
       <ScreenHeader
         isModal
         subtitle={`Step ${stepIndex + 1} of ${STEPS.length}`}
-        trailing={stepIndex > 0 && <Button label="Back" variant="link" isCompact onPress={() => setStepIndex(stepIndex - 1)} />}
+        trailing={
+          stepIndex > 0 && <Button label="Back" variant="link" isCompact onPress={() => setStepIndex(stepIndex - 1)} />
+        }
       />
       <View className="px-5 pb-4">
         <ProgressBar label="Household setup" completedCount={stepIndex + 1} totalCount={STEPS.length} />
@@ -76,7 +78,11 @@ export function HouseholdSetupScreen({ navigation }: ScreenProps<'HouseholdSetup
         <Step household={household} onDone={finishStep} />
       ) : (
         <ScreenScrollView>
-          {error ? <ErrorState title="Couldn’t load your household" error={error} onRetry={refetch} /> : <SkeletonRows rowCount={2} />}
+          {error ? (
+            <ErrorState title="Couldn’t load your household" error={error} onRetry={refetch} />
+          ) : (
+            <SkeletonRows rowCount={2} />
+          )}
         </ScreenScrollView>
       )}
     </Screen>

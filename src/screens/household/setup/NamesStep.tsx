@@ -27,7 +27,11 @@ export function NamesStep({ household, onDone }: { household: HouseholdDto; onDo
   return (
     <>
       <ScreenScrollView>
-        <Intro illustration="party-popper" title="Set up your household" message="The people you invite will see these names." />
+        <Intro
+          illustration="party-popper"
+          title="Set up your household"
+          message="The people you invite will see these names."
+        />
         <View className="gap-4">
           <NameField
             label="Your name"
@@ -36,12 +40,22 @@ export function NamesStep({ household, onDone }: { household: HouseholdDto; onDo
             onChangeText={setDisplayName}
             isSubmitted={isSubmitted}
           />
-          <NameField label="Household name" selectTextOnFocus value={name} onChangeText={setName} isSubmitted={isSubmitted} />
+          <NameField
+            label="Household name"
+            selectTextOnFocus
+            value={name}
+            onChangeText={setName}
+            isSubmitted={isSubmitted}
+          />
         </View>
       </ScreenScrollView>
       <ScreenFooter>
         <ErrorBanner error={accountUpdate.error ?? householdUpdate.error} />
-        <Button label="Continue" onPress={submitNames} isLoading={accountUpdate.isPending || householdUpdate.isPending} />
+        <Button
+          label="Continue"
+          onPress={submitNames}
+          isLoading={accountUpdate.isPending || householdUpdate.isPending}
+        />
       </ScreenFooter>
     </>
   );
