@@ -5,6 +5,7 @@ import { NotifierWrapper } from 'react-native-notifier';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './contexts/ConfirmContext';
 import { PendingLinkProvider } from './contexts/PendingLinkContext';
+import { PendingShareProvider } from './contexts/PendingShareContext';
 import { AppConfigContext, PlatformContext } from './contexts/PlatformContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -30,9 +31,11 @@ export function App({ platform, config }: AppProps) {
               <AppConfigContext value={config}>
                 <SessionProvider>
                   <PendingLinkProvider>
-                    <ConfirmProvider>
-                      <RootNavigator />
-                    </ConfirmProvider>
+                    <PendingShareProvider>
+                      <ConfirmProvider>
+                        <RootNavigator />
+                      </ConfirmProvider>
+                    </PendingShareProvider>
                   </PendingLinkProvider>
                 </SessionProvider>
               </AppConfigContext>

@@ -5,6 +5,7 @@ import { AccountRecords, createAccountHandlers } from './accountRoutes';
 import { createHouseholdHandlers, HouseholdRecords } from './householdRoutes';
 import { ListRecords } from './ListRecords';
 import { createListHandlers } from './listRoutes';
+import { createRecipeHandlers, RecipeRecords } from './recipeRoutes';
 import { RouteError, type RouteHandlers, type RouteRequest } from './routeHandlers';
 
 const PUBLIC_OPERATION_IDS = ['requestSignInCode', 'verifySignInCode'];
@@ -18,11 +19,13 @@ export class InMemoryServer {
   readonly accounts = new AccountRecords();
   readonly household = new HouseholdRecords();
   readonly lists = new ListRecords();
+  readonly recipes = new RecipeRecords();
 
   readonly handlers: RouteHandlers = {
     ...createAccountHandlers(this.accounts),
     ...createHouseholdHandlers(this.household),
     ...createListHandlers(this.lists, this.accounts),
+    ...createRecipeHandlers(this.recipes),
   };
 
   readonly requests: (RouteRequest & { operationId: string })[] = [];

@@ -6,6 +6,7 @@ import { Icon } from '../../src/components/Icon';
 import { Tappable } from '../../src/components/Tappable';
 import { BillingSection } from '../menu/BillingSection';
 import { DevApp } from '../menu/DevApp';
+import { RecipeSourcesSection } from '../menu/RecipeSourcesSection';
 import { SpeechSection } from '../menu/SpeechSection';
 import type { PreviewPlatform } from './previewPlatform';
 
@@ -26,6 +27,7 @@ export function PreviewApp({ platform, config }: { platform: PreviewPlatform; co
         </AppText>
       </Tappable>
       <DevApp platform={platform} config={config} isMenuOpen={isMenuOpen} onCloseMenu={closeMenu}>
+        <RecipeSourcesSection platform={platform} onClose={closeMenu} />
         <SpeechSection transcriber={platform.transcriber} />
         <BillingSection billing={platform.billing} onClose={closeMenu} />
       </DevApp>

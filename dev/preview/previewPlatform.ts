@@ -8,11 +8,14 @@ import { FakeWidgetPublisher } from '../fakes/FakeWidgetPublisher';
 import { InMemoryShareInbox } from '../fakes/InMemoryShareInbox';
 import { InMemoryShortcutInbox } from '../fakes/InMemoryShortcutInbox';
 import { ScriptedTranscriber } from '../fakes/ScriptedTranscriber';
+import { SamplePageDownloader } from '../recipes/SamplePageDownloader';
+import { SamplePhotoPicker } from '../recipes/SamplePhotoPicker';
+import { recognizeSampleText } from '../recipes/samplePhotos';
 import { browserClipboard, clipboardShareSheet, tabSecureStorage, tabStorage, takeInitialUrl } from './browserServices';
 
 const doNothing = () => undefined;
 
-export function createPreviewPlatform(_serverUrl: string) {
+export function createPreviewPlatform(serverUrl: string) {
   return {
     billing: new FakeBilling(tabSecureStorage, async () =>
       showToast('On a phone, this opens the store’s subscriptions.'),
@@ -29,9 +32,9 @@ export function createPreviewPlatform(_serverUrl: string) {
     ),
     localNotifications: new FakeLocalNotifications(),
 
-    pageDownloader: undefined as never,
-    photoPicker: undefined as never,
-    transcriber: new ScriptedTranscriber(async () => []),
+    pageDownloader: new SamplePageDownloader(serverUrl),
+    photoPicker: new SamplePhotoPicker(),
+    transcriber: new ScriptedTranscriber(recognizeSampleText),
 
     pushGateway: new FakePushGateway(),
     secureStorage: tabSecureStorage,

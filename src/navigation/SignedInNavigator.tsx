@@ -6,6 +6,15 @@ import { ParseReviewScreen } from '../screens/input/review/ParseReviewScreen';
 import { ListDetailScreen } from '../screens/listDetail/ListDetailScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { DescribeRecipeScreen } from '../screens/recipes/import/DescribeRecipeScreen';
+import { RecipeChangePreviewScreen } from '../screens/recipes/change/RecipeChangePreviewScreen';
+import { RecipeChangeScreen } from '../screens/recipes/change/RecipeChangeScreen';
+import { RecipeDetailScreen } from '../screens/recipes/detail/RecipeDetailScreen';
+import { RecipeEditScreen } from '../screens/recipes/editor/RecipeEditScreen';
+import { RecipeLinkScreen } from '../screens/recipes/import/RecipeLinkScreen';
+import { RecipePhotosScreen } from '../screens/recipes/import/RecipePhotosScreen';
+import { RecipeReviewScreen } from '../screens/recipes/editor/RecipeReviewScreen';
+import { RecipeShareHelpScreen } from '../screens/recipes/import/RecipeShareHelpScreen';
 import { ShopInStoreScreen } from '../screens/shop/ShopInStoreScreen';
 import { SubscriptionScreen } from '../screens/subscription/SubscriptionScreen';
 import { TabNavigator } from './TabNavigator';
@@ -31,6 +40,17 @@ export function SignedInNavigator() {
       {/* Cart */}
 
       {/* Recipes */}
+      <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+      <Stack.Screen name="RecipeChangePreview" component={RecipeChangePreviewScreen} />
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="RecipeEdit" component={RecipeEditScreen} />
+        <Stack.Screen name="RecipeReview" component={RecipeReviewScreen} />
+        <Stack.Screen name="RecipeChange" component={RecipeChangeScreen} />
+        <Stack.Screen name="DescribeRecipe" component={DescribeRecipeScreen} />
+        <Stack.Screen name="RecipeLink" component={RecipeLinkScreen} />
+        <Stack.Screen name="RecipePhotos" component={RecipePhotosScreen} />
+        <Stack.Screen name="RecipeShareHelp" component={RecipeShareHelpScreen} />
+      </Stack.Group>
 
       {/* Household and account */}
       <Stack.Screen name="PersonEditor" component={PersonEditorScreen} />

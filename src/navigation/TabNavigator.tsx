@@ -8,11 +8,13 @@ import { StoresScreen } from '../screens/stores/StoresScreen';
 import { PillTabBar } from './PillTabBar';
 import type { TabParamList } from './types';
 import { useOpenPendingLink } from './useOpenPendingLink';
+import { useOpenPendingShare } from './useOpenPendingShare';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   useOpenPendingLink();
+  useOpenPendingShare();
   useReceiptSync();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <PillTabBar {...props} />}>

@@ -1,6 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ParseResultDto, PersonDto, ReviewDishDto } from '../services/generated';
+import type {
+  ChangedRecipeDto,
+  ParseResultDto,
+  PersonDto,
+  RecipeDraftDto,
+  RecipeDto,
+  RecipeSourceType,
+  ReviewDishDto,
+} from '../services/generated';
 
 export interface TextReviewParams {
   text: string;
@@ -47,6 +55,15 @@ export type SignedInParamList = {
   CartFill: { listId: string; branchId: string };
 
   // Recipes
+  RecipeDetail: { recipeId: string };
+  RecipeEdit: { recipeId: string };
+  RecipeReview: { draft: RecipeDraftDto; sourceType: RecipeSourceType; sourceUrl?: string } | undefined;
+  RecipeChange: { recipeId: string };
+  RecipeChangePreview: { original: RecipeDto; changed: ChangedRecipeDto; changeRequest: string };
+  DescribeRecipe: { sharedText?: string; initialText?: string; sourceUrl?: string } | undefined;
+  RecipeLink: { url: string; isShared?: boolean } | undefined;
+  RecipePhotos: { sharedImageUris: string[] } | undefined;
+  RecipeShareHelp: undefined;
 
   // Household and account
   PersonEditor: { person?: PersonDto };

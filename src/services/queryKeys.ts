@@ -19,6 +19,8 @@ export const queryKeys = {
   ],
   recipeAsDish: (recipe: object) => ['recipeAsDish', recipe],
   pastItems: ['lists', 'pastItems'],
+  recipes: ['recipes'],
+  recipeVersions: (recipeId: string, currentVersion: number) => ['recipes', recipeId, 'versions', currentVersion],
   storeConfig: ['storeConfig'],
   storeSet: ['stores', 'storeSet'],
 } as const;

@@ -14,6 +14,7 @@ export const TEXT_STYLES = {
   item: { fontFamily: SANS_SEMIBOLD, fontSize: 16, lineHeight: 22 },
   itemStrong: { fontFamily: SANS_BOLD, fontSize: 16, lineHeight: 22 },
   field: { fontFamily: SANS_REGULAR, fontSize: 16 },
+  reading: { fontFamily: SANS_REGULAR, fontSize: 16, lineHeight: 25 },
   body: { fontFamily: SANS_REGULAR, fontSize: 15, lineHeight: 20 },
   bodyStrong: { fontFamily: SANS_BOLD, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: SANS_REGULAR, fontSize: 13, lineHeight: 18 },
