@@ -6,11 +6,12 @@ import svgByName from './illustrations.generated.json';
 export type IllustrationName = keyof typeof svgByName;
 
 const FALLBACK_NAME: IllustrationName = 'basket';
+const NAMES = new Set(Object.keys(svgByName));
 
 const astByName = new Map<IllustrationName, JsxAST | null>();
 
 function isIllustrationName(name: string): name is IllustrationName {
-  return Object.keys(svgByName).includes(name);
+  return NAMES.has(name);
 }
 
 function getAst(name: IllustrationName): JsxAST | null {
@@ -26,7 +27,7 @@ interface IllustrationProps {
 }
 
 /** A decorative picture, hidden from screen readers. */
-export const Illustration = memo(function Illustration({ name, size }: IllustrationProps) {
+export const Illustration = memo(({ name, size }: IllustrationProps) => {
   const resolvedName = isIllustrationName(name) ? name : FALLBACK_NAME;
   return (
     <View aria-hidden testID={`illustration-${resolvedName}`}>
@@ -34,3 +35,4 @@ export const Illustration = memo(function Illustration({ name, size }: Illustrat
     </View>
   );
 });
+Illustration.displayName = 'Illustration';
