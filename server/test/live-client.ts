@@ -42,6 +42,12 @@ export class LiveClient {
     return waitUntil(() => this.messages.find(message => message.event === event), `a ${event} message`);
   }
 
+  /** Once it resolves, every message that the server sent before the call has arrived. */
+  waitForPong(): Promise<ServerMessage> {
+    this.send('ping');
+    return this.waitForMessage('pong');
+  }
+
   waitForDelta(predicate: (delta: ListDeltaDto) => boolean): Promise<ListDeltaDto> {
     return waitUntil(() => this.deltas.find(predicate), 'a matching listChanged message');
   }
