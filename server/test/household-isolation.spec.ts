@@ -7,7 +7,12 @@ import { importBranch } from './small-catalog';
 import { useTestServer } from './test-server';
 
 const PERSON = { displayLabel: 'Robin', allergies: [], diets: [], dislikes: [] };
-const RECIPE = { name: 'Dal', servings: 2, ingredients: [{ quantity: 1, unit: 'cup', name: 'lentils', note: null }], steps: [] };
+const RECIPE = {
+  name: 'Dal',
+  servings: 2,
+  ingredients: [{ quantity: 1, unit: 'cup', name: 'lentils', note: null }],
+  steps: [],
+};
 
 /** By operation id: a request that names a household's records. It must succeed for that household only. */
 const REQUESTS_WITH_IDS = {
@@ -36,10 +41,11 @@ const OPERATIONS_WITH_OPTIONAL_IDS = ['deleteAccount', 'joinHousehold'];
 
 /** These act on the caller's own account or household, or name only branches and invite tokens. */
 const OPERATIONS_WITHOUT_IDS = `
-  createInvite createPerson getAccount getAisleOrders getAiUsage getConfig getFoodIndex getHealth getHousehold getLists
-  getPastItems getPeople getRecipes getStoreSet getSubscription learnAisleOrder leaveHousehold matchProducts parseText
-  previewInvite replaceDish requestSignInCode resetAisleOrder reviewDish revokeInvites saveAisleOrder saveStoreSet
-  searchBranches searchProducts setAiConsent signOut submitReceipt updateAccount updateHousehold verifySignInCode
+  changeRecipe createInvite createPerson extractRecipe getAccount getAisleOrders getAiUsage getConfig getFoodIndex
+  getHealth getHousehold getLists getPastItems getPeople getRecipes getStoreSet getSubscription learnAisleOrder
+  leaveHousehold matchProducts parseText previewInvite readRecipePhotoText readRecipeText replaceDish
+  requestSignInCode resetAisleOrder reviewDish revokeInvites saveAisleOrder saveStoreSet searchBranches searchProducts
+  setAiConsent signOut submitReceipt updateAccount updateHousehold verifySignInCode
 `.match(/\w+/g);
 
 const ROUTES = Object.entries(openApi.paths).flatMap(([path, operations]) =>
@@ -53,13 +59,22 @@ beforeAll(() => importBranch(server, 'a-north', 'A'));
 async function createHouseholds() {
   const { owner, member } = await server.createHousehold();
   const { owner: outsider } = await server.createHousehold();
-  await owner.api.put('/store-set').send({ branchIds: ['a-north'] }).expect(200);
+  await owner.api
+    .put('/store-set')
+    .send({ branchIds: ['a-north'] })
+    .expect(200);
   const { body: person } = await owner.api.post('/people').send(PERSON).expect(201);
   const list = await ListClient.create(owner);
   const [itemId] = await list.addItems('milk');
   const recipeId = randomUUID();
-  await REQUESTS_WITH_IDS.createRecipe(owner.api, { recipeId }).expect(201);
-  await owner.api.put(`/recipes/${recipeId}`).send({ ...RECIPE, servings: 4, baseVersion: 1 }).expect(200);
+  await owner.api
+    .post('/recipes')
+    .send({ ...RECIPE, servings: 4, id: recipeId, sourceType: 'text' })
+    .expect(201);
+  await owner.api
+    .put(`/recipes/${recipeId}`)
+    .send({ ...RECIPE, baseVersion: 1 })
+    .expect(200);
   const ids = { ownerId: owner.id, memberId: member.id, personId: person.id, listId: list.id, itemId, recipeId };
   return { owner, outsider, list, ids };
 }

@@ -111,7 +111,9 @@ it('matches a row at the next read when its matching pass was interrupted', asyn
   const user = await server.createUser();
   await user.api.put('/store-set').send({ branchIds: ['a-north'] });
   const list = await ListClient.create(user);
-  const matchRows = jest.spyOn(server.app.get(BranchMatcher), 'matchRows').mockRejectedValueOnce(new Error('Interrupted'));
+  const matchRows = jest
+    .spyOn(server.app.get(BranchMatcher), 'matchRows')
+    .mockRejectedValueOnce(new Error('Interrupted'));
 
   await list.addItems('milk');
   await waitUntil(() => matchRows.mock.calls.length > 0, 'the first pass');

@@ -55,3 +55,8 @@ export function convertAmount(amount: Amount, targetUnit: string | null, food: F
   const targetGrams = getGramsPerUnit(targetUnit, food);
   return sourceGrams && targetGrams ? (amount.quantity * sourceGrams) / targetGrams : null;
 }
+
+/** The unit can say what the food is: "2 tins of tomatoes" are canned tomatoes. */
+export function isCannedByUnit(food: Pick<Food, 'aisle'> | null, unit: string | null): boolean {
+  return unit === 'can' && (food?.aisle === 'produce' || food?.aisle === 'meat-fish');
+}

@@ -11,7 +11,10 @@ describe("a joiner's list", () => {
   async function joinWithList() {
     const { owner } = await server.createHousehold();
     await owner.api.post('/people').send(PEANUT_ALLERGY).expect(201);
-    await owner.api.put('/store-set').send({ branchIds: ['b-north'] }).expect(200);
+    await owner.api
+      .put('/store-set')
+      .send({ branchIds: ['b-north'] })
+      .expect(200);
     const joiner = await server.createUser();
     const list = await ListClient.create(joiner);
     await list.addItems('peanut butter');
@@ -50,8 +53,14 @@ describe("a joiner's list", () => {
 describe('after a member leaves', () => {
   async function leaveWithList(isPrivate) {
     const { owner, member } = await server.createHousehold();
-    await owner.api.put('/store-set').send({ branchIds: ['a-north'] }).expect(200);
-    await member.api.put('/store-set').send({ branchIds: ['b-north'] }).expect(200);
+    await owner.api
+      .put('/store-set')
+      .send({ branchIds: ['a-north'] })
+      .expect(200);
+    await member.api
+      .put('/store-set')
+      .send({ branchIds: ['b-north'] })
+      .expect(200);
     const list = await ListClient.create(member, { isPrivate });
     await list.addItems('milk');
     await member.api.post('/household/leave');

@@ -22,6 +22,7 @@ describe('a conflicting item', () => {
   it.each([
     { text: 'peanut butter' },
     { text: '2 jars of satay sauce', isPlain: true },
+    { text: 'penut butter', isPlain: true },
     { text: 'peanut butter', status: 'confirmed' },
     { text: 'peanut butter', acceptedConflicts: ['milk'] },
   ])('is pending when added as %j', async fields => {

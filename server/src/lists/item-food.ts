@@ -1,35 +1,43 @@
 import { getAisle, getMergeKey } from '../foods/attributes';
 import type { Aisle, Food } from '../foods/food.types';
 import { findFoodById, identifyFood } from '../foods/lexicon';
+import { correctSpelling } from '../foods/spelling';
+import { isCannedByUnit } from '../foods/units';
 import { parseAmountText } from '../parsing/parse-amount-text';
+import type { Ingredient } from '../parsing/parsing.types';
 import type { ListItem } from './entities/list-item.entity';
 import { MAX_QUANTITY } from './list.types';
-import type { OptionalAmount } from './rows/row-amounts';
 
-export interface ItemDescription extends OptionalAmount {
-  name: string;
-  foodId: string | null;
-  foodAisle: Aisle;
-  mergeKey: string;
+/** What is left of "tacos for 4" or "3 dinners with chicken" without the number, which is no amount. */
+const MEAL_REQUEST_PATTERN =
+  /\b(for|serves|serving|feeds)$|^(dinners|lunches|breakfasts|meals)\b|\b(people|servings)\b/i;
+
+export type ItemDescription = Ingredient & Pick<ListItem, 'foodId' | 'foodAisle' | 'mergeKey'>;
+
+function createWholeIngredient(text: string): Ingredient {
+  return { name: text, quantity: null, unit: null, note: null };
 }
 
-/** Splits off the amount only when the rest is a known food, so that "3 dinners for four" stays whole. */
-function splitPlainText(text: string): OptionalAmount & { name: string } {
-  const { name, quantity, unit, note } = parseAmountText(text);
-  const hasAmount = quantity !== null && quantity > 0 && quantity <= MAX_QUANTITY;
-  if (!hasAmount || !identifyFood(name)) return { name: text, quantity: null, unit: null };
-  return { name: note ? `${name} (${note})` : name, quantity, unit };
+/** Splits off a measure, or the count of a known food. Any other text stays whole. */
+function splitPlainText(text: string): Ingredient {
+  const ingredient = parseAmountText(text);
+  const { name, quantity, unit } = ingredient;
+  const hasAmount = name !== '' && quantity !== null && quantity > 0 && quantity <= MAX_QUANTITY;
+  const isItem = unit !== null || (!MEAL_REQUEST_PATTERN.test(name) && identifyFood(correctSpelling(name)) !== null);
+  return hasAmount && isItem ? ingredient : createWholeIngredient(text);
 }
 
-export function describeItem(text: string, isPlain: boolean): ItemDescription {
-  const { name, quantity, unit } = isPlain ? splitPlainText(text) : { name: text, quantity: null, unit: null };
+/** `unit` is the item's own; one in plain `text` replaces it. */
+export function describeItem(text: string, isPlain: boolean, unit: string | null): ItemDescription {
+  const ingredient = isPlain ? splitPlainText(text) : createWholeIngredient(text);
+  const name = isPlain ? correctSpelling(ingredient.name) : text;
+  const food = identifyFood(name);
+  const purchaseName = isCannedByUnit(food, ingredient.unit ?? unit) ? `canned ${name}` : name;
   return {
-    name,
-    quantity,
-    unit,
-    foodId: identifyFood(name)?.id ?? null,
-    foodAisle: getAisle(name),
-    mergeKey: getMergeKey(name),
+    ...ingredient,
+    foodId: food?.id ?? null,
+    foodAisle: getAisle(purchaseName),
+    mergeKey: getMergeKey(purchaseName),
   };
 }
 

@@ -8,7 +8,7 @@ import { deriveStatus } from './item-conflicts';
 import { writeList, type ListState } from './list-queries';
 import { groupRows } from './rows/group-rows';
 
-/** Carries the id of a list that has rows to match. */
+/** Carries a list that has rows to match. */
 export const MATCHES_OUTDATED_EVENT = 'matchesOutdated';
 
 /** Derives the status and the row of each item. */
@@ -43,7 +43,7 @@ export class ListWriter {
     const items = deriveItems(edited);
     if (!affectsTotals(previous, { list, items })) return this.saveState(manager, previous, { list, items });
 
-    if (list.branchIds.length > 0) this.emitter.emit(MATCHES_OUTDATED_EVENT, list.id);
+    if (list.branchIds.length > 0) this.emitter.emit(MATCHES_OUTDATED_EVENT, list);
     return this.saveState(manager, previous, { list: { ...list, matchedCatalogVersions: {} }, items });
   }
 

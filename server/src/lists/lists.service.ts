@@ -45,7 +45,7 @@ export class ListsService {
     if (!delta || !canReadList(user, delta.list)) throw createListNotFoundException();
     // The client is ahead of a database that was restored from a backup.
     if (since !== undefined && since > delta.list.version) return this.getDelta(user, listId);
-    if (hasOutdatedMatches(delta.list)) this.emitter.emit(MATCHES_OUTDATED_EVENT, listId);
+    if (hasOutdatedMatches(delta.list)) this.emitter.emit(MATCHES_OUTDATED_EVENT, delta.list);
     return this.listPresenter.toDeltaDto(user, delta, since ?? 0);
   }
 

@@ -5,9 +5,9 @@ import { importBranch } from '../../test/small-catalog';
 import { useTestServer } from '../../test/test-server';
 import { AUTHENTICATION_TIMEOUT_MS, LiveGateway } from './live.gateway';
 
-const server = useTestServer();
+const server = useTestServer(() => ({ environment: { LOG_LEVEL: 'silent' } }));
 /** Holds the sockets, while `server` takes the requests. */
-const otherServer = useTestServer(() => ({ environment: { DATABASE_URL: server.databaseUrl } }));
+const otherServer = useTestServer(() => ({ environment: { DATABASE_URL: server.databaseUrl, LOG_LEVEL: 'silent' } }));
 
 afterEach(() => jest.useRealTimers());
 
@@ -23,13 +23,16 @@ async function createSharedList() {
 }
 
 describe('a socket', () => {
-  it.each([[{ token: 'unknown' }], [{ token: 5 }], [null]])('closes with 4401 on authenticating with %j', async data => {
-    const client = await LiveClient.open(otherServer.url);
+  it.each([[{ token: 'unknown' }], [{ token: 5 }], [null]])(
+    'closes with 4401 on authenticating with %j',
+    async data => {
+      const client = await LiveClient.open(otherServer.url);
 
-    client.send('authenticate', data);
+      client.send('authenticate', data);
 
-    expect(await client.closed).toBe(4401);
-  });
+      expect(await client.closed).toBe(4401);
+    },
+  );
 
   it('closes with 4408 when it does not authenticate in time', async () => {
     jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'Date'] });
@@ -126,7 +129,10 @@ describe('a member on another process', () => {
 
     const { id } = await ListClient.create(owner, { name: 'Beach house' });
 
-    expect(await memberClient.waitForDelta(delta => delta.id === id)).toMatchObject({ name: 'Beach house', sinceVersion: 0 });
+    expect(await memberClient.waitForDelta(delta => delta.id === id)).toMatchObject({
+      name: 'Beach house',
+      sinceVersion: 0,
+    });
   });
 
   it('receives the matches at a newly chosen branch', async () => {
@@ -148,12 +154,12 @@ describe('a member on another process', () => {
     expect(await memberClient.waitForDelta(delta => delta.version === 3)).toMatchObject({ isReadOnly: true });
   });
 
-  it('is told to refetch the people', async () => {
+  it('is told to refetch the stores', async () => {
     const { owner, memberClient } = await createSharedList();
 
-    await owner.api.post('/people').send({ displayLabel: 'Robin', allergies: [], diets: [], dislikes: [] });
+    await owner.api.put('/store-set').send({ branchIds: [] });
 
-    expect((await memberClient.waitForMessage('resourceChanged')).data).toEqual({ resource: 'people' });
+    expect((await memberClient.waitForMessage('resourceChanged')).data).toEqual({ resource: 'stores' });
   });
 
   it.each([

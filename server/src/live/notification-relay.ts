@@ -1,4 +1,5 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
 import { DataSource } from 'typeorm';
 import { KeyedQueue } from '../concurrency/keyed-queue';
 import { RESOURCE_CHANGE_CHANNEL, type Audience, type ResourceChange } from '../events/change-publisher';
@@ -11,6 +12,8 @@ import { findDelta, findList } from '../lists/list-queries';
 import { ConnectionRegistry } from './connection-registry';
 import { CLOSE_CODES, sendMessage, type LiveConnection } from './live-connection';
 import { NotificationListener } from './notification-listener';
+
+const REAUTHENTICATION_INTERVAL_MS = 60_000;
 
 /** Turns PostgreSQL notifications into socket messages. Every delivery reads its recipients' access afresh. */
 @Injectable()
@@ -35,6 +38,12 @@ export class NotificationRelay implements OnModuleDestroy {
   @OnDomainEvent('sessionRevoked')
   publishRevocation({ manager, userId }: SessionRevokedEvent): Promise<void> {
     return publishNotification(manager, { type: 'accessChanged', userId });
+  }
+
+  /** Closes the sockets of expired sessions, and corrects one that authenticated while its user changed household. */
+  @Interval(REAUTHENTICATION_INTERVAL_MS)
+  async reauthenticateConnections(): Promise<void> {
+    await this.registry.reauthenticate(this.registry.getAllConnections());
   }
 
   onModuleDestroy(): Promise<void> {

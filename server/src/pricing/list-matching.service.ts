@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { OnEvent } from '@nestjs/event-emitter';
@@ -6,7 +5,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import type { PersonRestrictions } from '../avoidance/avoidance.types';
 import { KeyedQueue } from '../concurrency/keyed-queue';
 import { PeopleService } from '../households/people.service';
-import type { ListBranch } from '../lists/entities/list.entity';
+import type { List, ListBranch } from '../lists/entities/list.entity';
 import { findUnremovedItems, lockList, type ListState } from '../lists/list-queries';
 import { ListWriter, MATCHES_OUTDATED_EVENT } from '../lists/list-writer';
 import { applyMatches, findOutdatedRows, isAwaitingMatches, type MatchResult } from './apply-matches';
@@ -21,6 +20,7 @@ type Snapshot = ListState & { people: PersonRestrictions[] };
 @Injectable()
 export class ListMatchingService implements OnModuleDestroy {
   private readonly logger = new Logger(ListMatchingService.name);
+  /** Keyed by household, so that a change to all of its lists cannot occupy every database connection. */
   private readonly queue = new KeyedQueue();
   private readonly scheduledListIds = new Set<string>();
   private isStopping = false;
@@ -34,17 +34,14 @@ export class ListMatchingService implements OnModuleDestroy {
 
   /** A pass that fails or is interrupted leaves the list outdated, so that its next read schedules another. */
   @OnEvent(MATCHES_OUTDATED_EVENT)
-  scheduleMatching(listId: string): void {
-    if (this.isStopping || this.scheduledListIds.has(listId)) return;
+  scheduleMatching({ id: listId, householdId }: List): void {
+    if (this.scheduledListIds.has(listId)) return;
     this.scheduledListIds.add(listId);
-    this.queue
-      .enqueue(listId, async () => {
-        await sleep(BATCH_DELAY_MS);
-        this.scheduledListIds.delete(listId);
-        const state = await this.matchOutdatedRows(listId);
-        if (state && isAwaitingMatches(state.items)) this.scheduleMatching(listId);
-      })
-      .catch((error: unknown) => this.logger.warn({ err: error, listId }, 'Background matching failed'));
+    setTimeout(() => {
+      this.queue
+        .enqueue(householdId, () => this.runScheduledPass(listId))
+        .catch((error: unknown) => this.logger.warn({ err: error, listId }, 'Background matching failed'));
+    }, BATCH_DELAY_MS);
   }
 
   /** Returns the list as saved, or null when it is deleted. A row that was edited meanwhile is still `matching`. */
@@ -65,6 +62,12 @@ export class ListMatchingService implements OnModuleDestroy {
   async onModuleDestroy(): Promise<void> {
     this.isStopping = true;
     await this.queue.waitUntilIdle();
+  }
+
+  private async runScheduledPass(listId: string): Promise<void> {
+    this.scheduledListIds.delete(listId);
+    const state = this.isStopping ? null : await this.matchOutdatedRows(listId);
+    if (state && isAwaitingMatches(state.items)) this.scheduleMatching(state.list);
   }
 
   private async lockSnapshot(manager: EntityManager, listId: string, previous?: Snapshot): Promise<Snapshot | null> {

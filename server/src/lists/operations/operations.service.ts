@@ -14,12 +14,12 @@ import { applyOperations } from './apply-operations';
 import { rememberSelections } from './remember-selections';
 import { validateOperations, type Operation } from './validate-operations';
 
-/** Returns the merge keys that `operations` can give to items, whether those turn out to be plain or not. */
-function getPossibleMergeKeys(operations: Operation[]): string[] {
-  return operations.flatMap(({ fields: { text, isPlain } }) => {
-    const readings = isPlain === undefined ? [false, true] : [isPlain];
-    return text === undefined ? [] : readings.map(reading => describeItem(text, reading).mergeKey);
-  });
+/** Returns each merge key that the operation can give its item, whose stored `isPlain` and `unit` are not yet read. */
+function getPossibleMergeKeys({ fields: { text, isPlain, unit } }: Operation): string[] {
+  if (text === undefined) return [];
+  const plainValues = isPlain === undefined ? [false, true] : [isPlain];
+  const units = unit === undefined ? [null, 'can'] : [unit];
+  return plainValues.flatMap(plainValue => units.map(itemUnit => describeItem(text, plainValue, itemUnit).mergeKey));
 }
 
 function canAddItem({ fields }: Operation): boolean {
@@ -43,7 +43,7 @@ export class OperationsService {
   applyOperations(user: AuthenticatedUser, listId: string, body: ApplyOperationsDto): Promise<OperationsResultDto> {
     const { operations, invalidOperations } = validateOperations(body.operations);
     const itemIds = new Set(operations.map(operation => operation.itemId));
-    const mergeKeys = getPossibleMergeKeys(operations);
+    const mergeKeys = [...new Set(operations.flatMap(getPossibleMergeKeys))];
 
     return this.dataSource.transaction(async manager => {
       const list = requireReadableList(user, await lockList(manager, listId));

@@ -23,12 +23,14 @@ function writeAmount(item: ListItem, fields: Pick<ItemFieldsDto, 'quantity' | 'u
   });
 }
 
-function writeText(item: ListItem, text: string, isPlain: boolean, timestamp: number): ListItem {
-  const { quantity, unit, ...description } = describeItem(text, isPlain);
+function writeText(item: ListItem, text: string, fields: ItemFieldsDto, timestamp: number): ListItem {
+  const { isPlain = item.isPlain, unit: itemUnit = item.unit } = fields;
+  const { quantity, unit, note, ...description } = describeItem(text, isPlain, itemUnit);
   const renamedItem = writeField(item, 'text', timestamp, {
     text,
     isPlain,
     ...description,
+    note: item.note ?? note,
     ...(text !== item.text && { acceptedConflicts: [] }),
     ...(description.mergeKey !== item.mergeKey && {
       selectedProductIds: {},
@@ -59,10 +61,10 @@ export function writeFields(
   timestamp: number,
   branchIds: string[],
 ): ListItem {
-  const { text, isPlain, quantity, unit, checked, status, note, dishName, aisle } = fields;
+  const { text, quantity, unit, checked, status, note, dishName, aisle } = fields;
   const { acceptedConflicts, selectedProduct, purchaseQuantity } = fields;
   let item = original;
-  if (text !== undefined) item = writeText(item, text, isPlain ?? item.isPlain, timestamp);
+  if (text !== undefined) item = writeText(item, text, fields, timestamp);
   // A null quantity beside plain text leaves the amount that the text states.
   const isAmountInText = text !== undefined && item.name !== item.text && !quantity;
   if ((quantity !== undefined || unit !== undefined) && !isAmountInText) item = writeAmount(item, fields, timestamp);
