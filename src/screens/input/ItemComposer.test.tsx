@@ -24,7 +24,7 @@ async function openList({ hasAiConsent = true, speechAvailability = 'available' 
 
 async function submitText(text) {
   fireEvent.changeText(getField(), text);
-  await act(async () => fireEvent(getField(), 'submitEditing'));
+  await act(async () => void fireEvent(getField(), 'submitEditing'));
 }
 
 async function startHandsFree() {
