@@ -1,11 +1,12 @@
 import type { Unsubscribe } from '../../src/platform/unsubscribe';
 import type { InMemoryServer } from './InMemoryServer';
 
-/** The client's end of `/live`. While the server is unreachable it is silent, as a dead connection is. */
+/** The client's end of `/live`. Once it misses a message it stays silent without closing, as a dead connection does. */
 export class InMemorySocket {
   onopen: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
   onclose: (() => void) | null = null;
+  private isDead = false;
   private unsubscribe: Unsubscribe | undefined;
 
   constructor(private readonly server: Pick<InMemoryServer, 'isReachable' | 'lists'>) {
@@ -29,6 +30,7 @@ export class InMemorySocket {
   }
 
   private deliver(callback: () => void): void {
-    if (this.server.isReachable) void Promise.resolve().then(callback);
+    this.isDead ||= !this.server.isReachable;
+    if (!this.isDead) void Promise.resolve().then(callback);
   }
 }

@@ -1,3 +1,5 @@
+// NativeWind reads its dark mode setting from the style sheet when it loads, so the style sheet comes first.
+import '../../src/theme/global.css';
 import { createRoot } from 'react-dom/client';
 import './browserWorkarounds';
 import { PreviewApp } from './PreviewApp';

@@ -59,27 +59,25 @@ export class ListFetcher {
   }
 
   private async fetchIndex(): Promise<void> {
-    // A list stored while the request is in flight can be newer than the response, so it is not a candidate for removal.
-    const removedListIds = new Set(Object.keys(this.store.getState().lists));
+    // What is stored while the request is in flight can be newer than the response, so that is compared with these.
+    const earlierLists = this.store.getState().lists;
     const { lists: summaries } = await this.clock.calibrateWith(() => this.transport.getLists());
-    for (const summary of summaries) {
-      removedListIds.delete(summary.id);
-      this.receiveSummary(summary);
+    for (const listId of Object.keys(earlierLists)) {
+      if (!summaries.some(summary => summary.id === listId)) removeStoredList(this.store, listId);
     }
-    removedListIds.forEach(listId => removeStoredList(this.store, listId));
+    for (const summary of summaries) {
+      if (summary.version === this.store.getState().lists[summary.id]?.version) this.storeListFields(summary);
+      else if (summary.version !== earlierLists[summary.id]?.version) this.staleListIds.add(summary.id);
+    }
     const membersById = new Map(summaries.flatMap(summary => summary.members).map(member => [member.id, member]));
-    this.store.setState({ members: [...membersById.values()] });
+    this.store.setState(({ members }) => ({ members: replaceEqualDeep(members, [...membersById.values()]) }));
   }
 
-  private receiveSummary(summary: ListSummaryDto): void {
+  /** `isReadOnly` changes with the subscription, at the same list version. */
+  private storeListFields(summary: ListSummaryDto): void {
     const { lists } = this.store.getState();
     const storedList = lists[summary.id];
-    if (storedList?.version !== summary.version) {
-      this.staleListIds.add(summary.id);
-      return;
-    }
-    // `isReadOnly` changes with the subscription, at the same list version.
-    const list = replaceEqualDeep(storedList, { ...pickListFields(summary), items: storedList.items });
+    const list = replaceEqualDeep(storedList, { ...pickListFields(summary), items: storedList?.items ?? [] });
     if (list !== storedList) this.store.setState({ lists: { ...lists, [summary.id]: list } });
   }
 

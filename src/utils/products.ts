@@ -5,7 +5,9 @@ import { formatAmount } from './amounts';
 export function formatProductName({ brand, name, size }: ProductMatchDto): string {
   const compactName = name.toLowerCase().replace(/\s/g, '');
   const isInName = (part: string) => compactName.includes(part.toLowerCase().replace(/\s/g, ''));
-  return [isInName(brand) ? '' : brand, name, isInName(size) ? '' : size].filter(Boolean).join(' ');
+  return [isInName(brand) ? '' : brand, name, isInName(size) || /^each$/i.test(size) ? '' : size]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns what to take from the shelf: "2 × Hill Farm mince 400 g" or "Bananas · about 720 g". */

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { Badge, type BadgeProps } from '../Badge';
@@ -9,7 +10,7 @@ interface RowAnnotationsProps {
   isLarge?: boolean;
 }
 
-/** The lines beneath a row's product: its note, where it came from, and its badges. */
+/** The lines beneath a row's product: its note, its badges and where it came from. */
 export function RowAnnotations({ note, source, badges, isLarge = false }: RowAnnotationsProps) {
   return (
     <>
@@ -22,16 +23,21 @@ export function RowAnnotations({ note, source, badges, isLarge = false }: RowAnn
           {note}
         </AppText>
       ) : null}
-      {source ? (
-        <AppText variant={isLarge ? 'caption' : 'footnote'} color="textSecondary" numberOfLines={2}>
-          {source}
-        </AppText>
-      ) : null}
-      {badges.length > 0 && (
-        <View className="mt-1 flex-row flex-wrap gap-1">
+      {(badges.length > 0 || source !== '') && (
+        <View className={clsx('flex-row flex-wrap items-center gap-x-1.5 gap-y-1', badges.length > 0 && 'mt-1')}>
           {badges.map(badge => (
             <Badge key={badge.label} {...badge} />
           ))}
+          {source ? (
+            <AppText
+              variant={isLarge ? 'caption' : 'footnote'}
+              color="textSecondary"
+              numberOfLines={2}
+              className="shrink"
+            >
+              {source}
+            </AppText>
+          ) : null}
         </View>
       )}
     </>

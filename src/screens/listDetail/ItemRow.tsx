@@ -77,25 +77,27 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
             onPress={() => onOpenRow(row)}
             accessibilityActions={isReadOnly ? undefined : DELETE_ACTIONS}
             onAccessibilityAction={() => removeRows(listId, [row])}
-            className="flex-1 flex-row items-center gap-2 self-stretch py-2.5 pl-3 pr-3.5"
+            className="flex-1 justify-center self-stretch py-2.5 pl-3 pr-3.5"
           >
-            <View className="flex-1">
-              <RowTitle row={row} isStruckOut={row.checked} />
-              {caption && (
-                <AppText
-                  variant="caption"
-                  color={caption.isProblem ? 'danger' : 'textSecondary'}
-                  numberOfLines={caption.isProblem ? 2 : 1}
-                >
-                  {caption.text}
-                </AppText>
+            <View className="flex-row items-center gap-2">
+              <View className="flex-1">
+                <RowTitle row={row} isStruckOut={row.checked} />
+                {caption && (
+                  <AppText
+                    variant="caption"
+                    color={caption.isProblem ? 'danger' : 'textSecondary'}
+                    numberOfLines={caption.isProblem ? 2 : 1}
+                  >
+                    {caption.text}
+                  </AppText>
+                )}
+              </View>
+              {product && <LinePrice product={product} isMuted={row.checked || row.isPriceOutdated} />}
+              {match?.status === 'matching' && !isOffline && (
+                <ActivityIndicator color={colors.textSecondary} aria-label="Matching" />
               )}
-              <RowAnnotations note={row.note} source={source} badges={badges} />
             </View>
-            {product && <LinePrice product={product} isMuted={row.checked || row.isPriceOutdated} />}
-            {match?.status === 'matching' && !isOffline && (
-              <ActivityIndicator color={colors.textSecondary} aria-label="Matching" />
-            )}
+            <RowAnnotations note={row.note} source={source} badges={badges} />
           </Tappable>
         </View>
       </SwipeToDelete>

@@ -1,0 +1,73 @@
+import { advanceTime, FakeDevice } from '../../test/FakeDevice';
+import { createServerWithList, getServerItems, LIST_ID } from '../../test/listBuilders';
+
+const LIST_KEY = `list/${LIST_ID}`;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it('stores an operation before sending it, and its delta before deleting it', async () => {
+  const server = createServerWithList(['milk']);
+  const device = await FakeDevice.start(server);
+  const events = [];
+  device.storage.setItem = async (key, json) => {
+    const { outbox } = JSON.parse(json).value;
+    events.push(outbox ? `store outbox of ${outbox.length}` : 'store list');
+  };
+  server.lists.changes.subscribe(() => events.push('send'));
+
+  device.updateRow('milk', { checked: true });
+  await advanceTime();
+
+  expect(events.filter((event, index) => event !== events[index - 1])).toEqual([
+    'store outbox of 1',
+    'send',
+    'store list',
+    'store outbox of 0',
+  ]);
+});
+
+it('reports a full disk and still sends the operation', async () => {
+  const server = createServerWithList(['milk']);
+  const device = await FakeDevice.start(server);
+  device.storage.setItem = () => Promise.reject(new Error('The disk is full'));
+
+  device.updateRow('milk', { checked: true });
+  await advanceTime();
+
+  expect(device.state.hasStorageFailed).toBe(true);
+  expect(getServerItems(server)[0].checked).toBe(true);
+});
+
+it.each([
+  ['is truncated', '{"formatVersion":1,"val'],
+  ['has another format version', JSON.stringify({ formatVersion: 0, value: { id: LIST_ID, version: 2 } })],
+])('fetches a list again when its record %s', async (_, json) => {
+  const device = await FakeDevice.start(createServerWithList(['milk']));
+  await device.storage.setItem(LIST_KEY, json);
+
+  await device.restart();
+
+  expect(device.getRowNames()).toEqual(['milk']);
+});
+
+it('forgets removed items at the next start', async () => {
+  const device = await FakeDevice.start(createServerWithList(['milk']));
+  device.actions.removeRows(LIST_ID, device.getList().rows);
+  await advanceTime();
+
+  await device.restart();
+
+  expect(device.state.lists[LIST_ID].items).toEqual([]);
+});
+
+it('sends nothing once the engine is stopped', async () => {
+  const server = createServerWithList(['milk']);
+  const device = await FakeDevice.start(server);
+
+  device.updateRow('milk', { checked: true });
+  await device.engine.stop();
+  await advanceTime(60_000);
+
+  expect(server.getRequests('applyOperations')).toEqual([]);
+});
