@@ -1,18 +1,10 @@
-import type { CatalogEntry, Classification } from './catalog.types';
+import type { CatalogEntry } from './catalog.types';
 import { getLineageIds } from './classification/food-phrases';
 
 function addEntry(index: Map<string, CatalogEntry[]>, key: string, entry: CatalogEntry): void {
   const entries = index.get(key);
   if (!entries) index.set(key, [entry]);
-  else if (entries.at(-1) !== entry) entries.push(entry);
-}
-
-export function getBrandTerms({ brandKey }: Classification): string[] {
-  return brandKey ? brandKey.split(' ') : [];
-}
-
-export function getAllTerms(classification: Classification): string[] {
-  return [...getBrandTerms(classification), ...classification.nameTerms, ...classification.impliedTerms];
+  else entries.push(entry);
 }
 
 /** One version of a branch's products and prices, indexed in memory. */
@@ -28,7 +20,7 @@ export class BranchCatalog {
     for (const entry of entries) {
       this.entriesByProductId.set(entry.details.productId, entry);
       for (const foodId of getLineageIds(entry.classification.foodId)) addEntry(this.entriesByFoodId, foodId, entry);
-      for (const term of getAllTerms(entry.classification)) addEntry(this.entriesByTerm, term, entry);
+      for (const term of entry.classification.terms) addEntry(this.entriesByTerm, term, entry);
     }
   }
 
@@ -53,10 +45,7 @@ export class BranchCatalog {
   getEntriesByTerms(terms: readonly string[]): readonly CatalogEntry[] {
     const [fewestEntries = []] = terms.map(term => this.getEntriesByTerm(term)).sort((a, b) => a.length - b.length);
     if (terms.length === 1) return fewestEntries;
-    return fewestEntries.filter(({ classification }) => {
-      const entryTerms = getAllTerms(classification);
-      return terms.every(term => entryTerms.includes(term));
-    });
+    return fewestEntries.filter(({ classification }) => terms.every(term => classification.terms.includes(term)));
   }
 
   getTerms(): Iterable<string> {

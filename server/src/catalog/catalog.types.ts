@@ -45,8 +45,8 @@ export interface Classification {
   brandKey: string;
   /** The terms of the name, without the brand and sizes. */
   nameTerms: string[];
-  /** Terms that the labels and the category add: "gluten-free", "frozen". */
-  impliedTerms: string[];
+  /** The terms of the brand and the name, and those that labels and category imply: "gluten-free", "frozen". */
+ terms: string[];
   /** From 0 to 1: the evidence against the product being `foodId`. */
   foodPenalty: number;
   packSize: PackSize;

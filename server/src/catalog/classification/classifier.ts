@@ -10,7 +10,7 @@ import { parseProducts, type ParsedProduct } from './parse-products';
 import { getAttributeTerm } from './terms';
 
 /** Raise this with every change in this directory that alters a classification. */
-const CLASSIFIER_REVISION = 2;
+const CLASSIFIER_REVISION = 3;
 
 const lexiconHash = createHash('sha256')
   .update(JSON.stringify(FOOD_PHRASES.map(({ food, terms }) => [food.id, food.parentId, food.aisle, terms])))
@@ -31,7 +31,7 @@ function classifyProduct(product: ParsedProduct, brandAisles: readonly Aisle[]):
     aisle: stateTerm ? onlyAisle : (identity?.food.aisle ?? shelfAisles[0] ?? 'other'),
     brandKey,
     nameTerms: [...new Set(nameTerms)],
-    impliedTerms: stateTerm ? [...labelTerms, stateTerm] : labelTerms,
+    terms: [...new Set([...product.terms, ...labelTerms, ...(stateTerm ? [stateTerm] : [])])],
     foodPenalty: Math.round(100 * (identity?.penalty ?? 0)) / 100,
     packSize,
   };

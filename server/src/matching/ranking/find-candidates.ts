@@ -1,6 +1,6 @@
-import { getBrandTerms, type BranchCatalog } from '../../catalog/branch-catalog';
+import type { BranchCatalog } from '../../catalog/branch-catalog';
 import type { CatalogEntry } from '../../catalog/catalog.types';
-import { findPhraseMatches, getFoodPhrases } from '../../catalog/classification/food-phrases';
+import { findPhraseMatches, getFoodPhrases, getLineageIds } from '../../catalog/classification/food-phrases';
 import { NEUTRAL_TERMS, PRODUCT_TYPE_TERMS } from '../../catalog/classification/vocabulary';
 import type { Food } from '../../foods/food.types';
 import { findFoodById, isKindOf } from '../../foods/lexicon';
@@ -29,16 +29,18 @@ function addCandidates(
 }
 
 function getTextPenalty({ classification }: CatalogEntry, query: Query, terms: readonly string[]): number {
-  const { foodId, nameTerms } = classification;
-  const [firstBrandTerm] = getBrandTerms(classification);
+  const { foodId, aisle, nameTerms } = classification;
+  const [firstTerm = ''] = terms;
+const isBrand = classification.brandKey.split(' ').includes(firstTerm);
   if (foodId === null) {
     const nextTerm = nameTerms[nameTerms.indexOf(terms.at(-1) ?? '') + 1] ?? '';
     // "Tyre Foam" is no tyre.
-    return !terms.includes(firstBrandTerm ?? '') && PRODUCT_TYPE_TERMS.has(nextTerm) ? MODIFIER_PENALTY : TEXT_PENALTY;
+    return !isBrand && PRODUCT_TYPE_TERMS.has(nextTerm) ? MODIFIER_PENALTY : TEXT_PENALTY;
   }
   // A brand or a product line leads the name. Further inside, the same words are a flavour or a shade.
-  const leadsName = terms[0] === firstBrandTerm || terms[0] === nameTerms[0];
-  if (query.foodTerms.length === 0 && leadsName) return PRODUCT_LINE_PENALTY;
+  const leadsName = isBrand || firstTerm === nameTerms[0];
+ if (query.food && query.foodTerms.length === 0) return query.food.aisle === aisle ? PRODUCT_LINE_PENALTY : MODIFIER_PENALTY;
+ if (!query.food && leadsName) return PRODUCT_LINE_PENALTY;
   const isPhrase = terms.length > 1 && nameTerms.join(' ').includes(terms.join(' '));
   return leadsName || isPhrase || query.food ? OTHER_FOOD_PENALTY : EXCLUDED;
 }
@@ -57,7 +59,7 @@ function addRelatedCandidates(candidates: Candidates, food: Food, catalog: Branc
       .map(match => match.food.id);
     const relatedIds = food.parentId ? [food.parentId, ...baseFoodIds] : baseFoodIds;
     addCandidates(candidates, catalog.getEntriesByTerms(terms), ({ classification: { foodId, foodPenalty } }) =>
-      foodId && relatedIds.some(relatedId => isKindOf(foodId, relatedId))
+ getLineageIds(foodId).some(id => relatedIds.includes(id))
         ? RELATED_FOOD_PENALTY + foodPenalty
         : EXCLUDED,
     );

@@ -1,4 +1,4 @@
-import { getAllTerms, type BranchCatalog } from '../../catalog/branch-catalog';
+import type { BranchCatalog } from '../../catalog/branch-catalog';
 import type { CatalogEntry, KnownBrand } from '../../catalog/catalog.types';
 import { getAisleMismatch } from '../../catalog/classification/aisle-hints';
 import { getFoodPhrases, getLineageIds } from '../../catalog/classification/food-phrases';
@@ -51,7 +51,7 @@ function applyModifiers(products: ScoredProduct[], query: Query, knownBrands: re
   const brandTerms = findBrandTerms(query, food, knownBrands);
   const brandPenalty = foodTerms.length === 0 ? MISSING_GENERIC_BRAND_PENALTY : MISSING_BRAND_PENALTY;
   return products.map(({ entry, penalty }) => {
-    const entryTerms = getAllTerms(entry.classification);
+    const entryTerms = entry.classification.terms;
     const missingTerms = modifiers.filter(term => !entryTerms.includes(term));
     const isSubstituted = missingTerms.some(term => brandTerms.includes(term) && !NEUTRAL_TERMS.has(term));
     const termPenalty = sumPenalties(missingTerms, term =>
@@ -81,9 +81,8 @@ function applyExtraTerms(products: ScoredProduct[], { terms, food }: Query): Sco
   const termShares = getTermShares(products);
   const penalties = new Map([...terms, ...foodPhrases.flatMap(phrase => phrase.terms)].map(term => [term, 0]));
   const getPenalty = (term: string) => {
-    const penalty = penalties.get(term) ?? getExtraTermPenalty(term, food, termShares.get(term) ?? 0);
-    penalties.set(term, penalty);
-    return penalty;
+    if (!penalties.has(term)) penalties.set(term, getExtraTermPenalty(term, food, termShares.get(term) ?? 0));
+ return penalties.get(term) ?? 0;
   };
   return products.map(product => ({
     ...product,
@@ -96,7 +95,7 @@ function applySynonyms(products: ScoredProduct[], { food, foodTerms }: Query): S
   const usualKindIds = getUsualKindIds(food?.id ?? '');
   const usesSynonym = ({ entry: { classification } }: ScoredProduct) =>
     !usualKindIds.includes(classification.foodId ?? '') &&
-    !foodTerms.every(term => getAllTerms(classification).includes(term));
+    !foodTerms.every(term => classification.terms.includes(term));
   if (products.every(usesSynonym)) return products;
   return products.map(product =>
     usesSynonym(product) ? { ...product, penalty: product.penalty + SYNONYM_PENALTY } : product,

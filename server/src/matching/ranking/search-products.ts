@@ -1,4 +1,4 @@
-import { getAllTerms, type BranchCatalog } from '../../catalog/branch-catalog';
+import type { BranchCatalog } from '../../catalog/branch-catalog';
 import type { CatalogEntry } from '../../catalog/catalog.types';
 import { extractQueryTerms } from './query';
 
@@ -10,7 +10,7 @@ export function searchProductsByText(text: string, catalog: BranchCatalog): Cata
   const hasPrefix = (term: string) => term.startsWith(prefix);
   const entries =
     terms.length > 0
-      ? catalog.getEntriesByTerms(terms).filter(({ classification }) => getAllTerms(classification).some(hasPrefix))
+      ? catalog.getEntriesByTerms(terms).filter(({ classification }) => classification.terms.some(hasPrefix))
       : [...catalog.getTerms()].filter(hasPrefix).flatMap(term => catalog.getEntriesByTerm(term));
   return [...new Set(entries)].sort(
     (a, b) =>

@@ -1,4 +1,5 @@
 import { FOOD_PHRASES } from '../../catalog/classification/food-phrases';
+import { getHeadScore } from '../../catalog/classification/head-food';
 import { createTermSet } from '../../catalog/classification/terms';
 import {
   ATTRIBUTE_TERMS,
@@ -68,6 +69,7 @@ const FOODS_BY_TERM = new Map(
 /** A term that most of an item's products have keeps this share of its penalty. */
 const MIN_TYPICAL_WEIGHT = 0.15;
 const MIN_FLAVOUR_WEIGHT = 0.45;
+const MIN_RIVAL_HEAD_SCORE = 2;
 const WEIGHT_PER_SHARE = 2.5;
 
 function getExtraAttributePenalty(term: string, food: Food): number {
@@ -89,6 +91,11 @@ function getFlavourPenalty(food: Food): number {
   return UNPROCESSED_AISLES.includes(food.aisle) ? 0.4 : 0.22;
 }
 
+/** "Cookie" beside "chocolate chips" may be what the product is; "mint" is only a flavour. */
+function isRivalHead(termFood: Food | undefined, food: Food): boolean {
+ return termFood !== undefined && getHeadScore(termFood) >= Math.max(MIN_RIVAL_HEAD_SCORE, getHeadScore(food));
+}
+
 function getExtraFoodPenalty(term: string, food: Food, share: number): number {
   const isUnprocessed = UNPROCESSED_AISLES.includes(food.aisle);
   const weight = Math.max(MIN_TYPICAL_WEIGHT, 1 - WEIGHT_PER_SHARE * share);
@@ -100,7 +107,7 @@ function getExtraFoodPenalty(term: string, food: Food, share: number): number {
   if (ATTRIBUTE_TERMS.has(term)) return getExtraAttributePenalty(term, food);
   if (FORM_TERMS_BY_AISLE[food.aisle]?.has(term)) return 0.03 * weight;
   if (termFood && isKindOf(termFood.id, food.id)) return 0.08 * weight;
-  if (PRODUCT_TYPE_TERMS.has(term)) return (isUnprocessed ? 0.55 : 0.3) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
+  if (PRODUCT_TYPE_TERMS.has(term) || isRivalHead(termFood, food)) return (isUnprocessed ? 0.55 : 0.3) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
   if (termFood || PROCESSED_TERMS.has(term)) return getFlavourPenalty(food) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
   if (SPECIAL_PURPOSE_TERMS.has(term)) return 0.1 * weight;
   if (DESCRIPTIVE_TERMS.has(term)) return 0.04 * weight;
