@@ -1,7 +1,7 @@
 import { convertAmount, getDimension } from '../../foods/units';
 import type { PackSize, ProductDetails } from '../catalog.types';
 
-const NUMBER = String.raw`\d+(?:[.,]\d+)?|\.\d+`;
+const NUMBER = String.raw`[13]/[24]|\d+(?:[.,]\d+)?|\.\d+|\bhalf`;
 const MEASURE_UNIT = String.raw`kgs?|kilo(?:gram)?s?|grams?|gms?|gr|g|ml|cl|lit(?:re|er)s?|ltr?|l|fl\.? ?oz|oz|ounces?|lbs?|pounds?|pints?|pt|quarts?|qt|gallons?|gal`;
 const COUNT_UNIT = String.raw`packs?|pk|ct|count|each|ea|pieces?|pcs?|pce|s`;
 const COUNTED_NOUN = String.raw`rolls?|slices|sheets|tablets|capsules|pods|sachets|cans|bottles|(?:tea ?)?bags|eggs`;
@@ -44,6 +44,8 @@ function getCanonicalUnit(spelling: string): string {
 }
 
 function parseNumber(text: string): number {
+ const [numerator, denominator] = text.replace(/half/i, '1/2').split('/');
+ if (denominator) return Number(numerator) / Number(denominator);
   return Number(text.replace(/,(?=\d{3}$)/, '').replace(',', '.'));
 }
 

@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { createEntries, createMatcher } from '../../test/catalog-builders';
+import { calculateLineTotalCents, calculatePurchase } from './purchase-quantity';
+
+const LOOSE_BANANAS = { name: 'Bananas', pricingUnit: 'kg' };
+const cents = fc.integer({ min: 1, max: 100_000 });
+const PROPERTY_OPTIONS = { seed: 1 };
+
+describe('purchase quantity', () => {
+  it.each([
+    [700, 'ml', 'cream', 'Cream 300ml', 3],
+    [750, 'g', 'beef mince', 'Beef Mince 400g', 2],
+    [0.8, 'kg', 'beef mince', 'Beef Mince 400g', 2],
+    [1, 'lb', 'butter', 'Butter 453g', 1],
+    [8, null, 'eggs', 'Eggs 12 Pack', 1],
+    [13, null, 'eggs', 'Eggs 12 Pack', 2],
+    [3, 'clove', 'garlic', 'Garlic Each', 1],
+    [3, null, 'garlic cloves', 'Garlic Each', 1],
+    [4, 'stalk', 'celery', 'Celery Each', 1],
+    [2, 'tbsp', 'soy sauce', 'Soy Sauce 250ml', 1],
+    [5, 'cup', 'milk', 'Milk 1L', 2],
+    [2, null, 'milk', 'Milk 2L', 2],
+    [2, null, 'toilet paper', 'Toilet Paper 12 Pack', 2],
+    [6, null, 'AA batteries', 'AA Batteries 4 Pack', 2],
+    [2, 'can', 'tomatoes', 'Chopped Tomatoes 400g', 2],
+    [12, 'can', 'cola', 'Cola 6x330ml', 2],
+    [3, null, 'carrots', 'Carrots 1kg', 1],
+    [3, null, 'lemons', 'Lemon Each', 3],
+    [500, 'g', 'strawberries', 'Strawberries', 1],
+    [6, null, 'bananas', LOOSE_BANANAS, 0.72],
+    [1.5, 'kg', 'bananas', LOOSE_BANANAS, 1.5],
+    [null, null, 'bananas', LOOSE_BANANAS, 0.48],
+    [null, null, 'bananas', 'Banana Each', 4],
+    [null, null, 'banana', 'Banana Each', 1],
+  ])('covers %s %s of %s with %j × %s', (quantity, unit, text, product, expectedQuantity) => {
+    expect(createMatcher([product]).match(text, { quantity, unit }).purchaseQuantity).toBe(expectedQuantity);
+  });
+
+  it('uses the quantity that the person set', () => {
+    const match = createMatcher(['Cream 300ml']).match('cream', { quantity: 700, unit: 'ml', purchaseQuantity: 2 });
+
+    expect(match).toMatchObject({ purchaseQuantity: 2, lineTotalCents: 600 });
+  });
+
+  it('buys the fewest packs that cover a weight', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 20_000 }), fc.integer({ min: 10, max: 490 }), (neededGrams, packGrams) => {
+        const [entry] = createEntries([`Flour ${packGrams}g`]);
+        const { quantity } = calculatePurchase({ amount: { quantity: neededGrams, unit: 'g' }, food: null, isPlural: false }, entry);
+        expect(quantity * packGrams).toBeGreaterThanOrEqual(neededGrams);
+        expect((quantity - 1) * packGrams).toBeLessThan(neededGrams);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+describe('calculateLineTotalCents', () => {
+  it('is packs times the promotional price, else the price', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 1000 }), cents, fc.option(cents), (packCount, priceCents, promoPriceCents) => {
+        expect(calculateLineTotalCents(packCount, { priceCents, promoPriceCents })).toBe(packCount * (promoPriceCents ?? priceCents));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('rounds a weighed line once, half up, to integer cents', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 100_000 }), cents, (grams, priceCents) => {
+        const expectedCents = Number((BigInt(grams) * BigInt(priceCents) + 500n) / 1000n);
+        expect(calculateLineTotalCents(grams / 1000, { priceCents, promoPriceCents: null })).toBe(expectedCents);
+      }),
+      { ...PROPERTY_OPTIONS, examples: [[1005, 100]] },
+    );
+  });
+});
