@@ -2,17 +2,14 @@ import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { DataSource, type EntityManager } from 'typeorm';
 import { BranchCatalog } from './branch-catalog';
-import type { ClassifiedProduct, KnownBrand, OfferDetails } from './catalog.types';
+import type { ClassifiedProduct, KnownBrand } from './catalog.types';
 import { ProductCatalog } from './product-catalog';
 
 /** Both caches are bounded by product count, which bounds memory whatever the number of branches. */
-const MAX_CACHED_OFFER_COUNT = 750_000;
-const MAX_CACHED_PRODUCT_COUNT = 250_000;
+const MAX_CACHED_OFFER_COUNT = 600_000;
+const MAX_CACHED_PRODUCT_COUNT = 200_000;
 
-interface OfferRow extends OfferDetails {
-  /** The product's row id and classifier version. */
-  productKey: string;
-}
+type OfferTuple = [rowId: number, priceCents: number, promoPriceCents: number | null, promoText: string | null, aisleLabel: string | null, available: boolean];
 
 /** Serves catalogues from PostgreSQL through an in-memory index of the recently used branches. */
 @Injectable()
@@ -26,7 +23,7 @@ export class DatabaseProductCatalog extends ProductCatalog {
   });
 
   /** Shared by the branches of a chain, so that loading one more branch reads only its prices. */
-  private readonly products = new LRUCache<string, ClassifiedProduct>({ max: MAX_CACHED_PRODUCT_COUNT });
+  private readonly products = new LRUCache<number, ClassifiedProduct>({ max: MAX_CACHED_PRODUCT_COUNT });
 
   constructor(private readonly dataSource: DataSource) {
     super();
@@ -51,43 +48,37 @@ export class DatabaseProductCatalog extends ProductCatalog {
   /** Reads offers and products in one snapshot, because an import deletes the products that it no longer offers. */
   private loadCatalog(branchId: string): Promise<BranchCatalog> {
     return this.dataSource.transaction('REPEATABLE READ', async manager => {
-      const offerRows = await manager.query<OfferRow[]>(
-        `SELECT products.id || ':' || classifier_version AS "productKey", price_cents AS "priceCents",
-           promo_price_cents AS "promoPriceCents", promo_text AS "promoText", aisle_label AS "aisleLabel", available
-         FROM offers JOIN products ON products.id = product_row_id WHERE branch_id = $1`,
-        [branchId],
-      );
-      const productsByKey = await this.loadProducts(
-        manager,
-        offerRows.map(({ productKey }) => productKey),
-      );
-      const entries = offerRows.flatMap(({ productKey, ...offer }) => {
-        const product = productsByKey.get(productKey);
-        return product ? [{ details: product.details, classification: product.classification, offer }] : [];
+      const offers = await this.loadOffers(manager, branchId);
+      const productsByRowId = await this.loadProducts(manager, offers.map(([rowId]) => rowId));
+      const entries = offers.flatMap(([rowId, priceCents, promoPriceCents, promoText, aisleLabel, available]) => {
+        const product = productsByRowId.get(rowId);
+        const offer = { priceCents, promoPriceCents, promoText, aisleLabel, available };
+        return product ? { details: product.details, classification: product.classification, offer } : [];
       });
       return new BranchCatalog(branchId, entries);
     });
   }
 
-  private async loadProducts(
-    manager: EntityManager,
-    productKeys: readonly string[],
-  ): Promise<Map<string, ClassifiedProduct>> {
-    const productsByKey = new Map<string, ClassifiedProduct>();
-    const uncachedRowIds: number[] = [];
-    for (const productKey of productKeys) {
-      const product = this.products.get(productKey);
-      if (product) productsByKey.set(productKey, product);
-      else uncachedRowIds.push(Number.parseInt(productKey, 10));
-    }
-    const rows = await manager.query<(ClassifiedProduct & { productKey: string })[]>(
-      `SELECT id || ':' || classifier_version AS "productKey", details, classification FROM products WHERE id = ANY($1)`,
-      [uncachedRowIds],
+  /** One JSON value is parsed several times faster than a row for each offer. */
+  private async loadOffers(manager: EntityManager, branchId: string): Promise<OfferTuple[]> {
+    const [result] = await manager.query<{ offers: OfferTuple[] | null }[]>(
+      `SELECT json_agg(json_build_array(product_row_id, price_cents, promo_price_cents, promo_text, aisle_label, available)) AS offers
+       FROM offers WHERE branch_id = $1`,
+      [branchId],
     );
-    for (const { productKey, ...product } of rows) {
-      productsByKey.set(productKey, product);
-      this.products.set(productKey, product);
+    return result?.offers ?? [];
+  }
+
+  private async loadProducts(manager: EntityManager, rowIds: readonly number[]): Promise<Map<number, ClassifiedProduct | undefined>> {
+    const productsByRowId = new Map(rowIds.map(rowId => [rowId, this.products.get(rowId)]));
+    const uncachedProducts = await manager.query<(ClassifiedProduct & { id: number })[]>(
+      'SELECT id, details, classification FROM products WHERE id = ANY($1)',
+      [rowIds.filter(rowId => !productsByRowId.get(rowId))],
+    );
+    for (const product of uncachedProducts) {
+      productsByRowId.set(product.id, product);
+      this.products.set(product.id, product);
     }
-    return productsByKey;
+    return productsByRowId;
   }
 }

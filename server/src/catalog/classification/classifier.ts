@@ -10,7 +10,7 @@ import { parseProducts, type ParsedProduct } from './parse-products';
 import { getAttributeTerm } from './terms';
 
 /** Raise this with every change in this directory that alters a classification. */
-const CLASSIFIER_REVISION = 3;
+const CLASSIFIER_REVISION = 4;
 
 const lexiconHash = createHash('sha256')
   .update(JSON.stringify(FOOD_PHRASES.map(({ food, terms }) => [food.id, food.parentId, food.aisle, terms])))
@@ -19,6 +19,16 @@ const lexiconHash = createHash('sha256')
 /** Stored with each classification; products with another version are classified again. */
 export const CLASSIFIER_VERSION = `${CLASSIFIER_REVISION}.${lexiconHash.slice(0, 8)}`;
 
+/** A product with the attribute also satisfies a request for these. */
+const IMPLIED_TERMS = new Map([
+ ['vegan', ['vegetarian', 'dairy-free', 'lactose-free', 'egg-free']],
+ ['dairy-free', ['lactose-free']],
+ ['nut-free', ['peanut-free']],
+ ['sugar-free', ['unsweetened']],
+ ['fat-free', ['low-fat']],
+ ['unsalted', ['reduced-salt']],
+]);
+
 function classifyProduct(product: ParsedProduct, brandAisles: readonly Aisle[]): Classification {
   const { details, category, brandKey, nameTerms, packSize } = product;
   const shelfAisles = category.shelfAisles.length > 0 ? category.shelfAisles : brandAisles;
@@ -26,12 +36,13 @@ function classifyProduct(product: ParsedProduct, brandAisles: readonly Aisle[]):
   const [onlyAisle] = shelfAisles.length === 1 ? shelfAisles : [];
   const stateTerm = onlyAisle && STATE_TERMS_BY_AISLE[onlyAisle];
   const labelTerms = details.labels.flatMap(findAttributes).map(getAttributeTerm);
-  return {
-    foodId: identity?.food.id ?? null,
+  const terms = [...product.terms, ...labelTerms, ...(stateTerm ? [stateTerm] : [])];
+ return {
+ foodId: identity?.food.id ?? null,
     aisle: stateTerm ? onlyAisle : (identity?.food.aisle ?? shelfAisles[0] ?? 'other'),
     brandKey,
     nameTerms: [...new Set(nameTerms)],
-    terms: [...new Set([...product.terms, ...labelTerms, ...(stateTerm ? [stateTerm] : [])])],
+    terms: [...new Set(terms.flatMap(term => [term, ...(IMPLIED_TERMS.get(term) ?? [])]))],
     foodPenalty: Math.round(100 * (identity?.penalty ?? 0)) / 100,
     packSize,
   };

@@ -1,7 +1,7 @@
 import type { Aisle, Food } from '../../foods/food.types';
 import { isEdible, isKindOf } from '../../foods/lexicon';
 import { EXCLUSIVE_MISMATCH, getAisleMismatch } from './aisle-hints';
-import { findPhraseMatches, type PhraseMatch } from './food-phrases';
+import { findPhraseMatches, getFoodPhrases, type PhraseMatch } from './food-phrases';
 import { isFlavourMatch, selectHead } from './head-food';
 import type { ParsedProduct } from './parse-products';
 import { FRESH_PRODUCE_TERMS, PRODUCT_TYPE_TERMS } from './vocabulary';
@@ -68,8 +68,9 @@ function findPreservedFood(head: PhraseMatch, shelfAisles: readonly Aisle[]): Fo
   if (shelfAisles.includes(head.food.aisle)) return undefined;
   return shelfAisles
     .flatMap(aisle => STATE_TERMS_BY_AISLE[aisle] ?? [])
-    .flatMap(stateTerm => findPhraseMatches([stateTerm, ...head.terms]))
-    .find(match => match.terms.length > head.terms.length && match.layout === 'ordered')?.food;
+    .flatMap(stateTerm => getFoodPhrases(head.food.id).map(({ terms }) => [stateTerm, ...terms]))
+.flatMap(terms => findPhraseMatches(terms).filter(match => match.terms.length === terms.length))
+.at(0)?.food;
 }
 
 /** Returns the one food that the category names, for a name that omits its noun. */

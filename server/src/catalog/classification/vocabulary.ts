@@ -20,9 +20,9 @@ export const FRESH_PRODUCE_TERMS = createTermSet(
 /** Words that say nothing about which food a product is. */
 export const NEUTRAL_TERMS = createTermSet(`
   a an and the of or with in for on from by to x s per kg g each ea approx min minimum pack pk packet packed pre prepack
-  prepacked bag box bottle jar carton tub punnet tray bunch loose net block pouch loaf piece size sized value family bulk
+  prepacked bag box bottle jar carton tub punnet tray bunch loose net container can tin count block pouch loaf piece size sized value family bulk
   twin multipack fresh freshly original classic regular standard traditional plain natural pure premium finest select
-  selected quality choice everyday essential simply real best good great nice farm grown local imported class grade rw
+  selected quality choice everyday essential simply real best good great nice farm grown growing living enriched pasteurised pasteurized all local imported class grade rw
   approved certified brand style type variety range new australian aussie british scottish irish welsh english american
   zealand nz usa uk large medium small big extra jumbo ripe ready eat washed whole some more any cheap favourite usual
   ordinary normal basic household store bought shop`);
@@ -41,7 +41,7 @@ export const PROCESSED_TERMS = createTermSet(`
   flavour flavoured marinated marinade crumbed breaded battered tempura stuffed filled coated glazed seasoned spiced spicy
   pickled candied glace crystallised preserved fermented fried grilled chargrilled baked barbecue infused topped dipped
   creamy creamed cheesy mashed pulled peri teriyaki satay tandoori tikka masala cajun moroccan southern sticky crispy
-  smashed loaded protein alcoholic brine syrup sundried semi freeze dehydrated microwave microwaveable`);
+  smashed loaded protein alcoholic brine syrup sundried freeze dehydrated microwave microwaveable`);
 
 /** Nouns that make a product something else than the food in its name: "garlic press", "apple bar". */
 export const PRODUCT_TYPE_TERMS = createTermSet(`
@@ -50,6 +50,6 @@ export const PRODUCT_TYPE_TERMS = createTermSet(`
   chew gummy gummies drop pastille lozenge tablet capsule supplement puff crisp chip straw twist stick crunch cluster
   melt bake roll slice finger burger patty nugget tender popper pocket parcel skewer kebab schnitzel kiev fritter
   spray gel wash scrub mask balm lotion serum wipe scent scented fragrance candle diffuser refill cleaner remover
-  press peeler cutter slicer grater masher maker mould pan dish plate spoon fork knife brush holder dispenser container
+  press peeler cutter slicer grater masher maker mould pan dish plate spoon fork knife brush holder dispenser
   rack ring timer opener filter cover case liner toy plush book magazine card costume sticker seedling plant
   substitute alternative replacer crumb flake granule cone basket pin clip hat foam`);

@@ -6,7 +6,7 @@ import { NEUTRAL_TERMS } from '../../catalog/classification/vocabulary';
 import type { Food } from '../../foods/food.types';
 import { findCandidates } from './find-candidates';
 import { isRelaxableTerm, listPossibleBrandKeys, type Query } from './query';
-import { getExtraTermPenalty, getMissingTermPenalty } from './term-penalties';
+import { getExtraTermPenalty, getMissingTermPenalty, sumExtraTermPenalties } from './term-penalties';
 import { getUsualKindIds } from './usual-kinds';
 
 /** A product with a higher penalty is not the requested item. */
@@ -84,10 +84,7 @@ function applyExtraTerms(products: ScoredProduct[], { terms, food }: Query): Sco
     if (!penalties.has(term)) penalties.set(term, getExtraTermPenalty(term, food, termShares.get(term) ?? 0));
  return penalties.get(term) ?? 0;
   };
-  return products.map(product => ({
-    ...product,
-    penalty: product.penalty + sumPenalties(product.entry.classification.nameTerms, getPenalty),
-  }));
+  return products.map(({ entry, penalty, isSubstituted }) => ({ entry, isSubstituted, penalty: penalty + sumExtraTermPenalties(entry.classification.nameTerms.map(getPenalty)) }));
 }
 
 /** Prefers the person's own words to a synonym, when some product uses them. */

@@ -17,12 +17,12 @@ export const EXCLUDED = Number.POSITIVE_INFINITY;
 
 /** The forms and packing liquids in which an aisle's foods are sold: a chocolate bar is chocolate. */
 const FORM_TERMS_BY_AISLE: Partial<Record<Aisle, ReadonlySet<string>>> = {
-  produce: createTermSet('cup'),
+  produce: createTermSet('cup pot'),
   bakery: createTermSet('slice'),
   deli: createTermSet('slice dip pot meal brine oil'),
-  'meat-fish': createTermSet('slice portion'),
-  'dairy-eggs': createTermSet('slice cup pot spread blend drink'),
-  canned: createTermSet('slice mix chunk flake brine oil olive water spring springwater juice syrup liquid'),
+  'meat-fish': createTermSet('slice portion link rasher'),
+  'dairy-eggs': createTermSet('slice stick cup pot spread blend drink'),
+  canned: createTermSet('slice mix chunk flake brine oil olive water spring springwater juice syrup liquid tomato sauce'),
   'sauces-oils': createTermSet('paste dressing blend brine vinegar wine salt squeeze squeezy'),
   'herbs-spices': createTermSet('powder seasoning blend mix refill flake granule grinder'),
   baking: createTermSet('powder mix crystal sachet'),
@@ -70,14 +70,22 @@ const FOODS_BY_TERM = new Map(
 const MIN_TYPICAL_WEIGHT = 0.15;
 const MIN_FLAVOUR_WEIGHT = 0.45;
 const MIN_RIVAL_HEAD_SCORE = 2;
+const MAX_MINOR_PENALTY = 0.09;
+const MAX_MINOR_SUM = 0.23;
 const WEIGHT_PER_SHARE = 2.5;
 
-function getExtraAttributePenalty(term: string, food: Food): number {
+/** Returns true for a claim that is true of every such food: "gluten free" on stock. */
+function isInherentAttribute(term: string, food: Food): boolean {
+ if (term === 'gluten-free') return !food.allergens.includes('gluten');
+ return (DIET_TERMS.has(term) || term === 'dairy-free') && food.animalOrigins.length === 0;
+}
+
+function getExtraAttributePenalty(term: string, food: Food, weight: number): number {
   if ((DIET_TERMS.has(term) || term === 'dairy-free') && food.animalOrigins.length > 0) return 0.45;
   if (UNPROCESSED_AISLES.includes(food.aisle) && term === 'frozen') return food.aisle === 'produce' ? 0.1 : 0.06;
   if (UNPROCESSED_AISLES.includes(food.aisle) && PRESERVED_TERMS.has(term)) return 0.4;
-  if (UNPROCESSED_AISLES.includes(food.aisle) && COOKED_TERMS.has(term)) return 0.2;
-  if (FREE_FROM_TERMS.has(term)) return 0.12;
+  if (UNPROCESSED_AISLES.includes(food.aisle) && COOKED_TERMS.has(term)) return 0.2 * Math.max(MIN_FLAVOUR_WEIGHT, weight);
+  if (FREE_FROM_TERMS.has(term)) return isInherentAttribute(term, food) ? 0 : 0.12;
   return NOTABLE_ATTRIBUTE_TERMS.has(term) && !(term === 'dried' && food.aisle === 'herbs-spices') ? 0.08 : 0.01;
 }
 
@@ -104,10 +112,11 @@ function getExtraFoodPenalty(term: string, food: Food, share: number): number {
   if (food.aisle === 'produce' && PRESERVING_CONTAINER_TERMS.has(term)) return 0.3;
   if (isUnprocessed && CUT_TERMS.has(term)) return food.aisle === 'produce' ? 0.12 : 0.08;
   if (NEUTRAL_TERMS.has(term)) return 0;
-  if (ATTRIBUTE_TERMS.has(term)) return getExtraAttributePenalty(term, food);
+  if (ATTRIBUTE_TERMS.has(term)) return getExtraAttributePenalty(term, food, weight);
   if (FORM_TERMS_BY_AISLE[food.aisle]?.has(term)) return 0.03 * weight;
   if (termFood && isKindOf(termFood.id, food.id)) return 0.08 * weight;
-  if (PRODUCT_TYPE_TERMS.has(term) || isRivalHead(termFood, food)) return (isUnprocessed ? 0.55 : 0.3) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
+  if (termFood && food.ingredientIds.includes(termFood.id)) return 0.04 * weight;
+ if (PRODUCT_TYPE_TERMS.has(term) || isRivalHead(termFood, food)) return (isUnprocessed ? 0.55 : 0.3) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
   if (termFood || PROCESSED_TERMS.has(term)) return getFlavourPenalty(food) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
   if (SPECIAL_PURPOSE_TERMS.has(term)) return 0.1 * weight;
   if (DESCRIPTIVE_TERMS.has(term)) return 0.04 * weight;
@@ -121,6 +130,17 @@ export function getExtraTermPenalty(term: string, food: Food | null, share: numb
   return NEUTRAL_TERMS.has(term)
     ? 0
     : getExtraGoodsPenalty(term) * Math.max(MIN_TYPICAL_WEIGHT, 1 - WEIGHT_PER_SHARE * share);
+}
+
+/** Sums the penalties of a name's extra terms. Small ones add less and less, so that a wordy name is not a poor fit. */
+export function sumExtraTermPenalties(penalties: readonly number[]): number {
+ let minorSum = 0;
+ let majorSum = 0;
+ for (const penalty of penalties) {
+  if (penalty <= MAX_MINOR_PENALTY) minorSum += penalty;
+  else majorSum += penalty;
+ }
+ return majorSum + MAX_MINOR_SUM * Math.tanh(minorSum / MAX_MINOR_SUM);
 }
 
 function getMissingStatePenalty(term: string, food: Food, productTerms: readonly string[]): number {

@@ -1,13 +1,9 @@
-import type { BranchCatalog } from '../../catalog/branch-catalog';
-import type { CatalogEntry, KnownBrand } from '../../catalog/catalog.types';
+import type { CatalogEntry } from '../../catalog/catalog.types';
 import { calculateLineTotalCents, calculatePurchase, type Need } from '../purchase-quantity';
-import { createQuery, type Query } from './query';
-import { scoreProducts, type ScoredProduct } from './score-products';
-import { respellForCatalog } from './spelling';
+import type { ScoredProduct } from './score-products';
 
 /** Products within this penalty of the best one fit equally well, and cost decides between them. */
 const EQUAL_FIT_TOLERANCE = 0.05;
-const RESPELLING_PENALTY = 0.1;
 /** Without an amount, a pack below this share of the median size is a single serve, not a household size. */
 const MIN_SHARE_OF_MEDIAN_SIZE = 0.55;
 
@@ -49,11 +45,9 @@ function sortByCost(products: readonly ScoredProduct[], need: Need): ScoredProdu
     .map(({ product }) => product);
 }
 
-/** Yields the named brand first, then groups of equally fitting products, each from the lowest cost. */
+/** Yields the result of `findProducts` in groups of equally fitting products, each from the lowest cost. */
 export function* orderProducts(products: readonly ScoredProduct[], need: Need): Generator<ScoredProduct> {
-  const remaining = products.toSorted(
-    (a, b) => Number(a.isSubstituted) - Number(b.isSubstituted) || a.penalty - b.penalty,
-  );
+  const remaining = [...products];
   for (let best = remaining[0]; best; best = remaining[0]) {
     const { penalty, isSubstituted } = best;
     const groupEnd = remaining.findIndex(
@@ -61,25 +55,4 @@ export function* orderProducts(products: readonly ScoredProduct[], need: Need): 
     );
     yield* sortByCost(remaining.splice(0, groupEnd < 0 ? remaining.length : groupEnd), need);
   }
-}
-
-function getBestPenalty(products: readonly ScoredProduct[]): number {
-  return products.reduce((best, { penalty }) => Math.min(best, penalty), Number.POSITIVE_INFINITY);
-}
-
-/** Scores each reading of an item's text and returns the products of the one that fits best. */
-export function findProducts(
-  queries: readonly Query[],
-  catalog: BranchCatalog,
-  knownBrands: readonly KnownBrand[],
-): ScoredProduct[] {
-  const selectBest = (a: ScoredProduct[], b: ScoredProduct[]) => (getBestPenalty(b) < getBestPenalty(a) ? b : a);
-  const products = queries.map(query => scoreProducts(query, catalog, knownBrands)).reduce(selectBest, []);
-  const [query] = queries;
-  if (!query || query.modifiers.length === 0 || getBestPenalty(products) <= 2 * RESPELLING_PENALTY) return products;
-  const respelledProducts = scoreProducts(createQuery(respellForCatalog(query.terms, catalog)), catalog, knownBrands);
-  return selectBest(
-    products,
-    respelledProducts.map(product => ({ ...product, penalty: product.penalty + RESPELLING_PENALTY })),
-  );
 }
