@@ -13,8 +13,23 @@ export function createEntries(products: readonly ProductOverrides[]): CatalogEnt
   return classifyProducts(
     products.map(product => {
       const overrides = typeof product === 'string' ? { name: product } : product;
-      const { priceCents = 300, promoPriceCents = null, promoText = null, aisleLabel = null, available = true, ...details } = overrides;
-      const defaults = { productId: details.name, brand: '', size: '', category: '', origin: '', labels: [], imageUrl: '' };
+      const {
+        priceCents = 300,
+        promoPriceCents = null,
+        promoText = null,
+        aisleLabel = null,
+        available = true,
+        ...details
+      } = overrides;
+      const defaults = {
+        productId: details.name,
+        brand: '',
+        size: '',
+        category: '',
+        origin: '',
+        labels: [],
+        imageUrl: '',
+      };
       return {
         details: { ...defaults, pricingUnit: 'each' as const, ...details },
         offer: { priceCents, promoPriceCents, promoText, aisleLabel, available },
@@ -27,9 +42,11 @@ export function createMatcher(products: readonly ProductOverrides[], people: rea
   const entries = createEntries(products);
   const knownBrands = entries.map(({ classification }) => classification);
   const matcher = new ItemMatcher(new BranchCatalog('branch', entries), people, knownBrands);
-  const createItem = (text: string, overrides?: Partial<MatchRequest>) => readItem({ text, quantity: null, unit: null, ...overrides });
+  const createItem = (text: string, overrides?: Partial<MatchRequest>) =>
+    readItem({ text, quantity: null, unit: null, ...overrides });
   return {
     match: (text: string, overrides?: Partial<MatchRequest>) => matcher.matchItem(createItem(text, overrides)),
-    search: (searchText: string, text = 'item', overrides?: Partial<MatchRequest>) => matcher.searchProducts(searchText, createItem(text, overrides)),
+    search: (searchText: string, text = 'item', overrides?: Partial<MatchRequest>) =>
+      matcher.searchProducts(searchText, createItem(text, overrides)),
   };
 }

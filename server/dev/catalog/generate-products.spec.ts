@@ -15,7 +15,9 @@ describe('the development catalogue', () => {
     const matcher = new ItemMatcher(new BranchCatalog('branch', classifyProducts(rows)), [], []);
     const names = new Set(DISHES.flatMap(({ ingredients }) => ingredients.map(({ name }) => name)));
 
-    const unmatchedNames = [...names].filter(text => matcher.matchItem(readItem({ text, quantity: null, unit: null }))?.isLowConfidence ?? true);
+    const unmatchedNames = [...names].filter(
+      text => matcher.matchItem(readItem({ text, quantity: null, unit: null }))?.isLowConfidence ?? true,
+    );
 
     expect(unmatchedNames).toEqual([]);
   });

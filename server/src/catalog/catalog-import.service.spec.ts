@@ -7,7 +7,9 @@ const server = useTestServer();
 
 function importLines(id, lines, { chain = 'A', onProgress } = {}) {
   const content = Buffer.from(['product_id,name,price,promo_price,labels', ...lines].join('\n'));
-  return server.app.get(CatalogImportService).importCatalog({ id, chain, name: id, region: 'North' }, content, onProgress);
+  return server.app
+    .get(CatalogImportService)
+    .importCatalog({ id, chain, name: id, region: 'North' }, content, onProgress);
 }
 
 async function getEntry(branchId, productId) {
@@ -21,7 +23,13 @@ describe('CatalogImportService', () => {
 
     const summary = await importLines('summary', ['1,Milk,2,1.50', '2,Jam,3']);
 
-    expect(summary).toEqual({ productCount: 2, previousProductCount: 1, promotionCount: 1, unavailableCount: 0, warnings: [] });
+    expect(summary).toEqual({
+      productCount: 2,
+      previousProductCount: 1,
+      promotionCount: 1,
+      unavailableCount: 0,
+      warnings: [],
+    });
   });
 
   it('reports progress', async () => {
@@ -74,13 +82,17 @@ describe('CatalogImportService', () => {
   it('refuses to move a branch to another chain', async () => {
     await importLines('moved', ['1,Milk,2']);
 
-    await expect(importLines('moved', ['1,Milk,2'], { chain: 'B' })).rejects.toThrow('The branch "moved" exists in a chain other than B.');
+    await expect(importLines('moved', ['1,Milk,2'], { chain: 'B' })).rejects.toThrow(
+      'The branch "moved" exists in a chain other than B.',
+    );
   });
 
   it('imports branches of one chain concurrently', async () => {
     await Promise.all(['first', 'second'].map(id => importLines(id, ['shared,Figs,4'])));
 
-    expect(await server.dataSource.query(`SELECT FROM products WHERE details->>'productId' = 'shared'`)).toHaveLength(1);
+    expect(await server.dataSource.query(`SELECT FROM products WHERE details->>'productId' = 'shared'`)).toHaveLength(
+      1,
+    );
   });
 });
 
@@ -91,7 +103,7 @@ describe('ReclassificationService', () => {
       `UPDATE products SET classifier_version = 'old', classification = classification::jsonb || '{"foodId": null}' WHERE chain = 'C'`,
     );
 
- await server.app.get(ReclassificationService).reclassifyOutdatedProducts();
+    await server.app.get(ReclassificationService).reclassifyOutdatedProducts();
 
     expect((await getEntry('outdated', '1')).classification.foodId).toBe('butter');
   });

@@ -46,7 +46,7 @@ export interface Classification {
   /** The terms of the name, without the brand and sizes. */
   nameTerms: string[];
   /** The terms of the brand and the name, and those that labels and category imply: "gluten-free", "frozen". */
- terms: string[];
+  terms: string[];
   /** From 0 to 1: the evidence against the product being `foodId`. */
   foodPenalty: number;
   packSize: PackSize;

@@ -9,7 +9,14 @@ import { ProductCatalog } from './product-catalog';
 const MAX_CACHED_OFFER_COUNT = 600_000;
 const MAX_CACHED_PRODUCT_COUNT = 200_000;
 
-type OfferTuple = [rowId: number, priceCents: number, promoPriceCents: number | null, promoText: string | null, aisleLabel: string | null, available: boolean];
+type OfferTuple = [
+  rowId: number,
+  priceCents: number,
+  promoPriceCents: number | null,
+  promoText: string | null,
+  aisleLabel: string | null,
+  available: boolean,
+];
 
 /** Serves catalogues from PostgreSQL through an in-memory index of the recently used branches. */
 @Injectable()
@@ -49,7 +56,10 @@ export class DatabaseProductCatalog extends ProductCatalog {
   private loadCatalog(branchId: string): Promise<BranchCatalog> {
     return this.dataSource.transaction('REPEATABLE READ', async manager => {
       const offers = await this.loadOffers(manager, branchId);
-      const productsByRowId = await this.loadProducts(manager, offers.map(([rowId]) => rowId));
+      const productsByRowId = await this.loadProducts(
+        manager,
+        offers.map(([rowId]) => rowId),
+      );
       const entries = offers.flatMap(([rowId, priceCents, promoPriceCents, promoText, aisleLabel, available]) => {
         const product = productsByRowId.get(rowId);
         const offer = { priceCents, promoPriceCents, promoText, aisleLabel, available };
@@ -69,7 +79,10 @@ export class DatabaseProductCatalog extends ProductCatalog {
     return result?.offers ?? [];
   }
 
-  private async loadProducts(manager: EntityManager, rowIds: readonly number[]): Promise<Map<number, ClassifiedProduct | undefined>> {
+  private async loadProducts(
+    manager: EntityManager,
+    rowIds: readonly number[],
+  ): Promise<Map<number, ClassifiedProduct | undefined>> {
     const productsByRowId = new Map(rowIds.map(rowId => [rowId, this.products.get(rowId)]));
     const uncachedProducts = await manager.query<(ClassifiedProduct & { id: number })[]>(
       'SELECT id, details, classification FROM products WHERE id = ANY($1)',

@@ -24,7 +24,9 @@ describe('import-catalog', () => {
     jest.spyOn(console, 'log').mockImplementation(line => lines.push(line));
     const flags = ['--chain', chain, '--branch-id', 'north', '--branch-name', 'Mill Road', '--region', 'North'];
     jest.replaceProperty(process, 'argv', ['node', 'cli.js', 'import-catalog', ...flags, filePath]);
-    await CommandFactory.run(CliModule.forRoot(databaseUrl), { serviceErrorHandler: error => lines.push(error.message) });
+    await CommandFactory.run(CliModule.forRoot(databaseUrl), {
+      serviceErrorHandler: error => lines.push(error.message),
+    });
     return lines;
   }
 

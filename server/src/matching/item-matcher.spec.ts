@@ -22,7 +22,10 @@ describe('ItemMatcher', () => {
       ['brocolli', 'Broccoli Each', 'Broccoli Soup 400g'],
       ['folding ladder', 'Steel Folding Ladder', 'Folding Chair'],
     ])('matches %j to %j and not to the cheaper %j', (text, expectedName, otherName) => {
-      expect(createMatcher([expectedName, cheap(otherName)]).match(text)).toMatchObject({ name: expectedName, isLowConfidence: false });
+      expect(createMatcher([expectedName, cheap(otherName)]).match(text)).toMatchObject({
+        name: expectedName,
+        isLowConfidence: false,
+      });
     });
 
     it.each([
@@ -98,15 +101,25 @@ describe('ItemMatcher', () => {
     const matcher = createMatcher([cheap('Milk 2L'), 'Oat Milk 1L', { name: 'Soy Milk 1L', available: false }]);
 
     it.each(['selectedProductId', 'rememberedProductId'])('uses the %s with full confidence', field => {
-      expect(matcher.match('milk', { [field]: 'Oat Milk 1L' })).toMatchObject({ name: 'Oat Milk 1L', confidence: 1, isSelected: true });
+      expect(matcher.match('milk', { [field]: 'Oat Milk 1L' })).toMatchObject({
+        name: 'Oat Milk 1L',
+        confidence: 1,
+        isSelected: true,
+      });
     });
 
     it('prefers the selected product to the remembered one', () => {
-      expect(matcher.match('milk', { selectedProductId: 'Milk 2L', rememberedProductId: 'Oat Milk 1L' }).name).toBe('Milk 2L');
+      expect(matcher.match('milk', { selectedProductId: 'Milk 2L', rememberedProductId: 'Oat Milk 1L' }).name).toBe(
+        'Milk 2L',
+      );
     });
 
     it.each(['Soy Milk 1L', 'discontinued'])('rematches and marks the unavailable selection %j', selectedProductId => {
-      expect(matcher.match('milk', { selectedProductId })).toMatchObject({ name: 'Milk 2L', isSelected: false, isSubstituted: true });
+      expect(matcher.match('milk', { selectedProductId })).toMatchObject({
+        name: 'Milk 2L',
+        isSelected: false,
+        isSubstituted: true,
+      });
     });
   });
 
@@ -120,7 +133,10 @@ describe('ItemMatcher', () => {
     });
 
     it('allows a conflict that the item accepted', () => {
-      expect(matcher.match('dark chocolate', { acceptedConflicts: ['peanuts'] })).toMatchObject({ productId: 'traces', conflicts: [] });
+      expect(matcher.match('dark chocolate', { acceptedConflicts: ['peanuts'] })).toMatchObject({
+        productId: 'traces',
+        conflicts: [],
+      });
     });
 
     it('skips a remembered product that conflicts', () => {
@@ -128,7 +144,9 @@ describe('ItemMatcher', () => {
     });
 
     it('keeps a selected product that conflicts, and reports the conflict', () => {
-      expect(matcher.match('dark chocolate', { selectedProductId: 'traces' }).conflicts).toMatchObject([{ value: 'peanuts' }]);
+      expect(matcher.match('dark chocolate', { selectedProductId: 'traces' }).conflicts).toMatchObject([
+        { value: 'peanuts' },
+      ]);
     });
 
     it('offers a conflicting product when no other exists', () => {
@@ -146,7 +164,12 @@ describe('ItemMatcher', () => {
   });
 
   describe('search', () => {
-    const matcher = createMatcher(['Basil Pesto 190g', 'Basil 30g', { name: 'Basil Oil', available: false }, 'Milk 2L']);
+    const matcher = createMatcher([
+      'Basil Pesto 190g',
+      'Basil 30g',
+      { name: 'Basil Oil', available: false },
+      'Milk 2L',
+    ]);
 
     it('lists the food, then other products with the word, then unavailable ones', () => {
       expect(matcher.search('basil').map(({ name }) => name)).toEqual(['Basil 30g', 'Basil Pesto 190g', 'Basil Oil']);

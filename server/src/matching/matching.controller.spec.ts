@@ -11,7 +11,10 @@ beforeAll(async () => {
 });
 
 async function postCandidates(route, body, { api } = user) {
-  const response = await api.post(route).send({ branchId: 'a-north', ...body }).expect(200);
+  const response = await api
+    .post(route)
+    .send({ branchId: 'a-north', ...body })
+    .expect(200);
   return response.body.candidates;
 }
 
@@ -23,39 +26,58 @@ describe('POST /match', () => {
     ]);
   });
 
-  it.each([{ text: '750 g beef mince' }, { text: 'beef mince', quantity: 750, unit: 'g' }])('covers the amount in %j', async body => {
-    expect(await postCandidates('/match', body)).toMatchObject([{ purchaseQuantity: 2, lineTotalCents: 1600 }]);
-  });
+  it.each([{ text: '750 g beef mince' }, { text: 'beef mince', quantity: 750, unit: 'g' }])(
+    'covers the amount in %j',
+    async body => {
+      expect(await postCandidates('/match', body)).toMatchObject([{ purchaseQuantity: 2, lineTotalCents: 1600 }]);
+    },
+  );
 
   it('returns no candidate for what the branch does not sell', async () => {
     expect(await postCandidates('/match', { text: 'bread', branchId: 'c-north' })).toEqual([]);
   });
 
   it('substitutes for a brand that only another chain sells', async () => {
-    expect(await postCandidates('/match', { text: 'Meadow milk', branchId: 'c-north' })).toMatchObject([{ brand: 'Dale', isSubstituted: true }]);
+    expect(await postCandidates('/match', { text: 'Meadow milk', branchId: 'c-north' })).toMatchObject([
+      { brand: 'Dale', isSubstituted: true },
+    ]);
   });
 
   it("omits products that conflict with the caller's household", async () => {
     const allergicUser = await server.createUser();
-    await allergicUser.api.post('/people').send({ displayLabel: 'Robin', allergies: ['peanuts'], diets: [], dislikes: [] });
+    await allergicUser.api
+      .post('/people')
+      .send({ displayLabel: 'Robin', allergies: ['peanuts'], diets: [], dislikes: [] });
 
-    expect(await postCandidates('/match', { text: 'dark chocolate' }, allergicUser)).toMatchObject([{ productId: 'chocolate-plain' }]);
+    expect(await postCandidates('/match', { text: 'dark chocolate' }, allergicUser)).toMatchObject([
+      { productId: 'chocolate-plain' },
+    ]);
   });
 
   it('responds 404 for an unknown branch', async () => {
     await user.api.post('/match').send({ text: 'milk', branchId: 'unknown' }).expect(404);
   });
 
-  it.each([{ text: ' ' }, { text: 'a'.repeat(201) }, { text: 7 }, { quantity: -1 }, { quantity: 1e30 }, { branchId: 'a\0' }, { acceptedConflicts: 'soy' }])(
-    'responds 400 for %j',
-    async body => {
-      await user.api.post('/match').send({ text: 'milk', branchId: 'a-north', ...body }).expect(400);
-    },
-  );
+  it.each([
+    { text: ' ' },
+    { text: 'a'.repeat(201) },
+    { text: 7 },
+    { quantity: -1 },
+    { quantity: 1e30 },
+    { branchId: 'a\0' },
+    { acceptedConflicts: 'soy' },
+  ])('responds 400 for %j', async body => {
+    await user.api
+      .post('/match')
+      .send({ text: 'milk', branchId: 'a-north', ...body })
+      .expect(400);
+  });
 });
 
 describe('POST /products/search', () => {
   it('finds a product that is another food than the item', async () => {
-    expect(await postCandidates('/products/search', { text: 'bagels', query: 'white bre' })).toMatchObject([{ productId: 'bread' }]);
+    expect(await postCandidates('/products/search', { text: 'bagels', query: 'white bre' })).toMatchObject([
+      { productId: 'bread' },
+    ]);
   });
 });

@@ -46,7 +46,10 @@ describe('purchase quantity', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1, max: 20_000 }), fc.integer({ min: 10, max: 490 }), (neededGrams, packGrams) => {
         const [entry] = createEntries([`Flour ${packGrams}g`]);
-        const { quantity } = calculatePurchase({ amount: { quantity: neededGrams, unit: 'g' }, food: null, isPlural: false }, entry);
+        const { quantity } = calculatePurchase(
+          { amount: { quantity: neededGrams, unit: 'g' }, food: null, isPlural: false },
+          entry,
+        );
         expect(quantity * packGrams).toBeGreaterThanOrEqual(neededGrams);
         expect((quantity - 1) * packGrams).toBeLessThan(neededGrams);
       }),
@@ -58,9 +61,16 @@ describe('purchase quantity', () => {
 describe('calculateLineTotalCents', () => {
   it('is packs times the promotional price, else the price', () => {
     fc.assert(
-      fc.property(fc.integer({ min: 1, max: 1000 }), cents, fc.option(cents), (packCount, priceCents, promoPriceCents) => {
-        expect(calculateLineTotalCents(packCount, { priceCents, promoPriceCents })).toBe(packCount * (promoPriceCents ?? priceCents));
-      }),
+      fc.property(
+        fc.integer({ min: 1, max: 1000 }),
+        cents,
+        fc.option(cents),
+        (packCount, priceCents, promoPriceCents) => {
+          expect(calculateLineTotalCents(packCount, { priceCents, promoPriceCents })).toBe(
+            packCount * (promoPriceCents ?? priceCents),
+          );
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });

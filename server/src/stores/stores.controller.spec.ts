@@ -5,7 +5,12 @@ import { parseEnvironment } from '../config/server-config';
 import { storeEnvironmentShape } from './store-environment';
 
 const server = useTestServer(() => ({
-  environment: { CURRENCY: 'GBP', LOCALE: 'en-GB', CHAIN_A_NAME: 'Greenway', CHAIN_A_SITE_URL: 'https://greenway.test' },
+  environment: {
+    CURRENCY: 'GBP',
+    LOCALE: 'en-GB',
+    CHAIN_A_NAME: 'Greenway',
+    CHAIN_A_SITE_URL: 'https://greenway.test',
+  },
 }));
 let user;
 

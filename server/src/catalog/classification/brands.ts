@@ -50,7 +50,7 @@ export function createBrandDetector(names: readonly string[][]): (terms: readonl
 
     const continuesBrand = (index: number) =>
       !isFoodTerm(index) &&
-      !ATTRIBUTE_TERMS.has(terms[index] ?? '') &&
+      (!ATTRIBUTE_TERMS.has(terms[index] ?? '') || terms[index] === 'fresh') &&
       !PROCESSED_TERMS.has(terms[index] ?? '') &&
       (counts[index] ?? 0) >= Math.max(MIN_PRODUCT_COUNT, MIN_CONTINUATION_SHARE * productCount);
     while (length < terms.length - 1 && continuesBrand(length)) length++;

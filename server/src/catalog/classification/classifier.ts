@@ -21,12 +21,12 @@ export const CLASSIFIER_VERSION = `${CLASSIFIER_REVISION}.${lexiconHash.slice(0,
 
 /** A product with the attribute also satisfies a request for these. */
 const IMPLIED_TERMS = new Map([
- ['vegan', ['vegetarian', 'dairy-free', 'lactose-free', 'egg-free']],
- ['dairy-free', ['lactose-free']],
- ['nut-free', ['peanut-free']],
- ['sugar-free', ['unsweetened']],
- ['fat-free', ['low-fat']],
- ['unsalted', ['reduced-salt']],
+  ['vegan', ['vegetarian', 'dairy-free', 'lactose-free', 'egg-free']],
+  ['dairy-free', ['lactose-free']],
+  ['nut-free', ['peanut-free']],
+  ['sugar-free', ['unsweetened']],
+  ['fat-free', ['low-fat']],
+  ['unsalted', ['reduced-salt']],
 ]);
 
 function classifyProduct(product: ParsedProduct, brandAisles: readonly Aisle[]): Classification {
@@ -37,8 +37,8 @@ function classifyProduct(product: ParsedProduct, brandAisles: readonly Aisle[]):
   const stateTerm = onlyAisle && STATE_TERMS_BY_AISLE[onlyAisle];
   const labelTerms = details.labels.flatMap(findAttributes).map(getAttributeTerm);
   const terms = [...product.terms, ...labelTerms, ...(stateTerm ? [stateTerm] : [])];
- return {
- foodId: identity?.food.id ?? null,
+  return {
+    foodId: identity?.food.id ?? null,
     aisle: stateTerm ? onlyAisle : (identity?.food.aisle ?? shelfAisles[0] ?? 'other'),
     brandKey,
     nameTerms: [...new Set(nameTerms)],

@@ -4,7 +4,7 @@ import { EXCLUSIVE_MISMATCH, getAisleMismatch } from './aisle-hints';
 import { findPhraseMatches, getFoodPhrases, type PhraseMatch } from './food-phrases';
 import { isFlavourMatch, selectHead } from './head-food';
 import type { ParsedProduct } from './parse-products';
-import { FRESH_PRODUCE_TERMS, PRODUCT_TYPE_TERMS } from './vocabulary';
+import { ACCESSORY_TERMS, FRESH_PRODUCE_TERMS, PRODUCT_TYPE_TERMS } from './vocabulary';
 
 /** The state that an aisle implies although names omit it. */
 export const STATE_TERMS_BY_AISLE: Partial<Record<Aisle, string>> = {
@@ -17,6 +17,8 @@ export const STATE_TERMS_BY_AISLE: Partial<Record<Aisle, string>> = {
 const BRAND_MISMATCH_WEIGHT = 0.7;
 const CATEGORY_FOOD_PENALTY = 0.2;
 const SOLID_FOOD_AISLES: readonly Aisle[] = ['produce', 'meat-fish', 'bakery', 'pasta-rice', 'snacks'];
+const LIQUID_FOOD_IDS = ['alcohol', 'juice', 'milk', 'oil', 'plant-milk', 'soft-drinks', 'vinegar', 'water'];
+const METRIC_WEIGHT_PATTERN = /\d ?(g|gm|gram|kg)\b/i;
 const MEAT_FREE_PATTERN = /\b(vegan|vegetarian|meat[ -]?free|plant[ -]based)\b/i;
 
 interface Evidence {
@@ -31,13 +33,21 @@ const DOUBTS: readonly [penalty: number, applies: (evidence: Evidence) => boolea
   [0.5, ({ product, head }) => isFlavourMatch(head, product.terms) && product.terms[head.end] !== 'style'],
   // "Aloe Mango 500 ml".
   [0.5, ({ product, food }) => product.packSize.millilitres !== null && SOLID_FOOD_AISLES.includes(food.aisle)],
+  // "Sea Salt & Vinegar 150 g". Ounces prove nothing, because liquids are sold in them too.
+  [
+    0.35,
+    ({ product: { details }, food }) => isLiquid(food) && METRIC_WEIGHT_PATTERN.test(`${details.name} ${details.size}`),
+  ],
   // "Sausages" in a meat-free range.
   [0.4, ({ product, food }) => food.aisle === 'meat-fish' && isMeatFree(product)],
+  // "Peas & Corn".
+  [0.2, isCoordinated],
   // Branded "Sliced Beetroot" without a category is more often a can than a vegetable.
   [0.15, ({ product, food }) => food.aisle === 'produce' && product.brandKey !== '' && !hasFreshEvidence(product)],
-  // "Peg Basket": the noun that follows is the head.
+  // "Peg Basket", "Apple Bar": the noun that follows is the head.
+  [0.3, ({ product, head }) => ACCESSORY_TERMS.has(product.terms[head.end] ?? '')],
   [
-    0.12,
+    0.08,
     ({ product, head }) =>
       PRODUCT_TYPE_TERMS.has(product.terms[head.end] ?? '') && head.end === product.terms.length - 1,
   ],
@@ -50,7 +60,18 @@ const DOUBTS: readonly [penalty: number, applies: (evidence: Evidence) => boolea
   // Only the brand says what the product is.
   [0.08, ({ head }) => head.isBrand],
   [0.03, ({ head }) => head.layout === 'scattered'],
+  [0.1, ({ head }) => head.end - head.start > head.terms.length + 2],
 ];
+
+function isCoordinated({ product: { terms, matches }, head }: Evidence): boolean {
+  const precedesHead = ({ end }: PhraseMatch) => terms[end] === 'and' && end + 1 === head.start;
+  const followsHead = ({ start }: PhraseMatch) => terms[head.end] === 'and' && head.end + 1 === start;
+  return matches.some(match => precedesHead(match) || followsHead(match));
+}
+
+function isLiquid({ id }: Food): boolean {
+  return LIQUID_FOOD_IDS.some(liquidId => isKindOf(id, liquidId));
+}
 
 function isMeatFree({ details, matches }: ParsedProduct): boolean {
   const hasMeatFreeBrand = matches.some(({ isBrand, food }) => isBrand && food.aisle === 'dairy-eggs');
@@ -69,8 +90,8 @@ function findPreservedFood(head: PhraseMatch, shelfAisles: readonly Aisle[]): Fo
   return shelfAisles
     .flatMap(aisle => STATE_TERMS_BY_AISLE[aisle] ?? [])
     .flatMap(stateTerm => getFoodPhrases(head.food.id).map(({ terms }) => [stateTerm, ...terms]))
-.flatMap(terms => findPhraseMatches(terms).filter(match => match.terms.length === terms.length))
-.at(0)?.food;
+    .flatMap(terms => findPhraseMatches(terms).filter(match => match.terms.length === terms.length))
+    .at(0)?.food;
 }
 
 /** Returns the one food that the category names, for a name that omits its noun. */
@@ -88,7 +109,10 @@ export function identifyProductFood(
   const { terms, matches, category } = product;
   const head = selectHead(matches, terms, { ...category, shelfAisles });
   const food = head && (findPreservedFood(head, shelfAisles) ?? head.food);
-  const mismatch = food ? getAisleMismatch(food.aisle, shelfAisles) : EXCLUSIVE_MISMATCH;
+  const isAlcoholFree = terms.includes('alcohol-free') && shelfAisles.includes('drinks');
+  const mismatch = food
+    ? getAisleMismatch(food.aisle, isAlcoholFree ? ['alcohol', ...shelfAisles] : shelfAisles)
+    : EXCLUSIVE_MISMATCH;
   if (!head || !food || mismatch >= EXCLUSIVE_MISMATCH) {
     const categoryFood = findCategoryFood(product, shelfAisles);
     return categoryFood ? { food: categoryFood, penalty: CATEGORY_FOOD_PENALTY } : null;

@@ -20,6 +20,11 @@ describe('parsePackSize', () => {
     ['Soda 12 fl oz', '', { millilitres: 354.88 }],
     ['2 Minute Noodles', '1 Each', {}],
   ])('reads %j with the size %j', (name, size, expectedSize) => {
-    expect(parsePackSize({ name, size, pricingUnit: 'each' })).toEqual({ grams: null, millilitres: null, count: null, ...expectedSize });
+    expect(parsePackSize({ name, size, pricingUnit: 'each' })).toEqual({
+      grams: null,
+      millilitres: null,
+      count: null,
+      ...expectedSize,
+    });
   });
 });

@@ -44,8 +44,8 @@ function getCanonicalUnit(spelling: string): string {
 }
 
 function parseNumber(text: string): number {
- const [numerator, denominator] = text.replace(/half/i, '1/2').split('/');
- if (denominator) return Number(numerator) / Number(denominator);
+  const [numerator, denominator] = text.replace(/half/i, '1/2').split('/');
+  if (denominator) return Number(numerator) / Number(denominator);
   return Number(text.replace(/,(?=\d{3}$)/, '').replace(',', '.'));
 }
 

@@ -23,7 +23,7 @@ export const NEUTRAL_TERMS = createTermSet(`
   prepacked bag box bottle jar carton tub punnet tray bunch loose net container can tin count block pouch loaf piece size sized value family bulk
   twin multipack fresh freshly original classic regular standard traditional plain natural pure premium finest select
   selected quality choice everyday essential simply real best good great nice farm grown growing living enriched pasteurised pasteurized all local imported class grade rw
-  approved certified brand style type variety range new australian aussie british scottish irish welsh english american
+  approved certified thawed brand style type variety range new australian aussie british scottish irish welsh english american
   zealand nz usa uk large medium small big extra jumbo ripe ready eat washed whole some more any cheap favourite usual
   ordinary normal basic household store bought shop`);
 
@@ -34,7 +34,7 @@ export const DESCRIPTIVE_TERMS = createTermSet(`
   italian french greek spanish mexican thai indian chinese japanese asian turkish lebanese dutch swiss wild kosher
   chopped diced minced crushed ground cracked peeled trimmed halved cubed flaked toasted blanched shelled deveined
   melted softened cold warm chilled boiled beaten squeezed packed half leaf sprig stalk fillet cut bone skin unwaxed
-  grain grass fed barn cage homemade instant quick virgin pressed refill spare kid mens womens sensitive heavy duty`);
+  lightly slightly chunky gourmet split grain grass fed barn cage homemade instant quick virgin pressed refill spare kid mens womens sensitive heavy duty`);
 
 /** Words that make a food a prepared or flavoured version of itself. */
 export const PROCESSED_TERMS = createTermSet(`
@@ -43,13 +43,20 @@ export const PROCESSED_TERMS = createTermSet(`
   creamy creamed cheesy mashed pulled peri teriyaki satay tandoori tikka masala cajun moroccan southern sticky crispy
   smashed loaded protein alcoholic brine syrup sundried freeze dehydrated microwave microwaveable`);
 
-/** Nouns that make a product something else than the food in its name: "garlic press", "apple bar". */
-export const PRODUCT_TYPE_TERMS = createTermSet(`
-  bar ball bite snack kit mix base meal dinner bowl cup pot platter medley blend filling topping topper spread paste puree
-  powder extract essence concentrate seasoning rub sprinkle drink shake smoothie mixer infusion latte dressing dip
-  chew gummy gummies drop pastille lozenge tablet capsule supplement puff crisp chip straw twist stick crunch cluster
-  melt bake roll slice finger burger patty nugget tender popper pocket parcel skewer kebab schnitzel kiev fritter
-  spray gel wash scrub mask balm lotion serum wipe scent scented fragrance candle diffuser refill cleaner remover
-  press peeler cutter slicer grater masher maker mould pan dish plate spoon fork knife brush holder dispenser
-  rack ring timer opener filter cover case liner toy plush book magazine card costume sticker seedling plant
-  substitute alternative replacer crumb flake granule cone basket pin clip hat foam`);
+/** Nouns for what serves the thing named before them: "garlic press", "mop refill". */
+export const ACCESSORY_TERMS = createTermSet(`
+  press peeler cutter slicer grater masher maker mould pan dish plate spoon fork knife brush holder dispenser rack timer
+  opener filter cover case liner basket pin clip hat refill cloth handle cleaner remover repair sharpener ink cartridge
+  pellet bait killer trap toy plush book magazine card costume sticker seedling`);
+
+/** Nouns that make a product something else than the food in its name: "apple bar", "curry kit". */
+export const PRODUCT_TYPE_TERMS = new Set([
+  ...ACCESSORY_TERMS,
+  ...createTermSet(`
+    bar ball bite snack kit mix base meal dinner bowl cup pot platter medley blend filling topping topper spread paste
+    puree powder extract essence concentrate seasoning rub sprinkle drink shake smoothie mixer infusion latte dressing dip
+    chew gummy drop pastille lozenge tablet capsule supplement puff crisp chip straw twist stick crunch cluster crumb
+    flake granule cone melt bake roll slice finger ring burger patty nugget tender popper pocket parcel skewer kebab
+    schnitzel kiev fritter spray gel foam wash scrub mask balm lotion serum wipe scent scented fragrance candle diffuser
+    plant substitute alternative replacer`),
+]);

@@ -6,7 +6,9 @@ import { MAX_ROW_COUNT } from './read-table';
 const parseText = text => parseCatalogFile(Buffer.from(text));
 const parseLines = (...lines) => parseText(lines.join('\n'));
 const parsePriceCents = (...prices) =>
-  parseLines('product_id;name;price', ...prices.map((price, index) => `${index};Milk;${price}`)).rows.map(({ offer }) => offer.priceCents);
+  parseLines('product_id;name;price', ...prices.map((price, index) => `${index};Milk;${price}`)).rows.map(
+    ({ offer }) => offer.priceCents,
+  );
 
 describe('parseCatalogFile', () => {
   it('reads every column', () => {
@@ -43,7 +45,9 @@ describe('parseCatalogFile', () => {
     ['a repeated header', 'product_id,name,price\n1,Crème fraîche,3.50\nproduct_id,name,price'],
     ['padded and quoted cells', 'product_id,name,price\n 1 , "Crème\u200B\nfraîche", 3.50'],
   ])('reads a file with %s', (_description, text) => {
-    expect(parseText(text).rows).toMatchObject([{ details: { productId: '1', name: 'Crème fraîche' }, offer: { priceCents: 350 } }]);
+    expect(parseText(text).rows).toMatchObject([
+      { details: { productId: '1', name: 'Crème fraîche' }, offer: { priceCents: 350 } },
+    ]);
   });
 
   it.each([
@@ -69,10 +73,14 @@ describe('parseCatalogFile', () => {
 
   it('reads any price that is written with two decimals', () => {
     fc.assert(
-      fc.property(fc.integer({ min: 1, max: 99_999_999 }), fc.constantFrom('en-US', 'de-DE', 'fr-FR'), (cents, locale) => {
-        const price = (cents / 100).toLocaleString(locale, { style: 'currency', currency: 'EUR' });
-        expect(parsePriceCents(price)).toEqual([cents]);
-      }),
+      fc.property(
+        fc.integer({ min: 1, max: 99_999_999 }),
+        fc.constantFrom('en-US', 'de-DE', 'fr-FR'),
+        (cents, locale) => {
+          const price = (cents / 100).toLocaleString(locale, { style: 'currency', currency: 'EUR' });
+          expect(parsePriceCents(price)).toEqual([cents]);
+        },
+      ),
       { seed: 1 },
     );
   });
@@ -113,7 +121,9 @@ describe('parseCatalogFile', () => {
   });
 
   it('rejects a file above the row limit', () => {
-    expect(() => parseText(`product_id,name,price\n${'1,a,2\n'.repeat(MAX_ROW_COUNT + 1)}`)).toThrow('the limit is 250000');
+    expect(() => parseText(`product_id,name,price\n${'1,a,2\n'.repeat(MAX_ROW_COUNT + 1)}`)).toThrow(
+      'the limit is 250000',
+    );
   });
 
   it.each([
@@ -126,7 +136,9 @@ describe('parseCatalogFile', () => {
   });
 
   it('warns of a column that it ignores', () => {
-    expect(parseLines('product_id,name,price,lables', '1,Milk,2,x').warnings).toEqual(['The column "lables" is unknown and was ignored.']);
+    expect(parseLines('product_id,name,price,lables', '1,Milk,2,x').warnings).toEqual([
+      'The column "lables" is unknown and was ignored.',
+    ]);
   });
 
   it('throws nothing but a CatalogFileError for arbitrary rows', () => {

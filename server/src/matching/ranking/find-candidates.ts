@@ -4,14 +4,18 @@ import { findPhraseMatches, getFoodPhrases, getLineageIds } from '../../catalog/
 import { NEUTRAL_TERMS, PRODUCT_TYPE_TERMS } from '../../catalog/classification/vocabulary';
 import type { Food } from '../../foods/food.types';
 import { findFoodById, isKindOf } from '../../foods/lexicon';
+import { isValidWord } from '../../foods/spelling';
 import { isRelaxableTerm, type Query } from './query';
 import { EXCLUDED } from './term-penalties';
+import { isUsualKind } from './usual-kinds';
 
 const TEXT_PENALTY = 0.05;
 const RELATED_FOOD_PENALTY = 0.08;
 const PRODUCT_LINE_PENALTY = 0.12;
 const MODIFIER_PENALTY = 0.3;
 const OTHER_FOOD_PENALTY = 0.4;
+/** Produce means fresh, so frozen mango is a doubtful match for mango. */
+const PRESERVED_KIND_PENALTY = 0.25;
 const GENERAL_FOOD_PENALTY = 0.3;
 
 /** Each product that could be the item, with its penalty for being the food that it is. */
@@ -31,7 +35,8 @@ function addCandidates(
 function getTextPenalty({ classification }: CatalogEntry, query: Query, terms: readonly string[]): number {
   const { foodId, aisle, nameTerms } = classification;
   const [firstTerm = ''] = terms;
-const isBrand = classification.brandKey.split(' ').includes(firstTerm);
+  const brandIndex = classification.brandKey.split(' ').indexOf(firstTerm);
+  const isBrand = brandIndex === 0 || (brandIndex > 0 && !isValidWord(firstTerm));
   if (foodId === null) {
     const nextTerm = nameTerms[nameTerms.indexOf(terms.at(-1) ?? '') + 1] ?? '';
     // "Tyre Foam" is no tyre.
@@ -39,8 +44,9 @@ const isBrand = classification.brandKey.split(' ').includes(firstTerm);
   }
   // A brand or a product line leads the name. Further inside, the same words are a flavour or a shade.
   const leadsName = isBrand || firstTerm === nameTerms[0];
- if (query.food && query.foodTerms.length === 0) return query.food.aisle === aisle ? PRODUCT_LINE_PENALTY : MODIFIER_PENALTY;
- if (!query.food && leadsName) return PRODUCT_LINE_PENALTY;
+  if (query.food && query.foodTerms.length === 0)
+    return query.food.aisle === aisle ? PRODUCT_LINE_PENALTY : MODIFIER_PENALTY;
+  if (!query.food && leadsName) return PRODUCT_LINE_PENALTY;
   const isPhrase = terms.length > 1 && nameTerms.join(' ').includes(terms.join(' '));
   return leadsName || isPhrase || query.food ? OTHER_FOOD_PENALTY : EXCLUDED;
 }
@@ -59,7 +65,7 @@ function addRelatedCandidates(candidates: Candidates, food: Food, catalog: Branc
       .map(match => match.food.id);
     const relatedIds = food.parentId ? [food.parentId, ...baseFoodIds] : baseFoodIds;
     addCandidates(candidates, catalog.getEntriesByTerms(terms), ({ classification: { foodId, foodPenalty } }) =>
- getLineageIds(foodId).some(id => relatedIds.includes(id))
+      getLineageIds(foodId).some(id => relatedIds.includes(id)) && !getLineageIds(foodId).includes(food.id)
         ? RELATED_FOOD_PENALTY + foodPenalty
         : EXCLUDED,
     );
@@ -73,11 +79,18 @@ function findGeneralFood({ foodTerms }: Query, food: Food): Food | null {
   return isVariety ? findFoodById(food.parentId) : null;
 }
 
-function addFoodCandidates(candidates: Candidates, food: Food, basePenalty: number, catalog: BranchCatalog): void {
-  addCandidates(
-    candidates,
-    catalog.getEntriesByFood(food.id),
-    ({ classification }) => basePenalty + classification.foodPenalty,
+function addFoodCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
+  addCandidates(candidates, catalog.getEntriesByFood(food.id), ({ classification: { foodId, foodPenalty } }) => {
+    const isPreservedKind =
+      food.aisle === 'produce' && findFoodById(foodId)?.aisle !== 'produce' && !isUsualKind(foodId, food.id);
+    return foodPenalty + (isPreservedKind ? PRESERVED_KIND_PENALTY : 0);
+  });
+}
+
+/** Another variety is no substitute: sunflower seeds are not chia seeds. */
+function addGeneralCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
+  addCandidates(candidates, catalog.getEntriesByFood(food.id), ({ classification: { foodId, foodPenalty } }) =>
+    foodId === food.id || isUsualKind(foodId, food.id) ? GENERAL_FOOD_PENALTY + foodPenalty : EXCLUDED,
   );
 }
 
@@ -87,9 +100,9 @@ export function findCandidates(query: Query, catalog: BranchCatalog): Candidates
   const candidates: Candidates = new Map();
   if (!food || !query.modifiers.every(isRelaxableTerm)) addTextCandidates(candidates, query, catalog);
   if (!food) return candidates;
-  addFoodCandidates(candidates, food, 0, catalog);
+  addFoodCandidates(candidates, food, catalog);
   addRelatedCandidates(candidates, food, catalog);
   const generalFood = candidates.size === 0 && findGeneralFood(query, food);
-  if (generalFood) addFoodCandidates(candidates, generalFood, GENERAL_FOOD_PENALTY, catalog);
+  if (generalFood) addGeneralCandidates(candidates, generalFood, catalog);
   return candidates;
 }

@@ -34,22 +34,35 @@ function scoreBestReading(
 }
 
 function getCache(catalog: BranchCatalog): LRUCache<string, readonly ScoredProduct[]> {
-  const cache = cachesByCatalog.get(catalog) ?? new LRUCache<string, readonly ScoredProduct[]>({
-    max: MAX_CACHED_QUERY_COUNT,
-    maxSize: MAX_CACHED_PRODUCT_COUNT,
-    sizeCalculation: products => products.length + 1,
-  });
+  const cache =
+    cachesByCatalog.get(catalog) ??
+    new LRUCache<string, readonly ScoredProduct[]>({
+      max: MAX_CACHED_QUERY_COUNT,
+      maxSize: MAX_CACHED_PRODUCT_COUNT,
+      sizeCalculation: products => products.length + 1,
+    });
   cachesByCatalog.set(catalog, cache);
   return cache;
 }
 
 /** Returns the products that could be the item: the named brand first, then from the lowest penalty. */
-export function findProducts(queries: readonly Query[], catalog: BranchCatalog, knownBrands: readonly KnownBrand[]): readonly ScoredProduct[] {
+export function findProducts(
+  queries: readonly Query[],
+  catalog: BranchCatalog,
+  knownBrands: readonly KnownBrand[],
+): readonly ScoredProduct[] {
   const brandKeys = queries.flatMap(listPossibleBrandKeys);
   const namedBrands = knownBrands.filter(({ brandKey }) => brandKeys.includes(brandKey));
-  const key = JSON.stringify([queries.map(({ terms }) => terms), namedBrands.map(({ brandKey, aisle }) => [brandKey, aisle])]);
+  const key = JSON.stringify([
+    queries.map(({ terms }) => terms),
+    namedBrands.map(({ brandKey, aisle }) => [brandKey, aisle]),
+  ]);
   const cache = getCache(catalog);
-  const products = cache.get(key) ?? scoreBestReading(queries, catalog, namedBrands).sort((a, b) => Number(a.isSubstituted) - Number(b.isSubstituted) || a.penalty - b.penalty);
+  const products =
+    cache.get(key) ??
+    scoreBestReading(queries, catalog, namedBrands).sort(
+      (a, b) => Number(a.isSubstituted) - Number(b.isSubstituted) || a.penalty - b.penalty,
+    );
   cache.set(key, products);
   return products;
 }

@@ -7,14 +7,14 @@ import type { Food } from '../../foods/food.types';
 import { findCandidates } from './find-candidates';
 import { isRelaxableTerm, listPossibleBrandKeys, type Query } from './query';
 import { getExtraTermPenalty, getMissingTermPenalty, sumExtraTermPenalties } from './term-penalties';
-import { getUsualKindIds } from './usual-kinds';
+import { getUsualKindIds, isUsualKind } from './usual-kinds';
 
 /** A product with a higher penalty is not the requested item. */
 const MAX_PENALTY = 0.65;
 const MISSING_BRAND_PENALTY = 0.3;
 /** People use some brands as the name of the food ("band aids"), and then another brand is no surprise. */
 const MISSING_GENERIC_BRAND_PENALTY = 0.15;
-const SYNONYM_PENALTY = 0.06;
+const PREFERENCE_PENALTY = 0.06;
 const MAX_BRAND_AISLE_MISMATCH = 0.05;
 /** Candidates above this penalty are too doubtful to say what is typical of the item. */
 const MAX_SAMPLE_PENALTY = 0.25;
@@ -82,20 +82,26 @@ function applyExtraTerms(products: ScoredProduct[], { terms, food }: Query): Sco
   const penalties = new Map([...terms, ...foodPhrases.flatMap(phrase => phrase.terms)].map(term => [term, 0]));
   const getPenalty = (term: string) => {
     if (!penalties.has(term)) penalties.set(term, getExtraTermPenalty(term, food, termShares.get(term) ?? 0));
- return penalties.get(term) ?? 0;
+    return penalties.get(term) ?? 0;
   };
-  return products.map(({ entry, penalty, isSubstituted }) => ({ entry, isSubstituted, penalty: penalty + sumExtraTermPenalties(entry.classification.nameTerms.map(getPenalty)) }));
+  return products.map(({ entry, penalty, isSubstituted }) => ({
+    entry,
+    isSubstituted,
+    penalty: penalty + sumExtraTermPenalties(entry.classification.nameTerms.map(getPenalty)),
+  }));
 }
 
-/** Prefers the person's own words to a synonym, when some product uses them. */
-function applySynonyms(products: ScoredProduct[], { food, foodTerms }: Query): ScoredProduct[] {
-  const usualKindIds = getUsualKindIds(food?.id ?? '');
-  const usesSynonym = ({ entry: { classification } }: ScoredProduct) =>
-    !usualKindIds.includes(classification.foodId ?? '') &&
-    !foodTerms.every(term => classification.terms.includes(term));
-  if (products.every(usesSynonym)) return products;
+/** Prefers the usual kind of a general food, and the person's own words to a synonym when some product uses them. */
+function applyPreferences(products: ScoredProduct[], { food, foodTerms }: Query): ScoredProduct[] {
+  if (!food) return products;
+  const hasUsualKinds = getUsualKindIds(food.id).length > 0;
+  const isPreferred = ({ entry: { classification } }: ScoredProduct) =>
+    isUsualKind(classification.foodId, food.id) ||
+    ((!hasUsualKinds || classification.foodId === food.id) &&
+      foodTerms.every(term => classification.terms.includes(term)));
+  if (!products.some(isPreferred)) return products;
   return products.map(product =>
-    usesSynonym(product) ? { ...product, penalty: product.penalty + SYNONYM_PENALTY } : product,
+    isPreferred(product) ? product : { ...product, penalty: product.penalty + PREFERENCE_PENALTY },
   );
 }
 
@@ -112,5 +118,5 @@ export function scoreProducts(
     isSubstituted: false,
   }));
   const requestedProducts = applyModifiers(candidates, query, knownBrands).filter(isPlausible);
-  return applySynonyms(applyExtraTerms(requestedProducts, query).filter(isPlausible), query);
+  return applyPreferences(applyExtraTerms(requestedProducts, query).filter(isPlausible), query);
 }

@@ -22,10 +22,12 @@ const FORM_TERMS_BY_AISLE: Partial<Record<Aisle, ReadonlySet<string>>> = {
   deli: createTermSet('slice dip pot meal brine oil'),
   'meat-fish': createTermSet('slice portion link rasher'),
   'dairy-eggs': createTermSet('slice stick cup pot spread blend drink'),
-  canned: createTermSet('slice mix chunk flake brine oil olive water spring springwater juice syrup liquid tomato sauce'),
+  canned: createTermSet(
+    'slice mix chunk flake brine oil olive water spring springwater juice syrup liquid tomato sauce',
+  ),
   'sauces-oils': createTermSet('paste dressing blend brine vinegar wine salt squeeze squeezy'),
   'herbs-spices': createTermSet('powder seasoning blend mix refill flake granule grinder'),
-  baking: createTermSet('powder mix crystal sachet'),
+  baking: createTermSet('powder mix crystal sachet slice flake'),
   breakfast: createTermSet('spread blend squeeze'),
   snacks: createTermSet('bar snack chip crisp share'),
   drinks: createTermSet('drink blend mixer infusion powder granule'),
@@ -69,6 +71,7 @@ const FOODS_BY_TERM = new Map(
 /** A term that most of an item's products have keeps this share of its penalty. */
 const MIN_TYPICAL_WEIGHT = 0.15;
 const MIN_FLAVOUR_WEIGHT = 0.45;
+const MIN_FLAVOURED_HEAD_SCORE = 2.5;
 const MIN_RIVAL_HEAD_SCORE = 2;
 const MAX_MINOR_PENALTY = 0.09;
 const MAX_MINOR_SUM = 0.23;
@@ -76,32 +79,36 @@ const WEIGHT_PER_SHARE = 2.5;
 
 /** Returns true for a claim that is true of every such food: "gluten free" on stock. */
 function isInherentAttribute(term: string, food: Food): boolean {
- if (term === 'gluten-free') return !food.allergens.includes('gluten');
- return (DIET_TERMS.has(term) || term === 'dairy-free') && food.animalOrigins.length === 0;
+  if (term === 'gluten-free') return !food.allergens.includes('gluten');
+  return (DIET_TERMS.has(term) || term === 'dairy-free') && food.animalOrigins.length === 0;
 }
 
 function getExtraAttributePenalty(term: string, food: Food, weight: number): number {
   if ((DIET_TERMS.has(term) || term === 'dairy-free') && food.animalOrigins.length > 0) return 0.45;
   if (UNPROCESSED_AISLES.includes(food.aisle) && term === 'frozen') return food.aisle === 'produce' ? 0.1 : 0.06;
   if (UNPROCESSED_AISLES.includes(food.aisle) && PRESERVED_TERMS.has(term)) return 0.4;
-  if (UNPROCESSED_AISLES.includes(food.aisle) && COOKED_TERMS.has(term)) return 0.2 * Math.max(MIN_FLAVOUR_WEIGHT, weight);
-  if (FREE_FROM_TERMS.has(term)) return isInherentAttribute(term, food) ? 0 : 0.12;
+  if (UNPROCESSED_AISLES.includes(food.aisle) && COOKED_TERMS.has(term))
+    return 0.2 * Math.max(MIN_FLAVOUR_WEIGHT, weight);
+  if (FREE_FROM_TERMS.has(term)) return isInherentAttribute(term, food) ? 0.06 : 0.12;
   return NOTABLE_ATTRIBUTE_TERMS.has(term) && !(term === 'dried' && food.aisle === 'herbs-spices') ? 0.08 : 0.01;
 }
 
-function getExtraGoodsPenalty(term: string): number {
+function getExtraGoodsPenalty(term: string, food: Food | null): number {
+  const termFood = FOODS_BY_TERM.get(term);
+  if (food && termFood && !isEdible(termFood) && !isKindOf(termFood.id, food.id) && isRivalHead(termFood, food))
+    return 0.2;
   if (SPECIAL_PURPOSE_TERMS.has(term)) return 0.12;
   return PRODUCT_TYPE_TERMS.has(term) ? 0.08 : 0.015;
 }
 
 function getFlavourPenalty(food: Food): number {
-  if (FLAVOURED_AISLES.includes(food.aisle)) return 0.12;
+  if (FLAVOURED_AISLES.includes(food.aisle) || getHeadScore(food) >= MIN_FLAVOURED_HEAD_SCORE) return 0.12;
   return UNPROCESSED_AISLES.includes(food.aisle) ? 0.4 : 0.22;
 }
 
 /** "Cookie" beside "chocolate chips" may be what the product is; "mint" is only a flavour. */
 function isRivalHead(termFood: Food | undefined, food: Food): boolean {
- return termFood !== undefined && getHeadScore(termFood) >= Math.max(MIN_RIVAL_HEAD_SCORE, getHeadScore(food));
+  return termFood !== undefined && getHeadScore(termFood) >= Math.max(MIN_RIVAL_HEAD_SCORE, getHeadScore(food));
 }
 
 function getExtraFoodPenalty(term: string, food: Food, share: number): number {
@@ -116,7 +123,8 @@ function getExtraFoodPenalty(term: string, food: Food, share: number): number {
   if (FORM_TERMS_BY_AISLE[food.aisle]?.has(term)) return 0.03 * weight;
   if (termFood && isKindOf(termFood.id, food.id)) return 0.08 * weight;
   if (termFood && food.ingredientIds.includes(termFood.id)) return 0.04 * weight;
- if (PRODUCT_TYPE_TERMS.has(term) || isRivalHead(termFood, food)) return (isUnprocessed ? 0.55 : 0.3) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
+  if (PRODUCT_TYPE_TERMS.has(term) || isRivalHead(termFood, food))
+    return (isUnprocessed ? 0.55 : 0.3) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
   if (termFood || PROCESSED_TERMS.has(term)) return getFlavourPenalty(food) * Math.max(MIN_FLAVOUR_WEIGHT, weight);
   if (SPECIAL_PURPOSE_TERMS.has(term)) return 0.1 * weight;
   if (DESCRIPTIVE_TERMS.has(term)) return 0.04 * weight;
@@ -129,18 +137,18 @@ export function getExtraTermPenalty(term: string, food: Food | null, share: numb
   if (food && isEdible(food)) return getExtraFoodPenalty(term, food, share);
   return NEUTRAL_TERMS.has(term)
     ? 0
-    : getExtraGoodsPenalty(term) * Math.max(MIN_TYPICAL_WEIGHT, 1 - WEIGHT_PER_SHARE * share);
+    : getExtraGoodsPenalty(term, food) * Math.max(MIN_TYPICAL_WEIGHT, 1 - WEIGHT_PER_SHARE * share);
 }
 
 /** Sums the penalties of a name's extra terms. Small ones add less and less, so that a wordy name is not a poor fit. */
 export function sumExtraTermPenalties(penalties: readonly number[]): number {
- let minorSum = 0;
- let majorSum = 0;
- for (const penalty of penalties) {
-  if (penalty <= MAX_MINOR_PENALTY) minorSum += penalty;
-  else majorSum += penalty;
- }
- return majorSum + MAX_MINOR_SUM * Math.tanh(minorSum / MAX_MINOR_SUM);
+  let minorSum = 0;
+  let majorSum = 0;
+  for (const penalty of penalties) {
+    if (penalty <= MAX_MINOR_PENALTY) minorSum += penalty;
+    else majorSum += penalty;
+  }
+  return majorSum + MAX_MINOR_SUM * Math.tanh(minorSum / MAX_MINOR_SUM);
 }
 
 function getMissingStatePenalty(term: string, food: Food, productTerms: readonly string[]): number {

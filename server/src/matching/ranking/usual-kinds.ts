@@ -14,9 +14,11 @@ const USUAL_KIND_IDS = new Map(
     'ice-cream': ['vanilla-ice-cream'],
     mince: ['beef-mince'],
     oil: ['vegetable-oil', 'rapeseed-oil'],
+    peas: ['frozen-peas', 'baby-peas'],
     rice: ['white-rice', 'long-grain-rice'],
     sausages: ['pork-sausages', 'beef-sausages'],
     sugar: ['white-sugar'],
+    sweetcorn: ['canned-sweetcorn', 'frozen-sweetcorn', 'corn-on-the-cob'],
     tea: ['black-tea'],
     vinegar: ['white-vinegar'],
     wine: ['red-wine', 'white-wine'],
@@ -25,4 +27,8 @@ const USUAL_KIND_IDS = new Map(
 
 export function getUsualKindIds(foodId: string): readonly string[] {
   return USUAL_KIND_IDS.get(foodId) ?? [];
+}
+
+export function isUsualKind(kindId: string | null, foodId: string): boolean {
+  return kindId !== null && getUsualKindIds(foodId).includes(kindId);
 }
