@@ -27,7 +27,7 @@ const dishWords = new Set(nameWordLists.flat());
 const MAX_NAME_WORD_COUNT = Math.max(...nameWordLists.map(words => words.length));
 
 /** The base names of the plainest preparations. They are the head of a phrase only when it names no other dish. */
-const COOKING_METHOD_BASE_NAMES = ['baked', 'grilled', 'fried', 'crumbed'];
+const COOKING_METHOD_BASE_NAMES = ['baked', 'grilled', 'fried', 'crumbed', 'braised', 'steamed', 'mashed', 'stuffed'];
 const cookingMethodDishes = new Set<Dish>(COOKING_METHOD_BASE_NAMES.flatMap(findBaseDishes));
 
 export function findBaseDishes(baseName: string): LibraryDish[] {

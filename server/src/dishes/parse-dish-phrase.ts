@@ -17,6 +17,8 @@ export interface DishPhrase {
   changes: RecipeChange[];
   /** The phrase has words, or a dangling conjunction, that describe no dish. */
   hasUnknownWords: boolean;
+  /** An unknown word follows the head, so the head is only part of another name: "pasta e lenticchie". */
+  hasUnknownHead: boolean;
   isHomemade: boolean;
   /** The words that affect the dish, as typed. */
   displayWords: string[];
@@ -25,7 +27,7 @@ export interface DishPhrase {
 const NEUTRAL_WORDS = new Set(
   `a an the some my our your quick easy simple basic classic traditional authentic homemade home made nice good great best
   big hearty healthy tasty delicious lovely proper weeknight family old fashioned slow cooker cooked crockpot crock one pot
-  pan skillet instant air fryer style recipe batch of from scratch fluffy crispy moist chewy juicy ultimate perfect`.split(
+  pan skillet instant air fryer style recipe batch of from scratch fluffy crispy moist chewy juicy ultimate perfect tonight today tomorrow again`.split(
     /\s+/,
   ),
 );
@@ -133,7 +135,10 @@ export function parseDishPhrase(text: string, findMentions = findDishMentions): 
   const modifierDishWords = modifierDishes.flatMap(({ start, end }) => words.slice(start, end));
   const ignoredWords = nonFoodWords.filter(word => !modifierDishWords.includes(word));
   const isSeparateItem = wordsBefore.at(-1) === 'and' || wordsAfter[0] === 'and';
-  const keepEffective = (modifierWords: string[]) => modifierWords.filter(word => !ignoredWords.includes(word));
+  const keepEffective = (modifierWords: string[]) =>
+    modifierWords.filter(
+      (word, index) => !ignoredWords.includes(word) || (word === 'of' && modifierWords[index - 1] === 'cream'),
+    );
   return {
     head,
     headText: headWords.join(' '),
@@ -142,6 +147,7 @@ export function parseDishPhrase(text: string, findMentions = findDishMentions): 
     foodsAfterHead: after.foods,
     changes: [...before.changes, ...after.changes, ...(suffixChanges ?? [])],
     hasUnknownWords: isSeparateItem || !suffixChanges || ignoredWords.some(word => !NEUTRAL_WORDS.has(word)),
+    hasUnknownHead: after.ignoredWords.some(word => !NEUTRAL_WORDS.has(word) && !modifierDishWords.includes(word)),
     isHomemade: /\b(home ?made|from scratch)\b/.test(words.join(' ')),
     displayWords: [
       ...keepEffective(wordsBefore),

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { Diet, PersonRestrictions } from '../avoidance/avoidance.types';
 import { findTextConflicts } from '../avoidance/conflicts';
-import { createHouseholdDish, getNameKey } from './create-dish';
+import { applyRestrictions } from '../recipe-changes/restriction-change';
+import { createDish, createHouseholdDish, getNameKey } from './create-dish';
 import { DISHES } from './dish-library';
 import type { Dish, HouseholdRecipe, MealType } from './dish.types';
 import { resolveDish } from './resolve-dish';
@@ -73,21 +74,49 @@ function extendPlan(plan: readonly Dish[], candidates: readonly Dish[], count: n
   return extendedPlan;
 }
 
-function selectCandidates(dishes: readonly Dish[], request: MealPlanRequest): Dish[] {
-  const { diet, people } = request;
-  const restrictions = diet ? [...people, { displayLabel: '', allergies: [], diets: [diet], dislikes: [] }] : people;
+function getPeople({ diet, people }: MealPlanRequest): readonly PersonRestrictions[] {
+  return diet ? [...people, { displayLabel: '', allergies: [], diets: [diet], dislikes: [] }] : people;
+}
+
+function isSuitable({ ingredients }: Dish, people: readonly PersonRestrictions[]): boolean {
+  return ingredients.every(({ name }) => findTextConflicts(name, people).length === 0);
+}
+
+/** Returns `dish` with substitutes for its conflicts, or null when its main ingredient would have to change. */
+function adaptDish(dish: Dish, people: readonly PersonRestrictions[]): Dish | null {
+  if (findTextConflicts(dish.ingredients[0]?.name ?? '', people).length > 0) return null;
+  const conflicts = findTextConflicts(dish.ingredients.map(({ name }) => name).join(', '), people);
+  const restrictions = conflicts.map(({ kind, value }) => ({
+    kind: kind === 'diet' ? kind : ('allergy' as const),
+    value,
+  }));
+  const adapted = applyRestrictions(dish, restrictions, people);
+  return adapted && createDish(adapted, dish);
+}
+
+function selectCandidates(
+  dishes: readonly Dish[],
+  request: MealPlanRequest,
+  prepareDish: (dish: Dish) => Dish | null = dish => dish,
+): Dish[] {
+  const people = getPeople(request);
   const excludedKeys = new Set(request.excludedNames?.map(getNameKey));
   const dishesOfMealType = dishes.filter(({ mealTypes }) => mealTypes.includes(request.mealType ?? 'dinner'));
   const candidates: Dish[] = [];
   for (const dish of shuffleDishes(dishesOfMealType, request.seed)) {
     if (candidates.length >= request.count * CANDIDATE_COUNT_PER_MEAL) break;
-    if (excludedKeys.has(getNameKey(dish.name))) continue;
-    if (dish.ingredients.every(({ name }) => findTextConflicts(name, restrictions).length === 0)) candidates.push(dish);
+    const candidate = prepareDish(dish);
+    if (candidate && !excludedKeys.has(getNameKey(candidate.name)) && isSuitable(candidate, people)) {
+      candidates.push(candidate);
+    }
   }
   return candidates;
 }
 
-/** Proposes up to `count` distinct dishes without a conflict: household recipes first, then library dishes. */
+/**
+ * Proposes up to `count` distinct dishes without a conflict: household recipes first, then library dishes, then
+ * library dishes with substitutes.
+ */
 export function planMeals(request: MealPlanRequest): Dish[] {
   const { count, householdRecipes = [], excludedNames = [] } = request;
   const householdDishes = householdRecipes.map(recipe =>
@@ -95,5 +124,13 @@ export function planMeals(request: MealPlanRequest): Dish[] {
   );
   const householdPlan = extendPlan([], selectCandidates(householdDishes, request), count);
   const libraryRequest = { ...request, excludedNames: [...excludedNames, ...householdRecipes.map(({ name }) => name)] };
-  return extendPlan(householdPlan, selectCandidates(DISHES, libraryRequest), count);
+  const plan = extendPlan(householdPlan, selectCandidates(DISHES, libraryRequest), count);
+  if (plan.length === count) return plan;
+  const people = getPeople(request);
+  const unsuitableDishes = DISHES.filter(dish => !isSuitable(dish, people));
+  return extendPlan(
+    plan,
+    selectCandidates(unsuitableDishes, libraryRequest, dish => adaptDish(dish, people)),
+    count,
+  );
 }

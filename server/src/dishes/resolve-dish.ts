@@ -66,7 +66,10 @@ function selectDish(phrase: DishPhrase, foods: readonly string[], recipes: reado
     const hasProtein = foods.some(name => getNameCategory(name) === 'protein');
     return hasProtein ? selectBaseDish(DEFAULT_BASE_NAME, foods) : null;
   }
-  if (head.isBaseName) return foods.length === 0 && isCookingMethod(head) ? null : selectBaseDish(headText, foods);
+  if (head.isBaseName) {
+    const isIncomplete = foods.length === 0 && (isCookingMethod(head) || phrase.hasUnknownHead);
+    return isIncomplete ? null : selectBaseDish(headText, foods);
+  }
   const recipe = recipes.find(({ name }) => getNameKey(name) === getNameKey(head.dish.name));
   return recipe && !head.dish.recipeId ? createHouseholdDish(recipe, head.dish) : head.dish;
 }
@@ -101,6 +104,7 @@ export function resolveDish(text: string, options: ResolveDishOptions = {}): Dis
   const bareNameReading = getBareNameReading(dish, phrase, foods);
   const isUnchanged = isDeepStrictEqual(varied.ingredients, dish.ingredients);
   if (isUnchanged && (foods.length === 0 || !phrase.head?.isBaseName)) return { ...dish, bareNameReading };
-  const name = capitalize(phrase.displayWords.join(' ').replace(/^and | and$/g, ''));
+  const nameWords = phrase.head ? phrase.displayWords : [DEFAULT_BASE_NAME, ...phrase.displayWords];
+  const name = capitalize(nameWords.join(' ').replace(/^and | and$/g, ''));
   return createDish({ ...varied, name }, { ...dish, bareNameReading, recipeId: null });
 }

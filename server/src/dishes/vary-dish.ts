@@ -1,8 +1,8 @@
 import { findFoodByName, identifyFood, isKindOf } from '../foods/lexicon';
 import { addIngredient } from '../recipe-changes/add-ingredient';
 import { applyChanges } from '../recipe-changes/change-recipe';
-import { createFlavourReplacements, getCutName } from '../recipe-changes/create-replacements';
-import { getNameCategory, getTypicalAmount, type FoodCategory } from '../recipe-changes/food-categories';
+import { createFlavourReplacements, createTypicalIngredient, getCutName } from '../recipe-changes/create-replacements';
+import { getNameCategory, type FoodCategory } from '../recipe-changes/food-categories';
 import { findTargetIngredients, hasFood } from '../recipe-changes/ingredient-references';
 import type { RecipeChange } from '../recipe-changes/recipe-change.types';
 import type { RecipeContent, RecipeIngredient } from '../recipe-changes/recipe-content.types';
@@ -23,7 +23,7 @@ function replaceWithFoods(recipe: RecipeContent, source: RecipeIngredient, foods
 function addMissingFoods(recipe: RecipeContent, foods: readonly string[]): RecipeContent {
   return foods.reduce((changed, name) => {
     if (hasFood(name, changed.ingredients)) return changed;
-    return addIngredient(changed, { name: getCutName(name), ...getTypicalAmount(name, recipe.servings), note: null });
+    return addIngredient(changed, createTypicalIngredient(name, recipe.servings));
   }, recipe);
 }
 

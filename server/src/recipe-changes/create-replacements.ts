@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import { findFoodByName, identifyFood, isKindOf } from '../foods/lexicon';
 import { tokenizeWords } from '../foods/text';
 import {
@@ -30,6 +31,13 @@ export function getCutName(name: string, sourceName = ''): string {
   return DEFAULT_CUTS.get(name) ?? name;
 }
 
+/** Returns `name` as an ingredient, in the amount that a cook would add to a dish of `servings`. */
+export function createTypicalIngredient(name: string, servings: number): RecipeIngredient {
+  const { quantity, unit } = getTypicalAmount(name, servings);
+  const isOnePiece = quantity === 1 && unit === null;
+  return { name: isOnePiece ? pluralize.singular(name) : getCutName(name), quantity, unit, note: null };
+}
+
 /** Returns the ingredients named `names` that together take the role and the amount of `source`. */
 export function createReplacements(
   source: RecipeIngredient,
@@ -53,6 +61,6 @@ export function createFlavourReplacements(
   const otherNames = names.filter(name => !comparableNames.includes(name));
   return [
     ...createReplacements(source, comparableNames, recipe),
-    ...otherNames.map(name => ({ name, ...getTypicalAmount(name, recipe.servings), note: null })),
+    ...otherNames.map(name => createTypicalIngredient(name, recipe.servings)),
   ];
 }

@@ -60,7 +60,7 @@ const MAX_FLAVOURING_SERVINGS = 6;
 
 const GRAMS_PER_CAN = 400;
 
-export function getCategory(food: Food | null): FoodCategory {
+function getCategory(food: Food | null): FoodCategory {
   if (!food) return 'other';
   const entry = ANCESTOR_IDS_BY_CATEGORY.find(([, ancestorIds]) => ancestorIds.some(id => isKindOf(food.id, id)));
   return entry?.[0] ?? CATEGORY_BY_AISLE[food.aisle] ?? 'other';
@@ -83,13 +83,15 @@ export function roundQuantity(quantity: number, unit: string | null): number {
 export function getTypicalAmount(name: string, servings: number): Amount {
   const food = identifyFood(name);
   if (food?.id === 'garlic') return { quantity: Math.ceil(servings / 2), unit: 'clove' };
+  if (food && isKindOf(food.id, 'chillies')) return { quantity: Math.ceil(servings / 4), unit: null };
   const category = getCategory(food);
   const { quantity, unit } = AMOUNT_PER_SERVING_BY_CATEGORY[category];
   const totalQuantity =
     quantity * (MAIN_COURSE_CATEGORIES.has(category) ? servings : Math.min(servings, MAX_FLAVOURING_SERVINGS));
   if (unit === null) return { quantity: Math.ceil(totalQuantity), unit };
   const pieceGrams = food?.pieceWeightGrams ?? 0;
-  if (unit !== 'g' || pieceGrams < MIN_COUNTED_PIECE_GRAMS || category === 'protein' || category === 'cheese') {
+  const isCounted = pieceGrams >= MIN_COUNTED_PIECE_GRAMS && pieceGrams <= totalQuantity * 2;
+  if (unit !== 'g' || !isCounted || category === 'protein' || category === 'cheese') {
     return { quantity: roundQuantity(totalQuantity, unit), unit };
   }
   const isServedWhole = category === 'other' && pieceGrams < 120;
@@ -125,6 +127,7 @@ export function getReplacementAmount(
   if (replacementFood?.id === 'egg-replacer' && unit === null) return { quantity, unit: 'tbsp' };
   if (['mass', 'volume'].includes(getDimension(unit))) return { quantity, unit };
   if (getCategory(sourceFood) === 'protein') return getTypicalAmount(replacementName, servings);
+  if (getCategory(sourceFood) === 'curedMeat') return getTypicalAmount(source.name, servings);
   if (isCountedAlike(sourceFood, replacementFood, unit)) return { quantity, unit };
   const grams = unit === 'can' ? quantity * GRAMS_PER_CAN : convertAmount({ quantity, unit }, 'g', sourceFood);
   return grams ? { quantity: roundQuantity(grams, 'g'), unit: 'g' } : getTypicalAmount(replacementName, servings);

@@ -1,6 +1,6 @@
 import { identifyFood, isKindOf } from '../foods/lexicon';
 import { addIngredient } from './add-ingredient';
-import { getTypicalAmount } from './food-categories';
+import { createTypicalIngredient } from './create-replacements';
 import { LESS_FACTOR, scaleAmount } from './ingredient-changes';
 import type { RecipeContent, RecipeIngredient } from './recipe-content.types';
 import { prefixName } from './recipe-names';
@@ -45,6 +45,5 @@ export function makeSpicier(recipe: RecipeContent): RecipeContent {
   if (recipe.ingredients.some(isPureHeat)) {
     return { ...recipe, name, ingredients: scaleMatching(recipe, isPureHeat, SPICIER_FACTOR) };
   }
-  const amount = getTypicalAmount(ADDED_HEAT_SOURCE, recipe.servings);
-  return { ...addIngredient(recipe, { name: ADDED_HEAT_SOURCE, ...amount, note: null }), name };
+  return { ...addIngredient(recipe, createTypicalIngredient(ADDED_HEAT_SOURCE, recipe.servings)), name };
 }

@@ -2,8 +2,8 @@ import { findSubstitute } from '../avoidance/substitutes';
 import { identifyFood, isEdible } from '../foods/lexicon';
 import { parseAmountText } from '../parsing/parse-amount-text';
 import { addIngredient } from './add-ingredient';
-import { createReplacements, getCutName } from './create-replacements';
-import { getNameCategory, getTypicalAmount, roundQuantity } from './food-categories';
+import { createReplacements, createTypicalIngredient, getCutName } from './create-replacements';
+import { getNameCategory, roundQuantity } from './food-categories';
 import { findTargetIngredients } from './ingredient-references';
 import type { RecipeContent, RecipeIngredient } from './recipe-content.types';
 import { suffixName } from './recipe-names';
@@ -77,8 +77,8 @@ export function addFood(recipe: RecipeContent, text: string): RecipeContent | nu
     return scaleIngredient(recipe, existing.name, 1 + stated.quantity / existing.quantity);
   }
   if (existing && stated.quantity === null) return scaleIngredient(recipe, stated.name, MORE_FACTOR);
-  const amount = stated.quantity === null ? getTypicalAmount(stated.name, recipe.servings) : {};
-  const changed = addIngredient(recipe, { ...stated, ...amount, name: getCutName(stated.name) });
+  const ingredient = stated.quantity === null ? createTypicalIngredient(stated.name, recipe.servings) : stated;
+  const changed = addIngredient(recipe, ingredient);
   return { ...changed, name: suffixName(recipe.name, 'with', stated.name) };
 }
 

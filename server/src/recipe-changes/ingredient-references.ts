@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+import type { Food } from '../foods/food.types';
 import { findFoodMentions, identifyFood, isKindOf } from '../foods/lexicon';
 import { tokenizeWords } from '../foods/text';
 import type { RecipeIngredient } from './recipe-content.types';
@@ -9,19 +11,21 @@ const SAME_HEAD_WORD_SCORE = 1;
 /** Lexicon groups that a step uses for several ingredients at once, so they refer to no single one. */
 const COLLECTIVE_FOOD_IDS = new Set(['vegetables', 'fruit', 'herbs', 'spices', 'sauce']);
 
-function endsWithWords(name: string, phrase: string): boolean {
-  return ` ${tokenizeWords(name).join(' ')}`.endsWith(` ${tokenizeWords(phrase).join(' ')}`);
-}
+/** Every mention in the steps is compared with every ingredient, so each text is analysed only once. */
+const analysisCache = new LRUCache<string, { food: Food | null; wordKey: string }>({
+  max: 5000,
+  memoMethod: text => ({ food: identifyFood(text), wordKey: ` ${tokenizeWords(text).join(' ')}` }),
+});
 
 /** Returns how directly `phrase` ("the chicken", "stock") names the ingredient `name`; 0 when it does not. */
-export function scoreReference(phrase: string, name: string): number {
-  const phraseFood = identifyFood(phrase);
-  const food = identifyFood(name);
+function scoreReference(phrase: string, name: string): number {
+  const { food: phraseFood, wordKey: phraseKey } = analysisCache.memo(phrase);
+  const { food, wordKey } = analysisCache.memo(name);
   if (phraseFood && food) {
     if (phraseFood.id === food.id) return SAME_FOOD_SCORE;
     if (isKindOf(food.id, phraseFood.id) || isKindOf(phraseFood.id, food.id)) return RELATED_FOOD_SCORE;
   }
-  return endsWithWords(name, phrase) ? SAME_HEAD_WORD_SCORE : 0;
+  return wordKey.endsWith(phraseKey) ? SAME_HEAD_WORD_SCORE : 0;
 }
 
 /** Returns the one ingredient that `phrase` in a step or title refers to. */

@@ -1,170 +1,28 @@
-import { findFoodByName, findFoodMentions } from '../foods/lexicon';
-import { correctSpelling } from '../foods/spelling';
-import { tokenizeWords } from '../foods/text';
-import { LESS_FACTOR, MORE_FACTOR } from './ingredient-changes';
-import { extractRestrictions, findGroupRestriction } from './parse-restrictions';
+import { parseIngredientClause } from './parse-ingredient-clause';
+import { extractRestrictions } from './parse-restrictions';
 import type { RecipeChange } from './recipe-change.types';
+import { splitClauses } from './split-clauses';
 
 /** A longer request is free-form prose, which the rules cannot read reliably. */
 const MAX_REQUEST_LENGTH = 500;
 
-const COMMANDS = `make swap switch replace change substitute sub use add include put throw remove omit skip leave take drop
-  ditch hold lose no without more extra less fewer double triple halve reduce increase cut go milder spicier i we my its`;
-const CLAUSE_BOUNDARY = new RegExp(
-  String.raw`[;!?\n]|\.(?!\d)|(?:,|\b(?:and|but|then|also|so|plus)\b)(?= (?:${COMMANDS.split(/\s+/).join('|')})\b)`,
-);
-
-const POLITE_WORDS =
-  /\b(please|pls|thanks|thank you|just|also|maybe|a (little )?bit( of)?|a little|slightly|a lot|way|(?<!(too|so|as) )much)\b/g;
-const LEADING_WORDS =
-  /^((and|but|then|can|could|would|will|you|we|i|id|lets|like|want|need|prefer|to|how about|what about|try)\b ?)+(?=\S)/;
-const TRAILING_REASON =
-  / (for (the|my|our) (kids?|children|son|daughter|family|guests?)|because .*|as well|too|this time)$/;
-const TARGET_NOISE =
-  /^((all|of|the|some|any|my|in|on|out|amount)\b ?)+| (in|to|from|on|into) (it|this|top|the (recipe|dish|mix|sauce))$| (in|out|instead|altogether)$/g;
-
 const NEGATED_REQUEST =
   /\b(dont|do not|never) (make|add|swap|replace|remove|change|want it)|\b(not|non|no longer) (vegan|vegetarian|\w+ free)/;
-const SPICIER =
-  /\b(spicier|hotter|not (spicy|hot) enough|too mild|(more|extra|add( some| a)?|give it (a|some)|turn up the) (spice|spicy|heat|hot|kick)|spice (it|this|things) up|^(make (it|this) )?(really |very )?(spicy|hot|fiery))$/;
-const MILDER =
-  /\b(milder|mild|(less|not( so| as| too)?|too|no|non) (spicy|hot|heat|spice)|(tone|turn) (it )?down( the (heat|spice))?|(reduce|cut|lower) the (heat|spice|spiciness))$/;
-
-/** Flavour adjectives, each with the food whose amount it describes. */
-const FOODS_BY_ADJECTIVE = Object.entries({
-  cheese: /\bchees(y|ier)\b/,
-  cream: /\bcream(y|ier)\b/,
-  garlic: /\bgarlick(y|ier)\b/,
-  lemon: /\blemon(y|ier)\b/,
-  oil: /\b(oily|greasy)\b/,
-  salt: /\bsalt(y|ier)\b/,
-  sugar: /\bsweet(er)?$/,
-});
-
-type ClauseRule = [pattern: RegExp, createChanges: (first: string, second: string) => RecipeChange[]];
-
-function cleanTarget(text: string): string {
-  return correctSpelling(text.trim().replace(TARGET_NOISE, '').trim());
-}
-
-/** Splits "peas, ham and mint", but not a food whose name holds "and". */
-function splitTargets(text: string): string[] {
-  const targets = findFoodByName(cleanTarget(text)) ? [text] : text.split(/,? (?:and|or) |, /);
-  return targets.map(cleanTarget).filter(Boolean);
-}
-
-function createSwaps(target: string, replacement: string): RecipeChange[] {
-  const [first = '', ...others] = splitTargets(replacement);
-  return [
-    ...splitTargets(target).map(name => ({ type: 'swap' as const, target: name, replacement: first })),
-    ...others.map(text => ({ type: 'add' as const, text })),
-  ];
-}
-
-function createRemovals(text: string, type: 'remove' | 'substitute' = 'remove'): RecipeChange[] {
-  return splitTargets(text).map(target => {
-    const restriction = findGroupRestriction(target);
-    return restriction ? { type: 'restrict', restriction } : { type, target };
-  });
-}
-
-function scaleBy(factor: number): ClauseRule[1] {
-  return text => splitTargets(text).map(target => ({ type: 'scale', target, factor }));
-}
-
-/** The first matching rule applies. */
-const CLAUSE_RULES: ClauseRule[] = [
-  [SPICIER, () => [{ type: 'heat', direction: 'spicier' }]],
-  [MILDER, () => [{ type: 'heat', direction: 'milder' }]],
-  [
-    /^(?:substitute|sub)(?: in)? (?!the |out )(.+) for (.+)$/,
-    (replacement, target) => createSwaps(target, replacement),
-  ],
-  [/^(?:swap|switch|replace|change|exchange|trade|substitute|sub) (.+?) (?:for|with|to|by) (.+)$/, createSwaps],
-  [/^instead of (.+?),? (?:use|add|put|try) (.+)$/, createSwaps],
-  [
-    /^(?:(?:make (?:it|this) )?(?:use|using|add|put|with) )?(.+?),? (?:instead of|in place of|rather than|not) (.+)$/,
-    (replacement, target) => createSwaps(target, replacement),
-  ],
-  [
-    /^(?:use|using) (?!less|fewer|more|extra|half|double|twice)(.+?) for (.+)$/,
-    (replacement, target) => createSwaps(target, replacement),
-  ],
-  [/^(?:use |add |with )?(?:double|twice(?: as much)?) (.+)$/, scaleBy(2)],
-  [/^triple (.+)$/, scaleBy(3)],
-  [
-    /^(?:(?:make (?:it|this) )?(?:use|add|put(?: in)?|with|needs) )?(?:some )?(?:more|extra|increase|lots(?: more)?|loads|plenty|not enough) (.+)$/,
-    scaleBy(MORE_FACTOR),
-  ],
-  [
-    /^(?:(?:make (?:it|this) )?(?:use|add|put(?: in)?|with) )?(?:less|fewer|reduce|lower|decrease|halve|half(?: as much)?|cut (?:down|back)|(?:go )?(?:easy|light) on|(?:theres |its )?too (?:much|many)|not (?:so|as) (?:much|many)) (.+)$/,
-    scaleBy(LESS_FACTOR),
-  ],
-  [
-    /^(?:(?:dont|do not) have|(?:have|got) no|(?:im |were |am |are |ran |run )?out of|replace|swap|substitute(?: for)?) (.+)$/,
-    text => createRemovals(text, 'substitute'),
-  ],
-  [
-    /^(?:make (?:it|this) )?(?:remove|omit|skip|drop|ditch|hold|lose|delete|exclude|minus|without|with no|no(?: more)?|(?:leave|take|cut) (?:out|off)|get rid of|(?:dont|do not) (?:use|include|want)) (.+)$/,
-    text => createRemovals(text),
-  ],
-  [/^(?:leave|take) (.+) (?:out|off)$/, text => createRemovals(text)],
-  [
-    /\b(?:hates?|dislikes?|cant stand|(?:dont|doesnt|do not|does not|wont) (?:like|eat)) (.+)$/,
-    text => createRemovals(text),
-  ],
-  [/^(?:use|using|make (?:it|this) with|switch to) (.+)$/, text => [{ type: 'use', replacement: cleanTarget(text) }]],
-  [/^(.+) instead$/, text => [{ type: 'use', replacement: cleanTarget(text) }]],
-  [
-    /^(?:add|adding|include|put|throw|toss|stir|mix|chuck|(?:top|serve)(?: it)? with|with|plus) (.+)$/,
-    text => splitTargets(text).map(food => ({ type: 'add', text: food })),
-  ],
-];
-
-function parseFlavourAdjective(clause: string): RecipeChange[] {
-  const target = FOODS_BY_ADJECTIVE.find(([, pattern]) => pattern.test(clause))?.[0];
-  const isReduction = /\b(less|too|not)\b/.test(clause) && !clause.includes('enough');
-  return target ? [{ type: 'scale', target, factor: isReduction ? LESS_FACTOR : MORE_FACTOR }] : [];
-}
-
-function parseIngredientClause(clause: string): RecipeChange[] {
-  const adjectiveChanges = parseFlavourAdjective(clause);
-  if (adjectiveChanges.length > 0 && findFoodMentions(tokenizeWords(clause)).length === 0) return adjectiveChanges;
-  for (const [pattern, createChanges] of CLAUSE_RULES) {
-    const match = pattern.exec(clause);
-    if (match) return createChanges(match[1] ?? '', match[2] ?? '');
-  }
-  return [];
-}
 
 function parseClause(clause: string): RecipeChange[] {
   const ingredientChanges = parseIngredientClause(clause);
   // In "swap the pasta for gluten free penne", the diet describes one ingredient.
   const namesReplacement = ingredientChanges.some(({ type }) => ['swap', 'use', 'add'].includes(type));
-  const { restrictions } = extractRestrictions(clause);
+  const { restrictions, remainingText } = extractRestrictions(clause);
   if (namesReplacement || restrictions.length === 0) return ingredientChanges;
+  const remainingClause = remainingText
+    .replace(/\band\b|,/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
   return [
+    ...parseIngredientClause(remainingClause).filter(({ type }) => type === 'heat' || type === 'use'),
     ...restrictions.map(restriction => ({ type: 'restrict' as const, restriction })),
-    ...ingredientChanges.filter(({ type }) => type === 'heat'),
   ];
-}
-
-function splitClauses(request: string): string[] {
-  const text = request
-    .toLowerCase()
-    .replace(/['’]/g, '')
-    .replace(/(?<=\p{L})-/gu, ' ')
-    .replaceAll('&', 'and');
-  return text
-    .split(CLAUSE_BOUNDARY)
-    .map(clause =>
-      clause
-        .replace(POLITE_WORDS, '')
-        .replace(/\s+/g, ' ')
-        .replace(/^[ ,]+|[ ,]+$/g, ''),
-    )
-    .map(clause => clause.replace(LEADING_WORDS, '').replace(TRAILING_REASON, ''))
-    .filter(Boolean);
 }
 
 /** "No chicken, use tofu" is one swap. */

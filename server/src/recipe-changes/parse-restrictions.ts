@@ -6,10 +6,10 @@ import type { Restriction } from './recipe-change.types';
 
 const DIET_PATTERNS: [Diet, RegExp][] = [
   ['vegan', /\b(vegan(s|i[sz]e)?|plant based|no animal products)\b/g],
-  ['vegetarian', /\b(vegetarians?|veggie|vego|meatless|meatfree)\b/g],
+  ['vegetarian', /\b(veg[aei]?t[ae]r[ie]ans?|veggie|vego|meatless|meatfree)\b/g],
   ['pescatarian', /\b(pesc[ae]tarians?)\b/g],
-  ['gluten-free', /\b(gf|glutenfree|co?eliacs?)\b/g],
-  ['dairy-free', /\b(df|dairyfree|non dairy)\b/g],
+  ['gluten-free', /\b(gf|glutenfree|(glutten|glutin|glutan) free|co?eliacs?)\b/g],
+  ['dairy-free', /\b(df|dairyfree|diary free|non dairy)\b/g],
 ];
 
 const DIETS_BY_TERM = new Map<string, Diet>([
@@ -73,10 +73,11 @@ export function extractRestrictions(text: string): RestrictionMatches {
     });
   }
   for (const pattern of TERM_LIST_PATTERNS) {
-    remainingText = remainingText.replace(pattern, (phrase, terms: string) => {
-      const found = terms.split(/,? (?:and|or) |, /).flatMap(term => toRestriction(term) ?? []);
+    remainingText = remainingText.replace(pattern, (phrase, termList: string) => {
+      const terms = termList.split(/,? (?:and|or) |, /);
+      const found = terms.flatMap(term => toRestriction(term) ?? []);
       restrictions.push(...found);
-      return found.length > 0 ? '' : phrase;
+      return found.length > 0 ? terms.filter(term => !toRestriction(term)).join(' ') : phrase;
     });
   }
   return { restrictions, remainingText };

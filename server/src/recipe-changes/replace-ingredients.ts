@@ -1,5 +1,5 @@
 import pluralize from 'pluralize';
-import { findFoodMentions } from '../foods/lexicon';
+import { findFoodMentions, identifyFood } from '../foods/lexicon';
 import { tokenizeWords } from '../foods/text';
 import type { RecipeContent, RecipeIngredient } from './recipe-content.types';
 import { isTitleCase } from './recipe-names';
@@ -39,8 +39,9 @@ function getStepNames({ ingredient, text }: TextMention, replacements: Replaceme
 function getTitleNames(mention: TextMention, replacements: Replacements, title: string): string[] {
   const isModifier = /^ (?!with|in|on)\w/i.test(title.slice(mention.endOffset));
   return getStepNames(mention, replacements).map(name => {
-    // "Gluten free spaghetti" is still spaghetti.
-    if (name.toLowerCase().endsWith(mention.text.toLowerCase())) return mention.text;
+    // A free-from variant is the same food, so the title still describes it.
+    const isSameFood = identifyFood(name)?.id === identifyFood(mention.ingredient?.name ?? '')?.id;
+    if (name === mention.text || isSameFood) return mention.text;
     const titleName = isModifier ? pluralize.singular(name) : name;
     return isTitleCase(title) ? titleName.split(' ').map(capitalize).join(' ') : titleName;
   });

@@ -13,6 +13,8 @@ import { findStepMentions } from './text-mentions';
 /** Ingredients without a substitute are removed. Above this share, too little of the recipe would be left. */
 const MAX_REMOVED_SHARE = 0.5;
 
+const MIN_EGG_DISH_EGGS_PER_SERVING = 1.5;
+
 const CLAIM_IN_NAME = /\b(?:(?<diet>vegan|vegetarian|pescatarian)|(?<allergy>\w+)[- ]free) /gi;
 
 function toPeople(restrictions: readonly Restriction[]): PersonRestrictions[] {
@@ -38,7 +40,14 @@ function findUnlistedFoods({ steps, ingredients }: RecipeContent): RecipeIngredi
     .map(({ text }) => ({ name: text, quantity: null, unit: null, note: null }));
 }
 
+/** Egg replacer binds a batter, but it cannot be the body of an omelette. */
+function isEggDish(source: RecipeIngredient, { servings }: RecipeContent): boolean {
+  const isEggCount = identifyFood(source.name)?.id === 'eggs' && source.unit === null;
+  return isEggCount && (source.quantity ?? 0) / servings >= MIN_EGG_DISH_EGGS_PER_SERVING;
+}
+
 function findReplacements(source: RecipeIngredient, recipe: RecipeContent, people: readonly PersonRestrictions[]) {
+  if (isEggDish(source, recipe) && !hasConflict('tofu', people)) return createReplacements(source, ['tofu'], recipe);
   const food = identifyFood(source.name);
   const substitute = food && findSubstitute(food.id, people);
   return substitute ? createReplacements(source, [substitute.name], recipe) : [];
@@ -46,10 +55,13 @@ function findReplacements(source: RecipeIngredient, recipe: RecipeContent, peopl
 
 /**
  * Substitutes or removes every ingredient that conflicts with `restrictions`. Returns `recipe` itself when nothing
- * conflicts, and null when too much would be removed.
+ * conflicts, and null when too much would be removed. `people` can hold further restrictions for the substitutes to meet.
  */
-export function applyRestrictions(recipe: RecipeContent, restrictions: readonly Restriction[]): RecipeContent | null {
-  const people = toPeople(restrictions);
+export function applyRestrictions(
+  recipe: RecipeContent,
+  restrictions: readonly Restriction[],
+  people: readonly PersonRestrictions[] = toPeople(restrictions),
+): RecipeContent | null {
   const conflicting = recipe.ingredients.filter(({ name }) => hasConflict(name, people));
   if (conflicting.length === 0) return recipe;
   const sources = [...conflicting, ...findUnlistedFoods(recipe).filter(({ name }) => hasConflict(name, people))];

@@ -7,7 +7,10 @@ export type MentionRewriter = (mention: TextMention) => string[];
 /** Marks a list of foods that lost all of its members. It is a private-use character, absent from recipes. */
 const GAP = '\uE000';
 
-const LIST_SEPARATOR = /^(?:, and|,| and| &) (?<modifiers>(?:the )?(?:\w+ed )?)$/;
+/** The amount and the adjectives before a food's name: "2 tbsp of melted ", "extra ". */
+const MODIFIERS = String.raw`(?:[\d/½¼¾⅓⅔.]+ ?(?:[a-z]+ )?(?:of )?)?(?:(?:\w+ed|extra|more|some|remaining|fresh|a little) )?`;
+const LIST_SEPARATOR = new RegExp(`^(?:, and|,| and| &) (?:the )?(?<modifiers>${MODIFIERS})$`);
+const MODIFIERS_AFTER_ARTICLE = new RegExp(`(?<=\\b(?:the|with|in|[Aa]dd) )${MODIFIERS}$`);
 const SENTENCE_BOUNDARY = /(?<=[.!?]) +/;
 
 const VERBS = `add arrange bake beat blend boil bring brown brush chill chop coat combine cook cover cut dice dip drain
@@ -22,7 +25,7 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function joinNames(names: readonly string[]): string {
+function joinNames(names: readonly string[]): string {
   return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : (names[0] ?? '');
 }
 
@@ -46,14 +49,21 @@ function rewriteList(text: string, list: readonly TextMention[], rewriteMention:
   const names = nameLists.flat();
   const isSameShape = nameLists.every(({ length }) => length === 1) && new Set(names).size === names.length;
   if (isSameShape) return names.map((name, index) => `${separators[index]}${name}`).join('');
-  return joinNames([...new Set(names)]) || GAP;
+  const phrases = nameLists.flatMap((memberNames, index) => {
+    const modifiers = LIST_SEPARATOR.exec(separators[index] ?? '')?.groups?.modifiers ?? '';
+    return memberNames.map((name, nameIndex) => (nameIndex === 0 ? modifiers + name : name));
+  });
+  return joinNames(phrases.filter((_, index) => names.indexOf(names[index] ?? '') === index)) || GAP;
 }
 
 function replaceMentions(text: string, mentions: readonly TextMention[], rewriteMention: MentionRewriter): string {
   let result = '';
   let offset = 0;
   for (const list of groupIntoLists(text, mentions)) {
-    result += text.slice(offset, list[0]?.startOffset) + rewriteList(text, list, rewriteMention);
+    const precedingText = text.slice(offset, list[0]?.startOffset);
+    const isFirstDeleted = list.slice(0, 1).flatMap(rewriteMention).length === 0;
+    result += isFirstDeleted ? precedingText.replace(MODIFIERS_AFTER_ARTICLE, '') : precedingText;
+    result += rewriteList(text, list, rewriteMention);
     offset = list.at(-1)?.endOffset ?? offset;
   }
   return result + text.slice(offset);
@@ -63,7 +73,7 @@ function replaceMentions(text: string, mentions: readonly TextMention[], rewrite
 function repairClause(clause: string, ingredients: readonly RecipeIngredient[]): string | null {
   if (!clause.includes(GAP)) return clause;
   if (!findStepMentions(clause, ingredients).some(({ ingredient }) => ingredient)) return null;
-  return clause.replace(GAP_PHRASE, '').replaceAll(GAP, 'other ingredients');
+  return clause.replaceAll(`${GAP} and `, '').replace(GAP_PHRASE, '').replaceAll(GAP, 'other ingredients');
 }
 
 function repairSentence(sentence: string, ingredients: readonly RecipeIngredient[]): string {

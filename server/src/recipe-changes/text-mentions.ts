@@ -46,6 +46,14 @@ function findHeadWordRanges(words: readonly string[], ingredients: readonly Reci
   return words.flatMap((word, index) => (headWords.has(word) ? [{ start: index, end: index + 1 }] : []));
 }
 
+/** Whether the words in `range` name a food here, and are not a verb ("mash") or a unit ("cloves of garlic"). */
+function isFoodNoun(words: readonly string[], { start, end }: WordRange, nextWord = ''): boolean {
+  const phrase = words.slice(start, end).join(' ');
+  if (VERB_WORDS.has(phrase) && words[start - 1] !== 'the') return false;
+  if (phrase === 'clove' && ['of', 'garlic'].includes(nextWord)) return false;
+  return !WORDS_AFTER_VERB.has(nextWord);
+}
+
 function findMentions(
   text: string,
   ingredients: readonly RecipeIngredient[],
@@ -62,8 +70,7 @@ function findMentions(
   const mentions: TextMention[] = [];
   let previousEnd = 0;
   for (let { start, end } of selectRanges([...foodRanges, ...findHeadWordRanges(words, ingredients)])) {
-    const isVerbWord = end - start === 1 && VERB_WORDS.has(words[start] ?? '') && words[start - 1] !== 'the';
-    if (start < previousEnd || isVerbWord || (isJoined(end) && WORDS_AFTER_VERB.has(words[end] ?? ''))) continue;
+    if (start < previousEnd || !isFoodNoun(words, { start, end }, isJoined(end) ? words[end] : undefined)) continue;
     const ingredient = findReferencedIngredient(words.slice(start, end).join(' '), ingredients);
     const nameWords = new Set(tokenizeWords(ingredient?.name ?? '').filter(word => word !== 'and' && word !== 'of'));
     while (start > previousEnd && isJoined(start) && nameWords.has(words[start - 1] ?? '')) start--;

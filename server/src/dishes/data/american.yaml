@@ -408,3 +408,283 @@ dishes:
     steps:
       - Blend everything but the chicken and marinate the chicken in it overnight.
       - Grill for 30 minutes, turning, until cooked through.
+
+  - name: Tamales
+    bareNameReading: either
+    servings: 8
+    ingredients: 450 g masa harina, 900 g pork shoulder, 180 g lard, 750 ml chicken stock, 3 tbsp chilli powder,
+      2 tsp baking powder
+    steps:
+      - Simmer the pork with the chilli powder until tender and shred it.
+      - Beat the lard with the masa harina, baking powder and stock.
+      - Spread on corn husks or baking paper, fill, fold and steam for 75 minutes.
+
+  - name: Corn dogs
+    bareNameReading: product
+    ingredients: 8 frankfurters, 150 g cornmeal, 130 g plain flour, 1 egg, 240 ml milk, 2 tsp baking powder,
+      750 ml vegetable oil
+    steps:
+      - Whisk the cornmeal, flour, baking powder, egg and milk.
+      - Skewer the frankfurters, dip and fry in the oil for 3 minutes.
+
+  - name: Chilli dogs
+    aliases: [coney dogs]
+    ingredients: 8 frankfurters, 8 hot dog buns, 350 g beef mince, 1 onion, 250 g passata, 2 tsp chilli powder,
+      120 g cheddar cheese
+    steps:
+      - Simmer the browned mince and onion with the passata and chilli powder for 20 minutes.
+      - Spoon over the hot frankfurters in the buns and top with cheese.
+
+  - name: Frito pie
+    aliases: [walking tacos]
+    ingredients: 500 g beef mince, 250 g tortilla chips, 1 can kidney beans, 300 g passata, 2 tbsp taco seasoning,
+      150 g cheddar cheese
+    steps:
+      - Brown the mince and simmer with the beans, passata and seasoning.
+      - Spoon over the tortilla chips and top with cheese.
+
+  - name: Beef tips
+    aliases: [beef tips and gravy, beef and noodles]
+    ingredients: 800 g stewing beef, 1 onion, 200 g mushrooms, 600 ml beef stock, 3 tbsp plain flour,
+      1 tbsp worcestershire sauce, 300 g egg noodles
+    steps:
+      - Brown the floured beef with the onion and mushrooms.
+      - Simmer with the stock and worcestershire sauce for 90 minutes and serve on boiled noodles.
+
+  - name: Mississippi pot roast
+    aliases: [mississippi roast]
+    servings: 6
+    ingredients: 1.5 kg beef chuck, 100 g butter, 80 ml ranch dressing, 150 ml gravy, 100 g pickled jalapenos
+    steps:
+      - Put the beef in a pot with everything else.
+      - Cover, cook at 140°C for 5 hours and shred.
+
+  - name: Prime rib
+    aliases: [standing rib roast, prime rib roast, beef tenderloin roast]
+    servings: 8
+    ingredients: 2.5 kg beef roast, 80 g butter, 6 cloves garlic, 1 bunch rosemary, 1 tbsp salt, 2 tsp black pepper
+    steps:
+      - Rub the beef with the butter, garlic, rosemary, salt and pepper.
+      - Roast at 240°C for 20 minutes, then at 160°C until 54°C inside.
+      - Rest for 30 minutes.
+
+  - name: London broil
+    aliases: [marinated flank steak]
+    ingredients: 900 g flank steak, 80 ml soy sauce, 3 tbsp balsamic vinegar, 4 cloves garlic, 3 tbsp olive oil
+    steps:
+      - Marinate the steak in everything else overnight.
+      - Grill for 6 minutes a side, rest and slice thinly across the grain.
+
+  - name: Surf and turf
+    aliases: [reef and beef]
+    ingredients: 700 g beef steak, 300 g prawns, 60 g butter, 4 cloves garlic, 1 lemon
+    steps:
+      - Sear the steak and rest it.
+      - Cook the prawns in the butter and garlic and spoon over with lemon.
+
+  - name: Porcupine meatballs
+    ingredients: 500 g beef mince, 100 g rice, 1 onion, 1 egg, 700 g passata
+    steps:
+      - Mix the mince, raw rice, onion and egg and roll into balls.
+      - Simmer covered in the passata and 200 ml water for 50 minutes.
+
+  - name: Cabbage roll casserole
+    aliases: [unstuffed cabbage, unstuffed cabbage rolls, cabbage casserole]
+    servings: 6
+    ingredients: 1 cabbage, 700 g beef mince, 180 g rice, 1 onion, 700 g passata, 350 ml beef stock
+    steps:
+      - Brown the mince and onion and mix with the chopped cabbage, rice, passata and stock.
+      - Cover and bake at 180°C for 80 minutes.
+
+  - name: Baked spaghetti
+    aliases: [million dollar spaghetti, spaghetti pie, spaghetti casserole]
+    servings: 6
+    ingredients: 450 g spaghetti, 500 g beef mince, 700 g pasta sauce, 220 g cream cheese, 250 g mozzarella, 40 g parmesan
+    steps:
+      - Boil the spaghetti and toss with the cream cheese.
+      - Top with the browned mince, the sauce, mozzarella and parmesan and bake at 180°C for 30 minutes.
+
+  - name: Chicken and waffles
+    ingredients:
+      700 g chicken thighs, 400 g plain flour, 600 ml buttermilk, 2 eggs, 1 tbsp baking powder, 120 ml maple syrup,
+      750 ml vegetable oil
+    steps:
+      - Dip the chicken in a third of the buttermilk and flour and fry in the oil until cooked through.
+      - Whisk the rest with the eggs and baking powder and cook in a waffle iron.
+      - Serve with maple syrup.
+
+  - name: Chicken Marbella
+    servings: 6
+    ingredients:
+      1.4 kg chicken thighs, 150 g prunes, 100 g olives, 3 tbsp capers, 6 cloves garlic, 80 ml red wine vinegar,
+      200 ml white wine, 60 g brown sugar
+    steps:
+      - Marinate the chicken overnight with the prunes, olives, capers, garlic and vinegar.
+      - Add the wine and sugar and bake at 180°C for 55 minutes.
+
+  - name: Pulled chicken
+    aliases: [shredded chicken sandwiches]
+    bareNameReading: either
+    ingredients: 800 g chicken thighs, 250 ml barbecue sauce, 1 onion, 2 tsp smoked paprika, 4 burger buns
+    steps:
+      - Simmer the chicken with the sauce, onion and paprika for 45 minutes.
+      - Shred and serve in the buns.
+
+  - name: Chicken and stuffing casserole
+    aliases: [chicken and stuffing bake, chicken and dressing]
+    servings: 6
+    ingredients: 800 g chicken breast, 200 g stuffing, 1 can cream of chicken soup, 150 ml milk, 250 g frozen peas
+    steps:
+      - Spread the diced chicken and peas in a dish with the soup and milk.
+      - Top with the moistened stuffing and bake at 190°C for 40 minutes.
+
+  - name: Chicken noodle casserole
+    aliases: [chicken and noodles]
+    servings: 6
+    ingredients:
+      600 g chicken breast, 350 g egg noodles, 2 cans cream of chicken soup, 200 g sour cream, 200 g frozen peas,
+      60 g breadcrumbs
+    steps:
+      - Poach and dice the chicken and boil the noodles.
+      - Mix with the soup, sour cream and peas, top with breadcrumbs and bake at 180°C for 30 minutes.
+
+  - name: Chicken bacon ranch bake
+    aliases: [crack chicken, chicken bacon ranch casserole, ranch chicken]
+    ingredients: 700 g chicken breast, 150 g bacon, 150 ml ranch dressing, 150 g cream cheese, 150 g cheddar cheese
+    steps:
+      - Spread the chicken with the dressing and cream cheese and bake at 190°C for 25 minutes.
+      - Top with the fried bacon and cheddar for 5 minutes more.
+
+  - name: Parmesan-crusted chicken
+    aliases: [garlic parmesan chicken]
+    ingredients: 700 g chicken breast, 70 g parmesan, 70 g breadcrumbs, 4 tbsp mayonnaise, 2 cloves garlic
+    steps:
+      - Spread the chicken with the mayonnaise and garlic and press on the parmesan and breadcrumbs.
+      - Bake at 210°C for 22 minutes.
+
+  - name: Chicken Florentine
+    ingredients:
+      600 g chicken breast, 250 g spinach, 3 cloves garlic, 125 ml white wine, 250 ml double cream, 40 g parmesan,
+      30 g butter
+    steps:
+      - Brown the chicken in the butter.
+      - Simmer with the garlic, wine and cream for 12 minutes and stir in the spinach and parmesan.
+
+  - name: Bourbon chicken
+    ingredients:
+      800 g chicken thighs, 60 ml whisky, 80 ml soy sauce, 70 g brown sugar, 120 ml apple juice, 2 cloves garlic,
+      300 g rice
+    steps:
+      - Brown the diced chicken and simmer with everything but the rice for 20 minutes.
+      - Serve with boiled rice.
+
+  - name: Hawaiian chicken
+    aliases: [huli huli chicken, pineapple chicken]
+    ingredients:
+      900 g chicken thighs, 1 can pineapple, 80 ml soy sauce, 4 tbsp ketchup, 4 tbsp brown sugar, 20 g ginger,
+      300 g rice
+    steps:
+      - Marinate the chicken in the pineapple juice, soy sauce, ketchup, sugar and ginger.
+      - Grill with the pineapple and serve with boiled rice.
+
+  - name: Kalua pork
+    aliases: [kalua pig]
+    servings: 8
+    ingredients: 2 kg pork shoulder, 1 tbsp liquid smoke, 1 tbsp salt, 1 cabbage
+    steps:
+      - Rub the pork with the salt and liquid smoke and cook covered at 140°C for 6 hours.
+      - Add the cabbage for the last 30 minutes and shred.
+
+  - name: Loco moco
+    ingredients: 500 g beef mince, 300 g rice, 4 eggs, 1 onion, 400 ml gravy
+    steps:
+      - Shape the mince and onion into patties and fry.
+      - Stack on boiled rice with the gravy and a fried egg.
+
+  - name: Pork and sauerkraut
+    aliases: [sausage and sauerkraut, kielbasa and sauerkraut, choucroute]
+    ingredients: 800 g pork loin, 250 g kielbasa, 700 g sauerkraut, 2 apples, 1 onion
+    steps:
+      - Brown the pork and kielbasa and bury in the sauerkraut with the apples and onion.
+      - Cover and bake at 160°C for 2 hours.
+
+  - name: Beer brats
+    aliases: [bratwurst and onions]
+    ingredients: 8 bratwurst, 500 ml beer, 2 onions, 8 hot dog buns, 3 tbsp yellow mustard
+    steps:
+      - Simmer the bratwurst with the onions in the beer for 12 minutes, then grill.
+      - Serve in the buns with mustard.
+
+  - name: Ham and scalloped potatoes
+    aliases: [scalloped potatoes and ham, ham and potato casserole]
+    servings: 6
+    ingredients: 1.2 kg potatoes, 400 g ham, 1 onion, 50 g butter, 50 g plain flour, 700 ml milk, 150 g cheddar cheese
+    steps:
+      - Make a white sauce from the butter, flour and milk.
+      - Layer with the sliced potatoes, ham and onion, top with cheese and bake at 180°C for 75 minutes.
+
+  - name: Fried catfish
+    aliases: [southern fried catfish]
+    ingredients: 700 g catfish, 200 g cornmeal, 250 ml buttermilk, 1 tbsp cajun seasoning, 600 ml vegetable oil
+    steps:
+      - Dip the catfish in buttermilk, then in the cornmeal and seasoning.
+      - Fry in the oil for 3 minutes a side.
+
+  - name: Oysters Rockefeller
+    mealTypes: [snack]
+    ingredients: 24 oysters, 200 g spinach, 80 g butter, 50 g breadcrumbs, 40 g parmesan, 2 cloves garlic
+    steps:
+      - Cook the spinach and garlic in the butter and spoon onto the opened oysters.
+      - Top with breadcrumbs and parmesan and bake at 230°C for 10 minutes.
+
+  - name: Brunswick stew
+    servings: 6
+    ingredients: 500 g chicken thighs, 400 g pulled pork, 1 can butter beans, 300 g sweetcorn, 2 cans chopped tomatoes,
+      1 onion, 200 ml barbecue sauce, 600 ml chicken stock
+    steps:
+      - Simmer the chicken and onion in the stock and shred the chicken.
+      - Add everything else and cook for 1 hour.
+
+  - name: Stromboli
+    aliases: [calzone]
+    bareNameReading: either
+    ingredients: 500 g pizza dough, 120 g pepperoni, 120 g ham, 250 g mozzarella, 200 g pizza sauce, 1 egg
+    steps:
+      - Roll out the dough, layer with the sauce, pepperoni, ham and mozzarella and seal.
+      - Brush with egg and bake at 210°C for 22 minutes.
+
+  - name: Barbecue chicken pizza
+    bareNameReading: either
+    ingredients: 350 g chicken breast, 2 pizza bases, 150 ml barbecue sauce, 1 red onion, 250 g mozzarella
+    steps:
+      - Cook and slice the chicken.
+      - Spread the pizza bases with the sauce, top with everything else and bake at 230°C for 12 minutes.
+
+  - name: Egg roll in a bowl
+    aliases: [egg roll bowls]
+    ingredients: 500 g pork mince, 500 g cabbage, 2 carrots, 3 cloves garlic, 20 g ginger, 4 tbsp soy sauce, 2 tsp sesame oil
+    steps:
+      - Brown the mince with the garlic and ginger.
+      - Add the shredded cabbage and carrots, soy sauce and sesame oil and fry for 5 minutes.
+
+  - name: Tourtière
+    servings: 6
+    ingredients: 500 g pork mince, 300 g beef mince, 1 onion, 2 potatoes, 1 tsp allspice, 500 g shortcrust pastry, 1 egg
+    steps:
+      - Cook both minces with the onion and allspice and stir in the mashed potatoes.
+      - Enclose in the pastry, glaze with egg and bake at 190°C for 45 minutes.
+
+  - name: Taco pasta
+    ingredients: 500 g beef mince, 350 g pasta, 3 tbsp taco seasoning, 300 g salsa, 150 g cheddar cheese
+    steps:
+      - Brown the mince with the seasoning.
+      - Add the pasta, salsa and 700 ml water and simmer for 14 minutes.
+      - Stir in the cheese.
+
+  - name: Chicken Vesuvio
+    ingredients: 900 g chicken thighs, 700 g potatoes, 6 cloves garlic, 200 ml white wine, 150 g frozen peas,
+      2 tsp dried oregano, 3 tbsp olive oil
+    steps:
+      - Brown the chicken and potato wedges in the oil.
+      - Add the garlic, oregano and wine and bake at 190°C for 35 minutes.
+      - Stir in the peas.

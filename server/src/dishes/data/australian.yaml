@@ -55,9 +55,9 @@ dishes:
       - Add everything else and simmer for 20 minutes.
 
   - name: Apricot chicken
-    ingredients: 800 g chicken thighs, 400 ml apricot nectar, 1 pack french onion soup mix, 1 onion, 300 g rice
+    ingredients: 800 g chicken thighs, 1 can apricots, 1 pack french onion soup mix, 1 onion, 300 g rice
     steps:
-      - Brown the chicken and onion, stir in the nectar and soup mix and simmer for 35 minutes.
+      - Brown the chicken and onion, stir in the apricots with their juice and the soup mix and simmer for 35 minutes.
       - Serve with boiled rice.
 
   - name: Tuna mornay

@@ -511,3 +511,313 @@ dishes:
     steps:
       - Knead everything with 290 ml warm water and leave for 1 hour.
       - Shape into rings, boil for 1 minute a side and bake at 220°C for 20 minutes.
+
+  - name: Hummingbird cake
+    bareNameReading: either
+    servings: 12
+    ingredients: 3 bananas, 1 can pineapple, 350 g self-raising flour, 300 g brown sugar, 3 eggs, 240 ml vegetable oil,
+      100 g pecans, 250 g cream cheese, 250 g icing sugar
+    steps:
+      - Mix the mashed bananas, crushed pineapple, flour, brown sugar, eggs, oil and pecans and bake in two tins at 180°C for 35 minutes.
+      - Ice with the cream cheese beaten with icing sugar.
+
+  - name: German chocolate cake
+    bareNameReading: either
+    servings: 12
+    ingredients: 120 g dark chocolate, 250 g self-raising flour, 450 g sugar, 300 g butter, 7 eggs, 240 ml buttermilk,
+      1 can evaporated milk, 180 g desiccated coconut, 150 g pecans
+    steps:
+      - Beat the melted chocolate, flour and buttermilk with just over half the sugar, butter and eggs and bake in two tins at 180°C for 32 minutes.
+      - Cook the rest with the evaporated milk until thick, add the coconut and pecans and spread over.
+
+  - name: Texas sheet cake
+    servings: 16
+    ingredients: 250 g plain flour, 380 g sugar, 330 g butter, 60 g cocoa powder, 2 eggs, 200 ml buttermilk,
+      1 tsp baking soda, 400 g icing sugar, 100 g pecans
+    steps:
+      - Boil two thirds of the butter and half the cocoa with 240 ml water and beat with the flour, sugar, eggs, baking soda and half the buttermilk.
+      - Bake at 180°C for 20 minutes.
+      - Warm the rest with the icing sugar and pecans and pour over.
+
+  - name: Flourless chocolate cake
+    aliases: [chocolate torte]
+    bareNameReading: either
+    servings: 10
+    ingredients: 280 g dark chocolate, 180 g butter, 180 g caster sugar, 5 eggs, 30 g cocoa powder
+    steps:
+      - Melt the chocolate and butter and fold into the eggs whisked with sugar, then add the cocoa.
+      - Bake at 170°C for 35 minutes.
+
+  - name: Boston cream pie
+    bareNameReading: either
+    servings: 10
+    ingredients: 220 g self-raising flour, 200 g caster sugar, 3 eggs, 100 g butter, 140 ml milk, 400 ml custard,
+      130 g dark chocolate, 120 ml double cream
+    steps:
+      - Beat the flour, sugar, eggs, butter and milk and bake in two tins at 180°C for 22 minutes.
+      - Fill with thick custard and top with the chocolate melted into the cream.
+
+  - name: Coffee and walnut cake
+    bareNameReading: either
+    servings: 10
+    ingredients:
+      220 g self-raising flour, 370 g butter, 220 g caster sugar, 4 eggs, 3 tbsp instant coffee, 100 g walnuts,
+      300 g icing sugar
+    steps:
+      - Beat the flour, caster sugar and eggs with 220 g of the butter, half the dissolved coffee and most of the walnuts and bake in two tins at 180°C for 25 minutes.
+      - Beat the rest with the icing sugar to fill and top.
+
+  - name: Marble cake
+    bareNameReading: product
+    servings: 10
+    ingredients: 250 g self-raising flour, 220 g butter, 220 g caster sugar, 4 eggs, 80 ml milk, 3 tbsp cocoa powder
+    steps:
+      - Beat everything but the cocoa, then stir the cocoa into half.
+      - Swirl both in a tin and bake at 180°C for 50 minutes.
+
+  - name: Dump cake
+    servings: 10
+    ingredients: 1 pack cake mix, 1 can pie filling, 1 can pineapple, 170 g butter
+    steps:
+      - Spread the pie filling and pineapple in a dish and cover with the cake mix and sliced butter.
+      - Bake at 180°C for 50 minutes.
+
+  - name: Swiss roll
+    aliases: [jelly roll, roulade]
+    bareNameReading: product
+    servings: 8
+    ingredients: 4 eggs, 120 g caster sugar, 110 g self-raising flour, 180 g strawberry jam
+    steps:
+      - Whisk the eggs and sugar until thick, fold in the flour and bake in a flat tin at 200°C for 10 minutes.
+      - Spread with jam and roll up warm.
+
+  - name: Yule log
+    aliases: [buche de noel, chocolate roulade]
+    bareNameReading: product
+    servings: 8
+    ingredients: 5 eggs, 140 g caster sugar, 80 g self-raising flour, 35 g cocoa powder, 450 ml double cream,
+      200 g dark chocolate
+    steps:
+      - Whisk the eggs and sugar, fold in the flour and cocoa and bake in a flat tin at 190°C for 11 minutes.
+      - Roll around half the cream, whipped, and cover with the chocolate melted into the rest.
+
+  - name: Pumpkin roll
+    bareNameReading: either
+    servings: 10
+    ingredients: 200 g pumpkin puree, 3 eggs, 200 g sugar, 100 g self-raising flour, 2 tsp ground cinnamon,
+      220 g cream cheese, 130 g icing sugar
+    steps:
+      - Beat the pumpkin puree, eggs, sugar, flour and cinnamon and bake in a flat tin at 190°C for 14 minutes.
+      - Roll around the cream cheese beaten with icing sugar.
+
+  - name: Peanut butter cookies
+    aliases: [peanut butter blossoms]
+    bareNameReading: product
+    servings: 12
+    ingredients: 250 g peanut butter, 180 g plain flour, 110 g butter, 220 g brown sugar, 1 egg, 1 tsp baking soda
+    steps:
+      - Cream the peanut butter, butter and sugar and mix in everything else.
+      - Flatten balls with a fork and bake at 180°C for 11 minutes.
+
+  - name: No-bake cookies
+    servings: 12
+    ingredients: 270 g rolled oats, 350 g sugar, 110 g butter, 120 ml milk, 30 g cocoa powder, 130 g peanut butter
+    steps:
+      - Boil the sugar, butter, milk and cocoa for 1 minute.
+      - Stir in the peanut butter and oats and drop onto paper to set.
+
+  - name: Thumbprint cookies
+    aliases: [jam drops]
+    bareNameReading: product
+    servings: 12
+    ingredients: 280 g plain flour, 220 g butter, 130 g sugar, 1 egg, 150 g raspberry jam
+    steps:
+      - Mix the flour, butter, sugar and egg yolk and roll into balls.
+      - Dent, fill with jam and bake at 180°C for 13 minutes.
+
+  - name: Snowball cookies
+    aliases: [mexican wedding cookies, russian tea cakes]
+    bareNameReading: either
+    servings: 12
+    ingredients: 270 g plain flour, 220 g butter, 180 g icing sugar, 120 g pecans
+    steps:
+      - Mix the flour, butter, chopped pecans and a third of the icing sugar and roll into balls.
+      - Bake at 180°C for 13 minutes and roll in the rest.
+
+  - name: Melting moments
+    aliases: [yo yo biscuits]
+    bareNameReading: product
+    servings: 10
+    ingredients: 280 g butter, 220 g plain flour, 70 g cornflour, 220 g icing sugar
+    steps:
+      - Beat three quarters of the butter with the flour, cornflour and a third of the icing sugar and bake rounds at 160°C for 16 minutes.
+      - Sandwich with the rest, beaten.
+
+  - name: Whoopie pies
+    bareNameReading: either
+    servings: 10
+    ingredients: 250 g plain flour, 55 g cocoa powder, 200 g brown sugar, 220 g butter, 1 egg, 240 ml buttermilk,
+      1 tsp baking soda, 250 g icing sugar
+    steps:
+      - Beat half the butter with everything but the icing sugar and bake rounds at 180°C for 11 minutes.
+      - Sandwich with the remaining butter beaten with icing sugar.
+
+  - name: Madeleines
+    bareNameReading: product
+    servings: 8
+    ingredients: 110 g plain flour, 110 g butter, 100 g caster sugar, 2 eggs, 1 lemon
+    steps:
+      - Whisk the eggs and sugar, fold in the flour, melted butter and lemon zest and chill.
+      - Bake in moulds at 190°C for 10 minutes.
+
+  - name: Welsh cakes
+    bareNameReading: product
+    servings: 8
+    ingredients: 230 g self-raising flour, 110 g butter, 80 g caster sugar, 70 g currants, 1 egg
+    steps:
+      - Rub the butter into the flour and bind with everything else.
+      - Cut rounds and cook on a griddle for 3 minutes a side.
+
+  - name: Rock cakes
+    bareNameReading: either
+    servings: 8
+    ingredients: 230 g self-raising flour, 120 g butter, 80 g sugar, 150 g mixed dried fruit, 1 egg
+    steps:
+      - Rub the butter into the flour and stir in everything else.
+      - Bake rough heaps at 180°C for 17 minutes.
+
+  - name: Hedgehog slice
+    aliases: [tiffin, chocolate fridge cake]
+    bareNameReading: either
+    servings: 12
+    ingredients: 250 g digestive biscuits, 250 g dark chocolate, 140 g butter, 3 tbsp golden syrup, 60 g walnuts
+    steps:
+      - Melt the chocolate, butter and syrup and stir in the broken biscuits and walnuts.
+      - Chill in a lined tin.
+
+  - name: Lolly cake
+    bareNameReading: either
+    servings: 12
+    ingredients: 250 g malt biscuits, 120 g butter, 200 g condensed milk, 180 g marshmallows, 50 g desiccated coconut
+    steps:
+      - Mix the crushed biscuits and chopped marshmallows with the melted butter and condensed milk.
+      - Shape into a log, roll in coconut and chill.
+
+  - name: Chocolate crackles
+    servings: 12
+    ingredients: 120 g rice krispies, 200 g coconut oil, 150 g icing sugar, 3 tbsp cocoa powder, 80 g desiccated coconut
+    steps:
+      - Melt the coconut oil and stir in everything else.
+      - Chill in paper cases.
+
+  - name: Vanilla slice
+    aliases: [custard square, custard slice]
+    bareNameReading: product
+    servings: 9
+    ingredients: 375 g puff pastry, 750 ml milk, 150 g caster sugar, 80 g cornflour, 3 eggs, 2 tsp vanilla extract,
+      200 g icing sugar
+    steps:
+      - Bake two sheets of pastry flat at 210°C for 18 minutes.
+      - Thicken the milk with the caster sugar, cornflour, egg yolks and vanilla, sandwich and chill.
+      - Glaze with icing sugar.
+
+  - name: Nanaimo bars
+    bareNameReading: either
+    servings: 16
+    ingredients: 220 g digestive biscuits, 250 g butter, 35 g cocoa powder, 80 g desiccated coconut, 250 g icing sugar,
+      2 tbsp custard powder, 150 g dark chocolate
+    steps:
+      - Press the crushed biscuits, cocoa, coconut and half the butter into a tin.
+      - Spread with the rest beaten with icing sugar and custard powder, top with melted chocolate and chill.
+
+  - name: Magic bars
+    aliases: [seven layer bars, 7 layer bars]
+    servings: 16
+    ingredients: 200 g digestive biscuits, 110 g butter, 1 can condensed milk, 300 g chocolate chips,
+      110 g desiccated coconut, 110 g pecans
+    steps:
+      - Press the crushed biscuits and melted butter into a tin and layer on everything else.
+      - Bake at 180°C for 25 minutes.
+
+  - name: Beignets
+    aliases: [funnel cakes]
+    bareNameReading: either
+    servings: 8
+    ingredients: 450 g plain flour, 7 g yeast, 240 ml milk, 1 egg, 50 g sugar, 120 g icing sugar, 1 l vegetable oil
+    steps:
+      - Knead the flour, yeast, milk, egg and sugar and leave for 2 hours.
+      - Cut squares, fry in the oil and dust with icing sugar.
+
+  - name: Sourdough bread
+    aliases: [sourdough, sourdough loaf]
+    bareNameReading: product
+    servings: 10
+    mealTypes: [side]
+    ingredients: 500 g bread flour, 100 g sourdough starter, 2 tsp salt
+    steps:
+      - Mix everything with 350 ml water and fold now and then for 5 hours.
+      - Shape, chill overnight and bake in a covered pot at 240°C for 45 minutes.
+
+  - name: Wholemeal bread
+    aliases: [whole wheat bread, brown bread]
+    bareNameReading: product
+    servings: 10
+    mealTypes: [side]
+    ingredients: 500 g wholemeal flour, 7 g yeast, 1 tbsp honey, 2 tbsp olive oil, 1.5 tsp salt
+    steps:
+      - Knead everything with 350 ml warm water and leave until doubled.
+      - Shape, prove and bake at 200°C for 38 minutes.
+
+  - name: Brioche
+    aliases: [challah]
+    bareNameReading: product
+    servings: 10
+    mealTypes: [side]
+    ingredients: 500 g bread flour, 7 g yeast, 4 eggs, 150 g butter, 60 g sugar, 120 ml milk
+    steps:
+      - Knead everything until silky and leave until doubled.
+      - Shape, prove and bake at 180°C for 32 minutes.
+
+  - name: Beer bread
+    servings: 8
+    mealTypes: [side]
+    ingredients: 380 g self-raising flour, 330 ml beer, 2 tbsp sugar, 50 g butter
+    steps:
+      - Stir the flour, sugar and beer and spread in a loaf tin.
+      - Pour over the melted butter and bake at 190°C for 50 minutes.
+
+  - name: Soft pretzels
+    bareNameReading: product
+    servings: 8
+    mealTypes: [snack]
+    ingredients: 500 g plain flour, 7 g yeast, 40 g butter, 1 tbsp brown sugar, 60 g baking soda, 1 tbsp salt
+    steps:
+      - Knead the flour, yeast, butter and sugar with 300 ml water and leave for 1 hour.
+      - Shape, dip in boiling water with the baking soda, sprinkle with salt and bake at 230°C for 12 minutes.
+
+  - name: Croissants
+    bareNameReading: product
+    servings: 10
+    mealTypes: [breakfast]
+    ingredients: 500 g bread flour, 280 g butter, 7 g yeast, 300 ml milk, 50 g sugar, 1 egg
+    steps:
+      - Knead the flour, yeast, milk and sugar, chill and fold around the butter three times.
+      - Shape, prove, glaze with egg and bake at 200°C for 18 minutes.
+
+  - name: Crumpets
+    bareNameReading: product
+    servings: 6
+    mealTypes: [breakfast]
+    ingredients: 250 g plain flour, 7 g yeast, 200 ml milk, 1 tsp baking powder
+    steps:
+      - Whisk everything with 150 ml warm water and leave for 1 hour.
+      - Cook in greased rings over low heat for 8 minutes.
+
+  - name: Chapatis
+    aliases: [roti, flour tortillas]
+    bareNameReading: product
+    mealTypes: [side]
+    ingredients: 300 g plain flour, 2 tbsp vegetable oil, 0.5 tsp salt
+    steps:
+      - Knead everything with 180 ml warm water and rest.
+      - Roll thinly and cook in a hot dry pan.

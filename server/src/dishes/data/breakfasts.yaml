@@ -204,3 +204,69 @@ dishes:
     ingredients: 4 bananas, 700 ml milk, 250 g plain yoghurt, 2 tbsp honey
     steps:
       - Blend the bananas with the milk, yoghurt and honey until smooth.
+
+  - name: Bacon and egg muffins
+    aliases: [breakfast sandwiches, bacon and egg rolls]
+    bareNameReading: either
+    ingredients: 4 english muffins, 4 eggs, 160 g bacon, 80 g cheddar cheese
+    steps:
+      - Fry the bacon and eggs.
+      - Stack in the toasted muffins with the cheese.
+
+  - name: Egg muffins
+    aliases: [egg bites, egg cups, mini frittatas]
+    bareNameReading: either
+    ingredients: 8 eggs, 1 red pepper, 80 g spinach, 100 g cheddar cheese
+    steps:
+      - Beat the eggs with the chopped vegetables and cheese.
+      - Bake in a greased muffin tin at 180°C for 20 minutes.
+
+  - name: Cinnamon toast
+    ingredients: 8 slices bread, 60 g butter, 4 tbsp sugar, 2 tsp ground cinnamon
+    steps:
+      - Spread the bread with the butter, sugar and cinnamon.
+      - Grill until bubbling.
+
+  - name: Cheese blintzes
+    aliases: [blintzes]
+    ingredients: 130 g plain flour, 4 eggs, 300 ml milk, 400 g ricotta, 3 tbsp sugar, 50 g butter
+    steps:
+      - Fry thin pancakes of the flour, milk and three quarters of the eggs.
+      - Fold around the ricotta mixed with the sugar and remaining egg and brown in the butter.
+
+  - name: Açaí bowls
+    bareNameReading: either
+    ingredients: 400 g acai, 3 bananas, 200 g blueberries, 200 ml apple juice, 120 g granola
+    steps:
+      - Blend the frozen acai with the bananas and juice.
+      - Top with blueberries and granola.
+
+  - name: Green smoothie
+    bareNameReading: product
+    mealTypes: [breakfast, drink]
+    ingredients: 120 g spinach, 3 bananas, 300 g pineapple, 700 ml almond milk
+    steps:
+      - Blend everything until smooth.
+
+  - name: Bran muffins
+    bareNameReading: product
+    servings: 12
+    ingredients: 120 g bran, 160 g plain flour, 130 g brown sugar, 2 eggs, 260 ml buttermilk, 80 ml vegetable oil,
+      1 tsp baking soda, 90 g raisins
+    steps:
+      - Soak the bran in the buttermilk and stir in everything else.
+      - Bake in cases at 190°C for 18 minutes.
+
+  - name: Tofu scramble
+    aliases: [scrambled tofu]
+    ingredients: 600 g tofu, 1 onion, 120 g spinach, 1 tsp turmeric, 2 tbsp olive oil
+    steps:
+      - Soften the onion in the oil.
+      - Crumble in the tofu with the turmeric, fry for 6 minutes and wilt in the spinach.
+
+  - name: Eggs in a basket
+    aliases: [egg in a hole]
+    ingredients: 4 eggs, 4 slices bread, 40 g butter
+    steps:
+      - Cut a hole in each slice of bread and fry in the butter.
+      - Crack an egg into each and cook for 2 minutes a side.

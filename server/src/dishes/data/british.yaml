@@ -302,3 +302,33 @@ dishes:
     steps:
       - Cook the chicken and onion in the butter, stir in the flour, stock and cream and simmer until thick.
       - Cover with pastry, glaze with egg and bake at 200°C for 30 minutes.
+
+  - name: Haggis, neeps and tatties
+    aliases: [haggis neeps tatties]
+    ingredients: 700 g haggis, 800 g potatoes, 700 g swede, 80 g butter
+    steps:
+      - Heat the haggis through.
+      - Boil the potatoes and swede and mash each with butter.
+
+  - name: Coddle
+    aliases: [dublin coddle]
+    ingredients: 8 pork sausages, 200 g bacon, 900 g potatoes, 2 onions, 500 ml chicken stock
+    steps:
+      - Brown the sausages and bacon and layer with the potatoes and onions.
+      - Add the stock, cover and cook at 160°C for 2 hours.
+
+  - name: Cheese and onion pie
+    bareNameReading: either
+    servings: 6
+    ingredients: 350 g cheddar cheese, 3 onions, 400 g potatoes, 500 g shortcrust pastry, 1 egg
+    steps:
+      - Boil the sliced potatoes and onions, drain and mix with the cheese.
+      - Enclose in the pastry, glaze with egg and bake at 190°C for 40 minutes.
+
+  - name: Oxtail stew
+    aliases: [braised oxtail]
+    ingredients: 1.5 kg oxtail, 2 onions, 3 carrots, 1 can butter beans, 2 tbsp tomato paste, 750 ml beef stock,
+      1 bunch thyme
+    steps:
+      - Brown the oxtail, onions and carrots.
+      - Simmer with the tomato paste, stock and thyme for 3 hours and add the beans.

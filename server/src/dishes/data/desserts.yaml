@@ -382,3 +382,205 @@ dishes:
     steps:
       - Bake the pastry blind and cool.
       - Fill with the custard, arrange the strawberries on top and brush with warm jam.
+
+  - name: Bananas Foster
+    ingredients: 4 bananas, 60 g butter, 120 g brown sugar, 60 ml rum, 400 ml ice cream
+    steps:
+      - Cook the halved bananas in the butter and sugar and boil off the rum.
+      - Serve over ice cream.
+
+  - name: Banana split
+    aliases: [ice cream sundae]
+    ingredients: 4 bananas, 600 ml ice cream, 120 ml chocolate sauce, 150 ml double cream, 40 g peanuts
+    steps:
+      - Split the bananas and top with ice cream, chocolate sauce, whipped cream and peanuts.
+
+  - name: Coconut cream pie
+    bareNameReading: either
+    servings: 8
+    baseNames: [cream pie]
+    ingredients: 120 g desiccated coconut, 320 g shortcrust pastry, 650 ml milk, 4 eggs, 140 g sugar, 40 g cornflour,
+      250 ml double cream
+    steps:
+      - Bake the pastry blind.
+      - Thicken the milk with the egg yolks, sugar and cornflour, add the coconut and pour in.
+      - Chill and top with whipped cream.
+
+  - name: Peanut butter pie
+    bareNameReading: either
+    servings: 8
+    ingredients:
+      250 g peanut butter, 220 g cream cheese, 130 g icing sugar, 300 ml double cream, 250 g chocolate biscuits,
+      80 g butter
+    steps:
+      - Press the crushed biscuits and melted butter into a tin.
+      - Beat the peanut butter, cream cheese and icing sugar, fold in the whipped cream, fill and chill.
+
+  - name: Chess pie
+    aliases: [buttermilk pie]
+    bareNameReading: either
+    servings: 8
+    ingredients: 320 g shortcrust pastry, 4 eggs, 300 g sugar, 110 g butter, 160 ml buttermilk, 2 tbsp cornmeal
+    steps:
+      - Whisk the eggs, sugar, melted butter, buttermilk and cornmeal.
+      - Pour into a tin lined with the pastry and bake at 175°C for 50 minutes.
+
+  - name: Custard tart
+    aliases: [custard pie, egg custard tart]
+    bareNameReading: product
+    servings: 8
+    ingredients: 320 g shortcrust pastry, 5 eggs, 300 ml milk, 250 ml double cream, 100 g caster sugar, 0.5 tsp nutmeg
+    steps:
+      - Bake the pastry blind.
+      - Whisk the eggs, sugar, milk and cream, pour in, dust with nutmeg and bake at 150°C for 40 minutes.
+
+  - name: Mississippi mud pie
+    aliases: [mud pie, french silk pie]
+    bareNameReading: either
+    servings: 10
+    ingredients: 250 g dark chocolate, 280 g chocolate biscuits, 220 g butter, 4 eggs, 160 g brown sugar, 350 ml double cream
+    steps:
+      - Press the crushed biscuits and a third of the butter into a tin.
+      - Whisk the melted chocolate and remaining butter with the eggs, sugar and half the cream and bake at 180°C for 40 minutes.
+      - Chill and top with the rest, whipped.
+
+  - name: Clafoutis
+    aliases: [cherry clafoutis]
+    servings: 6
+    ingredients: 450 g cherries, 3 eggs, 300 ml milk, 70 g plain flour, 90 g sugar
+    steps:
+      - Whisk the eggs, milk, flour and sugar and pour over the stoned cherries.
+      - Bake at 180°C for 38 minutes.
+
+  - name: Cannoli
+    bareNameReading: product
+    servings: 8
+    ingredients: 500 g ricotta, 250 g plain flour, 130 g icing sugar, 80 ml marsala, 80 g chocolate chips, 30 g butter,
+      750 ml vegetable oil
+    steps:
+      - Knead the flour, butter and marsala, roll thinly around tubes and fry in the oil.
+      - Fill with the ricotta beaten with icing sugar and chocolate chips.
+
+  - name: Summer pudding
+    bareNameReading: either
+    servings: 6
+    ingredients: 450 g raspberries, 250 g strawberries, 200 g blackberries, 150 g sugar, 8 slices white bread
+    steps:
+      - Warm the fruit with the sugar until juicy.
+      - Line a basin with the bread, fill, weigh down and chill overnight.
+
+  - name: Christmas pudding
+    aliases: [plum pudding]
+    bareNameReading: product
+    servings: 10
+    ingredients: 700 g mixed dried fruit, 130 g suet, 180 g brown sugar, 110 g breadcrumbs, 80 g plain flour, 3 eggs,
+      100 ml brandy, 2 tsp mixed spice
+    steps:
+      - Soak the fruit in the brandy and mix with everything else.
+      - Steam in a covered basin for 6 hours.
+
+  - name: Spotted dick
+    bareNameReading: either
+    servings: 6
+    ingredients: 250 g self-raising flour, 125 g suet, 160 g currants, 80 g sugar, 160 ml milk
+    steps:
+      - Mix to a soft dough and wrap loosely in baking paper.
+      - Steam for 90 minutes.
+
+  - name: Jam roly-poly
+    aliases: [roly poly]
+    bareNameReading: either
+    servings: 6
+    ingredients: 250 g self-raising flour, 120 g suet, 150 ml milk, 180 g raspberry jam
+    steps:
+      - Mix the flour, suet and milk, roll out, spread with jam and roll up.
+      - Wrap loosely and bake at 180°C for 50 minutes.
+
+  - name: Golden syrup pudding
+    aliases: [treacle sponge, syrup sponge, golden syrup dumplings]
+    bareNameReading: either
+    servings: 6
+    ingredients: 150 g golden syrup, 175 g self-raising flour, 175 g butter, 150 g sugar, 3 eggs
+    steps:
+      - Pour the syrup into a basin.
+      - Beat everything else, spoon on top, cover and steam for 90 minutes.
+
+  - name: Lemon posset
+    bareNameReading: either
+    ingredients: 450 ml double cream, 130 g caster sugar, 2 lemons
+    steps:
+      - Boil the cream and sugar for 3 minutes and stir in the lemon juice.
+      - Chill in glasses.
+
+  - name: Tapioca pudding
+    bareNameReading: product
+    ingredients: 70 g tapioca, 700 ml milk, 80 g sugar, 2 eggs, 1 tsp vanilla extract
+    steps:
+      - Simmer the tapioca in the milk and sugar until clear.
+      - Whisk in the eggs and vanilla and cook gently until thick.
+
+  - name: Baked Alaska
+    servings: 8
+    ingredients: 1 l ice cream, 300 g sponge cake, 4 eggs, 220 g caster sugar
+    steps:
+      - Mound the ice cream on the cake and freeze hard.
+      - Cover with the egg whites whisked with sugar and bake at 240°C for 4 minutes.
+
+  - name: Raspberry sorbet
+    bareNameReading: product
+    servings: 6
+    baseNames: [sorbet]
+    ingredients: 600 g raspberries, 180 g sugar, 1 lemon
+    steps:
+      - Dissolve the sugar in 200 ml water and blend with the raspberries and lemon juice.
+      - Freeze, stirring every hour.
+
+  - name: Peanut brittle
+    bareNameReading: product
+    servings: 12
+    ingredients: 250 g peanuts, 300 g sugar, 160 g golden syrup, 30 g butter, 1 tsp baking soda
+    steps:
+      - Boil the sugar, syrup and peanuts to 150°C.
+      - Stir in the butter and baking soda and spread thinly to set.
+
+  - name: Buckeyes
+    aliases: [peanut butter balls]
+    bareNameReading: either
+    servings: 12
+    ingredients: 350 g peanut butter, 100 g butter, 350 g icing sugar, 280 g dark chocolate
+    steps:
+      - Beat the peanut butter, butter and icing sugar, roll into balls and chill.
+      - Dip in the melted chocolate.
+
+  - name: Rum balls
+    bareNameReading: product
+    servings: 12
+    ingredients: 250 g digestive biscuits, 1 can condensed milk, 30 g cocoa powder, 120 g desiccated coconut, 3 tbsp rum
+    steps:
+      - Mix the crushed biscuits with the condensed milk, cocoa, rum and half the coconut.
+      - Roll into balls, coat in the rest and chill.
+
+  - name: Caramel apples
+    aliases: [toffee apples, candy apples]
+    bareNameReading: product
+    servings: 6
+    ingredients: 6 apples, 300 g sugar, 120 g golden syrup, 60 g butter
+    steps:
+      - Boil the sugar, syrup and butter with a little water to 140°C.
+      - Dip the skewered apples and leave to set.
+
+  - name: Chocolate-covered strawberries
+    aliases: [chocolate dipped strawberries]
+    bareNameReading: either
+    ingredients: 400 g strawberries, 180 g dark chocolate
+    steps:
+      - Melt the chocolate.
+      - Dip the dry strawberries and chill on paper.
+
+  - name: Apple fritters
+    bareNameReading: either
+    baseNames: [fritters]
+    ingredients: 3 apples, 160 g self-raising flour, 1 egg, 140 ml milk, 60 g sugar, 500 ml vegetable oil
+    steps:
+      - Whisk the flour, egg and milk and stir in the chopped apples.
+      - Fry spoonfuls in the oil and toss in the sugar.

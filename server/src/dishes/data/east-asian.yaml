@@ -302,3 +302,135 @@ dishes:
     steps:
       - Coat the chicken in cornflour and fry twice in the oil until very crisp.
       - Toss in the warmed gochujang, honey, soy sauce and garlic.
+
+  - name: Japchae
+    ingredients: 300 g glass noodles, 300 g beef steak, 200 g spinach, 2 carrots, 150 g mushrooms, 5 tbsp soy sauce,
+      2 tbsp sugar, 2 tbsp sesame oil
+    steps:
+      - Boil the noodles and stir-fry the sliced beef and vegetables.
+      - Toss everything with the soy sauce, sugar and sesame oil.
+
+  - name: Kimchi jjigae
+    aliases: [kimchi stew]
+    ingredients: 400 g kimchi, 300 g pork belly, 300 g tofu, 1 onion, 1 tbsp gochujang, 300 g rice
+    steps:
+      - Fry the pork, onion and kimchi, add the gochujang and 700 ml water and simmer for 20 minutes.
+      - Add the tofu and serve with boiled rice.
+
+  - name: Korean short ribs
+    aliases: [kalbi, galbi]
+    ingredients: 1.2 kg beef ribs, 120 ml soy sauce, 80 g brown sugar, 1 pear, 5 cloves garlic, 2 tbsp sesame oil, 300 g rice
+    steps:
+      - Marinate thin-cut ribs overnight in the soy sauce, sugar, grated pear, garlic and sesame oil.
+      - Grill for 4 minutes a side and serve with boiled rice.
+
+  - name: Oyakodon
+    ingredients: 500 g chicken thighs, 6 eggs, 1 onion, 4 tbsp soy sauce, 4 tbsp mirin, 300 ml chicken stock, 300 g rice
+    steps:
+      - Simmer the chicken and onion in the stock, soy sauce and mirin.
+      - Pour in the beaten eggs, cover until just set and serve on boiled rice.
+
+  - name: Gyudon
+    aliases: [sukiyaki]
+    ingredients: 500 g beef steak, 2 onions, 5 tbsp soy sauce, 4 tbsp mirin, 1 tbsp sugar, 300 g rice
+    steps:
+      - Simmer the onions in the soy sauce, mirin, sugar and 250 ml water.
+      - Add the very thinly sliced beef for 3 minutes and serve on boiled rice.
+
+  - name: Tonkatsu
+    aliases: [katsudon]
+    ingredients:
+      600 g pork loin, 120 g panko breadcrumbs, 2 eggs, 50 g plain flour, 300 g cabbage, 5 tbsp tonkatsu sauce,
+      400 ml vegetable oil
+    steps:
+      - Coat slices of pork in flour, egg and breadcrumbs and fry in the oil for 4 minutes a side.
+      - Serve with shredded cabbage and the sauce.
+
+  - name: Chicken karaage
+    aliases: [karaage, japanese fried chicken]
+    bareNameReading: either
+    ingredients: 700 g chicken thighs, 4 tbsp soy sauce, 20 g ginger, 2 cloves garlic, 120 g cornflour, 600 ml vegetable oil
+    steps:
+      - Marinate pieces of chicken in the soy sauce, ginger and garlic.
+      - Coat in cornflour and fry in the oil for 6 minutes.
+
+  - name: Yakitori
+    ingredients: 700 g chicken thighs, 8 spring onions, 100 ml soy sauce, 100 ml mirin, 2 tbsp sugar
+    steps:
+      - Boil the soy sauce, mirin and sugar to a glaze.
+      - Skewer the chicken and spring onions and grill, brushing often.
+
+  - name: Prawn tempura
+    bareNameReading: either
+    baseNames: [tempura]
+    ingredients: 500 g prawns, 150 g plain flour, 1 egg, 220 ml sparkling water, 750 ml vegetable oil, 4 tbsp soy sauce
+    steps:
+      - Barely mix the flour, egg and cold sparkling water.
+      - Dip the prawns, fry in the oil until crisp and serve with soy sauce.
+
+  - name: Egg foo young
+    aliases: [egg foo yung]
+    ingredients: 8 eggs, 200 g bean sprouts, 150 g prawns, 4 spring onions, 2 tbsp soy sauce, 250 ml chicken stock,
+      1 tbsp cornflour, 3 tbsp vegetable oil
+    steps:
+      - Mix the eggs, bean sprouts, prawns and spring onions and fry as small omelettes in the oil.
+      - Thicken the stock and soy sauce with cornflour and pour over.
+
+  - name: Moo shu pork
+    aliases: [moo shu]
+    ingredients: 450 g pork loin, 350 g cabbage, 150 g mushrooms, 3 eggs, 5 tbsp hoisin sauce, 2 tbsp soy sauce, 8 tortillas
+    steps:
+      - Stir-fry the shredded pork, cabbage and mushrooms and scramble in the eggs.
+      - Add the sauces and roll in the tortillas.
+
+  - name: Moo goo gai pan
+    ingredients: 500 g chicken breast, 300 g mushrooms, 150 g snow peas, 1 can water chestnuts, 2 tbsp soy sauce,
+      200 ml chicken stock, 1 tbsp cornflour, 300 g rice
+    steps:
+      - Stir-fry the chicken, then the vegetables.
+      - Thicken with the stock, soy sauce and cornflour and serve with boiled rice.
+
+  - name: Honey walnut shrimp
+    ingredients: 500 g shrimp, 100 g walnuts, 3 tbsp honey, 5 tbsp mayonnaise, 80 g cornflour, 1 egg, 400 ml vegetable oil
+    steps:
+      - Coat the shrimp in egg and cornflour and fry in the oil.
+      - Toss with the mayonnaise, honey and toasted walnuts.
+
+  - name: Bang bang shrimp
+    ingredients: 500 g shrimp, 120 g mayonnaise, 4 tbsp sweet chilli sauce, 1 tbsp sriracha, 90 g cornflour,
+      400 ml vegetable oil
+    steps:
+      - Coat the shrimp in cornflour and fry in the oil.
+      - Toss in the mayonnaise mixed with both sauces.
+
+  - name: Hainanese chicken rice
+    aliases: [hainanese chicken]
+    ingredients: 1 whole chicken, 350 g jasmine rice, 60 g ginger, 5 cloves garlic, 4 spring onions, 1 cucumber,
+      3 tbsp soy sauce, 1 tbsp sesame oil
+    steps:
+      - Poach the chicken with half the ginger and the spring onions for 50 minutes.
+      - Cook the rice in the broth with the garlic and remaining ginger.
+      - Serve with cucumber, soy sauce and sesame oil.
+
+  - name: Crab rangoon
+    bareNameReading: either
+    mealTypes: [snack]
+    ingredients: 180 g crab, 220 g cream cheese, 1 pack wonton wrappers, 2 spring onions, 500 ml vegetable oil
+    steps:
+      - Mix the crab, cream cheese and spring onions and seal in the wrappers.
+      - Fry in the oil for 2 minutes.
+
+  - name: Pork bao
+    aliases: [bao, bao buns, steamed pork buns]
+    bareNameReading: either
+    ingredients: 500 g pork belly, 350 g plain flour, 7 g yeast, 2 tbsp sugar, 5 tbsp hoisin sauce, 1 cucumber
+    steps:
+      - Knead the flour, yeast and sugar with 200 ml water, prove, fold into buns and steam for 10 minutes.
+      - Fill with the roasted, sliced pork, hoisin sauce and cucumber.
+
+  - name: Dak galbi
+    aliases: [spicy korean chicken]
+    ingredients: 700 g chicken thighs, 4 tbsp gochujang, 300 g cabbage, 1 sweet potato, 2 tbsp soy sauce, 300 g rice
+    steps:
+      - Coat the chicken in the gochujang and soy sauce.
+      - Fry with the cabbage and sliced sweet potato until cooked through and serve with boiled rice.

@@ -179,3 +179,68 @@ dishes:
     steps:
       - Parboil and slice the potatoes and fry the bacon and onion.
       - Layer with the cream, top with camembert and bake at 200°C for 25 minutes.
+
+  - name: Bouillabaisse
+    servings: 6
+    ingredients: 800 g white fish, 600 g mussels, 300 g prawns, 1 fennel, 1 onion, 1 can chopped tomatoes, saffron,
+      1.2 l fish stock
+    steps:
+      - Simmer the fennel, onion, tomatoes, saffron and stock for 30 minutes.
+      - Add the fish, mussels and prawns for 7 minutes.
+
+  - name: Sole meunière
+    aliases: [fish meuniere]
+    ingredients: 600 g sole, 50 g plain flour, 90 g butter, 1 lemon, 1 bunch parsley
+    steps:
+      - Dust the sole with flour and fry in a little of the butter.
+      - Brown the remaining butter and pour over with lemon juice and parsley.
+
+  - name: Duck à l'orange
+    aliases: [duck a l orange]
+    ingredients: 4 duck breasts, 3 oranges, 3 tbsp sugar, 2 tbsp red wine vinegar, 200 ml chicken stock
+    steps:
+      - Render the duck skin side down, turn and cook for 5 minutes.
+      - Caramelise the sugar, add the vinegar, orange juice and stock and reduce for a sauce.
+
+  - name: Duck confit
+    aliases: [confit duck]
+    bareNameReading: either
+    ingredients: 4 duck legs, 700 g duck fat, 4 cloves garlic, 1 bunch thyme, 2 tbsp salt
+    steps:
+      - Cure the duck overnight in the salt, garlic and thyme and rinse.
+      - Cook in the fat at 130°C for 3 hours and crisp in a pan.
+
+  - name: Lobster thermidor
+    ingredients: 2 lobsters, 2 shallots, 100 ml white wine, 200 ml double cream, 2 tsp dijon mustard, 60 g gruyere
+    steps:
+      - Boil the shallots and wine down and add the cream and mustard.
+      - Fold in the cooked lobster meat, refill the shells, top with gruyere and grill.
+
+  - name: Sauerbraten
+    servings: 6
+    ingredients: 1.5 kg beef roast, 300 ml red wine vinegar, 250 ml red wine, 2 onions, 2 carrots, 3 bay leaves,
+      80 g ginger biscuits
+    steps:
+      - Marinate the beef in the vinegar, wine, vegetables and bay leaves for 3 days.
+      - Brown, braise in the marinade for 3 hours and thicken with the crushed biscuits.
+
+  - name: Rouladen
+    aliases: [beef olives]
+    ingredients: 700 g beef steak, 150 g bacon, 100 g gherkins, 2 onions, 3 tbsp dijon mustard, 500 ml beef stock
+    steps:
+      - Spread thin slices of beef with mustard and roll around the bacon, gherkins and onions.
+      - Brown and simmer in the stock for 90 minutes.
+
+  - name: Wiener schnitzel
+    bareNameReading: either
+    ingredients: 600 g veal, 150 g breadcrumbs, 2 eggs, 60 g plain flour, 1 lemon, 200 ml vegetable oil
+    steps:
+      - Pound the veal thin and coat in flour, egg and breadcrumbs.
+      - Fry in the oil for 2 minutes a side and serve with lemon.
+
+  - name: Haluski
+    aliases: [cabbage and noodles]
+    ingredients: 1 cabbage, 350 g egg noodles, 2 onions, 100 g butter
+    steps:
+      - Cook the cabbage and onions slowly in the butter until golden.
+      - Toss with the boiled noodles.

@@ -110,7 +110,8 @@ dishes:
       - Layer with the lasagne sheets and ricotta, top with mozzarella and bake at 180°C for 45 minutes.
 
   - name: Stuffed courgettes
-    aliases: [zucchini boats]
+    aliases: [zucchini boats, stuffed zucchini]
+    baseNames: [stuffed]
     ingredients: 4 courgettes, 350 g beef mince, 1 onion, 300 g passata, 120 g mozzarella
     steps:
       - Hollow the halved courgettes and fill with the mince cooked with the onion and passata.
@@ -122,3 +123,17 @@ dishes:
     steps:
       - Roast the halved squash in the oil at 200°C for 45 minutes.
       - Fill with the boiled quinoa, fried onion, cranberries and feta and bake for 10 minutes more.
+
+  - name: Braised beef
+    baseNames: [braised, slow roasted]
+    ingredients: 1 kg stewing beef, 2 onions, 2 carrots, 3 cloves garlic, 500 ml beef stock, 2 tbsp olive oil
+    steps:
+      - Brown the beef in the oil with the onions, carrots and garlic.
+      - Add the stock, cover and cook at 160°C until tender.
+
+  - name: Steamed fish
+    baseNames: [steamed, poached]
+    ingredients: 600 g white fish, 1 lemon, 30 g butter, salt
+    steps:
+      - Cook the fish gently over or in simmering water until just done.
+      - Finish with the butter, lemon and salt.

@@ -241,7 +241,7 @@ dishes:
   - name: Margherita pizza
     aliases: [pizza margherita, cheese pizza]
     bareNameReading: product
-    baseNames: [pizza, flatbread pizza, calzone]
+    baseNames: [pizza, flatbread pizza]
     ingredients: 1 bunch basil, 500 g bread flour, 7 g yeast, 250 g passata, 300 g mozzarella, 2 tbsp olive oil, 1 tsp salt
     steps:
       - Knead the flour, yeast, salt and oil with 320 ml warm water and leave for 1 hour.
@@ -324,3 +324,75 @@ dishes:
     steps:
       - Brown the sausages in the oil.
       - Add the sliced peppers, onions, garlic and oregano and cook for 20 minutes.
+
+  - name: Pasta e ceci
+    aliases: [pasta with chickpeas]
+    ingredients: 2 cans chickpeas, 250 g macaroni, 3 tbsp tomato paste, 3 cloves garlic, 1 bunch rosemary, 4 tbsp olive oil
+    steps:
+      - Fry the garlic, rosemary and tomato paste in the oil.
+      - Add the chickpeas, macaroni and 900 ml water and simmer for 15 minutes.
+
+  - name: Pasta al limone
+    aliases: [lemon pasta, lemon spaghetti]
+    ingredients: 400 g spaghetti, 2 lemons, 60 g butter, 150 ml double cream, 80 g parmesan
+    steps:
+      - Warm the lemon zest in the butter and cream.
+      - Toss with boiled spaghetti, the lemon juice and parmesan.
+
+  - name: Sausage pasta
+    aliases: [sausage ragu]
+    ingredients: 6 pork sausages, 400 g rigatoni, 1 onion, 2 cloves garlic, 2 cans chopped tomatoes, 40 g parmesan
+    steps:
+      - Brown the crumbled sausages with the onion and garlic and simmer with the tomatoes for 20 minutes.
+      - Toss with boiled rigatoni and parmesan.
+
+  - name: Shrimp fra diavolo
+    aliases: [fra diavolo]
+    ingredients: 500 g shrimp, 350 g linguine, 2 cans chopped tomatoes, 4 cloves garlic, 2 tsp chilli flakes,
+      125 ml white wine, 3 tbsp olive oil
+    steps:
+      - Simmer the garlic, chilli flakes, oil, wine and tomatoes for 15 minutes.
+      - Add the shrimp for 3 minutes and toss with boiled linguine.
+
+  - name: Risotto alla milanese
+    aliases: [saffron risotto, risotto milanese]
+    ingredients: 320 g arborio rice, saffron, 1 onion, 125 ml white wine, 1.2 l chicken stock, 60 g butter, 70 g parmesan
+    steps:
+      - Soften the onion in half the butter and add the rice, wine and saffron.
+      - Add hot stock a ladle at a time for 20 minutes and beat in the parmesan and remaining butter.
+
+  - name: Braciole
+    ingredients: 800 g flank steak, 60 g breadcrumbs, 60 g parmesan, 3 cloves garlic, 1 bunch parsley, 700 g passata
+    steps:
+      - Pound the steak thin, cover with the breadcrumbs, parmesan, garlic and parsley, roll and tie.
+      - Brown and simmer in the passata for 90 minutes.
+
+  - name: Porchetta
+    servings: 8
+    ingredients: 2.5 kg pork belly, 2 tbsp fennel seeds, 6 cloves garlic, 1 bunch rosemary, 1 tbsp salt
+    steps:
+      - Spread the pork with the crushed fennel seeds, garlic, rosemary and salt, roll and tie.
+      - Roast at 160°C for 3 hours, then at 240°C to crisp.
+
+  - name: Chicken scallopini
+    aliases: [scallopini, scaloppine]
+    ingredients: 600 g chicken breast, 50 g plain flour, 200 g mushrooms, 125 ml white wine, 1 lemon, 60 g butter
+    steps:
+      - Pound the chicken thin, dust with flour and fry in the butter.
+      - Add the mushrooms, wine and lemon juice and simmer for 5 minutes.
+
+  - name: Veal parmigiana
+    aliases: [veal parmesan]
+    ingredients: 600 g veal, 120 g breadcrumbs, 2 eggs, 400 g passata, 150 g mozzarella, 50 g parmesan, 4 tbsp olive oil
+    steps:
+      - Flatten the veal, coat in egg and breadcrumbs and fry in the oil.
+      - Top with passata, mozzarella and parmesan and bake at 200°C for 12 minutes.
+
+  - name: Spinach and ricotta lasagne
+    aliases: [spinach lasagne]
+    bareNameReading: either
+    servings: 6
+    ingredients: 600 g spinach, 250 g lasagne sheets, 500 g ricotta, 700 g passata, 1 egg, 250 g mozzarella, 50 g parmesan
+    steps:
+      - Wilt the spinach and mix with the ricotta, egg and parmesan.
+      - Layer with the passata and lasagne sheets, top with mozzarella and bake at 180°C for 45 minutes.

@@ -147,3 +147,59 @@ dishes:
     steps:
       - Cook the onion and spinach in the oil.
       - Pour in the eggs beaten with the milk, add the cheese and bake at 190°C for 18 minutes.
+
+  - name: Monte Cristo
+    aliases: [monte cristo sandwiches]
+    ingredients: 8 slices bread, 160 g ham, 160 g sliced turkey, 160 g swiss cheese, 3 eggs, 80 ml milk, 40 g butter
+    steps:
+      - Fill the bread with the ham, turkey and cheese.
+      - Dip in the eggs beaten with milk and fry in the butter.
+
+  - name: Patty melts
+    ingredients: 500 g beef mince, 8 slices rye bread, 2 onions, 160 g swiss cheese, 50 g butter
+    steps:
+      - Caramelise the onions and fry patties of the mince.
+      - Sandwich in the bread with the cheese and fry in the butter.
+
+  - name: Shrimp po' boys
+    aliases: [po boys]
+    ingredients: 500 g shrimp, 2 baguettes, 120 g cornmeal, 150 ml buttermilk, 1 lettuce, 5 tbsp mayonnaise,
+      500 ml vegetable oil
+    steps:
+      - Dip the shrimp in buttermilk and cornmeal and fry in the oil.
+      - Pile into the baguettes with lettuce and mayonnaise.
+
+  - name: Meatball subs
+    aliases: [meatball sandwiches]
+    ingredients: 500 g meatballs, 4 bread rolls, 450 g pasta sauce, 160 g mozzarella
+    steps:
+      - Brown the meatballs and simmer in the sauce until cooked through.
+      - Fill the rolls, top with mozzarella and grill.
+
+  - name: Italian subs
+    aliases: [hoagies, muffuletta, italian sandwiches]
+    ingredients: 4 bread rolls, 150 g salami, 150 g ham, 150 g provolone, 2 tomatoes, 1 lettuce, 60 g olives
+    steps:
+      - Split the rolls and layer with everything else.
+
+  - name: Ham and cheese sliders
+    servings: 6
+    ingredients: 12 bread rolls, 300 g ham, 220 g swiss cheese, 80 g butter, 1 tbsp dijon mustard
+    steps:
+      - Fill the rolls with ham and cheese and brush with the melted butter and mustard.
+      - Bake at 180°C for 18 minutes.
+
+  - name: Steak sandwiches
+    aliases: [steak sanga]
+    ingredients: 500 g beef steak, 8 slices bread, 2 onions, 1 lettuce, 2 tomatoes, 4 tbsp barbecue sauce
+    steps:
+      - Fry the onions and sear the steak.
+      - Layer in the toasted bread with lettuce, tomatoes and the sauce.
+
+  - name: Cheese rolls
+    aliases: [southland cheese rolls]
+    bareNameReading: product
+    ingredients: 8 slices bread, 250 g cheddar cheese, 150 ml evaporated milk, 1 onion, 30 g butter
+    steps:
+      - Melt the cheese with the evaporated milk and grated onion and spread on the bread.
+      - Roll up, grill and butter.

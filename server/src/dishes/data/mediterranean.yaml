@@ -154,3 +154,54 @@ dishes:
     steps:
       - Blend the tomatoes, peppers, onions and chilli and fry in the oil with the tomato paste and curry powder.
       - Add the rice and stock, cover and steam for 30 minutes.
+
+  - name: Kleftiko
+    aliases: [lamb kleftiko]
+    servings: 6
+    ingredients: 1.8 kg lamb shoulder, 1 kg potatoes, 2 lemons, 6 cloves garlic, 1 tbsp dried oregano, 3 tomatoes
+    steps:
+      - Wrap the lamb tightly with everything else in baking paper and foil.
+      - Bake at 160°C for 4 hours.
+
+  - name: Stifado
+    aliases: [beef stifado]
+    ingredients: 900 g stewing beef, 12 shallots, 1 can chopped tomatoes, 200 ml red wine, 1 cinnamon stick,
+      2 tbsp red wine vinegar
+    steps:
+      - Brown the beef and whole shallots.
+      - Simmer with everything else for 2 hours.
+
+  - name: Dolmades
+    aliases: [dolmas, stuffed grape leaves, stuffed vine leaves]
+    bareNameReading: product
+    servings: 6
+    mealTypes: [snack]
+    ingredients: 250 g vine leaves, 200 g rice, 2 onions, 1 bunch dill, 2 lemons, 100 ml olive oil
+    steps:
+      - Soften the onions in the oil with the rice and dill and roll in the vine leaves.
+      - Pack into a pan, cover with lemon juice and water and simmer for 45 minutes.
+
+  - name: Gözleme
+    bareNameReading: either
+    mealTypes: [lunch]
+    ingredients: 300 g self-raising flour, 250 g plain yoghurt, 250 g spinach, 200 g feta, 2 tbsp olive oil
+    steps:
+      - Knead the flour and yoghurt and roll out thinly.
+      - Fold around the spinach and feta and fry in the oil for 3 minutes a side.
+
+  - name: Bobotie
+    servings: 6
+    ingredients:
+      800 g beef mince, 2 onions, 2 tbsp curry powder, 3 tbsp mango chutney, 60 g sultanas, 2 slices bread, 3 eggs,
+      300 ml milk
+    steps:
+      - Brown the mince with the onions and curry powder and add the chutney, sultanas and soaked bread.
+      - Top with the eggs beaten with milk and bake at 180°C for 40 minutes.
+
+  - name: Peanut stew
+    aliases: [african peanut stew, groundnut stew]
+    ingredients: 150 g peanut butter, 700 g sweet potatoes, 1 onion, 20 g ginger, 1 can chopped tomatoes,
+      750 ml vegetable stock, 150 g spinach
+    steps:
+      - Simmer the onion, ginger, sweet potatoes, tomatoes and stock for 20 minutes.
+      - Stir in the peanut butter and spinach.

@@ -160,3 +160,64 @@ dishes:
     steps:
       - Cook the mince with the onion, olives and spices and cool.
       - Fold into rounds of pastry, glaze with egg and bake at 200°C for 25 minutes.
+
+  - name: Chicken tacos
+    ingredients: 600 g chicken thighs, 12 tortillas, 2 tbsp taco seasoning, 1 lettuce, 200 g salsa, 1 avocado,
+      120 g cheddar cheese, 1 lime
+    steps:
+      - Fry the sliced chicken with the seasoning.
+      - Serve in warm tortillas with lettuce, salsa, avocado, cheese and lime.
+
+  - name: Chiles rellenos
+    aliases: [chile relleno casserole]
+    ingredients: 8 poblano peppers, 300 g cheddar cheese, 4 eggs, 60 g plain flour, 400 g salsa, 400 ml vegetable oil
+    steps:
+      - Char and peel the peppers, fill with cheese and dust with flour.
+      - Dip in the whisked eggs, fry in the oil and serve with warm salsa.
+
+  - name: Chicken mole
+    aliases: [mole poblano]
+    ingredients: 900 g chicken thighs, 1 onion, 3 tbsp chipotle paste, 1 can chopped tomatoes, 50 g almonds,
+      50 g dark chocolate, 1 tsp ground cinnamon, 300 g rice
+    steps:
+      - Simmer the onion, chipotle paste, tomatoes, almonds and cinnamon, then blend with the chocolate.
+      - Cook the chicken in the sauce for 35 minutes and serve with boiled rice.
+
+  - name: Ropa vieja
+    servings: 6
+    ingredients:
+      1 kg flank steak, 2 red peppers, 2 onions, 4 cloves garlic, 2 cans chopped tomatoes, 2 tsp ground cumin,
+      80 g olives, 400 g rice
+    steps:
+      - Simmer the steak with the peppers, onions, garlic, tomatoes and cumin for 3 hours.
+      - Shred, add the olives and serve with boiled rice.
+
+  - name: Carne guisada
+    ingredients:
+      800 g stewing beef, 1 onion, 1 green pepper, 1 can chopped tomatoes, 2 tsp ground cumin, 400 ml beef stock,
+      8 tortillas
+    steps:
+      - Brown the beef with the onion and green pepper.
+      - Simmer with the tomatoes, cumin and stock for 2 hours and serve with the tortillas.
+
+  - name: Lomo saltado
+    ingredients:
+      600 g beef steak, 2 red onions, 3 tomatoes, 3 tbsp soy sauce, 2 tbsp red wine vinegar, 500 g oven chips,
+      250 g rice
+    steps:
+      - Bake the chips and boil the rice.
+      - Sear strips of beef with the onions and tomatoes, add the soy sauce and vinegar and toss with the chips.
+
+  - name: Feijoada
+    servings: 6
+    ingredients: 3 cans black beans, 600 g pork shoulder, 250 g chorizo, 150 g bacon, 2 onions, 4 cloves garlic, 400 g rice
+    steps:
+      - Brown the pork, chorizo and bacon with the onions and garlic.
+      - Simmer in water for 90 minutes, add the beans for 30 and serve with boiled rice.
+
+  - name: Arepas
+    mealTypes: [lunch]
+    ingredients: 320 g cornmeal, 150 g mozzarella, 1 can black beans, 1 avocado, 2 tbsp vegetable oil
+    steps:
+      - Mix precooked cornmeal with 500 ml warm water, shape into rounds and fry in the oil for 6 minutes a side.
+      - Split and fill with the mozzarella, beans and avocado.

@@ -229,3 +229,57 @@ dishes:
     steps:
       - Dice sashimi-grade fish and chill it in the lime juice for 30 minutes.
       - Toss with the chopped onion, tomatoes, chilli and coriander.
+
+  - name: Wedge salad
+    mealTypes: [side]
+    ingredients: 1 iceberg lettuce, 120 g bacon, 200 g cherry tomatoes, 80 g blue cheese, 150 ml blue cheese dressing
+    steps:
+      - Quarter the lettuce and crisp the bacon.
+      - Top with the dressing, bacon, tomatoes and blue cheese.
+
+  - name: Seven-layer salad
+    aliases: [7 layer salad]
+    servings: 8
+    mealTypes: [side]
+    ingredients: 1 iceberg lettuce, 300 g frozen peas, 5 eggs, 250 g bacon, 1 red onion, 200 g cheddar cheese,
+      300 g mayonnaise
+    steps:
+      - Hard-boil the eggs and crisp the bacon.
+      - Layer everything in a bowl, ending with mayonnaise and cheese, and chill.
+
+  - name: Chinese chicken salad
+    aliases: [asian chicken salad]
+    ingredients: 450 g chicken breast, 450 g cabbage, 2 carrots, 2 mandarins, 50 g flaked almonds, 3 tbsp soy sauce,
+      3 tbsp rice vinegar, 1 tbsp sesame oil
+    steps:
+      - Poach and shred the chicken.
+      - Toss with the shredded vegetables, mandarins and almonds in the soy sauce, vinegar and sesame oil.
+
+  - name: Antipasto salad
+    bareNameReading: either
+    ingredients: 150 g salami, 200 g mozzarella, 100 g olives, 180 g artichoke hearts, 250 g cherry tomatoes,
+      1 romaine lettuce, 100 ml italian dressing
+    steps:
+      - Chop everything and toss with the dressing.
+
+  - name: Watermelon and feta salad
+    aliases: [watermelon salad]
+    mealTypes: [side]
+    ingredients: 900 g watermelon, 150 g feta, 1 bunch mint, 1 lime, 2 tbsp olive oil
+    steps:
+      - Cube the watermelon.
+      - Toss with the feta, mint, lime juice and oil.
+
+  - name: Papaya salad
+    aliases: [som tam, green papaya salad]
+    ingredients: 1 papaya, 150 g cherry tomatoes, 100 g green beans, 40 g peanuts, 2 limes, 2 tbsp fish sauce, 2 red chillies
+    steps:
+      - Shred the unripe papaya.
+      - Bruise with everything else in a mortar.
+
+  - name: Ambrosia salad
+    servings: 8
+    mealTypes: [dessert]
+    ingredients: 1 can pineapple, 4 mandarins, 150 g marshmallows, 80 g desiccated coconut, 250 g sour cream
+    steps:
+      - Fold everything together and chill for 3 hours.

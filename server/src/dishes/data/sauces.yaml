@@ -189,3 +189,104 @@ dishes:
     steps:
       - Whisk the lemon juice and zest with the sugar, butter and eggs over low heat until thick.
       - Chill.
+
+  - name: Pimento cheese
+    bareNameReading: product
+    servings: 8
+    ingredients: 350 g cheddar cheese, 120 g cream cheese, 120 g mayonnaise, 120 g roasted red peppers
+    steps:
+      - Grate the cheddar and chop the peppers.
+      - Beat with everything else and chill.
+
+  - name: Crab dip
+    bareNameReading: either
+    servings: 8
+    ingredients: 350 g crab, 220 g cream cheese, 80 g mayonnaise, 120 g cheddar cheese, 1 lemon
+    steps:
+      - Mix everything together.
+      - Bake at 180°C for 25 minutes.
+
+  - name: Cowboy caviar
+    aliases: [texas caviar]
+    servings: 8
+    ingredients: 1 can black beans, 1 can black-eyed peas, 250 g sweetcorn, 3 tomatoes, 1 red onion, 2 limes,
+      4 tbsp olive oil
+    steps:
+      - Dice the tomatoes and onion.
+      - Toss with everything else and chill.
+
+  - name: Salsa verde
+    bareNameReading: product
+    ingredients: 500 g tomatillos, 2 jalapenos, 1 onion, 1 bunch coriander, 1 lime
+    steps:
+      - Char the tomatillos, jalapenos and onion.
+      - Blend with the coriander and lime juice.
+
+  - name: Barbecue sauce
+    bareNameReading: product
+    servings: 8
+    ingredients: 350 ml ketchup, 90 g brown sugar, 80 ml apple cider vinegar, 2 tbsp worcestershire sauce,
+      2 tsp smoked paprika
+    steps:
+      - Simmer everything for 15 minutes.
+
+  - name: Teriyaki sauce
+    bareNameReading: product
+    ingredients: 120 ml soy sauce, 4 tbsp brown sugar, 15 g ginger, 2 cloves garlic, 1 tbsp cornflour
+    steps:
+      - Simmer everything with 200 ml water until thick.
+
+  - name: Peanut sauce
+    aliases: [satay sauce]
+    bareNameReading: product
+    ingredients: 150 g peanut butter, 200 ml coconut milk, 2 tbsp soy sauce, 1 lime, 1 tbsp brown sugar
+    steps:
+      - Whisk everything over low heat until smooth.
+
+  - name: Tartare sauce
+    aliases: [tartar sauce]
+    bareNameReading: product
+    ingredients: 200 g mayonnaise, 50 g gherkins, 1 tbsp capers, 1 lemon
+    steps:
+      - Chop the gherkins and capers.
+      - Stir into the mayonnaise with lemon juice.
+
+  - name: Mayonnaise
+    bareNameReading: product
+    servings: 8
+    ingredients: 2 eggs, 250 ml vegetable oil, 1 tsp dijon mustard, 1 lemon
+    steps:
+      - Whisk the egg yolks and mustard, adding the oil in a thin stream.
+      - Season with lemon juice.
+
+  - name: Aioli
+    bareNameReading: product
+    servings: 8
+    ingredients: 4 cloves garlic, 2 eggs, 250 ml olive oil, 1 lemon
+    steps:
+      - Whisk the egg yolks and crushed garlic, adding the oil in a thin stream.
+      - Season with lemon juice.
+
+  - name: Tapenade
+    bareNameReading: product
+    servings: 6
+    ingredients: 220 g olives, 2 tbsp capers, 20 g anchovies, 1 clove garlic, 4 tbsp olive oil
+    steps:
+      - Pulse everything to a coarse paste.
+
+  - name: Caramel sauce
+    aliases: [salted caramel sauce]
+    bareNameReading: product
+    servings: 8
+    ingredients: 200 g sugar, 80 g butter, 130 ml double cream, 0.5 tsp salt
+    steps:
+      - Melt the sugar to a deep amber.
+      - Whisk in the butter, cream and salt.
+
+  - name: Buttercream
+    aliases: [buttercream frosting, buttercream icing]
+    bareNameReading: product
+    servings: 12
+    ingredients: 220 g butter, 450 g icing sugar, 2 tsp vanilla extract, 2 tbsp milk
+    steps:
+      - Beat the butter until pale, then beat in everything else.

@@ -279,3 +279,180 @@ dishes:
     steps:
       - Cook the rice in the stock, add the parmesan and chill.
       - Shape around cubes of mozzarella, coat in egg and breadcrumbs and fry in the oil.
+
+  - name: Mashed pumpkin
+    baseNames: [mashed, smashed]
+    ingredients: 1 kg pumpkin, 50 g butter, 60 ml milk, salt
+    steps:
+      - Boil the pumpkin in salted water until tender and drain.
+      - Crush with the butter and milk.
+
+  - name: Succotash
+    ingredients: 400 g sweetcorn, 1 can butter beans, 1 red pepper, 1 onion, 40 g butter
+    steps:
+      - Soften the onion and red pepper in the butter.
+      - Add the sweetcorn and beans and cook for 8 minutes.
+
+  - name: Hush puppies
+    servings: 6
+    ingredients: 220 g cornmeal, 90 g self-raising flour, 1 egg, 240 ml buttermilk, 1 onion, 600 ml vegetable oil
+    steps:
+      - Mix the cornmeal, flour, egg, buttermilk and grated onion.
+      - Fry spoonfuls in the oil for 3 minutes.
+
+  - name: Fried green tomatoes
+    ingredients: 4 green tomatoes, 120 g cornmeal, 60 g plain flour, 2 eggs, 150 ml vegetable oil
+    steps:
+      - Slice the tomatoes and coat in flour, egg and cornmeal.
+      - Fry in the oil for 3 minutes a side.
+
+  - name: Fried okra
+    ingredients: 450 g okra, 150 g cornmeal, 150 ml buttermilk, 300 ml vegetable oil
+    steps:
+      - Dip the sliced okra in buttermilk, then cornmeal.
+      - Fry in the oil until golden.
+
+  - name: Fried pickles
+    mealTypes: [snack]
+    ingredients: 350 g pickles, 130 g plain flour, 150 ml buttermilk, 1 tsp paprika, 500 ml vegetable oil
+    steps:
+      - Dry the sliced pickles and dip in buttermilk, then the flour and paprika.
+      - Fry in the oil for 2 minutes.
+
+  - name: Southern collard greens
+    aliases: [collard greens, southern greens]
+    bareNameReading: product
+    servings: 6
+    ingredients: 900 g collard greens, 200 g bacon, 1 onion, 600 ml chicken stock, 2 tbsp apple cider vinegar
+    steps:
+      - Fry the bacon and onion.
+      - Add the greens and stock, simmer for 50 minutes and add the vinegar.
+
+  - name: Green beans almondine
+    aliases: [green beans amandine]
+    ingredients: 500 g green beans, 50 g flaked almonds, 40 g butter, 1 lemon
+    steps:
+      - Blanch the beans.
+      - Toast the almonds in the butter and toss with the beans and lemon juice.
+
+  - name: Creamed corn
+    bareNameReading: product
+    ingredients: 600 g sweetcorn, 200 ml double cream, 30 g butter, 1 tbsp sugar, 1 tbsp plain flour
+    steps:
+      - Cook the sweetcorn in the butter and stir in the flour and sugar.
+      - Simmer with the cream until thick.
+
+  - name: Squash casserole
+    aliases: [yellow squash casserole]
+    servings: 6
+    ingredients: 900 g yellow squash, 1 onion, 2 eggs, 150 g cheddar cheese, 150 g sour cream, 100 g crackers, 50 g butter
+    steps:
+      - Soften the squash and onion in the butter and mix with the eggs, cheese and sour cream.
+      - Top with crushed crackers and bake at 180°C for 30 minutes.
+
+  - name: Cheese grits
+    aliases: [cheesy grits, creamy polenta]
+    ingredients: 180 g grits, 150 g cheddar cheese, 400 ml milk, 40 g butter
+    steps:
+      - Simmer the grits in the milk and 500 ml water until thick.
+      - Stir in the butter and cheese.
+
+  - name: Cornbread dressing
+    aliases: [cornbread stuffing]
+    servings: 8
+    ingredients: 700 g cornbread, 2 onions, 3 sticks celery, 100 g butter, 3 eggs, 700 ml chicken stock, 1 bunch sage
+    steps:
+      - Soften the onions and celery in the butter.
+      - Mix with the crumbled cornbread, eggs, stock and sage and bake at 180°C for 45 minutes.
+
+  - name: Refried beans
+    bareNameReading: product
+    ingredients: 2 cans pinto beans, 1 onion, 2 cloves garlic, 1 tsp ground cumin, 3 tbsp vegetable oil
+    steps:
+      - Fry the onion, garlic and cumin in the oil.
+      - Add the beans and some of their liquid and mash as they cook.
+
+  - name: Hasselback potatoes
+    ingredients: 8 potatoes, 60 g butter, 2 cloves garlic, 1 bunch thyme
+    steps:
+      - Slice the potatoes almost through and brush with the melted butter, garlic and thyme.
+      - Bake at 210°C for 55 minutes.
+
+  - name: German potato salad
+    ingredients: 900 g potatoes, 150 g bacon, 1 onion, 80 ml apple cider vinegar, 1 tbsp sugar, 2 tsp dijon mustard
+    steps:
+      - Boil and slice the potatoes.
+      - Fry the bacon and onion, add the vinegar, sugar and mustard and toss with the warm potatoes.
+
+  - name: Coconut rice
+    bareNameReading: either
+    ingredients: 300 g jasmine rice, 1 can coconut milk, salt
+    steps:
+      - Bring the rice, coconut milk, salt and 180 ml water to a boil.
+      - Cover and cook gently for 15 minutes.
+
+  - name: Cilantro lime rice
+    aliases: [coriander lime rice]
+    ingredients: 300 g rice, 2 limes, 1 bunch coriander, 20 g butter
+    steps:
+      - Boil the rice.
+      - Fold in the butter, lime juice and chopped coriander.
+
+  - name: Spätzle
+    bareNameReading: either
+    ingredients: 300 g plain flour, 4 eggs, 120 ml milk, 50 g butter
+    steps:
+      - Beat the flour, eggs and milk and press through a colander into boiling water.
+      - Drain and fry in the butter.
+
+  - name: Mozzarella sticks
+    bareNameReading: product
+    mealTypes: [snack]
+    ingredients: 350 g mozzarella, 120 g breadcrumbs, 2 eggs, 40 g plain flour, 500 ml vegetable oil
+    steps:
+      - Coat sticks of mozzarella twice in flour, egg and breadcrumbs and freeze.
+      - Fry in the oil for 90 seconds.
+
+  - name: Sausage balls
+    servings: 8
+    mealTypes: [snack]
+    ingredients: 450 g sausage meat, 240 g self-raising flour, 350 g cheddar cheese, 60 ml milk
+    steps:
+      - Knead everything together and roll into balls.
+      - Bake at 180°C for 22 minutes.
+
+  - name: Baked brie
+    aliases: [baked camembert, brie en croute]
+    servings: 6
+    mealTypes: [snack]
+    ingredients: 250 g brie, 250 g puff pastry, 3 tbsp cranberry sauce, 1 egg
+    steps:
+      - Top the brie with the cranberry sauce and wrap in the pastry.
+      - Glaze with egg and bake at 200°C for 25 minutes.
+
+  - name: Cheese ball
+    bareNameReading: either
+    servings: 10
+    mealTypes: [snack]
+    ingredients: 450 g cream cheese, 220 g cheddar cheese, 3 spring onions, 100 g pecans
+    steps:
+      - Beat both cheeses with the spring onions and chill.
+      - Shape into a ball and roll in the chopped pecans.
+
+  - name: Roasted spaghetti squash
+    aliases: [spaghetti squash]
+    bareNameReading: product
+    ingredients: 1 spaghetti squash, 2 tbsp olive oil, 40 g parmesan, salt
+    steps:
+      - Halve the squash, rub with the oil and salt and roast cut side down at 200°C for 45 minutes.
+      - Rake into strands and add the parmesan.
+
+  - name: Chicken liver pâté
+    aliases: [liver pate]
+    bareNameReading: product
+    servings: 8
+    mealTypes: [snack]
+    ingredients: 450 g chicken livers, 180 g butter, 2 shallots, 50 ml brandy, 1 bunch thyme
+    steps:
+      - Fry the shallots, thyme and livers in a little of the butter until cooked through and boil off the brandy.
+      - Blend with the remaining butter and chill.

@@ -186,7 +186,7 @@ dishes:
 
   - name: Corn chowder
     bareNameReading: either
-    baseNames: [chowder, bisque]
+    baseNames: [chowder]
     ingredients: 500 g sweetcorn, 400 g potatoes, 1 onion, 40 g butter, 2 tbsp plain flour, 600 ml vegetable stock,
       400 ml milk
     steps:
@@ -290,3 +290,112 @@ dishes:
     steps:
       - Simmer the rice, chicken and ginger in the stock for 75 minutes, stirring.
       - Shred the chicken and top with spring onions and soy sauce.
+
+  - name: Lasagne soup
+    ingredients:
+      450 g beef mince, 200 g lasagne sheets, 1 onion, 2 cans chopped tomatoes, 1 l chicken stock, 200 g ricotta,
+      100 g mozzarella
+    steps:
+      - Brown the mince and onion and simmer with the tomatoes and stock for 15 minutes.
+      - Cook the broken lasagne sheets in the soup and top with ricotta and mozzarella.
+
+  - name: Chicken and rice soup
+    aliases: [chicken rice soup, chicken and wild rice soup, chicken wild rice soup]
+    bareNameReading: product
+    ingredients: 500 g chicken breast, 150 g rice, 2 carrots, 2 sticks celery, 1 onion, 1.5 l chicken stock
+    steps:
+      - Simmer the chicken and vegetables in the stock for 15 minutes.
+      - Add the rice, cook until tender and shred the chicken.
+
+  - name: Tortellini soup
+    bareNameReading: either
+    ingredients: 500 g tortellini, 1 onion, 3 cloves garlic, 1 can chopped tomatoes, 1.2 l chicken stock, 150 g spinach
+    steps:
+      - Simmer the onion, garlic, tomatoes and stock for 15 minutes.
+      - Add the tortellini and spinach for 4.
+
+  - name: Cheeseburger soup
+    ingredients: 450 g beef mince, 600 g potatoes, 1 onion, 2 carrots, 750 ml chicken stock, 350 ml milk,
+      220 g cheddar cheese
+    steps:
+      - Brown the mince and onion and simmer with the potatoes, carrots and stock until tender.
+      - Stir in the milk and cheese.
+
+  - name: Hamburger soup
+    ingredients: 450 g beef mince, 3 potatoes, 2 carrots, 2 sticks celery, 1 onion, 1 can chopped tomatoes, 1 l beef stock
+    steps:
+      - Brown the mince and onion.
+      - Add everything else and simmer for 30 minutes.
+
+  - name: Stuffed pepper soup
+    ingredients: 450 g beef mince, 3 green peppers, 1 onion, 2 cans chopped tomatoes, 120 g rice, 900 ml beef stock
+    steps:
+      - Brown the mince with the peppers and onion.
+      - Add everything else and simmer for 25 minutes.
+
+  - name: Black bean soup
+    bareNameReading: product
+    ingredients: 3 cans black beans, 1 onion, 3 cloves garlic, 2 tsp ground cumin, 750 ml vegetable stock, 1 lime
+    steps:
+      - Simmer the beans with the onion, garlic, cumin and stock for 25 minutes.
+      - Blend half and add the lime juice.
+
+  - name: Cabbage soup
+    bareNameReading: either
+    ingredients: 1 cabbage, 2 carrots, 2 sticks celery, 1 onion, 1 can chopped tomatoes, 1.5 l vegetable stock
+    steps:
+      - Chop the vegetables and simmer with the tomatoes and stock for 35 minutes.
+
+  - name: Lobster bisque
+    bareNameReading: either
+    baseNames: [bisque]
+    ingredients:
+      500 g lobster, 1 onion, 1 carrot, 2 tbsp tomato paste, 60 ml sherry, 900 ml fish stock, 250 ml double cream,
+      50 g butter
+    steps:
+      - Soften the onion and carrot in the butter and simmer with the tomato paste, sherry and stock for 25 minutes.
+      - Blend, then cook the lobster in it with the cream.
+
+  - name: Manhattan clam chowder
+    bareNameReading: either
+    ingredients: 400 g clams, 400 g potatoes, 2 cans chopped tomatoes, 2 sticks celery, 1 onion, 600 ml fish stock
+    steps:
+      - Simmer the vegetables with the tomatoes and stock until tender.
+      - Add the shelled clams for 5 minutes.
+
+  - name: Matzo ball soup
+    servings: 6
+    ingredients: 700 g chicken thighs, 120 g matzo, 4 eggs, 3 carrots, 2 sticks celery, 2 l chicken stock,
+      4 tbsp vegetable oil
+    steps:
+      - Mix the ground matzo, eggs and oil, chill and roll into balls.
+      - Simmer with the chicken and vegetables in the stock for 40 minutes.
+
+  - name: Avgolemono
+    aliases: [greek lemon chicken soup]
+    ingredients: 450 g chicken breast, 120 g rice, 3 eggs, 2 lemons, 1.5 l chicken stock
+    steps:
+      - Cook the chicken and rice in the stock and shred the chicken.
+      - Whisk the eggs with lemon juice and a ladle of broth and stir in off the heat.
+
+  - name: Albóndigas
+    aliases: [albondigas soup]
+    ingredients: 500 g beef mince, 60 g rice, 1 egg, 2 carrots, 2 potatoes, 1 can chopped tomatoes, 1.4 l beef stock
+    steps:
+      - Roll the mince, rice and egg into balls.
+      - Simmer with the vegetables, tomatoes and stock for 35 minutes.
+
+  - name: Caldo verde
+    aliases: [portuguese kale soup]
+    ingredients: 700 g potatoes, 200 g kale, 180 g chorizo, 1 onion, 1.3 l chicken stock
+    steps:
+      - Simmer the potatoes and onion in the stock and mash roughly.
+      - Add the fried chorizo and shredded kale for 6 minutes.
+
+  - name: Cock-a-leekie
+    aliases: [cock a leekie soup]
+    bareNameReading: either
+    ingredients: 600 g chicken thighs, 4 leeks, 80 g rice, 60 g prunes, 1.5 l chicken stock
+    steps:
+      - Simmer the chicken and leeks in the stock for 30 minutes.
+      - Add the rice and prunes for 15 and shred the chicken.

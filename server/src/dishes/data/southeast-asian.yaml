@@ -163,3 +163,50 @@ dishes:
     steps:
       - Simmer the coconut milk and stock with the lemongrass and ginger.
       - Add the sliced chicken and mushrooms for 10 minutes and season with fish sauce and lime juice.
+
+  - name: Pancit
+    aliases: [pancit bihon]
+    ingredients: 300 g rice noodles, 400 g chicken thighs, 300 g cabbage, 2 carrots, 3 cloves garlic, 5 tbsp soy sauce,
+      400 ml chicken stock
+    steps:
+      - Stir-fry the chicken, garlic and vegetables.
+      - Add the stock, soy sauce and soaked noodles and toss until absorbed.
+
+  - name: Lumpia
+    bareNameReading: either
+    mealTypes: [snack]
+    ingredients: 450 g pork mince, 1 pack spring roll wrappers, 1 carrot, 1 onion, 3 cloves garlic, 1 tbsp soy sauce,
+      500 ml vegetable oil
+    steps:
+      - Mix the mince with the minced vegetables and soy sauce and roll thinly in the wrappers.
+      - Fry in the oil for 6 minutes.
+
+  - name: Khao soi
+    ingredients:
+      600 g chicken thighs, 350 g egg noodles, 2 cans coconut milk, 4 tbsp red curry paste, 2 tsp curry powder,
+      2 tbsp fish sauce, 1 lime
+    steps:
+      - Fry the curry paste and powder and simmer with the coconut milk and chicken for 25 minutes.
+      - Season with fish sauce and lime and pour over boiled noodles.
+
+  - name: Char kway teow
+    ingredients: 400 g rice noodles, 300 g prawns, 2 eggs, 200 g bean sprouts, 3 cloves garlic, 4 tbsp soy sauce,
+      3 tbsp vegetable oil
+    steps:
+      - Stir-fry the garlic and prawns in the oil over high heat.
+      - Add the soaked noodles and soy sauce, then the eggs and bean sprouts.
+
+  - name: Bun cha
+    aliases: [vietnamese noodle bowls]
+    ingredients: 500 g pork mince, 300 g rice noodles, 5 tbsp fish sauce, 3 tbsp sugar, 2 limes, 1 lettuce, 1 bunch mint
+    steps:
+      - Season the mince with a little fish sauce, shape into patties and grill.
+      - Serve with the noodles, lettuce, mint and a dip of the remaining fish sauce, sugar and lime juice.
+
+  - name: Gado gado
+    mealTypes: [lunch, dinner]
+    ingredients: 400 g potatoes, 4 eggs, 300 g tofu, 200 g green beans, 150 g bean sprouts, 150 g peanut butter,
+      3 tbsp kecap manis, 1 lime
+    steps:
+      - Boil the potatoes, eggs and beans and fry the tofu.
+      - Serve with the bean sprouts and a sauce of the peanut butter, kecap manis, lime juice and hot water.
