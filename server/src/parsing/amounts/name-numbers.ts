@@ -4,19 +4,21 @@ import { findUnit } from './unit-names';
 
 /** Words after a number that describe the product: "2 minute noodles", "9 volt battery". */
 const CLASSIFIER_PHRASES =
-  indexPhrases(`%, percent, per cent, minute, min, second, hour, day, year, month, ply, volt, v, watt,
-  w, inch, in, ", cm, mm, star, grain, layer, blade, island, degree, degrees`);
+  indexPhrases(`%, percent, per cent, minute, min, second, hour, year, month, ply, volt, v, watt,
+  w, inch, in, ", cm, mm, grain, island, degree, degrees`);
 const NUMBERED_NAME_PHRASES =
   indexPhrases(`(5|five|7|seven|13) (-|) (spice|spices), (7|seven) (-|) up, (3|three) musketeers,
   (3|three|4|four|5|five) (-|) bean (salad|mix|chilli|chili|soup|medley), (9|nine) lives, (5|five) alive, (7|seven) seas,
   (3|three|4|four|5|five) (-|) cheese (pizza|pizzas|sauce|blend|mix|ravioli|tortellini|pasta|lasagne|lasagna),
   (3|three|5|five|7|seven) (-|) seed, half (and|&|n) half, half (fat|cream|baked|moon), quarter (pounder|pounders),
   one a day, (4|four) (n|and) (20|twenty), (100|hundred) (plus|grand), a (1|one) (steak|) sauce, a (2|two) milk, a . 1,
-  a (few|little|bit|lot|load|ton|touch), hundreds (and|&) thousands, one of (those|the|them)`);
+  a (few|little|bit|lot|load|ton|touch),  one of (those|the|them)`);
 /** Words before a number that make it a grade or a size: "omega 3", "size 4 nappies". */
 const GRADE_WORDS = createWordSet(
   'omega size spf factor stage step type tipo number no # b d vitamin formula wd heinz grade age',
 );
+/** The lean-to-fat ratio of "80/20 beef". */
+const RATIO_PATTERN = /^\d\d\/\d+$/;
 const MIN_ATTACHED_NAME_LENGTH = 4;
 
 function isAttachedToName(nextToken: Token | undefined): boolean {
@@ -31,7 +33,8 @@ export function isNumberInName(tokens: readonly Token[], start: number, end: num
   const classifierIndex = getWord(tokens, end) === '-' && tokens[end]?.isAttached ? end + 1 : end;
   return (
     /^0\d*$/.test(getWord(tokens, start)) ||
-    hasPhraseAt(tokens, start, NUMBERED_NAME_PHRASES) ||
+    RATIO_PATTERN.test(getWord(tokens, start)) ||
+hasPhraseAt(tokens, start, NUMBERED_NAME_PHRASES) ||
     (!isArticle && hasPhraseAt(tokens, classifierIndex, CLASSIFIER_PHRASES)) ||
     isAttachedToName(tokens[end])
   );
@@ -41,5 +44,6 @@ export function isNumberInName(tokens: readonly Token[], start: number, end: num
 export function isGradeNumber(tokens: readonly Token[], index: number): boolean {
   const previousWord = getWord(tokens, index - 1);
   const isDictatedNo = previousWord === 'no' && index > 1;
-  return GRADE_WORDS.has(previousWord) && !isDictatedNo;
+  const isHyphenated = previousWord === '-' && GRADE_WORDS.has(getWord(tokens, index - 2));
+ return isHyphenated || (GRADE_WORDS.has(previousWord) && !isDictatedNo);
 }

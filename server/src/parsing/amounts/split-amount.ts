@@ -9,7 +9,7 @@ export interface AmountSplit {
 }
 
 const MAX_TRAILING_TOKEN_COUNT = 9;
-const MULTIPLIER_PHRASES = indexPhrases('x, ×, *, times, qty (:|), quantity (:|)');
+export const MULTIPLIER_PHRASES = indexPhrases('x, ×, *, times, qty (:|), quantity (:|)');
 const ARTICLE_PHRASES = indexPhrases('a, an');
 
 function splitTrailingAmount(tokens: readonly Token[]): AmountSplit | null {

@@ -42,7 +42,7 @@ const NAME_PHRASES =
   tin foil, head (and|&) shoulders, bag clips, bottle brush, loaf (tin|tins|pan|cake), sheet (mask|masks|pan), bar soap,
   pot (noodle|noodles|roast|pie|pies|plant|plants|stickers|scourers), rib (eye|eyes|roast|steak|steaks|fillet), stem ginger,
   strip (steak|steaks|loin), ear (plugs|buds|drops), roll (on|ups), link sausages, cube (steak|steaks), leaf tea, glass (noodles|cleaner),
-  (rack|racks) of, c batteries, shot glasses, tray (bake|bakes), chunk light, clove (oil|powder)`);
+  (rack|racks) of, c batteries, t (-|) bone, shot glasses, tray (bake|bakes), chunk light, clove (oil|powder)`);
 
 const UNIT_BY_WORD = new Map(
   [

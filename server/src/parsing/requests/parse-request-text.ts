@@ -8,6 +8,7 @@ import { classifyEntries } from './entries/classify-entries';
 import { groupEntries } from './entries/group-entries';
 import { shareServings } from './entries/share-servings';
 import type { ParsedRequest, RequestedItem } from './request.types';
+import { dropAsides } from './spans/drop-asides';
 import { findNames, indexRecipeNames } from './spans/find-names';
 import { joinNames } from './spans/join-names';
 import { labelSpans } from './spans/label-spans';
@@ -43,7 +44,7 @@ export function parseRequestText(text: string, householdRecipes: readonly Househ
   const entriesByLine = lines.map(line => {
     const tokens = correctTypos(tokenize(line), recipeWords);
     const spans = labelSpans(tokens, findNames(tokens, recipeNames));
-    return groupEntries(joinNames(spans, lines.length > 1));
+    return groupEntries(dropAsides(joinNames(spans, lines.length > 1)));
   });
   const entries = shareServings(attachFragments(entriesByLine.flatMap(applyCorrections)));
   const request = classifyEntries(entries, householdRecipes);

@@ -25,6 +25,8 @@ function isDishMeant(entry: Entry, dish: Dish, isProduct: boolean): boolean {
   if (entry.amount && (entry.amount.unit || entry.amount.quantity !== 1)) return false;
   if (entry.cue === 'mealtime' || entry.servings)
     return dish.bareNameReading !== 'product' && !(entry.hasDestination && isProduct);
+  // "Put tacos on the list" names something to buy.
+  if (entry.hasDestination && entry.name?.tokens.length === 1) return false;
   return dish.bareNameReading === 'dish' && (!isProduct || (dish.recipeId !== null && !entry.hasDestination));
 }
 

@@ -3,7 +3,14 @@ import { tokenizeWords } from '../../../foods/text';
 import { isAdjective } from '../../adjectives';
 import { joinTokens } from '../../tokens';
 import { isPlural } from '../plurals';
-import { COMPOUND_RULES, EVERYDAY_NAMES, FLAVOUR_PAIRS, FORM_NAMES } from '../vocabulary/compounds';
+import {
+  COMPOUND_RULES,
+  EVERYDAY_NAMES,
+  FLAVOUR_PAIRS,
+  FLAVOURING_NAMES,
+  FORM_NAMES,
+  LINKING_ADJECTIVES,
+} from '../vocabulary/compounds';
 import type { NameSpan } from './span.types';
 
 export interface NameContext {
@@ -15,8 +22,8 @@ export interface NameContext {
 
 const DISH_MODIFIER_AISLES = ['produce', 'meat-fish', 'herbs-spices', 'deli'];
 
-function getKey(spans: readonly NameSpan[]): string {
-  return tokenizeWords(spans.map(({ tokens }) => joinTokens(tokens)).join(' ')).join(' ');
+function getKey(...names: readonly NameSpan[]): string {
+  return tokenizeWords(names.map(({ tokens }) => joinTokens(tokens)).join(' ')).join(' ');
 }
 
 export function isKnownName({ food, isDish }: NameSpan): boolean {
@@ -36,90 +43,88 @@ function isSingularOfCountNoun(name: NameSpan): boolean {
   return !endsInPlural(name) && /[^su]s$/.test(name.food?.name ?? '');
 }
 
+function isFlavour(key: string): boolean {
+  return COMPOUND_RULES.some(({ modifiers }) => modifiers.has(key));
+}
+
 function isFlavourOf(modifierKey: string, productKey: string): boolean {
   return COMPOUND_RULES.some(({ products, modifiers }) => products.has(productKey) && modifiers.has(modifierKey));
 }
 
-function isSameKind({ food: left }: NameSpan, { food: right }: NameSpan): boolean {
-  return (
-    left !== null &&
-    right !== null &&
-    (isKindOf(left.id, right.id) || (isKindOf(right.id, left.id) && left.aisle === right.aisle))
-  );
+/** "Cheddar cheese", "penne pasta". */
+function isKindOfName({ food: left }: NameSpan, { food: right }: NameSpan): boolean {
+  return left !== null && right !== null && left !== right && isKindOf(left.id, right.id);
 }
 
 function isDishModifier(name: NameSpan): boolean {
-  const key = getKey([name]);
-  return (
-    DISH_MODIFIER_AISLES.includes(name.food?.aisle ?? '') || COMPOUND_RULES.some(({ modifiers }) => modifiers.has(key))
-  );
+  return DISH_MODIFIER_AISLES.includes(name.food?.aisle ?? '') || isFlavour(getKey(name));
 }
 
-/** Decides for two known names, where `rest` is the name that starts with `right`. */
-function isKnownCompound(left: NameSpan, right: NameSpan, rest: readonly NameSpan[], context: NameContext): boolean {
-  const [leftKey, rightKey] = [getKey([left]), getKey([right])];
-  if (left.isBrand)
-    return !right.isBrand && (isSameKind(left, right) || context.isDelimited || left.food?.aisle === right.food?.aisle);
+/** Pairs that are two items even where punctuation separates the others: "milk bread", "lettuce cucumber". */
+function isUnlikelyCompound(left: NameSpan, right: NameSpan): boolean {
+  const leftKey = getKey(left);
+  if (EVERYDAY_NAMES.has(leftKey) && (EVERYDAY_NAMES.has(getKey(right)) || ['milk', 'bread'].includes(leftKey))) return true;
+  if (!left.food || !right.food) return false;
+  const isProducePair = left.food.aisle === 'produce' && right.food.aisle === 'produce' && !isSingularOfCountNoun(left);
+  return isProducePair || (!isEdible(left.food) && isEdible(right.food));
+}
+
+/** Decides for two adjacent known names, where `head` is the last name of the compound that starts with `right`. */
+function isKnownCompound(left: NameSpan, right: NameSpan, head: NameSpan, { isCooked, isDelimited }: NameContext): boolean {
+  if (left.isBrand) return !right.isBrand && (isDelimited || left.food?.aisle === right.food?.aisle);
   if (endsInPlural(left)) return false;
-  if (FORM_NAMES.has(rightKey) || isFlavourOf(leftKey, rightKey) || isFlavourOf(leftKey, getKey(rest.slice(-1))))
-    return true;
-  if (context.isCooked) return isDishModifier(left) || (!EVERYDAY_NAMES.has(leftKey) && context.isDelimited);
-  if (left.food && right.food && isKindOf(left.food.id, right.food.id) && leftKey !== rightKey) return true;
+  const [leftKey, rightKey] = [getKey(left), getKey(right)];
+  if (FORM_NAMES.has(rightKey) || isFlavourOf(leftKey, rightKey) || isFlavourOf(leftKey, getKey(head))) return true;
+  if (isCooked) return isDishModifier(left) || (isDelimited && !EVERYDAY_NAMES.has(leftKey));
+  if (isKindOfName(left, right)) return true;
   if (right.isDish && !right.food) return isDishModifier(left);
-  const isEverydayPair =
-    EVERYDAY_NAMES.has(leftKey) && (EVERYDAY_NAMES.has(rightKey) || ['milk', 'bread'].includes(leftKey));
-  const isMixedKind = left.food && right.food && !isEdible(left.food) && isEdible(right.food);
-  return context.isDelimited && !isEverydayPair && !isMixedKind;
+  return isDelimited && !isUnlikelyCompound(left, right);
+}
+
+/** Decides for a known name before unknown words: "nappies size 4", but not "apples firelighters". */
+function takesSuffix(left: NameSpan, suffix: readonly NameSpan[], { isDelimited }: NameContext): boolean {
+  return isDelimited || left.isBrand || !endsInPlural(left) || suffix.some(isAdjectiveSpan) || /\d/.test(getKey(...suffix));
+}
+
+/** Decides for two known names with `next` between them: "lemon flavoured water", but not "milk frozen peas". */
+function isLinkedCompound(left: NameSpan, next: NameSpan, { isCooked, isDelimited }: NameContext): boolean {
+  if (LINKING_ADJECTIVES.has(getKey(next))) return true;
+  if (endsInPlural(left) || EVERYDAY_NAMES.has(getKey(left))) return false;
+  return (isDelimited && !isAdjectiveSpan(next)) || (isCooked && isDishModifier(left));
 }
 
 /** Tells whether `left` belongs to the name `rest` that directly follows it. */
 export function isCompound(left: NameSpan, rest: readonly NameSpan[], context: NameContext): boolean {
   const [next] = rest;
   if (!next || next.tokens[0]?.isAttached) return true;
-  const knownName = rest.find(isKnownName);
-  if (!isKnownName(left))
-    return !knownName || !endsInPlural(left) || context.isDelimited || /^\p{Lu}/u.test(joinTokens(left.tokens));
-  if (!knownName)
-    return (
-      !endsInPlural(left) ||
-      left.isBrand ||
-      context.isDelimited ||
-      rest.some(isAdjectiveSpan) ||
-      /\d/.test(getKey(rest))
-    );
-  if (knownName === next) return isKnownCompound(left, next, rest, context);
-  // Words stand between two foods: "lemon flavoured water", but "milk frozen peas".
-  const isDescribed =
-    /^(flavoured|flavour|scented|free|style|coated|covered|filled|stuffed|glazed|infused|based)$/.test(getKey([next]));
-  const isLoose = context.isDelimited && !isAdjectiveSpan(next);
-  return (
-    isDescribed ||
-    ((isLoose || (context.isCooked && isDishModifier(left))) &&
-      !endsInPlural(left) &&
-      !EVERYDAY_NAMES.has(getKey([left])))
-  );
+  const hasKnownName = rest.some(isKnownName);
+  if (!isKnownName(left)) {
+    // An unknown plural is an item of its own, unless it is capitalised like a brand: "Kelloggs cornflakes".
+    return !hasKnownName || context.isDelimited || !endsInPlural(left) || /^\p{Lu}/u.test(joinTokens(left.tokens));
+  }
+  if (!hasKnownName) return takesSuffix(left, rest, context);
+  return isKnownName(next) ? isKnownCompound(left, next, rest.at(-1) ?? next, context) : isLinkedCompound(left, next, context);
+}
+
+/** Tells whether "`first` and `second`" is the flavour of `product`, as in "salt and pepper squid". */
+export function isFlavourPairOf(first: NameSpan, second: NameSpan, product: NameSpan): boolean {
+  const productKey = getKey(product);
+  const isFlavoured = COMPOUND_RULES.some(({ products }) => products.has(productKey));
+  const isPlausible = isFlavoured || (product.tokens.length === 1 && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey));
+  return isPlausible && FLAVOUR_PAIRS.has(getKey(first, second));
 }
 
 /** Tells whether "`left` and `rest`" is one name: "leek and potato soup", but not "milk and orange juice". */
-export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[], context: NameContext): boolean {
+export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[], { isCooked }: NameContext): boolean {
   if (isAdjectiveSpan(left)) return true;
-  const leftKey = getKey([left]);
-  const words = getKey(rest).split(' ');
+  const leftKey = getKey(left);
+  const words = getKey(...rest).split(' ');
   return words.slice(1).some((_, index) => {
     const [secondKey, productKey] = [words.slice(0, index + 1).join(' '), words.slice(index + 1).join(' ')];
     if (FLAVOUR_PAIRS.has(`${leftKey} ${secondKey}`)) return true;
     if (endsInPlural(left)) return false;
-    if (context.isCooked)
-      return (
-        isDishModifier(left) &&
-        rest.some(({ isDish }) => isDish) &&
-        COMPOUND_RULES.some(({ modifiers }) => modifiers.has(secondKey))
-      );
-    const isFlavourPair = isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
-    return (
-      isFlavourPair &&
-      (isSingularOfCountNoun(left) ||
-        /^(mango|ginger|mint|vanilla|caramel|cinnamon|rhubarb|pineapple|pumpkin|coconut)$/.test(leftKey))
-    );
+    if (isCooked) return isDishModifier(left) && isFlavour(secondKey) && rest.some(({ isDish }) => isDish);
+    const isRarelyAlone = isSingularOfCountNoun(left) || FLAVOURING_NAMES.has(leftKey);
+    return isRarelyAlone && isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
   });
 }

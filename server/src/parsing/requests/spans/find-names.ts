@@ -2,7 +2,8 @@ import { findDishMentions } from '../../../dishes/dish-library';
 import type { HouseholdRecipe } from '../../../dishes/dish.types';
 import { findAllFoodMentions } from '../../../foods/lexicon';
 import { tokenizeWords } from '../../../foods/text';
-import type { Token } from '../../tokens';
+import { readAmount } from '../../amounts/read-amount';
+import { getWord, type Token } from '../../tokens';
 import { isPlural } from '../plurals';
 import type { NameSpan } from './span.types';
 
@@ -35,11 +36,15 @@ export function indexRecipeNames(recipes: readonly HouseholdRecipe[]): RecipeNam
   return recipeNames;
 }
 
+export function isAbbreviationPeriod(tokens: readonly Token[], index: number): boolean {
+  return getWord(tokens, index) === '.' && /^(dr|mr|mrs|st|a)$/.test(getWord(tokens, index - 1));
+}
+
 /** Punctuation keeps its own text, so that no name spans it. Marks within a name ("Dr.", "7-up", "2%") give no word. */
-function getCanonicalWords(token: Token, previousToken: Token | undefined): string[] {
+function getCanonicalWords(token: Token, index: number, tokens: readonly Token[]): string[] {
   if (token.kind !== 'symbol' || token.text === '&') return tokenizeWords(token.text);
-  const isAbbreviationPeriod = token.text === '.' && /^(dr|mr|mrs|st|a)$/.test(previousToken?.word ?? '');
-  return isAbbreviationPeriod || (token.isAttached && "-'’®™%".includes(token.text)) ? [] : [token.text];
+  
+  return isAbbreviationPeriod(tokens, index) || (token.isAttached && "-'’®™%".includes(token.text)) ? [] : [token.text];
 }
 
 function findRecipeMentions(words: readonly string[], recipeNames: RecipeNameIndex): WordRange[] {
@@ -52,7 +57,7 @@ function findRecipeMentions(words: readonly string[], recipeNames: RecipeNameInd
 
 export function findNames(tokens: readonly Token[], recipeNames: RecipeNameIndex): NameIndex {
   const wordsWithIndex = tokens.flatMap((token, tokenIndex) =>
-    getCanonicalWords(token, tokens[tokenIndex - 1]).map(word => ({ word, tokenIndex })),
+    getCanonicalWords(token, tokenIndex, tokens).map(word => ({ word, tokenIndex })),
   );
   const words = wordsWithIndex.map(({ word }) => word);
   const foods = new Map<number, NameSpan>();
@@ -72,12 +77,14 @@ export function findNames(tokens: readonly Token[], recipeNames: RecipeNameIndex
 
   for (const { food, isBrand, ...range } of findAllFoodMentions(words)) {
     const match = createSpan(range);
+    if (!match) continue;
+    const { index, span } = match;
     // A modifier is singular, so "eggs noodles" is two foods and not egg noodles.
     const hasPluralModifier =
-      match && !isBrand && foods.get(match.index)?.tokens.length === 1 && isPlural(tokens[match.index]);
-    if (match && !(hasPluralModifier && !food.name.startsWith(tokens[match.index]?.word ?? ''))) {
-      foods.set(match.index, { ...match.span, food, isBrand });
-    }
+      !isBrand && foods.get(index)?.tokens.length === 1 && isPlural(tokens[index]) && !food.name.startsWith(getWord(tokens, index));
+    // The lexicon ignores "%", so it finds 2% milk in "2 milk".
+    const isCounted = tokens[index]?.kind === 'number' && !isBrand && readAmount(tokens, index) !== null;
+    if (!hasPluralModifier && !isCounted) foods.set(index, { ...span, food, isBrand });
   }
   const dishMentions = [
     ...findDishMentions(words).map(({ dish, isBaseName, ...range }) => ({

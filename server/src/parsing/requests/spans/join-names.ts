@@ -1,4 +1,4 @@
-import { isCompound, isCoordinatedCompound, isKnownName, type NameContext } from './compound-names';
+import { isCompound, isCoordinatedCompound, isFlavourPairOf, isKnownName, type NameContext } from './compound-names';
 import type { NameSpan, Span } from './span.types';
 
 const MAX_NAME_SPAN_COUNT = 24;
@@ -33,10 +33,15 @@ function getHeadNames(group: readonly Span[]): NameSpan[] {
   return group.slice(0, linkIndex === -1 ? undefined : linkIndex).filter(isName);
 }
 
+function endsFlavourPair(run: readonly Span[], index: number, product: NameSpan): boolean {
+  const [first, connector, second] = [run[index - 2], run[index - 1], run[index]];
+  return isName(first) && connector?.kind === 'and' && isName(second) && isFlavourPairOf(first, second, product);
+}
+
 function belongsToGroup(run: readonly Span[], index: number, group: readonly Span[], context: NameContext): boolean {
   const span = run[index];
   if (group.length >= MAX_NAME_SPAN_COUNT) return false;
-  if (isName(span)) return !isName(group[0]) || isCompound(span, getHeadNames(group), context);
+  if (isName(span)) return !isName(group[0]) || endsFlavourPair(run, index, group[0]) || isCompound(span, getHeadNames(group), context);
   const left = run[index - 1];
   if (span?.kind !== 'and' || !isName(left)) return true;
   const continuesVariation =

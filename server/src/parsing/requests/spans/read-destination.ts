@@ -7,7 +7,7 @@ const DETERMINERS = createWordSet('my the our your this that');
 const LIST_NOUNS = createWordSet('list lists cart basket trolley');
 /** These also name products, so they need a possessive: "to my shopping bag". */
 const CONTAINER_NOUNS = createWordSet('bag order shop notes');
-const BOUNDARY_WORDS = createWordSet('and on onto in into my the our is if');
+const BOUNDARY_WORDS = createWordSet('and on onto in into my the our is if add buy get put');
 const MAX_LIST_NAME_LENGTH = 3;
 
 /** Reads the mention of a list under any name: "to my Costco list", "on the list called weekend". */
@@ -16,16 +16,16 @@ export function readDestination(tokens: readonly Token[], index: number): Span |
   const determiner = getWord(tokens, determinerIndex);
   const nameStart = DETERMINERS.has(determiner) ? determinerIndex + 1 : determinerIndex;
   if (nameStart === index) return null;
-  // Without a determiner, "to" may start a verb: "to add milk list".
-  const maxNameLength = nameStart > determinerIndex ? MAX_LIST_NAME_LENGTH : 1;
-  for (let nounIndex = nameStart; nounIndex <= nameStart + maxNameLength; nounIndex++) {
+  
+  for (let nounIndex = nameStart; nounIndex <= nameStart + MAX_LIST_NAME_LENGTH; nounIndex++) {
     const word = getWord(tokens, nounIndex);
     if (LIST_NOUNS.has(word) || (CONTAINER_NOUNS.has(word) && ['my', 'our'].includes(determiner))) {
       const isNamed = ['called', 'named'].includes(getWord(tokens, nounIndex + 1)) && determinerIndex > index;
       return { kind: 'destination', tokens: tokens.slice(index, nounIndex + (isNamed ? 3 : 1)) };
     }
-    if (tokens[nounIndex]?.kind !== 'word' || BOUNDARY_WORDS.has(word) || (word === 'to' && nounIndex > nameStart))
-      break;
+    const isToBuyList = word === 'buy' && nameStart > determinerIndex;
+ const isInfinitive = word === 'to' && nounIndex > nameStart;
+ if (tokens[nounIndex]?.kind !== 'word' || (BOUNDARY_WORDS.has(word) && !isToBuyList) || isInfinitive) break;
   }
   return null;
 }

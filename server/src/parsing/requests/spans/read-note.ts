@@ -3,7 +3,7 @@ import { readAmount } from '../../amounts/read-amount';
 import { createWordSet, skipPhrase } from '../../phrases';
 import { getWord, type Token } from '../../tokens';
 import { NOTE_PHRASES } from '../vocabulary/names';
-import type { NameIndex } from './find-names';
+import type { LineState } from './line-state';
 import { readMarker } from './read-marker';
 import { readServings } from './read-servings';
 import type { Span } from './span.types';
@@ -24,7 +24,7 @@ function findBracketEnd(tokens: readonly Token[], index: number): number {
 }
 
 /** Finds the end of "for the cake", "for Sam's party" or "from Aldi". */
-function findPurposeEnd(tokens: readonly Token[], index: number, names: NameIndex): number {
+function findPurposeEnd({ tokens, names }: LineState, index: number): number {
   if (!PURPOSE_PREPOSITIONS.has(getWord(tokens, index))) return index;
   const start = DETERMINERS.has(getWord(tokens, index + 1)) ? index + 2 : index + 1;
   let end = start;
@@ -51,19 +51,15 @@ function findPriceEnd(tokens: readonly Token[], index: number): number {
 }
 
 /** Reads a remark about the previous item: brackets, a purpose, a price or a condition. */
-export function readNote(
-  tokens: readonly Token[],
-  index: number,
-  names: NameIndex,
-  previousSpans: readonly Span[],
-): Span | null {
+export function readNote(line: LineState, index: number): Span | null {
+ const { tokens, previousSpans } = line;
   const recentKinds = previousSpans.slice(-3).map(({ kind }) => kind);
   if (!recentKinds.includes('name')) return null;
   // In "swap the rice for couscous" the word after "for" is the new item.
   const canHavePurpose = recentKinds.at(-1) === 'name' && !recentKinds.includes('remove');
   const end = Math.max(
     findBracketEnd(tokens, index),
-    canHavePurpose ? findPurposeEnd(tokens, index, names) : index,
+    canHavePurpose ? findPurposeEnd(line, index) : index,
     findKindEnd(tokens, index),
     findPriceEnd(tokens, index),
     skipPhrase(tokens, index, NOTE_PHRASES),

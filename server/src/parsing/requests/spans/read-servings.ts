@@ -3,6 +3,7 @@ import { readUnit } from '../../amounts/unit-names';
 import { MAX_SERVINGS } from '../../limits';
 import { hasPhraseAt, indexPhrases, skipPhrase } from '../../phrases';
 import { getWord, type Token } from '../../tokens';
+import { readMarker } from './read-marker';
 import type { ServingsSpan } from './span.types';
 
 const LEAD_PHRASES = indexPhrases(`(enough|just|only|each|all|) for (the|all|us|about|around|roughly|maybe|like|up to|),
@@ -14,7 +15,7 @@ const PERSON_PHRASES =
 const PORTION_PHRASES = indexPhrases('(servings|serving|serves|portions|portion|helpings) (of|)');
 const NON_PERSON_PHRASES =
   indexPhrases(`days, day, nights, night, weeks, week, months, month, hours, minutes, dollars, bucks, quid,
-  euros, pm, am, oclock, :, $, year, years, meals, dinners, lunches, breakfasts, weeknights`);
+  euros, pm, am, oclock, $, year, years, meals, dinners, lunches, breakfasts, weeknights`);
 const SELF_PHRASES = indexPhrases('me, myself, i, just me');
 const PARTNER_PHRASES = indexPhrases(
   '(my|the|a) (wife|husband|partner|girlfriend|boyfriend|son|daughter|mum|mom|dad|flatmate|roommate)',
@@ -65,9 +66,15 @@ function readBareCount(tokens: readonly Token[], index: number): NumberMatch | n
     : null;
 }
 
+/** In "2 kids yoghurts" and "a friend" the people are not diners. */
+function isModifier(tokens: readonly Token[], start: number, end: number): boolean {
+  const isNameNext = /^[\p{L}'’]/u.test(tokens[end]?.text ?? '') && !readMarker(tokens, end);
+  return isNameNext || getWord(tokens, start) === 'a';
+}
+
 function readServingCount(tokens: readonly Token[], index: number, hasLead: boolean): NumberMatch | null {
   const people = hasLead ? readPeople(tokens, index) : readCountOf(tokens, index, PERSON_PHRASES);
-  if (people) return hasLead || getWord(tokens, index) !== 'a' ? addFurtherPeople(tokens, people) : null;
+  if (people) return hasLead || !isModifier(tokens, index, people.end) ? addFurtherPeople(tokens, people) : null;
   return readCountOf(tokens, index, PORTION_PHRASES) ?? (hasLead ? readBareCount(tokens, index) : null);
 }
 

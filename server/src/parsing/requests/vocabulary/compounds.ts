@@ -79,3 +79,9 @@ export const FLAVOUR_PAIRS =
 export const EVERYDAY_NAMES =
   createNameSet(`milk, bread, egg, butter, cheese, ham, bacon, chicken, rice, pasta, sugar, flour, coffee,
   tea, cereal, yoghurt, juice, water, beer, wine, salt, pepper, toilet paper`);
+
+/** Foods without a plural that are more often a flavour than an item before "and": "mango and lime juice". */
+export const FLAVOURING_NAMES = createNameSet('mango, ginger, mint, vanilla, caramel, cinnamon, rhubarb, pineapple, pumpkin, coconut');
+
+/** Words that tie the food before them to the product after them: "lemon scented bleach". */
+export const LINKING_ADJECTIVES = createNameSet('flavoured, flavour, scented, free, style, coated, covered, filled, stuffed, glazed, infused, based');

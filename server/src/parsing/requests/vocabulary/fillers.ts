@@ -10,7 +10,7 @@ export const SHOPPING_VERB_PHRASES =
   indexPhrases(`add, ad, adds, added, adding, put, puts, putting, get, gets, getting, buy, buying,
   need, needs, needed, needing, grab, grabbing, purchase, purchasing, include, included, insert, append, want, wants, wanted,
   pick up, pickup, fetch, bring, order, ordering, reorder, restock, replenish, require, requires, stock up, top up, jot, write,
-  scribble, tack, toss, throw, place, placed, enter, out of, outta, low on, short (on|of), run out`);
+  re-add, scribble, tack, toss, throw, place, placed, enter, out of, outta, low on, short (on|of), run out`);
 
 /** Verbs that also name a product: "pop milk on the list", but "add pop". */
 export const AMBIGUOUS_VERBS = createWordSet(
@@ -50,7 +50,7 @@ export const FILLER_PHRASES = indexPhrases(`
   picking, take, use, used, using, ate, eaten, drank, finished, run, runs, ran, running, left, missing, lacking, empty, listed,
   written, wrote, noted, bought, purchased, ordered, entered, stocked, contain, contains, includes, reflect, belongs, plan, planning,
   suggest, recommend, love to, (id|would|wed) (love|prefer), appreciate, appreciated, able, possible, necessary, important,
-  helpful, be (nice|good|a dear|so kind|kind enough), do (me|us) a (favor|favour), go ahead, (get|have) a (chance|second|minute|moment),
+  helpful, (had|id|wed|you|) better, be (nice|good|a dear|so kind|kind enough), do (me|us) a (favor|favour), go ahead, (get|have) a (chance|second|minute|moment),
   (in|just in) case, by the way, no (problem|worries), (is|are|running|getting|were|im|bit|really|very|pretty) (low|short), in need of,
   (a|) need for, (is|are|was|went|gone|has gone) (off|bad|stale|expired|mouldy|moldy|sour), expired, in stock, on hand, due,
   (the|our|my) last (of|), (the|) (top|bottom|end) of, (next|this|last|every|any|some|in) time, time (to|for), (its|it is) time, heading,
