@@ -30,15 +30,15 @@ export function proposeMeals(
   excludedNames: readonly string[],
   context: HouseholdContext,
 ): ParsedDishDto[] {
-  const { count, mealType, diet, keywords, servings } = meals;
+  const { count, mealType, diet, keywords, excludedFoods, servings } = meals;
   const { people, householdRecipes, defaultServings } = context;
   const dishes = planMeals({
     count,
     mealType,
     diet,
-    people,
-    householdRecipes,
-    excludedNames: [...excludedNames, ...listMismatchedNames([...householdRecipes, ...DISHES], keywords)],
+people: [...people, { displayLabel: '', allergies: [], diets: [], dislikes: excludedFoods }],
+householdRecipes,
+excludedNames: [...excludedNames, ...listMismatchedNames([...householdRecipes, ...DISHES], keywords)],
     seed: randomUUID(),
   });
   return dishes.map(dish => ({

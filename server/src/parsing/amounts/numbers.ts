@@ -25,7 +25,7 @@ const FRACTION_BY_WORD = new Map([
 const MULTIPLIER_BY_WORD = new Map(Object.entries({ dozen: 12, dozens: 12, doz: 12, 'half-dozen': 6 }));
 const SCALE_BY_WORD = new Map(Object.entries({ hundred: 100, thousand: 1000 }));
 const COUPLE_PHRASES = indexPhrases('(a|) couple (of|)');
-const ARTICLE_PHRASES = indexPhrases('a, an');
+const ARTICLE_PHRASES = indexPhrases('a, an, another');
 const FRACTION_SUFFIX_PHRASES = indexPhrases('(of|) (a|an)');
 const RANGE_PHRASES = indexPhrases('-, –, —, to, or, - to');
 
@@ -90,7 +90,9 @@ export function addSpokenFraction(tokens: readonly Token[], number: NumberMatch)
   return isPartOfNextAmount ? number : { value: number.value + fraction.value, end: fraction.end };
 }
 
-function readBaseNumber(tokens: readonly Token[], index: number): NumberMatch | null {
+function readBaseNumber(tokens: readonly Token[], start: number): NumberMatch | null {
+const isFurtherAmount = getWord(tokens, start) === 'another' && (readNumeral(tokens, start + 1) ?? readNumberWords(tokens, start + 1));
+const index = isFurtherAmount ? start + 1 : start;
   if (hasPhraseAt(tokens, index, COUPLE_PHRASES)) return { value: 2, end: skipPhrase(tokens, index, COUPLE_PHRASES) };
   const number = readNumeral(tokens, index) ?? readFractionWords(tokens, index) ?? readNumberWords(tokens, index);
   if (number && number.value < 1) return { ...number, end: skipPhrase(tokens, number.end, FRACTION_SUFFIX_PHRASES) };

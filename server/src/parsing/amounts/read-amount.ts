@@ -135,7 +135,17 @@ export function readAmount(tokens: readonly Token[], index: number): AmountMatch
   const amount = readAfterNumber(tokens, number);
   const quantity = Number(amount.quantity.toFixed(4));
   if (!(quantity > 0 && quantity <= MAX_QUANTITY)) return null;
-  return { ...amount, quantity, end: getWord(tokens, amount.end) === 'of' ? amount.end + 1 : amount.end };
+  return readContents(tokens, { ...amount, quantity });
+}
+
+/** Reads the "of" after `amount`, and the size in "two packs of 4 yoghurts" or "a bag of 500 g pasta". */
+function readContents(tokens: readonly Token[], amount: AmountMatch): AmountMatch {
+  if (getWord(tokens, amount.end) !== 'of') return amount;
+  const start = amount.end + 1;
+  const number = amount.unit && isContainerUnit(amount.unit) ? readNumber(tokens, start) : null;
+  const end = readMeasure(tokens, start)?.end ?? number?.end ?? start;
+  const hasSize = number && number.value > 1 && !isNumberInName(tokens, start, number.end) && tokens[end]?.kind === 'word';
+  return hasSize ? { ...amount, size: joinTokens(tokens.slice(start, end)), end } : { ...amount, end: start };
 }
 
 /** Reads "pinch of" or "large bag of" as one of that unit. */

@@ -12,6 +12,7 @@ import { dropAsides } from './spans/drop-asides';
 import { findNames, indexRecipeNames } from './spans/find-names';
 import { joinNames } from './spans/join-names';
 import { labelSpans } from './spans/label-spans';
+import { refineMarkers } from './spans/refine-markers';
 import { splitLines } from './split-lines';
 
 const NAME_CHUNK_PATTERN = new RegExp(String.raw`\S.{0,${MAX_NAME_LENGTH - 1}}(?!\S)|\S{1,${MAX_NAME_LENGTH}}`, 'gu');
@@ -44,7 +45,7 @@ export function parseRequestText(text: string, householdRecipes: readonly Househ
   const entriesByLine = lines.map(line => {
     const tokens = correctTypos(tokenize(line), recipeWords);
     const spans = labelSpans(tokens, findNames(tokens, recipeNames));
-    return groupEntries(dropAsides(joinNames(spans, lines.length > 1)));
+    return groupEntries(refineMarkers(dropAsides(joinNames(spans, lines.length > 1))));
   });
   const entries = shareServings(attachFragments(entriesByLine.flatMap(applyCorrections)));
   const request = classifyEntries(entries, householdRecipes);

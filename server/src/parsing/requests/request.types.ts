@@ -23,6 +23,8 @@ export interface RequestedMeals {
   diet: Diet | null;
   /** Other words that describe the meals: "italian", "chicken", "cheap". */
   keywords: string[];
+  /** The foods of "no fish" or "without mushrooms". */
+  excludedFoods: string[];
   servings: number | null;
 }
 

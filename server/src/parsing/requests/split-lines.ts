@@ -1,3 +1,4 @@
+import { identifyFood } from '../../foods/lexicon';
 import { createWordSet } from '../phrases';
 import { tokenize } from '../tokens';
 import { replaceEmoji } from './replace-emoji';
@@ -47,11 +48,17 @@ function isCategoryName(words: readonly string[]): boolean {
 function isHeading(line: Line, nextLine: Line | undefined): boolean {
   if (!nextLine) return false;
   if (MARKDOWN_HEADING_PATTERN.test(line.text) || /^[^\d,]{1,40}:[*_]*$/.test(line.text))
-    return !/\bfor\b/i.test(line.text);
+    return !/\sfor\s/i.test(line.text);
   const words = listWords(line.text);
   const isUpperCase = (text: string) => text === text.toUpperCase();
   const isSetApart = line.isEmphasized || nextLine.hasMarker || (isUpperCase(line.text) && !isUpperCase(nextLine.text));
   return !line.hasMarker && (words.every(word => AISLE_WORDS.has(word)) || (isSetApart && isCategoryName(words)));
+}
+
+/** An unmarked first line above a marked list is its title, unless it names a food or an amount. */
+function hasTitle([firstLine, ...otherLines]: readonly Line[]): boolean {
+  const isMarkedList = otherLines.length > 1 && otherLines.every(({ hasMarker }) => hasMarker);
+  return isMarkedList && firstLine?.hasMarker === false && /^[^\d,]{1,40}$/.test(firstLine.text) && !identifyFood(firstLine.text);
 }
 
 /** Removes the label of "Dairy: milk, cheese". In "eggs: 12" the word before the colon is the item. */
@@ -67,5 +74,6 @@ export function splitLines(text: string): string[] {
     .split(LINE_BREAK_PATTERN)
     .map(readLine)
     .filter(line => line.text !== '');
-  return lines.filter((line, index) => !isHeading(line, lines[index + 1])).map(line => removeInlineHeading(line.text));
+  const contentLines = hasTitle(lines) ? lines.slice(1) : lines;
+return contentLines.filter((line, index) => !isHeading(line, contentLines[index + 1])).map(line => removeInlineHeading(line.text));
 }

@@ -2,6 +2,7 @@ import { getMergeKey } from '../../../foods/attributes';
 import { isKindOf } from '../../../foods/lexicon';
 import { getCanonicalWord } from '../../../foods/text';
 import { isAdjective } from '../../adjectives';
+import { findUnit } from '../../amounts/unit-names';
 import { joinTokens, tokenize } from '../../tokens';
 import type { NameSpan } from '../spans/span.types';
 import type { Entry } from './entry.types';
@@ -34,7 +35,10 @@ function correctName(previousName: NameSpan | undefined, name: NameSpan | undefi
 }
 
 /** Returns `target` with the parts that `correction` restates. */
-function correctEntry(target: Entry, correction: Entry): Entry {
+function correctEntry(target: Entry, restatement: Entry): Entry {
+  // In "one loaf of bread, sorry, two loaves" the name is only the unit again.
+  const isUnitOnly = target.amount?.unit && findUnit(joinTokens(restatement.name?.tokens ?? [])) === target.amount.unit;
+  const correction = isUnitOnly ? { ...restatement, name: undefined } : restatement;
   const isNumberOnly = !correction.name && !correction.meals && correction.amount?.unit === null;
   const quantity = correction.amount?.quantity ?? 0;
   if (isNumberOnly && target.servings)
@@ -60,18 +64,14 @@ function isDishEntry({ name, servings, cue }: Entry): boolean {
   return name !== undefined && (servings !== undefined || cue === 'cook' || (name.isDish && !name.food));
 }
 
-/** "Burgers for four, no onions" varies the dish. */
-function isDishVariation(previousEntry: Entry, { name, amount, correctionWord }: Entry): boolean {
-  return isDishEntry(previousEntry) && correctionWord === 'no' && name?.isDish === false && !amount;
-}
-
-function omitIngredient(dishEntry: Entry, { name, servings }: Entry): Entry {
-  const tokens = tokenize(`${joinTokens(dishEntry.name?.tokens ?? [])} without ${joinTokens(name?.tokens ?? [])}`);
-  return {
-    ...dishEntry,
-    name: dishEntry.name && { ...dishEntry.name, tokens },
-    servings: servings ?? dishEntry.servings,
-  };
+/** Applies "no onions" to a dish or a meal request. Returns null when `target` is neither. */
+function omitFood(target: Entry, { name, amount, servings }: Entry): Entry | null {
+  if (!name || amount) return null;
+  const foodText = joinTokens(name.tokens);
+  const entry = { ...target, servings: servings ?? target.servings };
+  if (target.meals) return { ...entry, meals: { ...target.meals, excludedFoods: [...target.meals.excludedFoods, foodText] } };
+  if (!target.name || !isDishEntry(target) || (name.isDish && (!name.food || servings))) return null;
+  return { ...entry, name: { ...target.name, tokens: tokenize(`${joinTokens(target.name.tokens)} without ${foodText}`) } };
 }
 
 function applyReplacement(entries: Entry[], entry: Entry): void {
@@ -85,21 +85,21 @@ function applyReplacement(entries: Entry[], entry: Entry): void {
   const index = relatedIndex === -1 ? entries.length - 1 : relatedIndex;
   const target = entries[index];
   if (!target) entries.push(entry);
-  else entries[index] = isDishVariation(target, entry) ? omitIngredient(target, entry) : correctEntry(target, entry);
+  else entries[index] = (entry.correctionWord === 'no' && omitFood(target, entry)) || correctEntry(target, entry);
 }
 
 function applyRemoval(entries: Entry[], entry: Entry): void {
   const sameIndex = findEntryIndex(entries, entry.name, isSameName);
   const index =
     sameIndex === -1 && entry.correction === 'remove' ? findEntryIndex(entries, entry.name, isRelatedName) : sameIndex;
-  const previousEntry = entries.at(-1);
-  if (index !== -1) entries.splice(index, 1);
-  else if (entry.correction === 'contrast' && entry.name && previousEntry) {
-    entries[entries.length - 1] = {
-      ...previousEntry,
-      notes: [...previousEntry.notes, `not ${joinTokens(entry.name.tokens)}`],
-    };
+  if (index !== -1) {
+    entries.splice(index, 1);
+    return;
   }
+  const target = entries.at(-1);
+  if (!target || !entry.name) return;
+  const notes = entry.correction === 'contrast' ? [...target.notes, `not ${joinTokens(entry.name.tokens)}`] : target.notes;
+  entries[entries.length - 1] = (entry.name.food && omitFood(target, entry)) ?? { ...target, notes };
 }
 
 /** Applies the self-corrections among the entries of one line, in the order in which they were said. */

@@ -36,10 +36,6 @@ function findTrailingAmounts(spans: readonly Span[]): Set<Span> {
   return trailingAmounts;
 }
 
-function isStrayArticle(span: Span, nextSpan: Span | undefined): boolean {
-  return span.kind === 'amount' && /^an?$/i.test(joinTokens(span.tokens)) && nextSpan?.kind !== 'name';
-}
-
 /** Tells whether `span` cannot belong to `entry`. */
 function startsEntry(entry: Entry, span: Span, isTrailingAmount: boolean): boolean {
   switch (span.kind) {
@@ -51,8 +47,9 @@ function startsEntry(entry: Entry, span: Span, isTrailingAmount: boolean): boole
     case 'servings':
       return entry.servings !== undefined;
     case 'note':
-    case 'mealtime':
-      return false;
+case 'mealtime':
+case 'addition':
+return false;
     case 'filler':
     case 'link':
     case 'destination':
@@ -104,7 +101,9 @@ function addSpan(entry: Entry, span: Span): Entry {
     case 'or':
       return { ...entry, isAlternative: true };
     case 'and':
-      return { ...entry, correction: undefined };
+return { ...entry, correction: undefined };
+case 'addition':
+return entry.correction === 'replace' ? { ...entry, correction: undefined } : entry;
     case 'shop':
       return {
         ...entry,
@@ -124,8 +123,7 @@ function addSpan(entry: Entry, span: Span): Entry {
 }
 
 /** Collects the spans of one line into entries: each name with its amount, servings, notes and cues. */
-export function groupEntries(lineSpans: readonly Span[]): Entry[] {
-  const spans = lineSpans.filter((span, index) => !isStrayArticle(span, lineSpans[index + 1]));
+export function groupEntries(spans: readonly Span[]): Entry[] {
   const trailingAmounts = findTrailingAmounts(spans);
   const emptyEntry: Entry = { notes: [], hasDestination: spans.some(({ kind }) => kind === 'destination') };
   const entries: Entry[] = [];

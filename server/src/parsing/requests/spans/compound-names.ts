@@ -47,6 +47,10 @@ function isFlavour(key: string): boolean {
   return COMPOUND_RULES.some(({ modifiers }) => modifiers.has(key));
 }
 
+function isFlavouredProduct(key: string): boolean {
+return COMPOUND_RULES.some(({ products }) => products.has(key));
+}
+
 function isFlavourOf(modifierKey: string, productKey: string): boolean {
   return COMPOUND_RULES.some(({ products, modifiers }) => products.has(productKey) && modifiers.has(modifierKey));
 }
@@ -109,14 +113,18 @@ export function isCompound(left: NameSpan, rest: readonly NameSpan[], context: N
 /** Tells whether "`first` and `second`" is the flavour of `product`, as in "salt and pepper squid". */
 export function isFlavourPairOf(first: NameSpan, second: NameSpan, product: NameSpan): boolean {
   const productKey = getKey(product);
-  const isFlavoured = COMPOUND_RULES.some(({ products }) => products.has(productKey));
-  const isPlausible = isFlavoured || (product.tokens.length === 1 && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey));
+  const isFlavoured = isFlavouredProduct(productKey);
+  if (isFlavoured && isSingularOfCountNoun(first) && !endsInPlural(second)) return true;
+  const isPlausible = isFlavoured || ((product.tokens.length === 1 || product.food?.aisle === 'meat-fish') && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey));
   return isPlausible && FLAVOUR_PAIRS.has(getKey(first, second));
 }
 
 /** Tells whether "`left` and `rest`" is one name: "leek and potato soup", but not "milk and orange juice". */
 export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[], { isCooked }: NameContext): boolean {
-  if (isAdjectiveSpan(left)) return true;
+  const [next] = rest;
+  const isUnknownWord = (name: NameSpan) => name.tokens[0]?.kind === 'word' && !isKnownName(name) && !isAdjectiveSpan(name) && !endsInPlural(name);
+  const isBrandPair = next !== undefined && isUnknownWord(left) && isUnknownWord(next) && rest.some(isKnownName);
+  if (isBrandPair || isAdjectiveSpan(left)) return true;
   const leftKey = getKey(left);
   const words = getKey(...rest).split(' ');
   return words.slice(1).some((_, index) => {
@@ -124,7 +132,7 @@ export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[],
     if (FLAVOUR_PAIRS.has(`${leftKey} ${secondKey}`)) return true;
     if (endsInPlural(left)) return false;
     if (isCooked) return isDishModifier(left) && isFlavour(secondKey) && rest.some(({ isDish }) => isDish);
-    const isRarelyAlone = isSingularOfCountNoun(left) || FLAVOURING_NAMES.has(leftKey);
-    return isRarelyAlone && isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
+    if (isSingularOfCountNoun(left) && isFlavourOf(leftKey, productKey)) return isFlavour(secondKey) || rest.length > 1 && !isAdjective(secondKey);
+return FLAVOURING_NAMES.has(leftKey) && isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
   });
 }

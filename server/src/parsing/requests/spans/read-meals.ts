@@ -34,7 +34,7 @@ const WEEK_PHRASES = indexPhrases(
 const DAY_PHRASES = indexPhrases('(days|nights|weeknights|evenings) (worth|) (of|)');
 const NOUN_SUFFIX_PHRASES = indexPhrases('ideas, idea, recipes, meals, options, plan, suggestions, prep');
 const OPEN_REQUEST_PHRASES = indexPhrases(
-  '(something|anything|ideas|an idea|whats|what to make|what to cook) (nice|easy|quick|) for',
+  '(something|anything|ideas|an idea|whats|what to make|what to cook) (nice|easy|quick|) for, what (should|can|shall) (we|i) (have|make|cook|eat) for',
 );
 const DESCRIPTION_WORDS =
   createWordSet(`cheap easy quick simple healthy light hearty nice tasty different family weeknight evening
@@ -124,8 +124,7 @@ export function readMeals(tokens: readonly Token[], index: number): MealsSpan | 
       count,
       mealType,
       diet: findDiet(description),
-      keywords,
-      servings: period ? (servings?.servings ?? null) : null,
+      keywords, excludedFoods: [], servings: period ? (servings?.servings ?? null) : null,
     },
   };
 }

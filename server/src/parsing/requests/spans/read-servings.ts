@@ -80,9 +80,10 @@ function readServingCount(tokens: readonly Token[], index: number, hasLead: bool
 
 /** Reads "for four", "serves 6", "for the two of us" or "3 portions of". */
 export function readServings(tokens: readonly Token[], index: number): ServingsSpan | null {
-  const countIndex = skipPhrase(tokens, index, LEAD_PHRASES);
+  const leadEnd = skipPhrase(tokens, index, LEAD_PHRASES);
+const countIndex = getWord(tokens, leadEnd) === 'x' ? leadEnd + 1 : leadEnd;
   const count =
-    readServingCount(tokens, countIndex, countIndex > index) ??
+    readServingCount(tokens, countIndex, leadEnd > index) ??
     (countIndex > index + 1 ? readServingCount(tokens, countIndex - 1, true) : null);
   if (!count || !Number.isInteger(count.value) || count.value < 1 || count.value > MAX_SERVINGS) return null;
   const isAmbiguous = getWord(tokens, index) === 'for' && count.value === 1 && !readNumber(tokens, countIndex);

@@ -18,6 +18,8 @@ export type MarkerKind =
   | 'separator'
   | 'and'
   | 'or'
+  /** Shows that an item is additional, and so not a correction: "wait, eggs too". */
+  | 'addition'
   /** A preposition within a name: "tuna in oil". */
   | 'link'
   | 'hesitation'

@@ -26,7 +26,7 @@ export const COMPOUND_RULES: readonly CompoundRule[] = [
     products:
       createNameSet(`yoghurt, greek yoghurt, ice cream, gelato, sorbet, cake, cheesecake, muffin, cookie, biscuit, scone, tart,
       pie, crumble, pudding, mousse, custard, jelly, jam, syrup, granola, muesli, bar, milkshake, croissant, doughnut, bagel, wafer,
-      spread, extract, essence, icing, frosting, creamer, protein powder, loaf, bun, brownie, pancake, waffle, porridge, chocolate`),
+      spread, extract, essence, icing, frosting, creamer, protein powder, loaf, bun, brownie, pancake, waffle, porridge, oatmeal, granola bar, muesli bar, cereal bar, chocolate`),
     modifiers: createNameSet(SWEET_FLAVOURS),
   },
   {
@@ -38,14 +38,13 @@ export const COMPOUND_RULES: readonly CompoundRule[] = [
   {
     products:
       createNameSet(`sausage, burger, mince, meatball, nugget, patty, kebab, skewer, dumpling, gyoza, pate, schnitzel, jerky, steak,
-      chop, stock, stock cube, broth, gravy, pie, cat food, dog food, spring roll, sandwich, soup, curry, casserole, stew, lasagne, ravioli`),
+      chop, stock, stock cube, broth, gravy, pie, pasty, cat food, dog food, spring roll, sandwich, soup, curry, casserole, stew, lasagne, ravioli`),
     modifiers: createNameSet(MEATS),
   },
   {
     products:
       createNameSet(`soup, sauce, pasta sauce, dip, hummus, pesto, relish, chutney, dressing, seasoning, stuffing, crisp, chip,
-      cracker, pringles, focaccia, naan, bread, bagel, pizza, quiche, pie, ravioli, tortellini, curry, risotto, salad, mayonnaise,
-      mayo, oil, salt, butter, cream cheese, burger, fritter, wrap`),
+      cracker, pringles, focaccia, naan, bread, bagel, pizza, quiche, pie, ravioli, tortellini, curry, risotto, salad, oil, salt, butter, cream cheese, burger, fritter, wrap`),
     modifiers: createNameSet(VEGETABLES),
   },
   {
@@ -73,7 +72,8 @@ export const FLAVOUR_PAIRS =
   steak cheese, mince cheese, beef ale, chicken mushroom, chicken leek, chicken bacon, chicken sweetcorn, chicken corn, bacon egg,
   chicken vegetable, pork apple, pork leek, pork fennel, lamb mint, lamb rosemary, honey mustard, honey soy, honey garlic, honey oat,
   honey almond, honey lemon, garlic herb, garlic parsley, spinach ricotta, spinach feta, fruit nut, cookie cream, rum raisin,
-  ginger lemon, mint chocolate, oat honey, sage onion, broccoli stilton, coffee walnut, macaroni cheese, peanut butter jelly`);
+  ginger lemon, mint chocolate, oat honey, sage onion, broccoli stilton, coffee walnut, macaroni cheese, peach cream, strawberry cream, beef onion, beef tomato, tuna sweetcorn, egg cress, cheese pickle,
+  soy ginger, garlic butter, maple bacon, peanut butter jelly`);
 
 /** Foods that head most lists, so they are separate items even with no comma between them. */
 export const EVERYDAY_NAMES =

@@ -10,12 +10,13 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
   ['hesitation', HESITATION_PHRASES],
   ['and', indexPhrases('and, &, n')],
   ['or', indexPhrases('or')],
+['addition', indexPhrases('also, too, as well, i (almost|nearly|) forgot, one (more|other|last) (thing|item)')],
   [
     'separator',
-    indexPhrases(`plus, also, then, but, comma, full stop, new line, next item, (along|together) with, as well as,
+    indexPhrases(`plus, then, but, comma, full stop, new line, next item, (along|together) with, as well as,
     in addition (to|), additionally, followed by, (and|oh) actually, actually (also|add|and), not to mention`),
   ],
-  ['link', indexPhrases('with, without, w /, w / o, in, of, minus, (but|with) no, hold the')],
+  ['link', indexPhrases('with, without, w /, w / o, in, of, minus, (but|with) no')],
   [
     'reset',
     indexPhrases(
@@ -36,7 +37,7 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
   ],
   [
     'remove',
-    indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross off,
+    indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross off, hold the, lose the,
     leave (out|off), get rid of, (dont|do not|no longer|wont) (need|want), (dont|do not) (get|buy|add), (dont|do not) bother with,
     no need (for|to get|to buy), (we|i) (already|still) (have|got), (weve|ive) (already|still) got, already (have|got|bought),
     (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (no|wait|actually|sorry) (we|i) (do|) (have|got),

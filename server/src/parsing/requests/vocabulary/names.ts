@@ -5,7 +5,7 @@ export const NAME_PHRASES = indexPhrases(`
   head (and|&) shoulders, arm (and|&) hammer, ben (and|&) (jerry|jerrys), johnson (and|&) johnson, lea (and|&) perrins,
   green (and|&) blacks, black (and|&) (gold|decker), marks (and|&) spencer, cow (and|&) gate, soap (and|&) glory, tate (and|&) lyle,
   good (and|&) (gather|plenty), mike (and|&) ike, m (and|&) (m|ms|s), l (and|&) p, a (and|&) w, g (and|&) t, crosse (and|&) blackwell,
-  bread (and|&) butter pickles, (sweet|hot) (and|&|n) (sour|spicy|salty), (pick|mix) (and|&|n) (mix|match), clean (and|&) clear,
+  bread (and|&) butter pickles, fruit (and|&|n) (fibre|fiber), pork (and|&|n) beans, (sweet|hot) (and|&|n) (sour|spicy|salty), (pick|mix) (and|&|n) (mix|match), clean (and|&) clear,
   no (added|) (sugar|salt|fat|pulp|bits|alcohol|caffeine) (added|), no (bake|cook|rinse|name|frills|tears),
   (2|two|3|three|4|four|5|five|all) (-|) in (-|) (1|one), (one|two|1|2) (percent|per cent), all (purpose|natural|butter|bran|beef),
   (sheeps|goats|cows|ewes) (milk|cheese|yoghurt|yogurt), (honey|maple|oak|beer) (roasted|roast|smoked|cured|baked|battered),
