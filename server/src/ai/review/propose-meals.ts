@@ -36,9 +36,9 @@ export function proposeMeals(
     count,
     mealType,
     diet,
-people: [...people, { displayLabel: '', allergies: [], diets: [], dislikes: excludedFoods }],
-householdRecipes,
-excludedNames: [...excludedNames, ...listMismatchedNames([...householdRecipes, ...DISHES], keywords)],
+    people: [...people, { displayLabel: '', allergies: [], diets: [], dislikes: excludedFoods }],
+    householdRecipes,
+    excludedNames: [...excludedNames, ...listMismatchedNames([...householdRecipes, ...DISHES], keywords)],
     seed: randomUUID(),
   });
   return dishes.map(dish => ({

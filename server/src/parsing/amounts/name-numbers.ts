@@ -5,12 +5,12 @@ import { findUnit } from './unit-names';
 /** Words after a number that describe the product: "2 minute noodles", "9 volt battery". */
 const CLASSIFIER_PHRASES =
   indexPhrases(`%, percent, per cent, minute, min, second, hour, year, month, ply, volt, v, watt,
-  w, inch, in, ", cm, mm, grain, island, degree, degrees`);
+  w, inch, in, ", cm, mm, island, degree, degrees`);
 const NUMBERED_NAME_PHRASES =
   indexPhrases(`(5|five|7|seven|13) (-|) (spice|spices), (7|seven) (-|) up, (3|three) musketeers,
   (3|three|4|four|5|five) (-|) bean (salad|mix|chilli|chili|soup|medley), (9|nine) lives, (5|five) alive, (7|seven) seas,
   (3|three|4|four|5|five) (-|) cheese (pizza|pizzas|sauce|blend|mix|ravioli|tortellini|pasta|lasagne|lasagna),
-  (3|three|5|five|7|seven) (-|) seed, half (and|&|n) half, half (fat|cream|baked|moon), quarter (pounder|pounders),
+  (3|three|5|five|7|seven) (-|) seed, (5|five|7|seven|8|eight|9|nine|10|ten|12|twelve|15|21) (-|) grain, half (and|&|n) half, half (fat|cream|baked|moon), quarter (pounder|pounders),
   one a day, (4|four) (n|and) (20|twenty), (100|hundred) (plus|grand), a (1|one) (steak|) sauce, a (2|two) milk, a . 1,
   a (few|little|bit|lot|load|ton|touch),  one of (those|the|them)`);
 /** Words before a number that make it a grade or a size: "omega 3", "size 4 nappies". */
@@ -34,7 +34,7 @@ export function isNumberInName(tokens: readonly Token[], start: number, end: num
   return (
     /^0\d*$/.test(getWord(tokens, start)) ||
     RATIO_PATTERN.test(getWord(tokens, start)) ||
-hasPhraseAt(tokens, start, NUMBERED_NAME_PHRASES) ||
+    hasPhraseAt(tokens, start, NUMBERED_NAME_PHRASES) ||
     (!isArticle && hasPhraseAt(tokens, classifierIndex, CLASSIFIER_PHRASES)) ||
     isAttachedToName(tokens[end])
   );
@@ -45,5 +45,5 @@ export function isGradeNumber(tokens: readonly Token[], index: number): boolean 
   const previousWord = getWord(tokens, index - 1);
   const isDictatedNo = previousWord === 'no' && index > 1;
   const isHyphenated = previousWord === '-' && GRADE_WORDS.has(getWord(tokens, index - 2));
- return isHyphenated || (GRADE_WORDS.has(previousWord) && !isDictatedNo);
+  return isHyphenated || (GRADE_WORDS.has(previousWord) && !isDictatedNo);
 }

@@ -91,8 +91,9 @@ export function addSpokenFraction(tokens: readonly Token[], number: NumberMatch)
 }
 
 function readBaseNumber(tokens: readonly Token[], start: number): NumberMatch | null {
-const isFurtherAmount = getWord(tokens, start) === 'another' && (readNumeral(tokens, start + 1) ?? readNumberWords(tokens, start + 1));
-const index = isFurtherAmount ? start + 1 : start;
+  const isFurtherAmount =
+    getWord(tokens, start) === 'another' && (readNumeral(tokens, start + 1) ?? readNumberWords(tokens, start + 1));
+  const index = isFurtherAmount ? start + 1 : start;
   if (hasPhraseAt(tokens, index, COUPLE_PHRASES)) return { value: 2, end: skipPhrase(tokens, index, COUPLE_PHRASES) };
   const number = readNumeral(tokens, index) ?? readFractionWords(tokens, index) ?? readNumberWords(tokens, index);
   if (number && number.value < 1) return { ...number, end: skipPhrase(tokens, number.end, FRACTION_SUFFIX_PHRASES) };

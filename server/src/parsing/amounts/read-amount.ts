@@ -28,7 +28,7 @@ const APPROXIMATION_PHRASES = indexPhrases(
 const UNIT_MODIFIER_PHRASES =
   indexPhrases(`(very|extra|) (small|large|big|thin|thick), medium, med, md, lg, sm, little, whole, full,
   (small|medium|large|thumb) (-|) (size|sized), (medium-size|medium-sized|thumb-sized|thumb-size), heaped, heaping, level, rounded,
-  scant, generous, good, packed, tiny, more, extra, fat, family size`);
+  scant, generous, good, packed, tiny, more, extra, new, fresh, fat, family size`);
 const MULTIPLICATION_PHRASES = indexPhrases('x, ×, *, times, lots of');
 const SUM_PHRASES = indexPhrases('plus, +, and');
 /** The container itself says what the food is: 400 g of tomatoes is not a 400 g tin of them. */
@@ -144,7 +144,8 @@ function readContents(tokens: readonly Token[], amount: AmountMatch): AmountMatc
   const start = amount.end + 1;
   const number = amount.unit && isContainerUnit(amount.unit) ? readNumber(tokens, start) : null;
   const end = readMeasure(tokens, start)?.end ?? number?.end ?? start;
-  const hasSize = number && number.value > 1 && !isNumberInName(tokens, start, number.end) && tokens[end]?.kind === 'word';
+  const hasSize =
+    number && number.value > 1 && !isNumberInName(tokens, start, number.end) && tokens[end]?.kind === 'word';
   return hasSize ? { ...amount, size: joinTokens(tokens.slice(start, end)), end } : { ...amount, end: start };
 }
 

@@ -12,11 +12,20 @@ const MAX_TRAILING_TOKEN_COUNT = 9;
 export const MULTIPLIER_PHRASES = indexPhrases('x, ×, *, times, qty (:|), quantity (:|)');
 const ARTICLE_PHRASES = indexPhrases('a, an');
 
+/** A number after one of these continues the name: "half and half", "shampoo 2 in 1". */
+const NAME_CONNECTORS = ['and', '&', 'n', 'in', 'of'];
+
 function splitTrailingAmount(tokens: readonly Token[]): AmountSplit | null {
   for (let index = Math.max(1, tokens.length - MAX_TRAILING_TOKEN_COUNT); index < tokens.length; index++) {
     const amount = readAmount(tokens, skipPhrase(tokens, index, MULTIPLIER_PHRASES));
     const isLoneArticle = hasPhraseAt(tokens, index, ARTICLE_PHRASES) && index === tokens.length - 1;
-    if (!amount || isLoneArticle || isGradeNumber(tokens, index)) continue;
+    if (
+      !amount ||
+      isLoneArticle ||
+      NAME_CONNECTORS.includes(getWord(tokens, index - 1)) ||
+      isGradeNumber(tokens, index)
+    )
+      continue;
     const nameTokens = trimTokens(tokens.slice(0, index), isPunctuation);
     if (tokens.slice(amount.end).every(isPunctuation) && nameTokens.length > 0) return { amount, nameTokens };
   }

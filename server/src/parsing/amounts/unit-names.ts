@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import pluralize from 'pluralize';
 import { createWordSet, hasPhraseAt, indexPhrases } from '../phrases';
 import { getWord, type Token } from '../tokens';
@@ -26,14 +27,14 @@ const ALIASES_BY_UNIT = {
   quart: 'qt',
   gallon: 'gal galon',
   can: 'tin',
-  pack: 'package packet pkg pkt pk pck packge pakcet',
-  piece: 'pc pcs peice',
-  bottle: 'botle btl bottel',
-  bunch: 'bnch',
+  pack: 'package packet pkg pkt pk pck',
+  piece: 'pc pcs',
+  bottle: 'btl botle bottel',
+  bunch: 'bnch bunchs',
   loaf: 'loafs loave',
 };
 const CONTAINER_UNITS = createWordSet(`can pack bottle jar bag box carton tub pot tube punnet tray case crate container
-  sachet envelope pouch jug block bar loaf sack net roll`);
+  sachet envelope pouch jug block bar loaf sack net roll slab`);
 const PORTION_UNITS = `bunch head bulb clove stalk stick sprig rib ear spear slice rasher strip sheet leaf knob pinch dash
   splash drop handful scoop wedge ball cube glass shot drizzle sprinkle dollop glug squeeze pair rack link stem chunk`;
 /** Names that start with a unit word. */
@@ -42,7 +43,9 @@ const NAME_PHRASES =
   tin foil, head (and|&) shoulders, bag clips, bottle brush, loaf (tin|tins|pan|cake), sheet (mask|masks|pan), bar soap,
   pot (noodle|noodles|roast|pie|pies|plant|plants|stickers|scourers), rib (eye|eyes|roast|steak|steaks|fillet), stem ginger,
   strip (steak|steaks|loin), ear (plugs|buds|drops), roll (on|ups), link sausages, cube (steak|steaks), leaf tea, glass (noodles|cleaner),
-  (rack|racks) of, c batteries, t (-|) bone, shot glasses, tray (bake|bakes), chunk light, clove (oil|powder)`);
+  (rack|racks) of, c batteries, t (-|) (bone|shirt|shirts), head lice, bottle (teats|gourd), pot barley, shot glasses, tray (bake|bakes), chunk light, clove (oil|powder)`);
+
+const MIN_CORRECTED_LENGTH = 5;
 
 const UNIT_BY_WORD = new Map(
   [
@@ -55,6 +58,13 @@ const UNIT_BY_WORD = new Map(
 
 export function findUnit(word: string): string | null {
   return UNIT_BY_WORD.get(word) ?? null;
+}
+
+/** Returns the unit word that is one edit away from `word`: "packets" for "pakets". */
+export function findSimilarUnitWord(word: string): string | undefined {
+  return [...UNIT_BY_WORD.keys()].find(
+    unitWord => unitWord.length >= MIN_CORRECTED_LENGTH && distance(word, unitWord) === 1,
+  );
 }
 
 export function isContainerUnit(unit: string): boolean {

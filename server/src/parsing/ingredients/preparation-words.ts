@@ -18,10 +18,14 @@ const PRODUCT_PHRASES = indexPhrases(`(chopped|diced|crushed|peeled) (plum|) tom
   cracked wheat, sliced (white|brown|) bread, seeded (bread|loaf|rolls|buns|mustard), steel cut, diced (beef|lamb|pork)`);
 /** Pepper is bought whole or ground alike, so "ground" is its preparation. */
 const GROUND_PEPPER_PHRASES = indexPhrases('ground (black|) pepper');
+/** Alone these describe the product ("pitted olives"), but in a series they are preparation ("pitted and halved"). */
+const SERIES_WORDS = createWordSet('pitted stoned roasted dried ground');
 const CONNECTORS = createWordSet(', and or then &');
 
 function isPreparation(tokens: readonly Token[], index: number): boolean {
   const word = getWord(tokens, index);
+  const isInSeries = CONNECTORS.has(getWord(tokens, index + 1)) && PREPARATION_WORDS.has(getWord(tokens, index + 2));
+  if (isInSeries && SERIES_WORDS.has(word)) return true;
   if (word !== 'ground') return PREPARATION_WORDS.has(word) && !hasPhraseAt(tokens, index, PRODUCT_PHRASES);
   return ADVERBS.has(getWord(tokens, index - 1)) || hasPhraseAt(tokens, index, GROUND_PEPPER_PHRASES);
 }

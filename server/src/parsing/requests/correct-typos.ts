@@ -2,8 +2,8 @@ import { distance } from 'fastest-levenshtein';
 import { DISHES, isDishWord } from '../../dishes/dish-library';
 import { correctSpelling, isValidWord } from '../../foods/spelling';
 import { getCanonicalWord, splitWords } from '../../foods/text';
-import { findUnit } from '../amounts/unit-names';
-import { tokenize, type Token } from '../tokens';
+import { findSimilarUnitWord, findUnit } from '../amounts/unit-names';
+import { getWord, joinTokens, tokenize, type Token } from '../tokens';
 import { readMarker } from './spans/read-marker';
 
 const MIN_DISH_WORD_LENGTH = 6;
@@ -12,18 +12,25 @@ const DISH_WORDS = [...new Set(DISHES.flatMap(({ name, aliases }) => [name, ...a
 
 /** The lexicon corrects only food words, so dish words such as "ratatouille" are looked up here. */
 function findDishWord(word: string): string | undefined {
-  if (word.length < MIN_DISH_WORD_LENGTH || isValidWord(word)) return undefined;
+  if (word.length < MIN_DISH_WORD_LENGTH) return undefined;
   const maxDistance = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   return DISH_WORDS.find(dishWord => dishWord[0] === word[0] && distance(word, dishWord) <= maxDistance);
 }
 
-/** Corrects misspelled food and dish words. Units, request words and household recipe names stay as they are. */
+/** `foodText` is `token` after the lexicon's correction, which may have changed nothing. */
+function findCorrection({ word, text }: Token, foodText: string | undefined, nextWord: string): string | undefined {
+  const unitWord = nextWord === 'of' ? findSimilarUnitWord(word) : undefined;
+  return unitWord ?? (foodText === text ? findDishWord(word) : foodText);
+}
+
+/** Corrects misspelled food, dish and unit words. Request words and household recipe names stay as they are. */
 export function correctTypos(tokens: readonly Token[], recipeWords: ReadonlySet<string>): Token[] {
+  const foodTokens = tokenize(correctSpelling(joinTokens(tokens)));
   return tokens.map((token, index) => {
-    const { kind, word, text, isAttached } = token;
-    if (kind !== 'word' || findUnit(word) || isDishWord(word) || recipeWords.has(getCanonicalWord(word))) return token;
-    const foodText = correctSpelling(text);
-    const correctedText = foodText === text ? findDishWord(word) : foodText;
-    return correctedText && !readMarker(tokens, index) ? { ...token, ...tokenize(correctedText)[0], isAttached } : token;
+    const { kind, word, isAttached } = token;
+    const isKnown = isValidWord(word) || findUnit(word) || recipeWords.has(getCanonicalWord(word));
+    if (kind !== 'word' || isKnown || isDishWord(word) || readMarker(tokens, index)) return token;
+    const correctedText = findCorrection(token, foodTokens[index]?.text, getWord(tokens, index + 1));
+    return correctedText ? { ...token, ...tokenize(correctedText)[0], isAttached } : token;
   });
 }

@@ -1,4 +1,5 @@
 import type { HouseholdRecipe } from '../../dishes/dish.types';
+import { tokenizeWords } from '../../foods/text';
 import { MAX_NAME_LENGTH } from '../limits';
 import { joinTokens, tokenize } from '../tokens';
 import { correctTypos } from './correct-typos';
@@ -26,7 +27,7 @@ function splitLongItem(item: RequestedItem): RequestedItem[] {
 function removeRepeatedItems(items: readonly RequestedItem[]): RequestedItem[] {
   const seenKeys = new Set<string>();
   return items.filter(({ name, quantity, note }) => {
-    const key = `${name.toLowerCase()}\n${note}`;
+    const key = `${tokenizeWords(name).join(' ') || name}\n${note}`;
     const isRepeated = quantity === null && seenKeys.has(key);
     seenKeys.add(key);
     return !isRepeated;

@@ -1,4 +1,3 @@
-import { identifyFood } from '../../foods/lexicon';
 import { createWordSet } from '../phrases';
 import { tokenize } from '../tokens';
 import { replaceEmoji } from './replace-emoji';
@@ -19,7 +18,7 @@ const AISLE_WORDS =
 const CATEGORY_WORDS =
   createWordSet(`fruit fruits veg veggies vegetables meat meats fish seafood poultry drinks beverages snacks
   baking condiments spices herbs canned tinned tins dry fresh baby pet pets health beauty eggs bread breakfast lunch dinner
-  meals dinners food foods items stuff store weekly my`);
+  meals dinners food foods items stuff store shop market supermarket weekly my`);
 
 interface Line {
   text: string;
@@ -52,13 +51,10 @@ function isHeading(line: Line, nextLine: Line | undefined): boolean {
   const words = listWords(line.text);
   const isUpperCase = (text: string) => text === text.toUpperCase();
   const isSetApart = line.isEmphasized || nextLine.hasMarker || (isUpperCase(line.text) && !isUpperCase(nextLine.text));
-  return !line.hasMarker && (words.every(word => AISLE_WORDS.has(word)) || (isSetApart && isCategoryName(words)));
-}
-
-/** An unmarked first line above a marked list is its title, unless it names a food or an amount. */
-function hasTitle([firstLine, ...otherLines]: readonly Line[]): boolean {
-  const isMarkedList = otherLines.length > 1 && otherLines.every(({ hasMarker }) => hasMarker);
-  return isMarkedList && firstLine?.hasMarker === false && /^[^\d,]{1,40}$/.test(firstLine.text) && !identifyFood(firstLine.text);
+  return (
+    !line.hasMarker &&
+    (words.every(word => AISLE_WORDS.has(word)) || (isSetApart && (isCategoryName(words) || words.at(-1) === 'list')))
+  );
 }
 
 /** Removes the label of "Dairy: milk, cheese". In "eggs: 12" the word before the colon is the item. */
@@ -74,6 +70,5 @@ export function splitLines(text: string): string[] {
     .split(LINE_BREAK_PATTERN)
     .map(readLine)
     .filter(line => line.text !== '');
-  const contentLines = hasTitle(lines) ? lines.slice(1) : lines;
-return contentLines.filter((line, index) => !isHeading(line, contentLines[index + 1])).map(line => removeInlineHeading(line.text));
+  return lines.filter((line, index) => !isHeading(line, lines[index + 1])).map(line => removeInlineHeading(line.text));
 }

@@ -69,9 +69,13 @@ function omitFood(target: Entry, { name, amount, servings }: Entry): Entry | nul
   if (!name || amount) return null;
   const foodText = joinTokens(name.tokens);
   const entry = { ...target, servings: servings ?? target.servings };
-  if (target.meals) return { ...entry, meals: { ...target.meals, excludedFoods: [...target.meals.excludedFoods, foodText] } };
+  if (target.meals)
+    return { ...entry, meals: { ...target.meals, excludedFoods: [...target.meals.excludedFoods, foodText] } };
   if (!target.name || !isDishEntry(target) || (name.isDish && (!name.food || servings))) return null;
-  return { ...entry, name: { ...target.name, tokens: tokenize(`${joinTokens(target.name.tokens)} without ${foodText}`) } };
+  return {
+    ...entry,
+    name: { ...target.name, tokens: tokenize(`${joinTokens(target.name.tokens)} without ${foodText}`) },
+  };
 }
 
 function applyReplacement(entries: Entry[], entry: Entry): void {
@@ -97,8 +101,11 @@ function applyRemoval(entries: Entry[], entry: Entry): void {
     return;
   }
   const target = entries.at(-1);
+  // With nothing to contrast it with, "not a drop of milk" asks for milk.
+  if (!target && entry.correctionWord === 'not') entries.push(entry);
   if (!target || !entry.name) return;
-  const notes = entry.correction === 'contrast' ? [...target.notes, `not ${joinTokens(entry.name.tokens)}`] : target.notes;
+  const notes =
+    entry.correction === 'contrast' ? [...target.notes, `not ${joinTokens(entry.name.tokens)}`] : target.notes;
   entries[entries.length - 1] = (entry.name.food && omitFood(target, entry)) ?? { ...target, notes };
 }
 

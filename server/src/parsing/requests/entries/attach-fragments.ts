@@ -52,7 +52,9 @@ function attachEntry(previousEntry: Entry, entry: Entry): Entry[] | null {
   if (!name) return [mergeFragment(previousEntry, entry)];
   if (previousEntry.meals) return applyDiet(previousEntry, entry);
   if (isAlternative && !amount) return [mergeFragment(addNote(previousEntry, `or ${joinTokens(name.tokens)}`), entry)];
-  return isDescription(name) ? [mergeFragment(addNote(previousEntry, joinTokens(name.tokens)), entry)] : null;
+  return isDescription(name) && !amount?.unit
+    ? [mergeFragment(addNote(previousEntry, joinTokens(name.tokens)), entry)]
+    : null;
 }
 
 /** Attaches amounts, servings and descriptions that stand alone ("eggs, 12", "bananas, ripe") to the entry before them. */

@@ -8,16 +8,31 @@ import type { ParsedRequest, RequestedDish, RequestedItem } from '../request.typ
 import type { NameSpan } from '../spans/span.types';
 import type { Entry } from './entry.types';
 
-function createItem({ amount, notes }: Entry, name: NameSpan, alternativeDish: Dish | null): RequestedItem {
+function createItem({ amount, notes, servings }: Entry, name: NameSpan, alternativeDish: Dish | null): RequestedItem {
   const counted = amount?.unit === null ? splitTrailingUnit(name.tokens) : null;
   const isCloves = counted?.unit === 'clove';
   return {
     name: joinTokens(isCloves ? counted.nameTokens : name.tokens),
     quantity: amount?.quantity ?? null,
     unit: isCloves ? counted.unit : (amount?.unit ?? null),
-    note: [amount?.size, ...notes].filter(Boolean).join(', ').slice(0, MAX_NOTE_LENGTH) || null,
+    note:
+      [amount?.size, ...notes, servings?.isAmbiguous === false && `for ${servings.servings}`]
+        .filter(Boolean)
+        .join(', ')
+        .slice(0, MAX_NOTE_LENGTH) || null,
     alternativeDish,
   };
+}
+
+/** "Two jars of pesto" is bought, but "a pot of chilli" is cooked. */
+function isProductAmount({ amount }: Entry): boolean {
+  return Boolean(amount?.unit) && !(amount?.quantity === 1 && ['pot', 'tray', 'loaf'].includes(amount.unit ?? ''));
+}
+
+/** Without stated servings, the count of "make 12 muffins" is taken for them. */
+function getServings({ servings, amount }: Entry): number | null {
+  const count = servings?.servings ?? (amount && amount.quantity > 1 ? Math.ceil(amount.quantity) : null);
+  return count && Math.min(count, MAX_SERVINGS);
 }
 
 /** Decides for a name that has neither servings nor a verb of cooking. */
@@ -36,10 +51,10 @@ function classifyName(
   householdRecipes: readonly HouseholdRecipe[],
 ): RequestedDish | RequestedItem {
   const text = joinTokens(name.tokens);
-  const isCookingRequested = (entry.cue === 'cook' || entry.servings?.isAmbiguous === false) && !entry.amount?.unit;
+  const isCookingRequested = (entry.cue === 'cook' || entry.servings?.isAmbiguous === false) && !isProductAmount(entry);
   const dish = isCookingRequested || name.isDish ? resolveDish(text, { isCookingRequested, householdRecipes }) : null;
   const isProduct = findFoodByName(text) !== null;
-  const servings = entry.servings ? Math.min(entry.servings.servings, MAX_SERVINGS) : null;
+  const servings = getServings(entry);
   if (isCookingRequested && (dish || !entry.amount || entry.amount.quantity === 1))
     return { text, dish, servings, isAlsoProduct: false };
   if (dish && isDishMeant(entry, dish, isProduct))

@@ -47,9 +47,9 @@ function startsEntry(entry: Entry, span: Span, isTrailingAmount: boolean): boole
     case 'servings':
       return entry.servings !== undefined;
     case 'note':
-case 'mealtime':
-case 'addition':
-return false;
+    case 'mealtime':
+    case 'addition':
+      return false;
     case 'filler':
     case 'link':
     case 'destination':
@@ -98,12 +98,14 @@ function addSpan(entry: Entry, span: Span): Entry {
       return { ...entry, cue: entry.cue ?? 'mealtime' };
     case 'include':
       return { ...entry, includedCount: readNumber(span.tokens, 0)?.value ?? 1 };
+    case 'destination':
+      return hasSubject(entry) ? entry : { ...entry, cue: undefined };
     case 'or':
       return { ...entry, isAlternative: true };
     case 'and':
-return { ...entry, correction: undefined };
-case 'addition':
-return entry.correction === 'replace' ? { ...entry, correction: undefined } : entry;
+      return { ...entry, correction: undefined };
+    case 'addition':
+      return entry.correction === 'replace' ? { ...entry, correction: undefined } : entry;
     case 'shop':
       return {
         ...entry,

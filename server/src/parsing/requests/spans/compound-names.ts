@@ -10,6 +10,7 @@ import {
   FLAVOURING_NAMES,
   FORM_NAMES,
   LINKING_ADJECTIVES,
+  SINGLE_FLAVOUR_PRODUCTS,
 } from '../vocabulary/compounds';
 import type { NameSpan } from './span.types';
 
@@ -48,7 +49,7 @@ function isFlavour(key: string): boolean {
 }
 
 function isFlavouredProduct(key: string): boolean {
-return COMPOUND_RULES.some(({ products }) => products.has(key));
+  return COMPOUND_RULES.some(({ products }) => products.has(key));
 }
 
 function isFlavourOf(modifierKey: string, productKey: string): boolean {
@@ -60,6 +61,13 @@ function isKindOfName({ food: left }: NameSpan, { food: right }: NameSpan): bool
   return left !== null && right !== null && left !== right && isKindOf(left.id, right.id);
 }
 
+/** "Kleenex tissues" and "Ben and Jerry's cookie dough", but not "Kleenex milk". */
+function isBrandOf(brand: NameSpan, product: NameSpan): boolean {
+  if (!brand.food || !product.food || brand.food.aisle === product.food.aisle) return true;
+  const isUnbranded = EVERYDAY_NAMES.has(getKey(product)) || product.food.aisle === 'produce';
+  return !isUnbranded && /['’]s$/.test(joinTokens(brand.tokens));
+}
+
 function isDishModifier(name: NameSpan): boolean {
   return DISH_MODIFIER_AISLES.includes(name.food?.aisle ?? '') || isFlavour(getKey(name));
 }
@@ -67,15 +75,21 @@ function isDishModifier(name: NameSpan): boolean {
 /** Pairs that are two items even where punctuation separates the others: "milk bread", "lettuce cucumber". */
 function isUnlikelyCompound(left: NameSpan, right: NameSpan): boolean {
   const leftKey = getKey(left);
-  if (EVERYDAY_NAMES.has(leftKey) && (EVERYDAY_NAMES.has(getKey(right)) || ['milk', 'bread'].includes(leftKey))) return true;
+  if (EVERYDAY_NAMES.has(leftKey) && (EVERYDAY_NAMES.has(getKey(right)) || ['milk', 'bread'].includes(leftKey)))
+    return true;
   if (!left.food || !right.food) return false;
   const isProducePair = left.food.aisle === 'produce' && right.food.aisle === 'produce' && !isSingularOfCountNoun(left);
   return isProducePair || (!isEdible(left.food) && isEdible(right.food));
 }
 
 /** Decides for two adjacent known names, where `head` is the last name of the compound that starts with `right`. */
-function isKnownCompound(left: NameSpan, right: NameSpan, head: NameSpan, { isCooked, isDelimited }: NameContext): boolean {
-  if (left.isBrand) return !right.isBrand && (isDelimited || left.food?.aisle === right.food?.aisle);
+function isKnownCompound(
+  left: NameSpan,
+  right: NameSpan,
+  head: NameSpan,
+  { isCooked, isDelimited }: NameContext,
+): boolean {
+  if (left.isBrand) return !right.isBrand && (isDelimited || isBrandOf(left, right));
   if (endsInPlural(left)) return false;
   const [leftKey, rightKey] = [getKey(left), getKey(right)];
   if (FORM_NAMES.has(rightKey) || isFlavourOf(leftKey, rightKey) || isFlavourOf(leftKey, getKey(head))) return true;
@@ -87,7 +101,9 @@ function isKnownCompound(left: NameSpan, right: NameSpan, head: NameSpan, { isCo
 
 /** Decides for a known name before unknown words: "nappies size 4", but not "apples firelighters". */
 function takesSuffix(left: NameSpan, suffix: readonly NameSpan[], { isDelimited }: NameContext): boolean {
-  return isDelimited || left.isBrand || !endsInPlural(left) || suffix.some(isAdjectiveSpan) || /\d/.test(getKey(...suffix));
+  return (
+    isDelimited || left.isBrand || !endsInPlural(left) || suffix.some(isAdjectiveSpan) || /\d/.test(getKey(...suffix))
+  );
 }
 
 /** Decides for two known names with `next` between them: "lemon flavoured water", but not "milk frozen peas". */
@@ -107,7 +123,9 @@ export function isCompound(left: NameSpan, rest: readonly NameSpan[], context: N
     return !hasKnownName || context.isDelimited || !endsInPlural(left) || /^\p{Lu}/u.test(joinTokens(left.tokens));
   }
   if (!hasKnownName) return takesSuffix(left, rest, context);
-  return isKnownName(next) ? isKnownCompound(left, next, rest.at(-1) ?? next, context) : isLinkedCompound(left, next, context);
+  return isKnownName(next)
+    ? isKnownCompound(left, next, rest.at(-1) ?? next, context)
+    : isLinkedCompound(left, next, context);
 }
 
 /** Tells whether "`first` and `second`" is the flavour of `product`, as in "salt and pepper squid". */
@@ -115,14 +133,19 @@ export function isFlavourPairOf(first: NameSpan, second: NameSpan, product: Name
   const productKey = getKey(product);
   const isFlavoured = isFlavouredProduct(productKey);
   if (isFlavoured && isSingularOfCountNoun(first) && !endsInPlural(second)) return true;
-  const isPlausible = isFlavoured || ((product.tokens.length === 1 || product.food?.aisle === 'meat-fish') && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey));
+  const isPlausible =
+    isFlavoured ||
+    ((product.tokens.length === 1 || product.food?.aisle === 'meat-fish') &&
+      !EVERYDAY_NAMES.has(productKey) &&
+      !isFlavour(productKey));
   return isPlausible && FLAVOUR_PAIRS.has(getKey(first, second));
 }
 
 /** Tells whether "`left` and `rest`" is one name: "leek and potato soup", but not "milk and orange juice". */
 export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[], { isCooked }: NameContext): boolean {
   const [next] = rest;
-  const isUnknownWord = (name: NameSpan) => name.tokens[0]?.kind === 'word' && !isKnownName(name) && !isAdjectiveSpan(name) && !endsInPlural(name);
+  const isUnknownWord = (name: NameSpan) =>
+    name.tokens[0]?.kind === 'word' && !isKnownName(name) && !isAdjectiveSpan(name) && !endsInPlural(name);
   const isBrandPair = next !== undefined && isUnknownWord(left) && isUnknownWord(next) && rest.some(isKnownName);
   if (isBrandPair || isAdjectiveSpan(left)) return true;
   const leftKey = getKey(left);
@@ -131,8 +154,10 @@ export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[],
     const [secondKey, productKey] = [words.slice(0, index + 1).join(' '), words.slice(index + 1).join(' ')];
     if (FLAVOUR_PAIRS.has(`${leftKey} ${secondKey}`)) return true;
     if (endsInPlural(left)) return false;
+    if (SINGLE_FLAVOUR_PRODUCTS.has(productKey)) return false;
     if (isCooked) return isDishModifier(left) && isFlavour(secondKey) && rest.some(({ isDish }) => isDish);
-    if (isSingularOfCountNoun(left) && isFlavourOf(leftKey, productKey)) return isFlavour(secondKey) || rest.length > 1 && !isAdjective(secondKey);
-return FLAVOURING_NAMES.has(leftKey) && isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
+    if (isSingularOfCountNoun(left) && isFlavourOf(leftKey, productKey))
+      return isFlavour(secondKey) || (rest.length > 1 && !isAdjective(secondKey));
+    return FLAVOURING_NAMES.has(leftKey) && isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
   });
 }

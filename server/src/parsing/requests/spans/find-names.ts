@@ -43,7 +43,7 @@ export function isAbbreviationPeriod(tokens: readonly Token[], index: number): b
 /** Punctuation keeps its own text, so that no name spans it. Marks within a name ("Dr.", "7-up", "2%") give no word. */
 function getCanonicalWords(token: Token, index: number, tokens: readonly Token[]): string[] {
   if (token.kind !== 'symbol' || token.text === '&') return tokenizeWords(token.text);
-  
+
   return isAbbreviationPeriod(tokens, index) || (token.isAttached && "-'’®™%".includes(token.text)) ? [] : [token.text];
 }
 
@@ -81,7 +81,10 @@ export function findNames(tokens: readonly Token[], recipeNames: RecipeNameIndex
     const { index, span } = match;
     // A modifier is singular, so "eggs noodles" is two foods and not egg noodles.
     const hasPluralModifier =
-      !isBrand && foods.get(index)?.tokens.length === 1 && isPlural(tokens[index]) && !food.name.startsWith(getWord(tokens, index));
+      !isBrand &&
+      foods.get(index)?.tokens.length === 1 &&
+      isPlural(tokens[index]) &&
+      !food.name.startsWith(getWord(tokens, index));
     // The lexicon ignores "%", so it finds 2% milk in "2 milk".
     const isCounted = tokens[index]?.kind === 'number' && !isBrand && readAmount(tokens, index) !== null;
     if (!hasPluralModifier && !isCounted) foods.set(index, { ...span, food, isBrand });

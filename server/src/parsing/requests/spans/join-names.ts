@@ -41,7 +41,8 @@ function endsFlavourPair(run: readonly Span[], index: number, product: NameSpan)
 function belongsToGroup(run: readonly Span[], index: number, group: readonly Span[], context: NameContext): boolean {
   const span = run[index];
   if (group.length >= MAX_NAME_SPAN_COUNT) return false;
-  if (isName(span)) return !isName(group[0]) || endsFlavourPair(run, index, group[0]) || isCompound(span, getHeadNames(group), context);
+  if (isName(span))
+    return !isName(group[0]) || endsFlavourPair(run, index, group[0]) || isCompound(span, getHeadNames(group), context);
   const left = run[index - 1];
   if (span?.kind !== 'and' || !isName(left)) return true;
   const continuesVariation =

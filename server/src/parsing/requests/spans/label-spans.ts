@@ -45,7 +45,7 @@ function readSpan(line: LineState, index: number): Span {
 export function labelSpans(tokens: readonly Token[], names: NameIndex): Span[] {
   const spans: Span[] = [];
   const line = { tokens, names, previousSpans: spans };
-  for (let index = 0; index < tokens.length; ) {
+  for (let index = 0; index < tokens.length;) {
     const span = readSpan(line, index);
     spans.push(span);
     index += span.tokens.length;

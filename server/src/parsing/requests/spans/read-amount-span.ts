@@ -22,12 +22,17 @@ export function readAmountSpan(line: LineState, index: number): AmountSpan | nul
   const { tokens, previousSpans } = line;
   const start = skipPhrase(tokens, index, MULTIPLIER_PHRASES);
   const isGrade = previousSpans.at(-1)?.kind === 'name' && isGradeNumber(tokens, index);
-  const isContents = previousSpans.at(-1)?.kind === 'amount' && getWord(tokens, index - 1) === 'of' && tokens[index]?.kind === 'number';
- const amount = isGrade || isContents ? null : readAmount(tokens, start);
+  const isContents =
+    previousSpans.at(-1)?.kind === 'amount' && getWord(tokens, index - 1) === 'of' && tokens[index]?.kind === 'number';
+  const amount = isGrade || isContents ? null : readAmount(tokens, start);
   if (!amount) return null;
   const count = amount.unit ? readNumber(tokens, start) : null;
   if (count && isUnitTheItem(line, count.end, amount.end)) {
-    return { kind: 'amount', tokens: tokens.slice(index, count.end), amount: { ...amount, quantity: count.value, unit: null } };
+    return {
+      kind: 'amount',
+      tokens: tokens.slice(index, count.end),
+      amount: { ...amount, quantity: count.value, unit: null },
+    };
   }
   return { kind: 'amount', tokens: tokens.slice(index, skipPhrase(tokens, amount.end, SUFFIX_PHRASES)), amount };
 }

@@ -16,7 +16,7 @@ export function readDestination(tokens: readonly Token[], index: number): Span |
   const determiner = getWord(tokens, determinerIndex);
   const nameStart = DETERMINERS.has(determiner) ? determinerIndex + 1 : determinerIndex;
   if (nameStart === index) return null;
-  
+
   for (let nounIndex = nameStart; nounIndex <= nameStart + MAX_LIST_NAME_LENGTH; nounIndex++) {
     const word = getWord(tokens, nounIndex);
     if (LIST_NOUNS.has(word) || (CONTAINER_NOUNS.has(word) && ['my', 'our'].includes(determiner))) {
@@ -24,8 +24,8 @@ export function readDestination(tokens: readonly Token[], index: number): Span |
       return { kind: 'destination', tokens: tokens.slice(index, nounIndex + (isNamed ? 3 : 1)) };
     }
     const isToBuyList = word === 'buy' && nameStart > determinerIndex;
- const isInfinitive = word === 'to' && nounIndex > nameStart;
- if (tokens[nounIndex]?.kind !== 'word' || (BOUNDARY_WORDS.has(word) && !isToBuyList) || isInfinitive) break;
+    const isInfinitive = word === 'to' && nounIndex > nameStart;
+    if (tokens[nounIndex]?.kind !== 'word' || (BOUNDARY_WORDS.has(word) && !isToBuyList) || isInfinitive) break;
   }
   return null;
 }

@@ -46,6 +46,8 @@ const PRODUCT_WORDS =
 /** After one of these the meal word is an occasion: "eggs for breakfast". */
 const OCCASION_PREFIXES = createWordSet('for at after before with');
 
+const COOK_VERBS = createWordSet('make cook plan');
+
 export function findDiet(tokens: readonly Token[]): Diet | null {
   const text = tokens.map(({ word }) => word.replaceAll('-', ' ')).join(' ');
   return DIET_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
@@ -107,8 +109,13 @@ export function readMeals(tokens: readonly Token[], index: number): MealsSpan | 
   const period = readPeriod(tokens, nounEnd + (servings?.tokens.length ?? 0));
   const isPlural = getWord(tokens, nounEnd - 1).endsWith('s');
   const isOccasion = !leadingCount && OCCASION_PREFIXES.has(getWord(tokens, index - 1));
+  const isCooked = COOK_VERBS.has(getWord(tokens, index - 1)) && tokens[nounEnd]?.kind !== 'word';
   const isComplete =
-    isPlural || servings || period || (leadingCount?.value === 1 && !/^\p{L}{4}/u.test(getWord(tokens, nounEnd)));
+    isPlural ||
+    isCooked ||
+    servings ||
+    period ||
+    (leadingCount?.value === 1 && !/^\p{L}{4}/u.test(getWord(tokens, nounEnd)));
   const count = leadingCount?.value ?? period?.value ?? (isPlural ? DEFAULT_MEAL_COUNT : 1);
   if ((isOccasion && !period) || !isComplete || !Number.isInteger(count) || count < 1 || count > MAX_DISH_COUNT)
     return null;
@@ -124,7 +131,9 @@ export function readMeals(tokens: readonly Token[], index: number): MealsSpan | 
       count,
       mealType,
       diet: findDiet(description),
-      keywords, excludedFoods: [], servings: period ? (servings?.servings ?? null) : null,
+      keywords,
+      excludedFoods: [],
+      servings: period ? (servings?.servings ?? null) : null,
     },
   };
 }

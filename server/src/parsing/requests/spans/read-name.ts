@@ -32,7 +32,8 @@ function isListOfFoods({ tokens, names }: LineState, start: number, end: number)
 }
 
 function isCooked({ tokens, previousSpans }: LineState, end: number): boolean {
-  const isSkipped = (span: Span) => ['filler', 'amount', 'hesitation'].includes(span.kind) || isAdjective(getWord(span.tokens, 0));
+  const isSkipped = (span: Span) =>
+    ['filler', 'amount', 'hesitation'].includes(span.kind) || isAdjective(getWord(span.tokens, 0));
   const leadKind = previousSpans.slice(-MAX_COOK_VERB_DISTANCE).findLast(span => !isSkipped(span))?.kind;
   const hasServings = readServings(tokens, end)?.isAmbiguous === false;
   return leadKind === 'cook' || leadKind === 'include' || hasServings || hasPhraseAt(tokens, end, MEALTIME_PHRASES);
@@ -44,7 +45,9 @@ function isDishName(line: LineState, index: number, { span, isUnambiguous }: Dis
   if (isCooked(line, end) || !isListOfFoods(line, index, end)) return true;
   const previousSpan = line.previousSpans.at(-1);
   const isAmongFoods = line.names.foods.has(end) || (previousSpan?.kind === 'name' && previousSpan.food !== null);
-  return isUnambiguous && !isAmongFoods && !isPlural(span.tokens[0]) && !span.tokens.some(({ word }) => isConjunction(word));
+  return (
+    isUnambiguous && !isAmongFoods && !isPlural(span.tokens[0]) && !span.tokens.some(({ word }) => isConjunction(word))
+  );
 }
 
 function readFoodOrDish(line: LineState, index: number): NameSpan | null {

@@ -1,6 +1,6 @@
 import { isAdjective } from '../../adjectives';
 import { readAmount } from '../../amounts/read-amount';
-import { createWordSet, skipPhrase } from '../../phrases';
+import { createWordSet, indexPhrases, skipPhrase, type PhraseIndex } from '../../phrases';
 import { getWord, type Token } from '../../tokens';
 import { NOTE_PHRASES } from '../vocabulary/names';
 import type { LineState } from './line-state';
@@ -8,7 +8,9 @@ import { readMarker } from './read-marker';
 import { readServings } from './read-servings';
 import type { Span } from './span.types';
 
-const PURPOSE_PREPOSITIONS = createWordSet('for from at');
+const PURPOSE_PHRASES = indexPhrases('for, from, at');
+const COOKING_PURPOSE_PHRASES = indexPhrases(`(to|so i can|so we can|so that i can|so that we can) (make|cook|bake),
+  (because|since|as) (im|were|i am|we are) (making|cooking|baking)`);
 const DETERMINERS = createWordSet('the my our a an his her');
 const KIND_NOUNS = createWordSet('one ones kind type sort brand');
 const CURRENCY_SIGNS = createWordSet('$ £ €');
@@ -24,9 +26,10 @@ function findBracketEnd(tokens: readonly Token[], index: number): number {
 }
 
 /** Finds the end of "for the cake", "for Sam's party" or "from Aldi". */
-function findPurposeEnd({ tokens, names }: LineState, index: number): number {
-  if (!PURPOSE_PREPOSITIONS.has(getWord(tokens, index))) return index;
-  const start = DETERMINERS.has(getWord(tokens, index + 1)) ? index + 2 : index + 1;
+function findPurposeEnd({ tokens, names }: LineState, index: number, leadPhrases: PhraseIndex): number {
+  const leadEnd = skipPhrase(tokens, index, leadPhrases);
+  if (leadEnd === index) return index;
+  const start = DETERMINERS.has(getWord(tokens, leadEnd)) ? leadEnd + 1 : leadEnd;
   let end = start;
   while (tokens[end]?.kind === 'word' && !readMarker(tokens, end) && !readAmount(tokens, end)) {
     const name = names.dishes.get(end)?.span ?? names.foods.get(end);
@@ -37,6 +40,12 @@ function findPurposeEnd({ tokens, names }: LineState, index: number): number {
     end++;
   }
   return end > start ? end : index;
+}
+
+/** Finds the end of "to make a cake" in "eggs to make a cake". With servings it is a request for the dish. */
+function findCookingPurposeEnd(line: LineState, index: number): number {
+  const end = findPurposeEnd(line, index, COOKING_PURPOSE_PHRASES);
+  return readServings(line.tokens, end) ? index : end;
 }
 
 /** Finds the end of "the blue one". */
@@ -52,14 +61,15 @@ function findPriceEnd(tokens: readonly Token[], index: number): number {
 
 /** Reads a remark about the previous item: brackets, a purpose, a price or a condition. */
 export function readNote(line: LineState, index: number): Span | null {
- const { tokens, previousSpans } = line;
+  const { tokens, previousSpans } = line;
   const recentKinds = previousSpans.slice(-3).map(({ kind }) => kind);
   if (!recentKinds.includes('name')) return null;
   // In "swap the rice for couscous" the word after "for" is the new item.
   const canHavePurpose = recentKinds.at(-1) === 'name' && !recentKinds.includes('remove');
   const end = Math.max(
     findBracketEnd(tokens, index),
-    canHavePurpose ? findPurposeEnd(line, index) : index,
+    canHavePurpose ? findPurposeEnd(line, index, PURPOSE_PHRASES) : index,
+    findCookingPurposeEnd(line, index),
     findKindEnd(tokens, index),
     findPriceEnd(tokens, index),
     skipPhrase(tokens, index, NOTE_PHRASES),

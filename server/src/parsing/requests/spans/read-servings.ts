@@ -11,7 +11,7 @@ const LEAD_PHRASES = indexPhrases(`(enough|just|only|each|all|) for (the|all|us|
   servings :, (for|to feed|feeding|feeds) (a|my|our|the) (family|party|group|household|table|crowd) of, (a|) family of`);
 const PERSON_PHRASES =
   indexPhrases(`(hungry|more|) (people|person|persons|ppl|pax|adults|adult|grown ups|grown-ups|grownups|kids|kid|
-  children|child|teens|teenagers|toddlers|toddler|guests|guest|friends|friend|diners|mouths|heads|folks|others|boys|girls), of us`);
+  children|child|teens|teenagers|toddlers|toddler|guests|guest|friends|friend|diners|mouths|heads|folks|others|boys|girls), of us, coming`);
 const PORTION_PHRASES = indexPhrases('(servings|serving|serves|portions|portion|helpings) (of|)');
 const NON_PERSON_PHRASES =
   indexPhrases(`days, day, nights, night, weeks, week, months, month, hours, minutes, dollars, bucks, quid,
@@ -81,7 +81,7 @@ function readServingCount(tokens: readonly Token[], index: number, hasLead: bool
 /** Reads "for four", "serves 6", "for the two of us" or "3 portions of". */
 export function readServings(tokens: readonly Token[], index: number): ServingsSpan | null {
   const leadEnd = skipPhrase(tokens, index, LEAD_PHRASES);
-const countIndex = getWord(tokens, leadEnd) === 'x' ? leadEnd + 1 : leadEnd;
+  const countIndex = getWord(tokens, leadEnd) === 'x' ? leadEnd + 1 : leadEnd;
   const count =
     readServingCount(tokens, countIndex, leadEnd > index) ??
     (countIndex > index + 1 ? readServingCount(tokens, countIndex - 1, true) : null);

@@ -12,20 +12,26 @@ import { createWordSpan } from './read-name';
 import type { Span } from './span.types';
 
 /** The word after one of these is a verb. */
-const VERB_CONTEXT_PATTERN = /\b(i|we|you|should|must|ill|(need|needs|want|like|have|got|going|me|you|sure|remember|forget) to)$/;
+const VERB_CONTEXT_PATTERN =
+  /\b(i|we|you|should|must|ill|(need|needs|want|like|have|got|going|me|you|sure|remember|forget) to)$/;
 const BE_FORMS = createWordSet('im am are were is been');
 /** The word before one of these is a verb: "fix that", "sort out". */
 const OBJECT_WORDS = createWordSet('it that them me us out up down');
 
 function isUnknownWord({ tokens, names }: LineState, index: number): boolean {
-  const isKnown = names.foods.has(index) || names.dishes.has(index) || readMarker(tokens, index) || readNumber(tokens, index);
+  const isKnown =
+    names.foods.has(index) || names.dishes.has(index) || readMarker(tokens, index) || readNumber(tokens, index);
   return tokens[index]?.kind === 'word' && !isKnown && !isAdjective(getWord(tokens, index));
 }
 
 /** Tells from the neighbouring words whether the token at `index` is a verb that the vocabulary does not settle. */
 export function isVerb(line: LineState, index: number): boolean {
   const { tokens, names, previousSpans } = line;
-  const [word, previousWord, nextWord] = [getWord(tokens, index), getWord(tokens, index - 1), getWord(tokens, index + 1)];
+  const [word, previousWord, nextWord] = [
+    getWord(tokens, index),
+    getWord(tokens, index - 1),
+    getWord(tokens, index + 1),
+  ];
   const isClauseStart = !['name', 'amount', 'shop'].includes(previousSpans.at(-1)?.kind ?? '');
   if (AMBIGUOUS_VERBS.has(word) && (names.foods.get(index)?.tokens.length ?? 1) === 1) {
     return isClauseStart && /^(?!and$|to$|is$)[\p{L}\d]/u.test(nextWord);
@@ -51,7 +57,8 @@ function readSymbol({ tokens }: LineState, index: number): Span {
 }
 
 function startsName({ tokens, names }: LineState, index: number): boolean {
-  const isOtherWord = tokens[index]?.kind === 'word' && !readMarker(tokens, index) && !CONTEXT_WORDS.has(getWord(tokens, index));
+  const isOtherWord =
+    tokens[index]?.kind === 'word' && !readMarker(tokens, index) && !CONTEXT_WORDS.has(getWord(tokens, index));
   return names.foods.has(index) || isOtherWord;
 }
 

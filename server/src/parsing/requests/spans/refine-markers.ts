@@ -9,13 +9,15 @@ function refineKind(span: Span, previousSpan: Span | undefined, nextSpan: Span |
   const { kind, tokens } = span;
   const previousKind = previousSpan?.kind;
   // An article that no name follows: "do me a solid".
-  if (kind === 'amount' && /^(an?|another)$/.test(getText(span)) && nextSpan?.kind !== 'name') return { kind: 'filler', tokens };
+  if (kind === 'amount' && /^(an?|another)$/.test(getText(span)) && nextSpan?.kind !== 'name')
+    return { kind: 'filler', tokens };
   // A pause for thought: "milk and, hang on, bread".
   if (kind === 'replace' && previousKind === 'and' && getText(span) !== 'no') return { kind: 'filler', tokens };
   // A negation that is not inside a name: "tacos for four without onions".
   if (kind === 'link' && /^(without|minus)$|no$/.test(getText(span))) return { kind: 'contrast', tokens };
   // The dishes of a meal request: "dinner for six: lasagne".
-  if (getText(span) === ':' && (previousKind === 'meals' || previousKind === 'servings')) return { kind: 'include', tokens };
+  if (getText(span) === ':' && (previousKind === 'meals' || previousKind === 'servings'))
+    return { kind: 'include', tokens };
   return span;
 }
 

@@ -24,7 +24,7 @@ const VEGETABLES = `basil, bean, beetroot, broccoli, carrot, cauliflower, chickp
 export const COMPOUND_RULES: readonly CompoundRule[] = [
   {
     products:
-      createNameSet(`yoghurt, greek yoghurt, ice cream, gelato, sorbet, cake, cheesecake, muffin, cookie, biscuit, scone, tart,
+      createNameSet(`yoghurt, greek yoghurt, ice cream, gelato, sorbet, cake, cheesecake, muffin, cookie, cookies, biscuit, scone, tart,
       pie, crumble, pudding, mousse, custard, jelly, jam, syrup, granola, muesli, bar, milkshake, croissant, doughnut, bagel, wafer,
       spread, extract, essence, icing, frosting, creamer, protein powder, loaf, bun, brownie, pancake, waffle, porridge, oatmeal, granola bar, muesli bar, cereal bar, chocolate`),
     modifiers: createNameSet(SWEET_FLAVOURS),
@@ -43,7 +43,7 @@ export const COMPOUND_RULES: readonly CompoundRule[] = [
   },
   {
     products:
-      createNameSet(`soup, sauce, pasta sauce, dip, hummus, pesto, relish, chutney, dressing, seasoning, stuffing, crisp, chip,
+      createNameSet(`soup, sauce, pasta sauce, dip, hummus, pesto, relish, chutney, dressing, seasoning, stuffing, crisps, chip,
       cracker, pringles, focaccia, naan, bread, bagel, pizza, quiche, pie, ravioli, tortellini, curry, risotto, salad, oil, salt, butter, cream cheese, burger, fritter, wrap`),
     modifiers: createNameSet(VEGETABLES),
   },
@@ -71,7 +71,7 @@ export const FLAVOUR_PAIRS =
   cheese tomato, ham cheese, ham pineapple, ham mushroom, pea ham, sour cream onion, sour cream chive, steak ale, steak kidney,
   steak cheese, mince cheese, beef ale, chicken mushroom, chicken leek, chicken bacon, chicken sweetcorn, chicken corn, bacon egg,
   chicken vegetable, pork apple, pork leek, pork fennel, lamb mint, lamb rosemary, honey mustard, honey soy, honey garlic, honey oat,
-  honey almond, honey lemon, garlic herb, garlic parsley, spinach ricotta, spinach feta, fruit nut, cookie cream, rum raisin,
+  honey almond, honey lemon, garlic herb, garlic parsley, spinach ricotta, spinach feta, fruit nut, cookies cream, beef black bean, rosemary sea salt, rum raisin,
   ginger lemon, mint chocolate, oat honey, sage onion, broccoli stilton, coffee walnut, macaroni cheese, peach cream, strawberry cream, beef onion, beef tomato, tuna sweetcorn, egg cress, cheese pickle,
   soy ginger, garlic butter, maple bacon, peanut butter jelly`);
 
@@ -81,7 +81,14 @@ export const EVERYDAY_NAMES =
   tea, cereal, yoghurt, juice, water, beer, wine, salt, pepper, toilet paper`);
 
 /** Foods without a plural that are more often a flavour than an item before "and": "mango and lime juice". */
-export const FLAVOURING_NAMES = createNameSet('mango, ginger, mint, vanilla, caramel, cinnamon, rhubarb, pineapple, pumpkin, coconut');
+export const FLAVOURING_NAMES = createNameSet(
+  'mango, ginger, mint, vanilla, caramel, cinnamon, rhubarb, pineapple, pumpkin, coconut',
+);
+
+/** Products that have one flavour at most, so "lemon and olive oil" is two items. */
+export const SINGLE_FLAVOUR_PRODUCTS = createNameSet('oil, salt, butter, bread, vinegar, stock, broth');
 
 /** Words that tie the food before them to the product after them: "lemon scented bleach". */
-export const LINKING_ADJECTIVES = createNameSet('flavoured, flavour, scented, free, style, coated, covered, filled, stuffed, glazed, infused, based');
+export const LINKING_ADJECTIVES = createNameSet(
+  'flavoured, flavour, scented, free, style, coated, covered, filled, stuffed, glazed, infused, based',
+);

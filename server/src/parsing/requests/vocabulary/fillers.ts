@@ -34,7 +34,7 @@ export const FILLER_PHRASES = indexPhrases(`
   since, though, although, therefore, otherwise, else, than, except, now, again, already, yet, just, only, even, ever, never,
   always, really, very, quite, pretty much, almost, nearly, completely, totally, entirely, definitely, probably, possibly,
   perhaps, maybe, certainly, absolutely, currently, presently, immediately, urgently, desperately, badly, quickly, kindly,
-  basically, literally, honestly, obviously, apparently, finally, lastly, firstly, secondly, first, next, later, soon, asap,
+  basically, literally, honestly, obviously, apparently, finally, lastly, firstly, secondly, second, first, last but not least, besides, next, later, soon, asap,
   sometime, anyway, anyways, somewhere, instead, still (need|needs|have|want|to|out|got), like, kinda, (kind|sort) of, etc,
   please, pls, plz, pleas, thanks, thx, ta, cheers, thank you (so much|very much|), thankyou, hey, hi, hello, yo, oi, oh, ooh, ok,
   okay, alright, all right, right, yes, yeah, yep, yup, sure, great, awesome, perfect, ugh, argh, damn, darn, dang, shoot, gosh,
@@ -51,18 +51,18 @@ export const FILLER_PHRASES = indexPhrases(`
   picking, take, use, used, using, ate, eaten, drank, finished, run, runs, ran, running, left, empty, listed,
   written, wrote, noted, bought, purchased, ordered, entered, stocked, contain, contains, includes, reflect, belongs, makes, made, (end|ends|wind|winds) up, plan, planning,
   suggest, recommend, love to, (id|would|wed) (love|prefer), appreciate, appreciated, able, possible, necessary, important,
-  helpful, (had|id|wed|you|) better, be (nice|good|a dear|so kind|kind enough), do (me|us) a (favor|favour), go ahead, (get|have) a (chance|second|minute|moment),
+  helpful, (had|id|wed|you|) better, be (nice|good|a dear|so kind|kind enough), do (me|us) a (favor|favour), go ahead, (get|have) a (chance|second|sec|minute|min|moment|mo),
   (in|just in) case, by the way, no (problem|worries), (is|are|running|getting|were|im|bit|really|very|pretty) (low|short),  (is|are|was|went|gone|has gone) (off|bad|stale|expired|mouldy|moldy|sour), expired, in stock, on hand, due,
   (the|our|my) last (of|), (the|) (top|bottom|end) of, (next|this|last|every|any|some|in) time, time (to|for), (its|it is) time, heading,
   headed, (on|) (the|my|your) way (home|back|), (at|to|from|in) the (store|shop|shops|market), (at|get|go|come|bring) home,
   (going|heading|coming|back) home, (in|around|for) the (house|fridge|pantry|cupboard|freezer|kitchen), as usual, the usual,
    (if|is|its|are|theyre|were|im|am|do|does) not,
-  if (no|so|yes), not (sure|certain|already|there|on|in|yet|listed|enough), or not, but not, (do|did|if|whether|unless|can|could|may)
+  if (no|so|yes), not (sure|certain|already|there|on|in|yet|listed|enough|much|many|a lot), or not, but not, (do|did|if|whether|unless|can|could|may)
   (i|we) (already|) (have|got), following, called, named, my (wife|husband|partner|mum|mom|dad|son|daughter|kids)`);
 
 /** Fillers only when no product word follows: "the kitchen is empty", but "kitchen scales". */
 export const CONTEXT_WORDS =
   createWordSet(`store shop shops market home house kitchen fridge refrigerator pantry cupboard freezer
   cart basket trolley trip visit errand errands week weekly month day time moment minute way low last new current existing
-  usual main good nice quick real all still back one ones supply supplies product products food app phone kids family
+  usual main good nice quick real all still back one ones supply supplies product products food foods app phone kids family
   everybody wife husband favor favour future additional addition`);

@@ -10,7 +10,7 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
   ['hesitation', HESITATION_PHRASES],
   ['and', indexPhrases('and, &, n')],
   ['or', indexPhrases('or')],
-['addition', indexPhrases('also, too, as well, i (almost|nearly|) forgot, one (more|other|last) (thing|item)')],
+  ['addition', indexPhrases('also, too, as well, i (almost|nearly|) forgot, one (more|other|last) (thing|item)')],
   [
     'separator',
     indexPhrases(`plus, then, but, comma, full stop, new line, next item, (along|together) with, as well as,
@@ -37,7 +37,7 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
   ],
   [
     'remove',
-    indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross off, hold the, lose the,
+    indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross off, hold the, lose the, take the, (were|im|we are|i am) (good|fine|ok|okay|set) (on|for),
     leave (out|off), get rid of, (dont|do not|no longer|wont) (need|want), (dont|do not) (get|buy|add), (dont|do not) bother with,
     no need (for|to get|to buy), (we|i) (already|still) (have|got), (weve|ive) (already|still) got, already (have|got|bought),
     (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (no|wait|actually|sorry) (we|i) (do|) (have|got),
@@ -55,7 +55,7 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     'mealtime',
     indexPhrases(`for (dinner|tea|supper|lunch|breakfast|brunch|dessert|pudding), (${DAYS}|tomorrow) (night|evening|morning|),
     (${DAYS}) (dinner|lunch), tonight, today, (this|next|the) (week|weekend|evening|morning|afternoon), mon, tue, tues, thu, thur, thurs,
-    fri, night`),
+    fri, night, for (everyone|all of us|the family|the whole family)`),
   ],
   [
     'include',

@@ -1,0 +1,105 @@
+import { summarizeRequest } from '../../../test/summarize-request';
+
+function expectSummary(text, expectedSummary) {
+  expect(summarizeRequest(text)).toEqual(expectedSummary);
+}
+
+describe('parseRequestText with single items', () => {
+  it.each([
+    ['2 apples,3 pears', ['2 apples', '3 pears']],
+    ['juice 1,5 l, juice 1.5 l', ['1.5 l juice', '1.5 l juice']],
+    ['Produce\n- kale\n- 2 x leeks\n\nDairy\n- milk', ['kale', '2 leeks', 'milk']],
+    ['Market\n[ ] jam\n[x] butter', ['jam', 'butter']],
+    ['1. milk\r\n2. eggs x12\r\n3. 2 lemons', ['milk', '12 eggs', '2 lemons']],
+    ['1) 2 onions 2) garlic', ['2 onions', 'garlic']],
+    ['Meat: 500g mince, bacon\neggs: 12', ['500 g mince', 'bacon', '12 eggs']],
+    ['🥛 milk\n🍌 x6', ['milk', '6 bananas']],
+    ['milk 2l bread 1 loaf eggs 12', ['2 l milk', '1 loaf bread', '12 eggs']],
+    ['onions, 3', ['3 onions']],
+    ['six rolls and ham', ['6 rolls', 'ham']],
+    ['2 milk', ['2 milk']],
+    ['Dr. Pepper; mi\u200Blk', ['Dr. Pepper', 'milk']],
+  ])('reads the typed list %j', expectSummary);
+
+  it.each([
+    ['milk eggs bread butter', ['milk', 'eggs', 'bread', 'butter']],
+    ['tofu sesame oil spring onions strawberry yoghurt', ['tofu', 'sesame oil', 'spring onions', 'strawberry yoghurt']],
+    ['so uh we need two um onions three carrots and a leek', ['2 onions', '3 carrots', '1 leek']],
+    ['frozen peas frozen corn cheddar cheese', ['frozen peas', 'frozen corn', 'cheddar cheese']],
+    ['eggs noodles', ['eggs', 'noodles']],
+    ['milk comma jam full stop', ['milk', 'jam']],
+  ])('finds where each item ends in the dictation "%s"', expectSummary);
+
+  it.each([
+    ['put eggs on my list', ['eggs']],
+    ['could you pop some crumpets on my Costco list for me', ['crumpets']],
+    ['add pop to the list', ['pop']],
+    ['we have no rice, so it needs to go on the list', ['rice']],
+    ['have I got jam on the list? If not, add jam', ['jam']],
+    ['be a pal and put beer on the list', ['beer']],
+    ['add a phone charger and milk to my list', ['1 phone charger', 'milk']],
+  ])('leaves out the request words of "%s"', expectSummary);
+
+  it.each([
+    ['two no three tins of chopped tomatoes', ['3 can chopped tomatoes']],
+    ['a bag of spinach no two bags', ['2 bag spinach']],
+    ['milk and butter no wait margarine', ['milk', 'margarine']],
+    ['green grapes I mean red', ['red grapes']],
+    ['two litres of milk and bread, make the milk three litres', ['3 l milk', 'bread']],
+    ['apples oranges cancel that', ['apples']],
+    ['tea and honey, actually we already have tea', ['honey']],
+    ['bread and jam actually no bread', ['jam']],
+    ['limes not lemons', ['limes (not lemons)']],
+    ['tea and jam, start over, rice', ['rice']],
+    ['crisps, never mind', []],
+  ])('applies the self-correction in "%s"', expectSummary);
+
+  it.each([
+    ['milk wait I also need eggs', ['milk', 'eggs']],
+    ['milk and hang on bread', ['milk', 'bread']],
+  ])('does not take the afterthought in "%s" for a correction', expectSummary);
+
+  it.each([
+    ['salt and vinegar crisps and salt and pepper', ['salt and vinegar crisps', 'salt', 'pepper']],
+    ['pork and apple sausages and onions', ['pork and apple sausages', 'onions']],
+    ['half and half and coffee', ['half and half', 'coffee']],
+    ['milk and orange juice', ['milk', 'orange juice']],
+    ['lemon and olive oil', ['lemon', 'olive oil']],
+    ['bacon and eggs', ['bacon', 'eggs']],
+  ])('keeps "and" only within a name in "%s"', expectSummary);
+
+  it.each([
+    ['5 spice powder, 00 flour, 2 minute noodles', ['5 spice powder', '00 flour', '2 minute noodles']],
+    ['size 4 nappies and 2 packs of 3 ply tissues', ['size 4 nappies', '2 pack 3 ply tissues']],
+    ['70% dark chocolate x2', ['2 70% dark chocolate']],
+  ])('keeps the numbers within names in "%s"', expectSummary);
+
+  it.each([
+    ['rice (basmati)', ['rice (basmati)']],
+    ['bananas, ripe', ['bananas (ripe)']],
+    ['butter or margarine', ['butter (or margarine)']],
+    ["candles for Sam's cake", ["candles (for Sam's cake)"]],
+    ['eggs to make a cake', ['eggs (to make a cake)']],
+    ['2 × 400 g tins of tomatoes', ['2 can tomatoes (400 g)']],
+  ])('makes a note of the remark in "%s"', expectSummary);
+
+  it('corrects typos', () => {
+    expect(summarizeRequest('bannanas, toliet paper, 3 pakets of biscits')).toEqual([
+      'bananas',
+      'toilet paper',
+      '3 pack biscuits',
+    ]);
+  });
+
+  it('keeps regional words', () => {
+    expect(summarizeRequest('capsicum arugula aubergine')).toEqual(['capsicum', 'arugula', 'aubergine']);
+  });
+
+  it.each([
+    ['violin rosin, walk the dog', ['violin rosin', 'walk the dog']],
+    ['https://shop.example/item?id=12', ['https://shop.example/item?id=12']],
+    ['牛乳、卵', ['牛乳', '卵']],
+    ['42', ['42']],
+    ['what do you think', ['what do you think']],
+  ])('keeps the unknown text "%s"', expectSummary);
+});
