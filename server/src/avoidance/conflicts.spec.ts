@@ -149,6 +149,7 @@ describe('free-text allergies', () => {
     ['chick peas', 'hummus'],
     ['cashews', 'salted nuts'],
     ['cocconut', 'coconut milk'],
+    ['corn', 'cornflour'],
     ['nightshades', 'passata'],
     ['tartrazine', 'squash with tartrazine'],
   ])('"%s" covers "%s"', (allergy, text) => {
@@ -184,6 +185,8 @@ describe('dislikes', () => {
   it.each([
     ['potatoes', 'sweet potatoes'],
     ['cherries', 'cherry tomatoes'],
+    ['olives', 'olive oil'],
+    ['sweetcorn', 'cornflour'],
     ['eggs', 'sponge cake'],
     ['blue cheese', 'cheddar'],
     ['mushrooms', 'pizza without mushrooms'],

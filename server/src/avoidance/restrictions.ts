@@ -27,6 +27,7 @@ const FOOD_IDS_BY_GROUP = new Map(
     legume: ['pulses', 'peas', 'green-beans', 'broad-beans', 'peanuts'],
     bean: ['beans', 'green-beans', 'broad-beans'],
     pepper: ['peppers', 'black-pepper'],
+    corn: ['maize'],
     caffeine: ['coffee', 'tea', 'cola', 'energy-drinks'],
   }),
 );

@@ -46,6 +46,9 @@ describe('identifyFood', () => {
     ['Onions Brown Loose', 'brown-onions'],
     ['pasta gluten free', 'pasta'],
     ['3 cloves of garlic', 'garlic'],
+    ['green tea bags', 'green-tea'],
+    ['Walkers cheese and onion', 'crisps'],
+    ['Oreo ice cream', 'ice-cream'],
     ['chicken dog food', 'dog-food'],
   ])('reads "%s" as %s', (text, expectedId) => {
     expect(identifyFood(text)?.id).toBe(expectedId);

@@ -6,6 +6,9 @@ export const FOODS: readonly Food[] = loadFoods();
 
 const NON_FOOD_AISLES = new Set<Aisle>(['household', 'health-beauty', 'pet', 'other']);
 
+const FLAVOURED_AISLES = new Set<Aisle>(['snacks', 'drinks']);
+const FLAVOUR_AISLES = new Set<Aisle>(['produce', 'herbs-spices', 'dairy-eggs', 'meat-fish', 'sauces-oils', 'baking']);
+
 /** The words that end the noun phrase of a name: "tuna in olive oil", "eggs for the cake". */
 const PREPOSITIONS = new Set(['with', 'without', 'in', 'for', 'from', 'or', 'no']);
 
@@ -95,13 +98,18 @@ export function findFoodMentions(words: readonly string[]): FoodMention[] {
   return mentions.sort((a, b) => a.start - b.start);
 }
 
+/** Returns true when `mention` is the flavour of a branded snack or drink: "Walkers cheese and onion". */
+function isFlavourOfBrand(mention: FoodMention, head: FoodMention): boolean {
+  return head.isBrand && FLAVOURED_AISLES.has(head.food.aisle) && FLAVOUR_AISLES.has(mention.food.aisle);
+}
+
 /** Returns the mention of the head noun: the last one before the first preposition that follows a food. */
 export function findHeadMention(words: readonly string[]): FoodMention | null {
   let head: FoodMention | null = null;
   for (const mention of findFoodMentions(words)) {
     if (head && words.slice(head.end, mention.start).some(word => PREPOSITIONS.has(word))) break;
     const isClaimSubject = words[mention.end] === 'free' && words[mention.end + 1] !== 'range';
-    if (!head || !isClaimSubject) head = mention;
+    if (!head || !(isClaimSubject || isFlavourOfBrand(mention, head))) head = mention;
   }
   return head;
 }
@@ -109,8 +117,10 @@ export function findHeadMention(words: readonly string[]): FoodMention | null {
 /** Returns the kind of the head food that a detached word selects: "onions, brown" names brown onions. */
 function findDetachedKind(words: readonly string[], head: FoodMention): Food | undefined {
   const headPhrase = words.slice(head.start, head.end).join(' ');
+  const headName = tokenizeWords(head.food.name).join(' ');
   return words
-    .map(word => entriesByName.get(`${word} ${headPhrase}`)?.food)
+    .flatMap(word => [`${word} ${headPhrase}`, `${word} ${headName}`])
+    .map(name => entriesByName.get(name)?.food)
     .find(food => food && food !== head.food && isKindOf(food.id, head.food.id));
 }
 
