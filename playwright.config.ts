@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromiumPath } from './e2e/support/chromium';
+import { CHROMIUM_ARGUMENTS, findChromiumPath } from './e2e/support/chromium';
 import { PORT_OFFSET, PREVIEW_URL, SERVER_URL } from './e2e/support/urls';
 
 const VITE_CONFIG = '--config dev/preview/vite.config.mts';
@@ -20,7 +20,7 @@ export default defineConfig({
     locale: 'en-NZ',
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: { executablePath: findChromiumPath(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },

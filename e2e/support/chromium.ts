@@ -7,3 +7,28 @@ export function findChromiumPath() {
   if (!chromiumPath) throw new Error('No chromium on PATH. Install Chromium, or set CHROMIUM_PATH to its executable.');
   return chromiumPath;
 }
+
+// This list replaces Playwright's own. The WebUI features cost a second of CPU for each browser context.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'WebUIReloadButton',
+  'PreloadTopChromeWebUI',
+  'AutofillServerCommunication',
+  'DialMediaRouteProvider',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'RenderDocument',
+  'ThirdPartyStoragePartitioning',
+  'Translate',
+];
+
+export const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+];
