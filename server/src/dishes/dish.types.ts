@@ -25,6 +25,8 @@ export interface Dish extends RecipeContent {
 }
 
 export interface LibraryDish extends Dish {
+  /** Familiar, affordable and simple, so meal plans propose it before other library dishes. */
+  isEveryday: boolean;
   aliases: readonly string[];
   /** Generic names ("curry", "crumble") under which other foods replace the main ingredient. */
   baseNames: readonly string[];

@@ -19,6 +19,7 @@ const dishFileSchema = z.strictObject({
   dishes: z.array(
     z.strictObject({
       name: z.string(),
+      isEveryday: z.boolean().default(false),
       aliases: z.array(z.string()).default([]),
       baseNames: z.array(z.string()).default([]),
       bareNameReading: z.enum(BARE_NAME_READINGS).default('dish'),
@@ -37,11 +38,13 @@ function parseIngredient(text: string): RecipeIngredient {
 
 function loadDishFile(fileName: string): LibraryDish[] {
   const file = dishFileSchema.parse(load(readFileSync(join(DATA_DIRECTORY, fileName), 'utf8')));
-  return file.dishes.map(({ aliases, baseNames, bareNameReading, mealTypes = file.mealTypes, ...entry }) => {
-    const content = { ...entry, ingredients: entry.ingredients.split(', ').map(parseIngredient) };
-    const classification = { mealTypes, cuisine: file.cuisine, bareNameReading, recipeId: null };
-    return { ...createDish(content, classification), aliases, baseNames };
-  });
+  return file.dishes.map(
+    ({ isEveryday, aliases, baseNames, bareNameReading, mealTypes = file.mealTypes, ...entry }) => {
+      const content = { ...entry, ingredients: entry.ingredients.split(', ').map(parseIngredient) };
+      const classification = { mealTypes, cuisine: file.cuisine, bareNameReading, recipeId: null };
+      return { ...createDish(content, classification), isEveryday, aliases, baseNames };
+    },
+  );
 }
 
 export function loadDishes(): LibraryDish[] {

@@ -1,4 +1,5 @@
 import { findTextConflicts } from '../avoidance/conflicts';
+import { DISHES } from './dish-library';
 import { planMeals } from './plan-meals';
 
 const buildPerson = overrides => ({ displayLabel: 'Robin', allergies: [], diets: [], dislikes: [], ...overrides });
@@ -76,6 +77,11 @@ describe('planMeals', () => {
     expect(getNames(plan({ householdRecipes: [buildRecipe("Gran's apple cake", 'apples')] }))).not.toContain(
       "Gran's apple cake",
     );
+  });
+
+  it('prefers everyday dishes', () => {
+    const everydayNames = getNames(DISHES.filter(({ isEveryday }) => isEveryday));
+    expect(everydayNames).toEqual(expect.arrayContaining(getNames(plan({ count: 7 }))));
   });
 
   it('proposes no excluded dish', () => {

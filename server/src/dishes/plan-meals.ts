@@ -39,6 +39,9 @@ const STARCH_PATTERNS = Object.entries({
 /** Library dishes that are compared for variety per requested meal. */
 const CANDIDATE_COUNT_PER_MEAL = 8;
 
+const EVERYDAY_DISHES = DISHES.filter(({ isEveryday }) => isEveryday);
+const OTHER_DISHES = DISHES.filter(({ isEveryday }) => !isEveryday);
+
 function findCategory(dish: Dish, patterns: [string, RegExp][]): string | null {
   const ingredientText = dish.ingredients.map(({ name }) => name.toLowerCase()).join(', ');
   return patterns.find(([, pattern]) => pattern.test(ingredientText))?.[0] ?? null;
@@ -91,7 +94,7 @@ function adaptDish(dish: Dish, people: readonly PersonRestrictions[]): Dish | nu
     value,
   }));
   const adapted = applyRestrictions(dish, restrictions, people);
-  return adapted && createDish(adapted, dish);
+  return adapted && createDish({ ...adapted, name: `${dish.name} (with substitutes)` }, dish);
 }
 
 function selectCandidates(
@@ -114,8 +117,8 @@ function selectCandidates(
 }
 
 /**
- * Proposes up to `count` distinct dishes without a conflict: household recipes first, then library dishes, then
- * library dishes with substitutes.
+ * Proposes up to `count` distinct dishes without a conflict: household recipes first, then everyday dishes, then
+ * the rest of the library, then library dishes with substitutes.
  */
 export function planMeals(request: MealPlanRequest): Dish[] {
   const { count, householdRecipes = [], excludedNames = [] } = request;
@@ -124,7 +127,8 @@ export function planMeals(request: MealPlanRequest): Dish[] {
   );
   const householdPlan = extendPlan([], selectCandidates(householdDishes, request), count);
   const libraryRequest = { ...request, excludedNames: [...excludedNames, ...householdRecipes.map(({ name }) => name)] };
-  const plan = extendPlan(householdPlan, selectCandidates(DISHES, libraryRequest), count);
+  const everydayPlan = extendPlan(householdPlan, selectCandidates(EVERYDAY_DISHES, libraryRequest), count);
+  const plan = extendPlan(everydayPlan, selectCandidates(OTHER_DISHES, libraryRequest), count);
   if (plan.length === count) return plan;
   const people = getPeople(request);
   const unsuitableDishes = DISHES.filter(dish => !isSuitable(dish, people));

@@ -83,12 +83,14 @@ function isSingleDish({ head, hasUnknownWords, foodsBeforeHead, foodsAfterHead }
   return acceptsAnyFlavour || foodsBeforeHead.every(name => DISH_MODIFIER_CATEGORIES.has(getNameCategory(name)));
 }
 
-function getBareNameReading(dish: Dish, phrase: DishPhrase, foods: readonly string[]): BareNameReading {
+function getBareNameReading(text: string, dish: Dish, phrase: DishPhrase, foods: readonly string[]): BareNameReading {
   if (phrase.isHomemade) return 'dish';
-  if (!phrase.head?.isBaseName) return dish.bareNameReading;
-  const isProductName = findFoodByName(foods.length > 0 ? phrase.displayWords.join(' ') : phrase.headText) !== null;
-  const isDishName = dish.bareNameReading === 'dish' && !/^(chilli|chili|roast|hash)$/.test(phrase.headText);
-  return isProductName && !isDishName ? 'product' : dish.bareNameReading;
+  // "Stir fry beef" and "instant mash" are products that only contain a dish's name.
+  if (findFoodByName(text) && getNameKey(text) !== getNameKey(phrase.headText)) return 'product';
+  const baseFood = phrase.head?.isBaseName && foods.length === 0 ? findFoodByName(phrase.headText) : null;
+  // Alone, "pasta" and "chillies" are products, whereas "curry" is a dish.
+  const isProduct = baseFood !== null && (dish.bareNameReading !== 'dish' || baseFood.aisle === 'produce');
+  return isProduct ? 'product' : dish.bareNameReading;
 }
 
 /** Returns the dish that the whole of `text` names, with its variations applied: "a quick veggie lasagne". */
@@ -101,7 +103,7 @@ export function resolveDish(text: string, options: ResolveDishOptions = {}): Dis
   const dish = selectDish(phrase, foods, householdRecipes);
   const varied = dish && varyDish(dish, phrase, foods);
   if (!dish || !varied) return null;
-  const bareNameReading = getBareNameReading(dish, phrase, foods);
+  const bareNameReading = getBareNameReading(text, dish, phrase, foods);
   const isUnchanged = isDeepStrictEqual(varied.ingredients, dish.ingredients);
   if (isUnchanged && (foods.length === 0 || !phrase.head?.isBaseName)) return { ...dish, bareNameReading };
   const nameWords = phrase.head ? phrase.displayWords : [DEFAULT_BASE_NAME, ...phrase.displayWords];

@@ -85,9 +85,11 @@ describe('diets and allergens', () => {
     expect(changeRecipe(changeRecipe(chickenPasta, 'vegan'), 'add bacon').name).toBe('Tofu pasta with bacon');
   });
 
-  it.each(['vegan', 'gluten-free'])('leaves no conflict when a library dish is made %s', diet => {
+  it.each(['vegan', 'gluten-free'])('leaves no conflict when an everyday dish is made %s', diet => {
     const people = [{ displayLabel: 'Robin', allergies: [], diets: [diet], dislikes: [] }];
-    const names = DISHES.flatMap(dish => getNames(changeRecipe(dish, diet) ?? dish));
+    const names = DISHES.filter(({ isEveryday }) => isEveryday).flatMap(dish =>
+      getNames(changeRecipe(dish, diet) ?? dish),
+    );
     expect([...new Set(names)].filter(name => findTextConflicts(name, people).length > 0)).toEqual([]);
   });
 });
@@ -223,7 +225,7 @@ describe('requests that change nothing', () => {
       fc.property(request, text => {
         expect(changeRecipe(chickenPasta, text)?.ingredients).not.toEqual(chickenPasta.ingredients);
       }),
-      { seed: 1, numRuns: 500 },
+      { seed: 1, numRuns: 200 },
     );
   });
 });

@@ -2,6 +2,7 @@ cuisine: american
 mealTypes: [dinner]
 dishes:
   - name: Macaroni cheese
+    isEveryday: true
     aliases: [mac and cheese, mac n cheese, macaroni and cheese, mac cheese]
     ingredients: 400 g macaroni, 300 g cheddar cheese, 750 ml milk, 50 g butter, 50 g plain flour, 40 g breadcrumbs
     steps:
@@ -10,6 +11,7 @@ dishes:
       - Combine, top with breadcrumbs and bake at 190°C for 20 minutes.
 
   - name: Meatloaf
+    isEveryday: true
     aliases: [meat loaf]
     servings: 6
     ingredients: 900 g beef mince, 1 onion, 100 g breadcrumbs, 2 eggs, 100 ml milk, 120 ml ketchup,
@@ -19,6 +21,7 @@ dishes:
       - Spread with ketchup and bake at 180°C for 1 hour.
 
   - name: Beef burgers
+    isEveryday: true
     aliases: [hamburgers]
     bareNameReading: either
     baseNames: [burgers, sliders]
@@ -35,6 +38,7 @@ dishes:
       - Serve in the buns with onion, gherkins, lettuce and ketchup.
 
   - name: Chicken burgers
+    isEveryday: true
     aliases: [fried chicken sandwich]
     bareNameReading: either
     ingredients: 600 g chicken breast, 4 burger buns, 100 g breadcrumbs, 1 egg, 1 lettuce, 4 tbsp mayonnaise,
@@ -44,6 +48,7 @@ dishes:
       - Serve in the buns with lettuce and mayonnaise.
 
   - name: Black bean burgers
+    isEveryday: true
     aliases: [bean burgers, veggie burgers]
     bareNameReading: either
     ingredients: 2 cans black beans, 80 g breadcrumbs, 1 egg, 1 onion, 1 tsp ground cumin, 4 burger buns, 1 lettuce,
@@ -68,6 +73,7 @@ dishes:
       - Serve in the buns with ketchup and mustard.
 
   - name: Chilli con carne
+    isEveryday: true
     aliases: [beef chilli, texas chilli]
     baseNames: [chilli]
     ingredients: 500 g beef mince, 1 onion, 1 red pepper, 2 cloves garlic, 2 cans chopped tomatoes, 1 can kidney beans,
@@ -78,6 +84,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Three-bean chilli
+    isEveryday: true
     aliases: [bean chilli, chilli sin carne, vegetarian chilli, veggie chilli, vegan chilli]
     ingredients:
       1 can black beans, 1 can kidney beans, 1 can pinto beans, 1 onion, 2 red peppers, 2 cans chopped tomatoes,
@@ -121,6 +128,7 @@ dishes:
       - Brush with barbecue sauce and grill until sticky.
 
   - name: Barbecue chicken
+    isEveryday: true
     bareNameReading: either
     ingredients: 1 kg chicken thighs, 250 ml barbecue sauce, 2 tsp smoked paprika, 1 tbsp vegetable oil
     steps:
@@ -185,6 +193,7 @@ dishes:
       - Mix the flour, baking powder, milk and melted butter, drop in spoonfuls and cover for 15 minutes.
 
   - name: Chicken and rice
+    isEveryday: true
     aliases: [chicken rice casserole, chicken and rice casserole, chicken and rice bake]
     ingredients: 800 g chicken thighs, 300 g rice, 1 onion, 2 cloves garlic, 650 ml chicken stock, 150 g frozen peas,
       1 tsp paprika
@@ -287,6 +296,7 @@ dishes:
       - Melt the provolone over it and pile into the rolls.
 
   - name: Stuffed peppers
+    isEveryday: true
     aliases: [stuffed bell peppers, stuffed capsicums, stuffed green peppers]
     ingredients: 4 red peppers, 400 g beef mince, 120 g rice, 1 onion, 1 can chopped tomatoes, 120 g cheddar cheese
     steps:
@@ -301,6 +311,7 @@ dishes:
       - Soften the onions, add the stock and simmer everything for 20 minutes.
 
   - name: Jambalaya
+    isEveryday: true
     servings: 6
     ingredients: 500 g chicken thighs, 300 g smoked sausage, 300 g prawns, 400 g rice, 1 onion, 1 green pepper,
       2 sticks celery, 1 can chopped tomatoes, 2 tbsp cajun seasoning, 750 ml chicken stock
@@ -386,6 +397,7 @@ dishes:
       - Shape and fry in the oil for 4 minutes a side.
 
   - name: Cajun chicken pasta
+    isEveryday: true
     aliases: [cajun pasta]
     ingredients:
       500 g chicken breast, 400 g penne, 2 tbsp cajun seasoning, 1 red pepper, 250 ml double cream, 50 g parmesan,

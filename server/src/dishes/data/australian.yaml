@@ -31,6 +31,7 @@ dishes:
       - Cover with pastry and bake at 200°C for 40 minutes.
 
   - name: Rissoles
+    isEveryday: true
     aliases: [beef rissoles, beef patties]
     bareNameReading: either
     ingredients: 500 g beef mince, 1 onion, 1 carrot, 60 g breadcrumbs, 1 egg, 1 tbsp worcestershire sauce,
@@ -69,6 +70,7 @@ dishes:
       - Top with breadcrumbs and the remaining cheese and bake at 180°C for 20 minutes.
 
   - name: Tuna pasta bake
+    isEveryday: true
     aliases: [tuna bake]
     ingredients: 400 g canned tuna, 400 g penne, 500 g passata, 200 g sweetcorn, 1 onion, 200 g cheddar cheese
     steps:
@@ -76,6 +78,7 @@ dishes:
       - Top with the cheese and bake at 200°C for 20 minutes.
 
   - name: Zucchini slice
+    isEveryday: true
     servings: 6
     mealTypes: [lunch]
     ingredients: 400 g zucchini, 5 eggs, 150 g self-raising flour, 150 g bacon, 1 onion, 120 g cheddar cheese,

@@ -161,6 +161,7 @@ dishes:
       - Bake in cases at 190°C for 22 minutes.
 
   - name: Banana bread
+    isEveryday: true
     aliases: [banana loaf, banana cake, banana nut bread]
     bareNameReading: either
     servings: 10
@@ -192,6 +193,7 @@ dishes:
       - Bake in a loaf tin at 175°C for 1 hour.
 
   - name: Brownies
+    isEveryday: true
     aliases: [chocolate brownies, fudge brownies]
     bareNameReading: either
     servings: 12
@@ -313,6 +315,7 @@ dishes:
       - Slice and bake for 15 minutes more.
 
   - name: Flapjacks
+    isEveryday: true
     aliases: [granola bars, muesli bars, oat bars]
     bareNameReading: product
     servings: 12

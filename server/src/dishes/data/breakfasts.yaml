@@ -1,6 +1,7 @@
 mealTypes: [breakfast]
 dishes:
   - name: Pancakes
+    isEveryday: true
     aliases: [american pancakes, hotcakes]
     bareNameReading: either
     ingredients: 250 g plain flour, 2 eggs, 350 ml milk, 2 tbsp sugar, 1 tbsp baking powder, 40 g butter, 80 ml maple syrup
@@ -47,6 +48,7 @@ dishes:
       - Pour into a hot pan with the butter and bake at 220°C for 18 minutes.
 
   - name: French toast
+    isEveryday: true
     aliases: [eggy bread, french toast casserole]
     ingredients: 8 slices bread, 4 eggs, 200 ml milk, 1 tsp ground cinnamon, 40 g butter, 80 ml maple syrup
     steps:
@@ -54,6 +56,7 @@ dishes:
       - Fry in the butter and serve with maple syrup.
 
   - name: Scrambled eggs
+    isEveryday: true
     aliases: [scrambled eggs on toast]
     ingredients: 8 eggs, 60 ml milk, 30 g butter, 4 slices bread
     steps:
@@ -61,6 +64,7 @@ dishes:
       - Serve on the toasted bread.
 
   - name: Poached eggs
+    isEveryday: true
     aliases: [eggs on toast, poached eggs on toast]
     ingredients: 8 eggs, 4 slices bread, 1 tbsp white vinegar, 20 g butter
     steps:
@@ -68,6 +72,7 @@ dishes:
       - Serve on the toasted, buttered bread.
 
   - name: Omelette
+    isEveryday: true
     mealTypes: [breakfast, lunch]
     ingredients: 8 eggs, 100 g cheddar cheese, 30 g butter, black pepper
     steps:
@@ -102,6 +107,7 @@ dishes:
       - Serve with the hot beans and toasted bread.
 
   - name: Breakfast burritos
+    isEveryday: true
     aliases: [breakfast tacos]
     ingredients: 8 eggs, 4 tortillas, 200 g bacon, 120 g cheddar cheese, 150 g salsa
     steps:
@@ -144,6 +150,7 @@ dishes:
       - Fry flat rounds in the oil for 5 minutes a side.
 
   - name: Avocado toast
+    isEveryday: true
     aliases: [avocado on toast, smashed avo, smashed avocado, avo toast]
     ingredients: 3 avocados, 4 slices bread, 1 lemon, 0.5 tsp chilli flakes
     steps:
@@ -151,6 +158,7 @@ dishes:
       - Pile on the toasted bread and add the chilli flakes.
 
   - name: Porridge
+    isEveryday: true
     aliases: [oatmeal]
     bareNameReading: product
     ingredients: 200 g rolled oats, 900 ml milk, 3 tbsp honey
@@ -159,6 +167,7 @@ dishes:
       - Serve with honey.
 
   - name: Overnight oats
+    isEveryday: true
     aliases: [bircher muesli, bircher]
     bareNameReading: either
     ingredients: 200 g rolled oats, 400 ml milk, 250 g plain yoghurt, 2 tbsp chia seeds, 2 tbsp honey, 200 g blueberries
@@ -190,6 +199,7 @@ dishes:
       - Top with the raspberries.
 
   - name: Yoghurt parfaits
+    isEveryday: true
     aliases: [parfait]
     bareNameReading: either
     ingredients: 600 g greek yoghurt, 160 g granola, 300 g strawberries, 2 tbsp honey
@@ -198,6 +208,7 @@ dishes:
       - Drizzle with honey.
 
   - name: Banana smoothie
+    isEveryday: true
     bareNameReading: product
     baseNames: [smoothie, smoothie bowls]
     mealTypes: [breakfast, drink]
@@ -206,6 +217,7 @@ dishes:
       - Blend the bananas with the milk, yoghurt and honey until smooth.
 
   - name: Bacon and egg muffins
+    isEveryday: true
     aliases: [breakfast sandwiches, bacon and egg rolls]
     bareNameReading: either
     ingredients: 4 english muffins, 4 eggs, 160 g bacon, 80 g cheddar cheese

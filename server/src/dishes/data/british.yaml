@@ -2,6 +2,7 @@ cuisine: british
 mealTypes: [dinner]
 dishes:
   - name: Shepherd's pie
+    isEveryday: true
     aliases: [shepards pie, sheperds pie]
     ingredients: 500 g lamb mince, 1 kg potatoes, 1 onion, 2 carrots, 150 g frozen peas, 2 tbsp tomato paste,
       1 tbsp worcestershire sauce, 400 ml beef stock, 50 g butter, 80 ml milk
@@ -11,6 +12,7 @@ dishes:
       - Spread over the mince and bake at 200°C for 25 minutes.
 
   - name: Cottage pie
+    isEveryday: true
     ingredients: 500 g beef mince, 1 kg potatoes, 1 onion, 2 carrots, 150 g frozen peas, 2 tbsp tomato paste,
       400 ml beef stock, 50 g butter, 80 g cheddar cheese
     steps:
@@ -19,6 +21,7 @@ dishes:
       - Spread on top, add the cheese and bake at 200°C for 25 minutes.
 
   - name: Fish pie
+    isEveryday: true
     aliases: [fishermans pie]
     ingredients:
       400 g white fish, 200 g salmon, 150 g prawns, 1 kg potatoes, 500 ml milk, 80 g butter, 40 g plain flour,
@@ -39,6 +42,7 @@ dishes:
       - Serve with lemon.
 
   - name: Fishcakes
+    isEveryday: true
     aliases: [fish cakes]
     bareNameReading: either
     ingredients: 400 g white fish, 500 g potatoes, 1 egg, 100 g breadcrumbs, 1 bunch parsley, 1 lemon, 3 tbsp vegetable oil
@@ -47,6 +51,7 @@ dishes:
       - Shape, coat in egg and breadcrumbs and fry in the oil for 4 minutes a side.
 
   - name: Bangers and mash
+    isEveryday: true
     aliases: [sausage and mash, sausages with mash]
     ingredients: 8 pork sausages, 1 kg potatoes, 2 onions, 50 g butter, 80 ml milk, 400 ml beef stock, 1 tbsp plain flour
     steps:
@@ -54,12 +59,14 @@ dishes:
       - Boil the potatoes and mash with the butter and milk.
 
   - name: Toad in the hole
+    isEveryday: true
     ingredients: 8 pork sausages, 140 g plain flour, 3 eggs, 300 ml milk, 2 tbsp vegetable oil
     steps:
       - Roast the sausages in the oil at 220°C for 12 minutes.
       - Whisk the flour, eggs and milk, pour into the hot tin and bake for 30 minutes.
 
   - name: Sausage casserole
+    isEveryday: true
     aliases: [sausage stew]
     ingredients:
       8 pork sausages, 1 onion, 2 carrots, 1 can chopped tomatoes, 1 can cannellini beans, 250 ml chicken stock,
@@ -69,6 +76,7 @@ dishes:
       - Add everything else and simmer for 30 minutes.
 
   - name: Roast chicken
+    isEveryday: true
     aliases: [roast chicken dinner, roasted chicken, roast dinner, sunday roast, roast chook]
     bareNameReading: either
     ingredients: 1 whole chicken, 1 kg potatoes, 4 carrots, 1 lemon, 4 cloves garlic, 1 bunch thyme, 50 g butter
@@ -132,6 +140,7 @@ dishes:
       - Bake at 200°C for 35 minutes.
 
   - name: Beef stew
+    isEveryday: true
     aliases: [beef casserole]
     baseNames: [stew, hotpot]
     ingredients: 800 g stewing beef, 600 g potatoes, 3 carrots, 1 onion, 2 sticks celery, 2 tbsp tomato paste,
@@ -186,6 +195,7 @@ dishes:
       - Cool, cover with pastry, glaze with egg and bake at 200°C for 30 minutes.
 
   - name: Chicken and leek pie
+    isEveryday: true
     bareNameReading: either
     ingredients:
       600 g chicken thighs, 2 leeks, 40 g butter, 2 tbsp plain flour, 300 ml chicken stock, 150 ml double cream,
@@ -204,6 +214,7 @@ dishes:
       - Bake at 180°C for 50 minutes.
 
   - name: Chicken casserole
+    isEveryday: true
     aliases: [chicken stew]
     baseNames: [casserole]
     ingredients: 800 g chicken thighs, 1 onion, 3 carrots, 500 g potatoes, 2 tbsp plain flour, 500 ml chicken stock,
@@ -248,6 +259,7 @@ dishes:
       - Fold in the haddock, eggs and parsley.
 
   - name: Jacket potatoes
+    isEveryday: true
     aliases: [baked potatoes, jacket spuds, loaded baked potatoes]
     mealTypes: [lunch, dinner]
     ingredients: 4 potatoes, 40 g butter, 120 g cheddar cheese, 120 g sour cream, 1 tbsp olive oil
@@ -256,6 +268,7 @@ dishes:
       - Split and fill with the butter, cheese and sour cream.
 
   - name: Steak and chips
+    isEveryday: true
     aliases: [steak frites, steak and fries, steak dinner]
     ingredients: 800 g beef steak, 1 kg potatoes, 3 tbsp vegetable oil, 40 g butter, 2 cloves garlic
     steps:
@@ -278,6 +291,7 @@ dishes:
       - Add everything else, cover and cook at 160°C for 3 hours.
 
   - name: Chicken traybake
+    isEveryday: true
     aliases: [sheet pan chicken]
     baseNames: [traybake, tray bake, sheet pan dinner]
     ingredients: 800 g chicken thighs, 700 g potatoes, 2 red peppers, 2 red onions, 2 tsp smoked paprika, 3 tbsp olive oil

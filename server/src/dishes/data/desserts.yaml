@@ -1,6 +1,7 @@
 mealTypes: [dessert]
 dishes:
   - name: Apple crumble
+    isEveryday: true
     aliases: [apple crisp]
     bareNameReading: either
     servings: 6
@@ -178,6 +179,7 @@ dishes:
       - Bake spoonfuls at 110°C for 90 minutes.
 
   - name: Eton mess
+    isEveryday: true
     ingredients: 450 g strawberries, 100 g meringues, 350 ml double cream
     steps:
       - Whip the cream and crush half the strawberries.
@@ -219,6 +221,7 @@ dishes:
       - Bake at 170°C for 40 minutes.
 
   - name: Rice pudding
+    isEveryday: true
     bareNameReading: product
     ingredients: 120 g arborio rice, 1 l milk, 70 g sugar, 1 tsp vanilla extract, 0.5 tsp nutmeg
     steps:
@@ -250,6 +253,7 @@ dishes:
       - Bake in buttered moulds at 210°C for 11 minutes.
 
   - name: Chocolate mousse
+    isEveryday: true
     bareNameReading: product
     baseNames: [mousse]
     ingredients: 180 g dark chocolate, 3 eggs, 200 ml double cream, 2 tbsp caster sugar

@@ -2,6 +2,7 @@ cuisine: east-asian
 mealTypes: [dinner]
 dishes:
   - name: Chicken stir-fry
+    isEveryday: true
     aliases: [chicken stirfry]
     baseNames: [stir fry, stirfry, stir fried]
     ingredients:
@@ -13,6 +14,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Vegetable stir-fry
+    isEveryday: true
     aliases: [veggie stir fry, veg stir fry, vegetable stirfry]
     ingredients: 1 broccoli, 2 carrots, 1 red pepper, 200 g mushrooms, 150 g snow peas, 2 cloves garlic, 20 g ginger,
       4 tbsp soy sauce, 300 g rice, 2 tbsp vegetable oil
@@ -21,6 +23,7 @@ dishes:
       - Add the soy sauce and serve with boiled rice.
 
   - name: Egg fried rice
+    isEveryday: true
     aliases: [fried rice, vegetable fried rice]
     ingredients: 300 g rice, 4 eggs, 150 g frozen peas, 1 carrot, 4 spring onions, 2 cloves garlic, 3 tbsp soy sauce,
       2 tsp sesame oil, 2 tbsp vegetable oil
@@ -38,6 +41,7 @@ dishes:
       - Toss with the rice, soy sauce and spring onions.
 
   - name: Chicken chow mein
+    isEveryday: true
     baseNames: [chow mein, lo mein, yakisoba, noodle stir fry, stir fry noodles]
     ingredients: 450 g chicken breast, 300 g egg noodles, 250 g cabbage, 1 carrot, 150 g bean sprouts, 4 spring onions,
       4 tbsp soy sauce, 2 tsp sesame oil, 2 tbsp vegetable oil
@@ -47,6 +51,7 @@ dishes:
       - Toss with the noodles, soy sauce and sesame oil.
 
   - name: Sweet and sour chicken
+    isEveryday: true
     baseNames: [sweet and sour]
     ingredients: 600 g chicken breast, 1 can pineapple, 1 red pepper, 1 onion, 4 tbsp ketchup, 3 tbsp rice vinegar,
       3 tbsp brown sugar, 3 tbsp cornflour, 300 g rice, 3 tbsp vegetable oil
@@ -56,6 +61,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Beef and broccoli
+    isEveryday: true
     aliases: [broccoli beef]
     ingredients: 500 g beef steak, 500 g broccoli, 3 cloves garlic, 20 g ginger, 4 tbsp soy sauce, 2 tbsp oyster sauce,
       1 tbsp cornflour, 300 g rice, 2 tbsp vegetable oil
@@ -138,6 +144,7 @@ dishes:
       - Add the sauces and serve with boiled rice.
 
   - name: Honey soy chicken
+    isEveryday: true
     aliases: [honey garlic chicken, sticky chicken]
     ingredients: 1 kg chicken drumsticks, 4 tbsp honey, 80 ml soy sauce, 4 cloves garlic, 300 g rice
     steps:
@@ -167,6 +174,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: San choy bau
+    isEveryday: true
     aliases: [san choy bow, lettuce wraps, lettuce cups]
     ingredients:
       500 g pork mince, 1 iceberg lettuce, 1 can water chestnuts, 2 cloves garlic, 20 g ginger, 2 tbsp soy sauce,
@@ -213,6 +221,7 @@ dishes:
       - Toss with the noodles, bean sprouts, curry powder and soy sauce.
 
   - name: Sesame noodles
+    isEveryday: true
     aliases: [peanut noodles, dan dan noodles]
     mealTypes: [lunch, dinner]
     ingredients: 350 g egg noodles, 4 tbsp peanut butter, 4 tbsp soy sauce, 2 tbsp sesame oil, 2 tbsp rice vinegar,
@@ -222,6 +231,7 @@ dishes:
       - Toss with the boiled noodles, cucumber and spring onions.
 
   - name: Teriyaki chicken
+    isEveryday: true
     baseNames: [teriyaki]
     ingredients: 700 g chicken thighs, 80 ml soy sauce, 60 ml mirin, 2 tbsp brown sugar, 20 g ginger, 1 broccoli, 300 g rice
     steps:
@@ -229,6 +239,7 @@ dishes:
       - Serve with steamed broccoli and boiled rice.
 
   - name: Chicken katsu curry
+    isEveryday: true
     baseNames: [katsu curry, katsu, japanese curry]
     ingredients: 600 g chicken breast, 120 g panko breadcrumbs, 2 eggs, 60 g plain flour, 1 onion, 2 carrots,
       2 tbsp curry powder, 500 ml chicken stock, 300 g rice, 120 ml vegetable oil
@@ -238,6 +249,7 @@ dishes:
       - Serve with the sauce and boiled rice.
 
   - name: Chicken ramen
+    isEveryday: true
     baseNames: [ramen, udon]
     bareNameReading: either
     ingredients: 450 g chicken thighs, 350 g ramen noodles, 1.5 l chicken stock, 4 eggs, 3 tbsp soy sauce, 20 g ginger,
@@ -248,6 +260,7 @@ dishes:
       - Assemble in bowls with the spring onions.
 
   - name: Miso salmon
+    isEveryday: true
     aliases: [miso glazed salmon]
     ingredients: 600 g salmon, 3 tbsp miso paste, 2 tbsp mirin, 1 tbsp soy sauce, 2 bok choy, 300 g rice
     steps:
@@ -265,6 +278,7 @@ dishes:
       - Serve with soy sauce.
 
   - name: Salmon poke bowls
+    isEveryday: true
     baseNames: [poke bowls, poke, sushi bowls, rice bowls]
     mealTypes: [lunch, dinner]
     ingredients: 450 g salmon, 300 g sushi rice, 2 avocados, 1 cucumber, 150 g edamame, 4 tbsp soy sauce, 2 tsp sesame oil
@@ -281,6 +295,7 @@ dishes:
       - Fry thick rounds topped with bacon for 5 minutes a side and drizzle with mayonnaise and barbecue sauce.
 
   - name: Beef bulgogi
+    isEveryday: true
     aliases: [korean beef, korean bbq beef]
     baseNames: [bulgogi]
     ingredients: 600 g beef steak, 1 pear, 5 tbsp soy sauce, 2 tbsp brown sugar, 1 tbsp sesame oil, 4 cloves garlic,

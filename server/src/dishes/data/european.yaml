@@ -2,6 +2,7 @@ cuisine: european
 mealTypes: [dinner]
 dishes:
   - name: Beef stroganoff
+    isEveryday: true
     baseNames: [stroganoff]
     ingredients: 600 g beef steak, 300 g mushrooms, 1 onion, 40 g butter, 250 ml beef stock, 200 g sour cream,
       2 tsp dijon mustard, 350 g egg noodles
@@ -63,6 +64,7 @@ dishes:
       - Simmer in the wine, stock and lemon juice for 5 minutes.
 
   - name: Chicken schnitzel
+    isEveryday: true
     bareNameReading: either
     baseNames: [schnitzel, milanese, escalopes]
     ingredients: 600 g chicken breast, 150 g breadcrumbs, 2 eggs, 60 g plain flour, 1 lemon, 150 ml vegetable oil
@@ -87,6 +89,7 @@ dishes:
       - Stir in the sour cream and serve on boiled noodles.
 
   - name: Swedish meatballs
+    isEveryday: true
     bareNameReading: either
     ingredients: 300 g beef mince, 300 g pork mince, 1 onion, 50 g breadcrumbs, 1 egg, 40 g butter, 2 tbsp plain flour,
       400 ml beef stock, 150 ml double cream
@@ -110,6 +113,7 @@ dishes:
       - Boil for 3 minutes, fry with the onions in the butter and serve with sour cream.
 
   - name: Ratatouille
+    isEveryday: true
     ingredients:
       1 aubergine, 2 courgettes, 2 red peppers, 1 onion, 3 cloves garlic, 1 can chopped tomatoes, 1 bunch basil,
       5 tbsp olive oil

@@ -31,6 +31,7 @@ dishes:
       - Sear in a very hot pan until cooked through and serve with lemon.
 
   - name: Crumbed fish
+    isEveryday: true
     aliases: [fish fingers, fish sticks, fried fish]
     baseNames: [crumbed, breaded]
     bareNameReading: product
@@ -47,6 +48,7 @@ dishes:
       - Rub with oil and paprika and bake at 190°C for 28 minutes.
 
   - name: Creamy mushroom chicken
+    isEveryday: true
     aliases: [chicken in mushroom sauce, chicken and mushrooms]
     ingredients: 600 g chicken breast, 300 g mushrooms, 3 cloves garlic, 250 ml double cream, 150 ml chicken stock,
       30 g butter
@@ -55,12 +57,14 @@ dishes:
       - Add the stock and cream and simmer for 12 minutes.
 
   - name: Honey mustard chicken
+    isEveryday: true
     ingredients: 800 g chicken thighs, 4 tbsp honey, 3 tbsp dijon mustard, 2 cloves garlic, 700 g potatoes, 1 tbsp olive oil
     steps:
       - Coat the chicken in the honey, mustard and garlic.
       - Roast with the oiled potatoes at 190°C for 45 minutes.
 
   - name: Pork chops with apples
+    isEveryday: true
     aliases: [pork chops and apples, pork and apple]
     ingredients: 4 pork chops, 2 apples, 1 onion, 150 ml apple juice, 2 tsp dijon mustard, 30 g butter
     steps:
@@ -75,6 +79,7 @@ dishes:
       - Roast at 230°C for 30 minutes, then at 160°C for 90 minutes.
 
   - name: Salmon and vegetables
+    isEveryday: true
     aliases: [salmon traybake, salmon and veg]
     ingredients: 600 g salmon, 700 g potatoes, 250 g asparagus, 200 g cherry tomatoes, 1 lemon, 2 tbsp olive oil
     steps:
@@ -90,6 +95,7 @@ dishes:
       - Fry in the oil for 3 minutes.
 
   - name: Buddha bowls
+    isEveryday: true
     aliases: [grain bowls, quinoa bowls]
     mealTypes: [lunch, dinner]
     ingredients: 220 g quinoa, 500 g sweet potatoes, 1 can chickpeas, 1 avocado, 120 g spinach, 4 tbsp tahini, 1 lemon,
@@ -99,6 +105,7 @@ dishes:
       - Serve with the spinach, avocado and tahini thinned with lemon juice.
 
   - name: Vegetable lasagne
+    isEveryday: true
     aliases: [veggie lasagne, vegetarian lasagne, veg lasagne]
     bareNameReading: either
     servings: 6

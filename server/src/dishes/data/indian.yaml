@@ -2,6 +2,7 @@ cuisine: indian
 mealTypes: [dinner]
 dishes:
   - name: Chicken curry
+    isEveryday: true
     baseNames: [curry, masala, karahi]
     ingredients:
       700 g chicken thighs, 2 onions, 3 cloves garlic, 20 g ginger, 2 tbsp curry powder, 1 can chopped tomatoes,
@@ -12,6 +13,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Chicken tikka masala
+    isEveryday: true
     baseNames: [tikka masala]
     ingredients: 700 g chicken breast, 150 g plain yoghurt, 1 onion, 3 cloves garlic, 20 g ginger, 2 tbsp garam masala,
       1 can chopped tomatoes, 150 ml double cream, 300 g basmati rice
@@ -21,6 +23,7 @@ dishes:
       - Add the cream and chicken and serve with boiled rice.
 
   - name: Butter chicken
+    isEveryday: true
     aliases: [murgh makhani, chicken makhani]
     baseNames: [makhani, butter masala]
     ingredients: 700 g chicken thighs, 60 g butter, 120 g plain yoghurt, 1 onion, 3 cloves garlic, 20 g ginger,
@@ -31,6 +34,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Chicken korma
+    isEveryday: true
     baseNames: [korma, pasanda]
     ingredients: 700 g chicken breast, 2 onions, 3 cloves garlic, 20 g ginger, 1 tbsp garam masala, 60 g ground almonds,
       150 g plain yoghurt, 150 ml double cream, 300 g basmati rice
@@ -77,6 +81,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Chicken biryani
+    isEveryday: true
     baseNames: [biryani, pulao]
     ingredients: 700 g chicken thighs, 350 g basmati rice, 2 onions, 150 g plain yoghurt, 3 cloves garlic, 20 g ginger,
       2 tbsp garam masala, 1 tsp turmeric, 40 g ghee
@@ -94,6 +99,7 @@ dishes:
       - Roast at 230°C until charred and cooked through.
 
   - name: Saag paneer
+    isEveryday: true
     aliases: [palak paneer]
     baseNames: [saag]
     ingredients:
@@ -113,6 +119,7 @@ dishes:
       - Simmer the onion, ginger, garam masala and tomatoes for 10 minutes, then add the peas and paneer for 5.
 
   - name: Chana masala
+    isEveryday: true
     aliases: [chickpea curry, chole]
     ingredients: 2 cans chickpeas, 1 onion, 3 cloves garlic, 20 g ginger, 1 tbsp garam masala, 1 can chopped tomatoes,
       300 g basmati rice, 2 tbsp vegetable oil
@@ -122,6 +129,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Dal
+    isEveryday: true
     aliases: [dhal, dahl, daal, lentil dal, red lentil dal, lentil dahl, lentil curry, tarka dal]
     ingredients:
       300 g red lentils, 1 onion, 3 cloves garlic, 20 g ginger, 1 tsp turmeric, 2 tsp ground cumin, 2 tomatoes,
@@ -151,6 +159,7 @@ dishes:
       - Simmer with the tomatoes and beans for 25 minutes and serve with boiled rice.
 
   - name: Aloo gobi
+    isEveryday: true
     ingredients: 500 g potatoes, 1 cauliflower, 1 onion, 2 tomatoes, 20 g ginger, 1 tsp turmeric, 2 tsp ground cumin,
       3 tbsp vegetable oil
     steps:
@@ -174,6 +183,7 @@ dishes:
       - Fry in the oil with the onion, curry powder and tomatoes until crisp.
 
   - name: Vegetable curry
+    isEveryday: true
     aliases: [veggie curry, veg curry, vegetarian curry, vegan curry]
     ingredients: 1 cauliflower, 400 g sweet potatoes, 1 can chickpeas, 150 g spinach, 1 onion, 2 tbsp curry powder,
       1 can chopped tomatoes, 1 can coconut milk, 300 g basmati rice
@@ -183,6 +193,7 @@ dishes:
       - Wilt in the spinach and serve with boiled rice.
 
   - name: Keema
+    isEveryday: true
     aliases: [keema curry, keema matar]
     ingredients: 500 g lamb mince, 200 g frozen peas, 1 onion, 3 cloves garlic, 20 g ginger, 2 tbsp garam masala,
       1 can chopped tomatoes, 4 naan

@@ -2,6 +2,7 @@ cuisine: italian
 mealTypes: [dinner]
 dishes:
   - name: Spaghetti bolognese
+    isEveryday: true
     aliases:
       [
         spag bol,
@@ -21,6 +22,7 @@ dishes:
       - Boil the spaghetti and serve with the sauce and parmesan.
 
   - name: Spaghetti carbonara
+    isEveryday: true
     aliases: [carbonara, pasta carbonara]
     ingredients: 400 g spaghetti, 200 g bacon, 4 eggs, 80 g parmesan, 2 cloves garlic, black pepper
     steps:
@@ -29,6 +31,7 @@ dishes:
       - Toss everything together off the heat with a splash of the cooking water.
 
   - name: Lasagne
+    isEveryday: true
     aliases: [beef lasagne]
     bareNameReading: either
     servings: 6
@@ -40,6 +43,7 @@ dishes:
       - Layer both sauces with the lasagne sheets, top with mozzarella and parmesan and bake at 180°C for 45 minutes.
 
   - name: Spaghetti and meatballs
+    isEveryday: true
     aliases: [spaghetti meatballs, meatballs and spaghetti, spaghetti with meatballs]
     ingredients:
       500 g beef mince, 400 g spaghetti, 50 g breadcrumbs, 1 egg, 2 cloves garlic, 700 g passata, 40 g parmesan,
@@ -59,6 +63,7 @@ dishes:
       - Brown in the oil, add the passata and simmer for 20 minutes.
 
   - name: Tomato pasta
+    isEveryday: true
     aliases: [pasta pomodoro, spaghetti pomodoro, pasta napoletana, spaghetti napolitana]
     bareNameReading: either
     baseNames: [pasta, spaghetti, penne, linguine, rigatoni, tagliatelle, fettuccine, orzo]
@@ -69,6 +74,7 @@ dishes:
       - Boil the pasta and toss it through with the basil and parmesan.
 
   - name: Penne arrabbiata
+    isEveryday: true
     aliases: [arrabbiata, arrabiata, pasta arrabbiata]
     ingredients: 400 g penne, 2 cans chopped tomatoes, 3 cloves garlic, 1 tsp chilli flakes, 3 tbsp olive oil,
       1 bunch parsley
@@ -77,6 +83,7 @@ dishes:
       - Toss with boiled penne and the parsley.
 
   - name: Spaghetti puttanesca
+    isEveryday: true
     aliases: [puttanesca, pasta puttanesca]
     ingredients: 400 g spaghetti, 2 cans chopped tomatoes, 100 g olives, 2 tbsp capers, 30 g anchovies, 3 cloves garlic,
       0.5 tsp chilli flakes, 2 tbsp olive oil
@@ -107,6 +114,7 @@ dishes:
       - Toss with boiled spaghetti, the parsley and a ladle of cooking water.
 
   - name: Fettuccine alfredo
+    isEveryday: true
     aliases: [alfredo, pasta alfredo, alfredo pasta, fettuccini alfredo]
     ingredients: 400 g fettuccine, 60 g butter, 300 ml double cream, 100 g parmesan, 2 cloves garlic
     steps:
@@ -114,6 +122,7 @@ dishes:
       - Boil the fettuccine and toss it in the sauce.
 
   - name: Pesto pasta
+    isEveryday: true
     aliases: [pasta pesto, pasta with pesto, pasta and pesto]
     ingredients: 400 g pasta, 150 g pesto, 250 g cherry tomatoes, 40 g parmesan
     steps:
@@ -131,6 +140,7 @@ dishes:
       - Toss with boiled penne and parmesan.
 
   - name: Pasta primavera
+    isEveryday: true
     aliases: [primavera]
     ingredients: 400 g pasta, 1 courgette, 200 g asparagus, 150 g frozen peas, 1 red pepper, 2 cloves garlic, 1 lemon,
       50 g parmesan, 2 tbsp olive oil
@@ -162,6 +172,7 @@ dishes:
       - Toss with boiled linguine.
 
   - name: Prawn linguine
+    isEveryday: true
     aliases: [prawn pasta, shrimp pasta, garlic prawn pasta]
     ingredients: 400 g prawns, 400 g linguine, 3 cloves garlic, 1 red chilli, 250 g cherry tomatoes, 1 lemon,
       3 tbsp olive oil
@@ -177,6 +188,7 @@ dishes:
       - Toss with boiled fettuccine and parmesan.
 
   - name: Tomato pasta bake
+    isEveryday: true
     baseNames: [pasta bake, pasta casserole]
     ingredients: 250 g cherry tomatoes, 400 g penne, 700 g passata, 1 onion, 2 cloves garlic, 200 g cheddar cheese,
       1 tbsp olive oil
@@ -196,6 +208,7 @@ dishes:
       - Bake at 190°C for 25 minutes.
 
   - name: Spinach and ricotta cannelloni
+    isEveryday: true
     aliases: [cannelloni, manicotti]
     bareNameReading: either
     ingredients: 400 g spinach, 500 g ricotta, 250 g cannelloni, 700 g passata, 1 egg, 150 g mozzarella, 50 g parmesan
@@ -211,6 +224,7 @@ dishes:
       - Sit them in the passata, top with mozzarella and bake at 190°C for 30 minutes.
 
   - name: Gnocchi bake
+    isEveryday: true
     aliases: [baked gnocchi]
     baseNames: [gnocchi]
     bareNameReading: product
@@ -229,6 +243,7 @@ dishes:
       - Boil the ravioli, turn it in the pan and top with parmesan.
 
   - name: Mushroom risotto
+    isEveryday: true
     baseNames: [risotto]
     ingredients:
       400 g mushrooms, 320 g arborio rice, 1 onion, 2 cloves garlic, 125 ml white wine, 1.2 l vegetable stock,
@@ -239,6 +254,7 @@ dishes:
       - Beat in the parmesan and remaining butter.
 
   - name: Margherita pizza
+    isEveryday: true
     aliases: [pizza margherita, cheese pizza]
     bareNameReading: product
     baseNames: [pizza, flatbread pizza]
@@ -256,6 +272,7 @@ dishes:
       - Bake at 230°C for 12 minutes.
 
   - name: Chicken parmigiana
+    isEveryday: true
     aliases: [chicken parmesan, chicken parm, chicken parmi, chicken parma, parmi]
     ingredients: 600 g chicken breast, 120 g breadcrumbs, 2 eggs, 50 g plain flour, 400 g passata, 150 g mozzarella,
       50 g parmesan, 4 tbsp olive oil
@@ -264,6 +281,7 @@ dishes:
       - Top with passata, mozzarella and parmesan and bake at 200°C for 15 minutes.
 
   - name: Aubergine parmigiana
+    isEveryday: true
     aliases: [eggplant parmesan, eggplant parmigiana, eggplant parm, parmigiana, melanzane parmigiana]
     ingredients: 3 aubergines, 700 g passata, 2 cloves garlic, 250 g mozzarella, 80 g parmesan, 60 g breadcrumbs,
       4 tbsp olive oil
@@ -273,6 +291,7 @@ dishes:
       - Top with breadcrumbs and bake at 190°C for 35 minutes.
 
   - name: Chicken cacciatore
+    isEveryday: true
     aliases: [cacciatore]
     ingredients: 800 g chicken thighs, 1 onion, 1 red pepper, 200 g mushrooms, 3 cloves garlic, 2 cans chopped tomatoes,
       125 ml red wine, 80 g olives, 1 tbsp olive oil
@@ -295,6 +314,7 @@ dishes:
       - Add the mushrooms, marsala and stock and simmer for 12 minutes.
 
   - name: Tuscan chicken
+    isEveryday: true
     aliases: [marry me chicken]
     ingredients: 600 g chicken breast, 100 g sun-dried tomatoes, 100 g spinach, 3 cloves garlic, 250 ml double cream,
       50 g parmesan, 1 tbsp olive oil
@@ -340,6 +360,7 @@ dishes:
       - Toss with boiled spaghetti, the lemon juice and parmesan.
 
   - name: Sausage pasta
+    isEveryday: true
     aliases: [sausage ragu]
     ingredients: 6 pork sausages, 400 g rigatoni, 1 onion, 2 cloves garlic, 2 cans chopped tomatoes, 40 g parmesan
     steps:

@@ -1,6 +1,7 @@
 mealTypes: [lunch]
 dishes:
   - name: Ham sandwiches
+    isEveryday: true
     bareNameReading: either
     baseNames: [sandwiches, sarnies, butties, subs]
     ingredients: 200 g ham, 8 slices bread, 30 g butter, 1 lettuce
@@ -9,6 +10,7 @@ dishes:
       - Fill with the ham, cooked first if it needs it, and the lettuce.
 
   - name: Grilled cheese
+    isEveryday: true
     aliases:
       [
         grilled cheese sandwiches,
@@ -26,6 +28,7 @@ dishes:
       - Fry for 3 minutes a side.
 
   - name: BLT
+    isEveryday: true
     aliases: [blt sandwiches]
     ingredients: 300 g bacon, 1 lettuce, 2 tomatoes, 8 slices bread, 4 tbsp mayonnaise
     steps:
@@ -40,6 +43,7 @@ dishes:
       - Stack in three layers with mayonnaise, lettuce and tomatoes.
 
   - name: Tuna melts
+    isEveryday: true
     ingredients: 320 g canned tuna, 8 slices bread, 160 g cheddar cheese, 5 tbsp mayonnaise, 3 spring onions
     steps:
       - Mix the tuna, mayonnaise and spring onions and spread on the bread.
@@ -96,6 +100,7 @@ dishes:
       - Press together.
 
   - name: Chicken wraps
+    isEveryday: true
     bareNameReading: either
     baseNames: [wraps]
     ingredients: 450 g chicken breast, 4 tortillas, 1 lettuce, 2 tomatoes, 4 tbsp mayonnaise
@@ -104,6 +109,7 @@ dishes:
       - Roll up in the tortillas with the lettuce, tomatoes and mayonnaise.
 
   - name: Beans on toast
+    isEveryday: true
     mealTypes: [breakfast, lunch]
     ingredients: 2 cans baked beans, 8 slices bread, 30 g butter
     steps:
@@ -133,6 +139,7 @@ dishes:
       - Coat in flour, beaten egg and breadcrumbs and fry in the oil for 8 minutes.
 
   - name: Corn fritters
+    isEveryday: true
     baseNames: [fritters]
     bareNameReading: either
     ingredients: 400 g sweetcorn, 130 g self-raising flour, 2 eggs, 80 ml milk, 3 spring onions, 3 tbsp vegetable oil
@@ -141,6 +148,7 @@ dishes:
       - Fry spoonfuls in the oil for 3 minutes a side.
 
   - name: Spinach frittata
+    isEveryday: true
     baseNames: [frittata]
     mealTypes: [breakfast, lunch, dinner]
     ingredients: 200 g spinach, 8 eggs, 1 onion, 100 g cheddar cheese, 80 ml milk, 1 tbsp olive oil

@@ -19,6 +19,7 @@ dishes:
       - Layer with boiled macaroni, top with parmesan and bake at 180°C for 40 minutes.
 
   - name: Chicken souvlaki
+    isEveryday: true
     baseNames: [souvlaki, gyros]
     ingredients: 700 g chicken thighs, 1 lemon, 3 cloves garlic, 1 tbsp dried oregano, 4 pita bread, 200 g tzatziki,
       2 tomatoes, 1 red onion, 3 tbsp olive oil
@@ -44,6 +45,7 @@ dishes:
       - Slice and wrap in the flatbreads with yoghurt and tomatoes.
 
   - name: Lamb koftas
+    isEveryday: true
     baseNames: [koftas, kofte, kofta kebabs]
     bareNameReading: either
     ingredients: 600 g lamb mince, 1 onion, 2 cloves garlic, 2 tsp ground cumin, 1 bunch mint, 200 g plain yoghurt,
@@ -53,6 +55,7 @@ dishes:
       - Grill for 10 minutes and serve in pita bread with the yoghurt and mint.
 
   - name: Falafel
+    isEveryday: true
     aliases: [falafel wraps]
     bareNameReading: either
     mealTypes: [lunch, dinner]
@@ -73,6 +76,7 @@ dishes:
       - Serve with soaked couscous.
 
   - name: Moroccan chicken
+    isEveryday: true
     ingredients: 800 g chicken thighs, 1 onion, 1 lemon, 80 g olives, 2 tsp ground cumin, 1 tsp ground cinnamon,
       400 ml chicken stock, 280 g couscous
     steps:
@@ -80,6 +84,7 @@ dishes:
       - Serve with soaked couscous.
 
   - name: Shakshuka
+    isEveryday: true
     aliases: [shakshouka, eggs in purgatory]
     mealTypes: [breakfast, dinner]
     ingredients:
@@ -99,6 +104,7 @@ dishes:
       - Enclose in layers of buttered pastry and bake at 180°C for 45 minutes.
 
   - name: Greek lemon chicken
+    isEveryday: true
     aliases: [greek chicken, lemon chicken]
     ingredients: 1 kg chicken thighs, 800 g potatoes, 2 lemons, 5 cloves garlic, 1 tbsp dried oregano, 4 tbsp olive oil
     steps:
@@ -116,6 +122,7 @@ dishes:
       - Add the prawns, mussels and peas and cover for 6 minutes.
 
   - name: Spanish omelette
+    isEveryday: true
     aliases: [tortilla espanola, spanish tortilla]
     mealTypes: [lunch, dinner]
     ingredients: 6 eggs, 600 g potatoes, 1 onion, 120 ml olive oil
@@ -133,6 +140,7 @@ dishes:
       - Roast at 200°C for 40 minutes.
 
   - name: Baked feta pasta
+    isEveryday: true
     aliases: [feta pasta]
     ingredients: 200 g feta, 500 g cherry tomatoes, 400 g pasta, 3 cloves garlic, 1 bunch basil, 4 tbsp olive oil
     steps:

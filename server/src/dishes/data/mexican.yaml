@@ -2,6 +2,7 @@ cuisine: mexican
 mealTypes: [dinner]
 dishes:
   - name: Beef tacos
+    isEveryday: true
     baseNames: [tacos]
     ingredients: 500 g beef mince, 12 taco shells, 2 tbsp taco seasoning, 1 onion, 1 lettuce, 2 tomatoes,
       120 g cheddar cheese, 150 g sour cream
@@ -10,6 +11,7 @@ dishes:
       - Fill the warm taco shells and top with lettuce, tomatoes, cheese and sour cream.
 
   - name: Fish tacos
+    isEveryday: true
     aliases: [baja fish tacos]
     ingredients: 600 g white fish, 12 corn tortillas, 300 g red cabbage, 2 limes, 1 avocado, 120 g sour cream,
       2 tsp smoked paprika, 1 tbsp vegetable oil
@@ -49,6 +51,7 @@ dishes:
       - Grill over high heat, slice thinly and serve in the tortillas.
 
   - name: Chicken fajitas
+    isEveryday: true
     baseNames: [fajitas]
     ingredients:
       600 g chicken breast, 8 tortillas, 2 red peppers, 1 green pepper, 1 onion, 2 tbsp fajita seasoning, 1 lime,
@@ -58,6 +61,7 @@ dishes:
       - Squeeze in the lime and serve in warm tortillas with sour cream.
 
   - name: Chicken enchiladas
+    isEveryday: true
     aliases: [enchilada casserole]
     baseNames: [enchiladas]
     ingredients: 500 g chicken breast, 8 tortillas, 450 g enchilada sauce, 1 onion, 200 g cheddar cheese, 150 g sour cream
@@ -67,6 +71,7 @@ dishes:
       - Serve with sour cream.
 
   - name: Beef burritos
+    isEveryday: true
     baseNames: [burritos, chimichangas]
     ingredients: 500 g beef mince, 4 tortillas, 150 g rice, 1 can black beans, 2 tbsp taco seasoning, 200 g salsa,
       120 g cheddar cheese
@@ -75,6 +80,7 @@ dishes:
       - Roll up in the tortillas with the salsa and cheese and toast in a pan.
 
   - name: Chicken burrito bowls
+    isEveryday: true
     baseNames: [burrito bowls, taco bowls]
     ingredients: 500 g chicken breast, 280 g rice, 1 can black beans, 200 g sweetcorn, 200 g salsa, 2 avocados, 1 lime,
       2 tbsp taco seasoning
@@ -83,6 +89,7 @@ dishes:
       - Serve in bowls with the beans, sweetcorn, salsa, avocados and lime.
 
   - name: Quesadillas
+    isEveryday: true
     aliases: [cheese quesadillas]
     mealTypes: [lunch, dinner]
     ingredients: 300 g cheddar cheese, 8 tortillas, 4 spring onions, 200 g salsa
@@ -91,6 +98,7 @@ dishes:
       - Toast in a dry pan for 3 minutes a side and serve with salsa.
 
   - name: Nachos
+    isEveryday: true
     aliases: [loaded nachos]
     ingredients:
       300 g tortilla chips, 400 g beef mince, 1 can kidney beans, 250 g salsa, 200 g cheddar cheese, 1 avocado,
@@ -162,6 +170,7 @@ dishes:
       - Fold into rounds of pastry, glaze with egg and bake at 200°C for 25 minutes.
 
   - name: Chicken tacos
+    isEveryday: true
     ingredients: 600 g chicken thighs, 12 tortillas, 2 tbsp taco seasoning, 1 lettuce, 200 g salsa, 1 avocado,
       120 g cheddar cheese, 1 lime
     steps:

@@ -1,6 +1,7 @@
 mealTypes: [lunch]
 dishes:
   - name: Caesar salad
+    isEveryday: true
     bareNameReading: either
     ingredients: 2 romaine lettuce, 60 g parmesan, 80 g croutons, 20 g anchovies, 5 tbsp mayonnaise, 1 lemon, 1 clove garlic
     steps:
@@ -8,6 +9,7 @@ dishes:
       - Toss with the lettuce, croutons and parmesan.
 
   - name: Greek salad
+    isEveryday: true
     bareNameReading: either
     ingredients: 5 tomatoes, 1 cucumber, 1 red onion, 200 g feta, 100 g olives, 1 tsp dried oregano, 4 tbsp olive oil,
       1 tbsp red wine vinegar
@@ -65,6 +67,7 @@ dishes:
       - Fold with the mayonnaise, mustard, celery and spring onions.
 
   - name: Pasta salad
+    isEveryday: true
     aliases: [italian pasta salad]
     bareNameReading: either
     ingredients:
@@ -100,6 +103,7 @@ dishes:
       - Mix with the mayonnaise, celery, spring onions and lemon juice and serve on the lettuce.
 
   - name: Tuna salad
+    isEveryday: true
     bareNameReading: either
     ingredients: 400 g canned tuna, 100 g mayonnaise, 2 sticks celery, 1 red onion, 1 lemon, 1 lettuce
     steps:
@@ -156,6 +160,7 @@ dishes:
       - Toss with the finely chopped herbs, tomatoes and spring onions, lemon juice and oil.
 
   - name: Couscous salad
+    isEveryday: true
     bareNameReading: either
     ingredients: 250 g couscous, 1 cucumber, 250 g cherry tomatoes, 150 g feta, 1 bunch parsley, 1 lemon, 3 tbsp olive oil
     steps:
@@ -163,6 +168,7 @@ dishes:
       - Toss with everything else, chopped.
 
   - name: Quinoa salad
+    isEveryday: true
     bareNameReading: either
     ingredients: 220 g quinoa, 1 can chickpeas, 1 cucumber, 1 red pepper, 1 bunch parsley, 1 lemon, 3 tbsp olive oil
     steps:
@@ -208,6 +214,7 @@ dishes:
       - Toss with the chopped vegetables, mint, lemon juice, sumac and oil.
 
   - name: Fruit salad
+    isEveryday: true
     bareNameReading: either
     mealTypes: [breakfast, dessert]
     ingredients: 250 g strawberries, 200 g grapes, 2 oranges, 2 apples, 2 kiwi fruit, 2 bananas

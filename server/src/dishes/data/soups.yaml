@@ -10,6 +10,7 @@ dishes:
       - Simmer until tender, and blend if you like it smooth.
 
   - name: Tomato soup
+    isEveryday: true
     aliases: [tomato basil soup, tomato and basil soup, tomato bisque]
     bareNameReading: product
     ingredients: 1.2 kg tomatoes, 1 onion, 2 cloves garlic, 600 ml vegetable stock, 100 ml double cream, 1 bunch basil,
@@ -19,6 +20,7 @@ dishes:
       - Blend with the cream and basil.
 
   - name: Pumpkin soup
+    isEveryday: true
     bareNameReading: product
     ingredients: 1.2 kg pumpkin, 1 onion, 2 cloves garlic, 1 l vegetable stock, 100 ml double cream, 1 tbsp olive oil
     steps:
@@ -42,6 +44,7 @@ dishes:
       - Shred the chicken and return it with the parsley.
 
   - name: Chicken noodle soup
+    isEveryday: true
     bareNameReading: product
     baseNames: [noodle soup]
     ingredients: 500 g chicken breast, 200 g egg noodles, 2 carrots, 2 sticks celery, 1 onion, 1.5 l chicken stock
@@ -74,6 +77,7 @@ dishes:
       - Add everything else and simmer for 25 minutes.
 
   - name: Leek and potato soup
+    isEveryday: true
     aliases: [potato and leek soup, potato leek soup, vichyssoise]
     bareNameReading: product
     ingredients: 3 leeks, 600 g potatoes, 1 l vegetable stock, 40 g butter, 100 ml double cream
@@ -90,6 +94,7 @@ dishes:
       - Mash roughly and stir in the milk and cheese.
 
   - name: Minestrone
+    isEveryday: true
     aliases: [minestrone soup]
     bareNameReading: either
     ingredients: 1 can cannellini beans, 120 g macaroni, 2 carrots, 2 sticks celery, 1 onion, 1 courgette,
@@ -133,6 +138,7 @@ dishes:
       - Simmer the broccoli in it for 15 minutes and melt in the cheese.
 
   - name: Lentil soup
+    isEveryday: true
     bareNameReading: product
     ingredients: 280 g lentils, 2 carrots, 2 sticks celery, 1 onion, 1 can chopped tomatoes, 1 tsp ground cumin,
       1.3 l vegetable stock, 1 tbsp olive oil

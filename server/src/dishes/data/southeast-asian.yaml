@@ -2,6 +2,7 @@ cuisine: southeast-asian
 mealTypes: [dinner]
 dishes:
   - name: Thai green curry
+    isEveryday: true
     aliases: [thai green chicken curry]
     baseNames: [green curry, thai curry]
     ingredients:
@@ -13,6 +14,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Thai red curry
+    isEveryday: true
     aliases: [thai red chicken curry]
     baseNames: [red curry, panang curry, panang, yellow curry]
     ingredients: 600 g chicken thighs, 4 tbsp red curry paste, 1 can coconut milk, 1 red pepper, 150 g green beans,
@@ -33,6 +35,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Pad Thai
+    isEveryday: true
     aliases: [phad thai]
     ingredients: 300 g rice noodles, 400 g chicken breast, 2 eggs, 150 g bean sprouts, 60 g peanuts, 3 tbsp fish sauce,
       2 tbsp tamarind paste, 2 tbsp brown sugar, 1 lime, 2 tbsp vegetable oil
@@ -67,6 +70,7 @@ dishes:
       - Serve in lettuce leaves.
 
   - name: Chicken satay
+    isEveryday: true
     baseNames: [satay]
     ingredients: 700 g chicken thighs, 120 g peanut butter, 200 ml coconut milk, 3 tbsp soy sauce, 1 tbsp curry powder,
       1 lime, 300 g jasmine rice
@@ -93,6 +97,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Nasi goreng
+    isEveryday: true
     ingredients:
       300 g rice, 350 g chicken thighs, 4 eggs, 3 shallots, 3 cloves garlic, 1 red chilli, 4 tbsp kecap manis,
       3 tbsp vegetable oil
