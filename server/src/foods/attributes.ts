@@ -70,7 +70,7 @@ export const FREE_FROM_ATTRIBUTES: readonly Attribute[] = [
 ];
 
 /** The words that do not change which product is bought. */
-export const MERGE_IGNORED_WORDS: ReadonlySet<string> = new Set(
+const MERGE_IGNORED_WORDS: ReadonlySet<string> = new Set(
   `a an the some of more extra fresh freshly ripe large medium small big regular ordinary good nice quality finely
   roughly thinly chopped diced peeled crushed beaten melted softened cold warm juiced zested`.split(/\s+/),
 );

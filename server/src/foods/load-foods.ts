@@ -39,7 +39,7 @@ export const AISLE_ILLUSTRATIONS: Record<Aisle, string> = {
   other: 'basket',
 };
 
-export const ORIGIN_BY_ALLERGEN: Partial<Record<Allergen, AnimalOrigin>> = {
+const ORIGIN_BY_ALLERGEN: Partial<Record<Allergen, AnimalOrigin>> = {
   milk: 'dairy',
   eggs: 'egg',
   fish: 'seafood',
