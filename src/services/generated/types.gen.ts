@@ -12,6 +12,8 @@ export type ParseTextDto = {
     text: string;
 };
 
+export type Aisle = 'produce' | 'bakery' | 'deli' | 'meat-fish' | 'dairy-eggs' | 'pasta-rice' | 'canned' | 'sauces-oils' | 'herbs-spices' | 'baking' | 'breakfast' | 'snacks' | 'drinks' | 'alcohol' | 'frozen' | 'household' | 'health-beauty' | 'baby' | 'pet' | 'other';
+
 export type DishSource = 'recipe' | 'library' | 'languageModel';
 
 export type MealType = 'breakfast' | 'lunch' | 'dinner' | 'side' | 'snack' | 'dessert' | 'sauce' | 'drink';
@@ -38,6 +40,7 @@ export type ConflictDto = {
 };
 
 export type ParsedIngredientDto = {
+    aisle: Aisle;
     /**
      * The person's words without the amount, with typos corrected.
      */
@@ -52,6 +55,10 @@ export type ParsedIngredientDto = {
     unit: string | null;
     note: string | null;
     foodId: string | null;
+    /**
+     * Equal for items that share a row on a list.
+     */
+    mergeKey: string;
     /**
      * Null when the food is unknown.
      */
@@ -65,6 +72,7 @@ export type ParsedIngredientDto = {
 };
 
 export type OmittedIngredientDto = {
+    aisle: Aisle;
     /**
      * The person's words without the amount, with typos corrected.
      */
@@ -79,6 +87,10 @@ export type OmittedIngredientDto = {
     unit: string | null;
     note: string | null;
     foodId: string | null;
+    /**
+     * Equal for items that share a row on a list.
+     */
+    mergeKey: string;
     /**
      * Null when the food is unknown.
      */
@@ -126,6 +138,7 @@ export type ParsedDishDto = {
 };
 
 export type ParsedItemDto = {
+    aisle: Aisle;
     /**
      * The dish, when the same words could mean cooking it.
      */
@@ -144,6 +157,10 @@ export type ParsedItemDto = {
     unit: string | null;
     note: string | null;
     foodId: string | null;
+    /**
+     * Equal for items that share a row on a list.
+     */
+    mergeKey: string;
     /**
      * Null when the food is unknown.
      */
@@ -288,11 +305,6 @@ export type SavePersonDto = {
     allergies: Array<string>;
     dislikes: Array<string>;
 };
-
-/**
- * The order at a branch that `orders` lacks.
- */
-export type Aisle = 'produce' | 'bakery' | 'deli' | 'meat-fish' | 'dairy-eggs' | 'pasta-rice' | 'canned' | 'sauces-oils' | 'herbs-spices' | 'baking' | 'breakfast' | 'snacks' | 'drinks' | 'alcohol' | 'frozen' | 'household' | 'health-beauty' | 'baby' | 'pet' | 'other';
 
 export type AisleOrderDto = {
     /**

@@ -2,6 +2,7 @@ import { ApiProperty } from '@nestjs/swagger';
 import { DIETS, type Diet } from '../../avoidance/avoidance.types';
 import { ConflictDto } from '../../avoidance/dto/conflict.dto';
 import { MEAL_TYPES, type MealType } from '../../dishes/dish.types';
+import { AISLES, type Aisle } from '../../foods/food.types';
 
 export const DISH_SOURCES = ['recipe', 'library', 'languageModel'] as const;
 export type DishSource = (typeof DISH_SOURCES)[number];
@@ -15,6 +16,12 @@ export class ParsedIngredientDto {
   unit!: string | null;
   note!: string | null;
   foodId!: string | null;
+  /** Equal for items that share a row on a list. */
+  mergeKey!: string;
+
+  @ApiProperty({ enum: AISLES, enumName: 'Aisle' })
+  aisle!: Aisle;
+
   /** Null when the food is unknown. */
   illustration!: string | null;
   isRecognized!: boolean;

@@ -1,5 +1,6 @@
 import type { PersonRestrictions } from '../../avoidance/avoidance.types';
 import { findTextConflicts } from '../../avoidance/conflicts';
+import { getAisle, getMergeKey } from '../../foods/attributes';
 import { identifyFood } from '../../foods/lexicon';
 import type { Ingredient } from '../../parsing/parsing.types';
 import type { ParsedIngredientDto } from '../dto/parse-result.dto';
@@ -13,6 +14,8 @@ export function describeIngredient(ingredient: Ingredient, people: readonly Pers
     unit: ingredient.unit ?? null,
     note: ingredient.note ?? null,
     foodId: food?.id ?? null,
+    mergeKey: getMergeKey(ingredient.name),
+    aisle: getAisle(ingredient.name),
     illustration: food?.illustration ?? null,
     isRecognized: food !== null,
     isStaple: false,

@@ -1,10 +1,13 @@
 import { splitAmount } from '../amounts/split-amount';
 import { splitTrailingUnit } from '../amounts/trailing-unit';
 import type { Ingredient } from '../parsing.types';
+import { indexPhrases, skipPhrase } from '../phrases';
 import { isPunctuation, joinTokens, tokenize, trimTokens, type Token } from '../tokens';
 import { splitBrackets } from './brackets';
 import { readIngredientAmount } from './read-ingredient-amount';
 import { splitName } from './split-name';
+
+const LABEL_PHRASES = indexPhrases('(optional|garnish|topping|to serve|to garnish|for serving) :');
 
 function formatNote(tokens: readonly Token[]): string {
   return joinTokens(trimTokens(tokens, isPunctuation));
@@ -26,7 +29,8 @@ function parseNameFirstLine(tokens: readonly Token[]): Ingredient | null {
 export function parseIngredientLine(line: string): Ingredient {
   const tokens = tokenize(line);
   const { outsideTokens, groups } = splitBrackets(tokens);
-  const contentTokens = trimTokens(outsideTokens, token => isPunctuation(token) && token.text !== '~');
+  const labelEnd = skipPhrase(outsideTokens, 0, LABEL_PHRASES);
+  const contentTokens = trimTokens(outsideTokens.slice(labelEnd), token => isPunctuation(token) && token.text !== '~');
   const amount = readIngredientAmount(contentTokens);
   const nameFirstIngredient = amount.end === 0 ? parseNameFirstLine(tokens) : null;
   if (nameFirstIngredient) return nameFirstIngredient;
@@ -39,6 +43,6 @@ export function parseIngredientLine(line: string): Ingredient {
     name: joinTokens(named.nameTokens),
     quantity: amount.quantity,
     unit: named.unit,
-    note: joinNotes([...amount.notes, ...[...noteGroups, ...groups].map(formatNote)]),
+    note: joinNotes([...amount.notes, ...[...noteGroups, ...groups, outsideTokens.slice(0, labelEnd)].map(formatNote)]),
   };
 }

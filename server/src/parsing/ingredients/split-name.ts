@@ -20,7 +20,7 @@ const NUMBERED_PRODUCT_WORDS = ['%', 'percent'];
 function startsComment(tokens: readonly Token[], index: number, nameTokens: readonly Token[]): boolean {
   const token = tokens[index];
   const hasNoun = nameTokens.some(({ word, kind }) => kind === 'word' && !isAdjective(word));
-  if (!token || !hasNoun) return false;
+  if (!token || !hasNoun || getWord(tokens, index - 1) === 'ready') return false;
   const isDash = '-–—'.includes(token.text) && !token.isAttached;
   const isAlternativeAmount =
     ['or', 'and', '+'].includes(token.word) &&

@@ -24,13 +24,18 @@ function findCorrection({ word, text }: Token, foodText: string | undefined, nex
 }
 
 /** Corrects misspelled food, dish and unit words. Request words and household recipe names stay as they are. */
-export function correctTypos(tokens: readonly Token[], recipeWords: ReadonlySet<string>): Token[] {
+export function correctTypos(tokens: readonly Token[], recipeWords: ReadonlySet<string>): readonly Token[] {
+  const isSuspect = tokens.map(({ kind, word }, index) => {
+    if (kind !== 'word' || isValidWord(word)) return false;
+    return (
+      !findUnit(word) && !recipeWords.has(getCanonicalWord(word)) && !isDishWord(word) && !readMarker(tokens, index)
+    );
+  });
+  if (!isSuspect.includes(true)) return tokens;
   const foodTokens = tokenize(correctSpelling(joinTokens(tokens)));
   return tokens.map((token, index) => {
-    const { kind, word, isAttached } = token;
-    const isKnown = isValidWord(word) || findUnit(word) || recipeWords.has(getCanonicalWord(word));
-    if (kind !== 'word' || isKnown || isDishWord(word) || readMarker(tokens, index)) return token;
-    const correctedText = findCorrection(token, foodTokens[index]?.text, getWord(tokens, index + 1));
-    return correctedText ? { ...token, ...tokenize(correctedText)[0], isAttached } : token;
+    const correctedText =
+      isSuspect[index] && findCorrection(token, foodTokens[index]?.text, getWord(tokens, index + 1));
+    return correctedText ? { ...token, ...tokenize(correctedText)[0], isAttached: token.isAttached } : token;
   });
 }

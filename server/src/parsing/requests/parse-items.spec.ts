@@ -75,13 +75,19 @@ describe('parseRequestText with single items', () => {
   ])('keeps the numbers within names in "%s"', expectSummary);
 
   it.each([
-    ['rice (basmati)', ['rice (basmati)']],
+    ['rice (the big bag)', ['rice (the big bag)']],
     ['bananas, ripe', ['bananas (ripe)']],
     ['butter or margarine', ['butter (or margarine)']],
     ["candles for Sam's cake", ["candles (for Sam's cake)"]],
     ['eggs to make a cake', ['eggs (to make a cake)']],
     ['2 × 400 g tins of tomatoes', ['2 can tomatoes (400 g)']],
   ])('makes a note of the remark in "%s"', expectSummary);
+
+  it.each([
+    ['rice (basmati)', ['basmati rice']],
+    ['bread, gluten free', ['gluten free bread']],
+    ['cookies (peanut butter)', ['peanut butter cookies']],
+  ])('moves the remark that selects a product into the name of "%s"', expectSummary);
 
   it('corrects typos', () => {
     expect(summarizeRequest('bannanas, toliet paper, 3 pakets of biscits')).toEqual([

@@ -7,26 +7,31 @@ import { joinTokens } from '../../tokens';
 import type { ParsedRequest, RequestedDish, RequestedItem } from '../request.types';
 import type { NameSpan } from '../spans/span.types';
 import type { Entry } from './entry.types';
+import { qualifyName } from './qualify-name';
+
+const COOKED_UNITS = ['pot', 'tray', 'loaf'];
 
 function createItem({ amount, notes, servings }: Entry, name: NameSpan, alternativeDish: Dish | null): RequestedItem {
   const counted = amount?.unit === null ? splitTrailingUnit(name.tokens) : null;
   const isCloves = counted?.unit === 'clove';
+  const qualified = qualifyName(joinTokens(isCloves ? counted.nameTokens : name.tokens), notes);
+  const servingsNote = servings?.isAmbiguous === false && `for ${servings.servings}`;
   return {
-    name: joinTokens(isCloves ? counted.nameTokens : name.tokens),
+    name: qualified.name,
     quantity: amount?.quantity ?? null,
     unit: isCloves ? counted.unit : (amount?.unit ?? null),
-    note:
-      [amount?.size, ...notes, servings?.isAmbiguous === false && `for ${servings.servings}`]
-        .filter(Boolean)
-        .join(', ')
-        .slice(0, MAX_NOTE_LENGTH) || null,
+    note: [amount?.size, ...qualified.notes, servingsNote].filter(Boolean).join(', ').slice(0, MAX_NOTE_LENGTH) || null,
     alternativeDish,
   };
 }
 
-/** "Two jars of pesto" is bought, but "a pot of chilli" is cooked. */
-function isProductAmount({ amount }: Entry): boolean {
-  return Boolean(amount?.unit) && !(amount?.quantity === 1 && ['pot', 'tray', 'loaf'].includes(amount.unit ?? ''));
+/** "Two jars of pesto" is bought, but "a pot of chilli" can be cooked. */
+function hasProductUnit({ amount }: Entry): boolean {
+  return Boolean(amount?.unit) && !(amount?.quantity === 1 && COOKED_UNITS.includes(amount.unit ?? ''));
+}
+
+function isCounted({ amount }: Entry): boolean {
+  return amount !== undefined && amount.quantity !== 1;
 }
 
 /** Without stated servings, the count of "make 12 muffins" is taken for them. */
@@ -35,9 +40,7 @@ function getServings({ servings, amount }: Entry): number | null {
   return count && Math.min(count, MAX_SERVINGS);
 }
 
-/** Decides for a name that has neither servings nor a verb of cooking. */
 function isDishMeant(entry: Entry, dish: Dish, isProduct: boolean): boolean {
-  if (entry.amount && (entry.amount.unit || entry.amount.quantity !== 1)) return false;
   if (entry.cue === 'mealtime' || entry.servings)
     return dish.bareNameReading !== 'product' && !(entry.hasDestination && isProduct);
   // "Put tacos on the list" names something to buy.
@@ -45,21 +48,34 @@ function isDishMeant(entry: Entry, dish: Dish, isProduct: boolean): boolean {
   return dish.bareNameReading === 'dish' && (!isProduct || (dish.recipeId !== null && !entry.hasDestination));
 }
 
-function classifyName(
+/** Classifies a name that has neither servings nor a verb of cooking. */
+function classifyBareName(
   entry: Entry,
   name: NameSpan,
   householdRecipes: readonly HouseholdRecipe[],
 ): RequestedDish | RequestedItem {
   const text = joinTokens(name.tokens);
-  const isCookingRequested = (entry.cue === 'cook' || entry.servings?.isAmbiguous === false) && !isProductAmount(entry);
-  const dish = isCookingRequested || name.isDish ? resolveDish(text, { isCookingRequested, householdRecipes }) : null;
+  const dish = name.isDish && !entry.amount?.unit && !isCounted(entry) ? resolveDish(text, { householdRecipes }) : null;
+  if (!dish) return createItem(entry, name, null);
   const isProduct = findFoodByName(text) !== null;
-  const servings = getServings(entry);
-  if (isCookingRequested && (dish || !entry.amount || entry.amount.quantity === 1))
-    return { text, dish, servings, isAlsoProduct: false };
-  if (dish && isDishMeant(entry, dish, isProduct))
-    return { text, dish, servings, isAlsoProduct: isProduct || dish.bareNameReading === 'either' };
-  return createItem(entry, name, dish?.bareNameReading === 'product' || entry.amount?.unit ? null : dish);
+  if (!isDishMeant(entry, dish, isProduct))
+    return createItem(entry, name, dish.bareNameReading === 'product' ? null : dish);
+  return { text, dish, servings: getServings(entry), isAlsoProduct: isProduct || dish.bareNameReading === 'either' };
+}
+
+function classifyName(
+  entry: Entry,
+  name: NameSpan,
+  householdRecipes: readonly HouseholdRecipe[],
+): RequestedDish | RequestedItem {
+  const isCookingRequested = (entry.cue === 'cook' || entry.servings?.isAmbiguous === false) && !hasProductUnit(entry);
+  if (!isCookingRequested) return classifyBareName(entry, name, householdRecipes);
+  const text = joinTokens(name.tokens);
+  const dish = resolveDish(text, { isCookingRequested, householdRecipes });
+  if (!dish && isCounted(entry)) return createItem(entry, name, null);
+  // "Sausages for six" may only say how much to buy.
+  const isAlsoProduct = entry.cue !== 'cook' && findFoodByName(text) !== null;
+  return { text, dish, servings: getServings(entry), isAlsoProduct };
 }
 
 /** Sorts entries into single items, dishes and meal requests. */

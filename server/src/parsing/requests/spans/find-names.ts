@@ -1,7 +1,7 @@
 import { findDishMentions } from '../../../dishes/dish-library';
 import type { HouseholdRecipe } from '../../../dishes/dish.types';
 import { findAllFoodMentions } from '../../../foods/lexicon';
-import { tokenizeWords } from '../../../foods/text';
+import { getCanonicalWord, tokenizeWords } from '../../../foods/text';
 import { readAmount } from '../../amounts/read-amount';
 import { getWord, type Token } from '../../tokens';
 import { isPlural } from '../plurals';
@@ -41,7 +41,8 @@ export function isAbbreviationPeriod(tokens: readonly Token[], index: number): b
 }
 
 /** Punctuation keeps its own text, so that no name spans it. Marks within a name ("Dr.", "7-up", "2%") give no word. */
-function getCanonicalWords(token: Token, index: number, tokens: readonly Token[]): string[] {
+function listLookupWords(token: Token, index: number, tokens: readonly Token[]): string[] {
+  if (/^[a-z]+$/.test(token.word)) return [getCanonicalWord(token.word)];
   if (token.kind !== 'symbol' || token.text === '&') return tokenizeWords(token.text);
 
   return isAbbreviationPeriod(tokens, index) || (token.isAttached && "-'’®™%".includes(token.text)) ? [] : [token.text];
@@ -57,7 +58,7 @@ function findRecipeMentions(words: readonly string[], recipeNames: RecipeNameInd
 
 export function findNames(tokens: readonly Token[], recipeNames: RecipeNameIndex): NameIndex {
   const wordsWithIndex = tokens.flatMap((token, tokenIndex) =>
-    getCanonicalWords(token, tokenIndex, tokens).map(word => ({ word, tokenIndex })),
+    listLookupWords(token, tokenIndex, tokens).map(word => ({ word, tokenIndex })),
   );
   const words = wordsWithIndex.map(({ word }) => word);
   const foods = new Map<number, NameSpan>();
