@@ -19,10 +19,22 @@ export class FakeDevice {
   latencyMs = 0;
   /** Each entry affects one request: `dropRequest`, `dropResponse` or `repeatRequest`. */
   faults = [];
+  dropsNextMessage = false;
   changedResources = [];
 
+  /** The server's changes as this device's socket receives them. */
+  lists = {
+    changes: {
+      subscribe: handler =>
+        this.server.lists.changes.subscribe(message => {
+          if (!this.dropsNextMessage) handler(message);
+          this.dropsNextMessage = false;
+        }),
+    },
+  };
+
   constructor(server, { userId = 'maya', clockErrorMs = 0 } = {}) {
-    Object.assign(this, { server, lists: server.lists, userId, clockErrorMs });
+    Object.assign(this, { server, userId, clockErrorMs });
   }
 
   static async start(server, options) {

@@ -30,6 +30,7 @@ const actionArbitrary = fc.oneof(
       fault: fc.constantFrom('dropRequest', 'dropResponse', 'repeatRequest'),
     }),
   },
+  fc.record({ type: fc.constant('dropMessage') }),
   fc.record({ type: fc.constant('restart') }),
 );
 
@@ -60,6 +61,7 @@ async function performAction(device, action, expectedItems) {
   } else if (action.type === 'setReachable') device.isReachable = action.isReachable;
   else if (action.type === 'setLatency') device.latencyMs = action.latencyMs;
   else if (action.type === 'addFault') device.faults.push(action.fault);
+  else if (action.type === 'dropMessage') device.dropsNextMessage = true;
   else if (action.type === 'restart') await device.restart();
 }
 
@@ -94,8 +96,11 @@ it('brings every device to the latest edit of every field, through network fault
         await performAction(devices[deviceIndex], action, expectedItems);
         await advanceTime(delayMs);
       }
-      devices.forEach(device => Object.assign(device, { isReachable: true, faults: [] }));
+      devices.forEach(device => Object.assign(device, { isReachable: true, faults: [], dropsNextMessage: false }));
       await advanceTime(2 * MINUTE_MS);
+      // Only a later delta reveals a dropped message.
+      server.lists.updateList(LIST_ID, { name: 'Big shop' });
+      await advanceTime(MINUTE_MS);
 
       const expected = indexItems([...expectedItems.values()]);
       expect(indexItems(getServerItems(server))).toEqual(expected);
