@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { anonymousApi, createUser, signInSeededUser } from '../support/api';
+import { addPerson } from '../support/household';
 import { addItems, blockServer, createHousehold, createList, getCheckbox, openShopInStore } from '../support/lists';
 import { captureScene, test } from '../support/scene';
 import { startTouch } from '../support/touch';
 import { SERVER_URL } from '../support/urls';
 
 const GROCERIES = [{ text: 'bananas', quantity: 6 }, { text: 'broccoli', quantity: 2 }, 'milk', 'bread', 'cheddar'];
-const PEANUT_ALLERGY = { displayLabel: 'Robin', allergies: ['peanuts'], diets: [], dislikes: [] };
 
 test('seeded lists', async ({ openApp }) => {
   const page = await openApp(await signInSeededUser());
@@ -66,7 +66,7 @@ test('lists that have not loaded', async ({ openApp }) => {
 
 test('a list with problems', async ({ openApp }) => {
   const { owner, member } = await createHousehold();
-  await owner.api.post('/people', PEANUT_ALLERGY);
+  await addPerson(owner, { displayLabel: 'Robin', allergies: ['peanuts'] });
   const listId = await createList(
     owner,
     ['peanut butter', 'coke', 'ski boots', { text: 'satay sauce', acceptedConflicts: ['peanuts'] }],

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createUser } from './api';
+import { createMember, createOwner } from './household';
 import { SERVER_URL } from './urls';
 
 export const CITY_BRANCH_IDS = ['tally-city', 'fernfield-city', 'harbour-city'];
 
 export async function createHousehold() {
-  const owner = await createUser({ displayName: 'Maya', subscriptionStatus: 'active' });
-  const member = await createUser({ displayName: 'Jo', householdId: owner.account.householdId });
-  return { owner, member };
+  const owner = await createOwner();
+  return { owner, member: await createMember(owner) };
 }
 
 export async function editItems(user, listId, fieldsByItemId) {

@@ -17,6 +17,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSyncActions } from '../../contexts/SyncContext';
 import { useActiveBranch } from '../../hooks/lists/useLists';
 import { useRefresh } from '../../hooks/lists/useRefresh';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import type { ScreenProps } from '../../navigation/types';
 import type { ListView } from '../../sync/types';
 import { formatBranchName } from '../../utils/branches';
@@ -37,6 +38,7 @@ function ShopInStore({ list }: { list: ListView }) {
   const [isArranging, setIsArranging] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
   const hasRows = rows.length > 0;
+  useKeepAwake();
 
   function finishSession() {
     navigation.goBack();

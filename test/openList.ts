@@ -1,0 +1,30 @@
+import { act, screen } from '@testing-library/react-native';
+import { pressControl } from './pressControl';
+import { renderApp } from './renderApp';
+
+/** Lets pending requests and socket messages arrive, after running `change` if one is given. */
+export function settleNetwork(change = () => undefined) {
+  return act(async () => {
+    change();
+    await new Promise(resolve => setTimeout(resolve, 5));
+  });
+}
+
+/** Renders the app on `server` and opens its list "Weekly shop". */
+export async function openList(server, options = {}) {
+  const app = await renderApp({ server, ...options });
+  await pressControl(/^Weekly shop/);
+  await screen.findByLabelText('List menu');
+  await settleNetwork();
+  return app;
+}
+
+export async function chooseMenuAction(title) {
+  await pressControl('List menu');
+  await pressControl(title);
+  await settleNetwork();
+}
+
+export function pullToRefresh(testId) {
+  return settleNetwork(() => screen.getByTestId(testId).props.refreshControl.props.onRefresh());
+}
