@@ -8,7 +8,8 @@ const MAX_QUALIFIER_LENGTH = 3;
 /** Tells whether `note` says which kind of `name` is meant: "basmati", "gluten free", "peanut butter". */
 function isQualifier(note: string, name: string): boolean {
   const tokens = tokenize(note);
-  if (tokens.length > MAX_QUALIFIER_LENGTH || /^(not|or|for|from|to|if|the|any)\b|[,;]/i.test(note)) return false;
+  if (tokens.length > MAX_QUALIFIER_LENGTH || /^(not|or|for|from|to|if|the|any)\b|[,;\p{Sc}]/iu.test(note))
+    return false;
   const isFlavour = findFoodByName(note) !== null && !isPlural(tokens.at(-1));
   return isFlavour || findAttributes(note).length > 0 || findFoodByName(`${note} ${name}`) !== null;
 }

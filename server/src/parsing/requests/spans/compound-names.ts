@@ -90,6 +90,7 @@ function isKnownCompound(
   { isCooked, isDelimited }: NameContext,
 ): boolean {
   if (left.isBrand) return !right.isBrand && (isDelimited || isBrandOf(left, right));
+  if (left.tokens.every(({ word }) => isAdjective(word) || word === 'and')) return true;
   if (endsInPlural(left)) return false;
   const [leftKey, rightKey] = [getKey(left), getKey(right)];
   if (FORM_NAMES.has(rightKey) || isFlavourOf(leftKey, rightKey) || isFlavourOf(leftKey, getKey(head))) return true;
@@ -118,6 +119,7 @@ export function isCompound(left: NameSpan, rest: readonly NameSpan[], context: N
   const [next] = rest;
   if (!next || next.tokens[0]?.isAttached) return true;
   const hasKnownName = rest.some(isKnownName);
+
   if (!isKnownName(left)) {
     // An unknown plural is an item of its own, unless it is capitalised like a brand: "Kelloggs cornflakes".
     return !hasKnownName || context.isDelimited || !endsInPlural(left) || /^\p{Lu}/u.test(joinTokens(left.tokens));

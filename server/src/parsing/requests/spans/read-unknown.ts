@@ -2,7 +2,7 @@ import { isValidWord } from '../../../foods/spelling';
 import { isAdjective } from '../../adjectives';
 import { readNumber } from '../../amounts/numbers';
 import { createWordSet } from '../../phrases';
-import { getWord, isPunctuation } from '../../tokens';
+import { getWord, isPunctuation, joinTokens } from '../../tokens';
 import { isPlural } from '../plurals';
 import { AMBIGUOUS_VERBS, CONTEXT_WORDS } from '../vocabulary/fillers';
 import { isAbbreviationPeriod } from './find-names';
@@ -14,6 +14,7 @@ import type { Span } from './span.types';
 /** The word after one of these is a verb. */
 const VERB_CONTEXT_PATTERN =
   /\b(i|we|you|should|must|ill|(need|needs|want|like|have|got|going|me|you|sure|remember|forget) to)$/;
+const CONTRACTION_PATTERN = /(['’](ll|d|ve|re)|n['’]t)$/i;
 const BE_FORMS = createWordSet('im am are were is been');
 /** The word before one of these is a verb: "fix that", "sort out". */
 const OBJECT_WORDS = createWordSet('it that them me us out up down');
@@ -34,7 +35,8 @@ export function isVerb(line: LineState, index: number): boolean {
   ];
   const isClauseStart = !['name', 'amount', 'shop'].includes(previousSpans.at(-1)?.kind ?? '');
   if (AMBIGUOUS_VERBS.has(word) && (names.foods.get(index)?.tokens.length ?? 1) === 1) {
-    return isClauseStart && /^(?!and$|to$|is$)[\p{L}\d]/u.test(nextWord);
+    const startsPhrase = (readMarker(tokens, index)?.tokens.length ?? 0) > 1;
+    return isClauseStart && !startsPhrase && /^(?!and$|to$|is$)[\p{L}\d]/u.test(nextWord);
   }
   const hasVerbContext =
     VERB_CONTEXT_PATTERN.test(`${getWord(tokens, index - 2)} ${previousWord}`) ||
@@ -69,6 +71,7 @@ export function readUnknown(line: LineState, index: number): Span {
   const wordTokens = tokens.slice(index, index + 1);
   const word = getWord(tokens, index);
   if (['cooking', 'baking'].includes(word) && names.dishes.has(index + 1)) return { kind: 'cook', tokens: wordTokens };
+  if (CONTRACTION_PATTERN.test(joinTokens(wordTokens))) return { kind: 'filler', tokens: wordTokens };
   const previousKind = previousSpans.at(-1)?.kind ?? 'separator';
   const isAlone = previousKind === 'separator' && (tokens[index + 1]?.kind ?? 'symbol') === 'symbol';
   const isPartOfName = ['name', 'amount'].includes(previousKind) || isAlone || startsName(line, index + 1);

@@ -38,7 +38,7 @@ export const COMPOUND_RULES: readonly CompoundRule[] = [
   {
     products:
       createNameSet(`sausage, burger, mince, meatball, nugget, patty, kebab, skewer, dumpling, gyoza, pate, schnitzel, jerky, steak,
-      chop, stock, stock cube, broth, gravy, pie, pasty, cat food, dog food, spring roll, sandwich, soup, curry, casserole, stew, lasagne, ravioli`),
+      chop, stock, stock cube, broth, gravy, sauce, pie, pasty, cat food, dog food, spring roll, sandwich, soup, curry, casserole, stew, lasagne, ravioli`),
     modifiers: createNameSet(MEATS),
   },
   {
@@ -73,7 +73,7 @@ export const FLAVOUR_PAIRS =
   chicken vegetable, pork apple, pork leek, pork fennel, lamb mint, lamb rosemary, honey mustard, honey soy, honey garlic, honey oat,
   honey almond, honey lemon, garlic herb, garlic parsley, spinach ricotta, spinach feta, fruit nut, cookies cream, beef black bean, rosemary sea salt, rum raisin,
   ginger lemon, mint chocolate, oat honey, sage onion, broccoli stilton, coffee walnut, macaroni cheese, peach cream, strawberry cream, beef onion, beef tomato, tuna sweetcorn, egg cress, cheese pickle,
-  soy ginger, garlic butter, maple bacon, peanut butter jelly`);
+  soy ginger, maple bacon, peanut butter jelly`);
 
 /** Foods that head most lists, so they are separate items even with no comma between them. */
 export const EVERYDAY_NAMES =

@@ -3,6 +3,7 @@ import type { MarkerKind } from '../spans/span.types';
 import { FILLER_PHRASES, HESITATION_PHRASES, SHOPPING_VERB_PHRASES } from './fillers';
 
 const DAYS = 'monday|tuesday|wednesday|thursday|friday|saturday|sunday';
+const CORRECTION_LEADS = 'no|wait|actually|sorry|hang on|hold on|oops';
 const SUBJECTS = 'im|were|i am|we are|ill be|well be|am|be';
 
 /** The phrases of each marker kind. The longest phrase wins, and of equally long ones the first in this table. */
@@ -27,8 +28,8 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     'retract',
     indexPhrases(`never mind (that|), nevermind, nvm, (scratch|cancel|forget|delete|remove|scrap|strike|ignore|undo|skip|drop)
     (that|it|those|them|that one|the last one|that last one), (dont|do not) (bother|worry), (dont|do not) (need|want) (that|it|those|them),
-    (no|wait|actually) (we|i) (already|still|) (have|got) (that|it|those|them), (weve|ive) (already|) got (that|it|those|them),
-    (we|i) (already|still) (have|got) (that|it|those|them), take (that|it) (back|off), (no|actually) not (that|those)`),
+    (${CORRECTION_LEADS}) (we|i) (already|still|) (have|got) (that|it|those|them), (weve|ive) (already|) got (that|it|those|them),
+    (we|i) (already|still) (have|got) (that|it|those|them), take (that|it) (back|off),  (no|actually) not (that|those)`),
   ],
   [
     'replace',
@@ -40,8 +41,8 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross off, hold the, lose the, take the, (were|im|we are|i am) (good|fine|ok|okay|set) (on|for),
     leave (out|off), get rid of, (dont|do not|no longer|wont) (need|want), (dont|do not) (get|buy|add), (dont|do not) bother with,
     no need (for|to get|to buy), (we|i) (already|still) (have|got), (weve|ive) (already|still) got, already (have|got|bought),
-    (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (no|wait|actually|sorry) (we|i) (do|) (have|got),
-    (no|wait|actually|sorry) (weve|ive) got, (change|swap|replace|switch) the, (no|wait|actually|sorry) not, actually no more`),
+    (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (${CORRECTION_LEADS}) (we|i) (do|) (have|got),
+    (${CORRECTION_LEADS}) (weve|ive) got, (change|swap|replace|switch) the, (${CORRECTION_LEADS}) not, actually no more`),
   ],
   ['contrast', indexPhrases('not, instead of, rather than, in place of, but not')],
   [
