@@ -5,10 +5,11 @@ import { aisleOrdersQuery } from '../stores/useAisleOrder';
 import { storeConfigQuery } from '../stores/useStoreConfig';
 import { pastItemsQuery } from './usePastItems';
 
-/** Keeps the queries that lists and recipes need fetched, so that they are cached before the user first goes offline. */
+/** Keeps these queries fetched, so that they are cached before the user first goes offline. */
 export function useOfflineQueries(): void {
   useQuery({ ...aisleOrdersQuery, notifyOnChangeProps: [] });
   useQuery({ ...foodIndexQuery, notifyOnChangeProps: [] });
   useQuery({ ...pastItemsQuery, notifyOnChangeProps: [] });
+  useQuery({ ...recipesQuery, notifyOnChangeProps: [] });
   useQuery({ ...storeConfigQuery, notifyOnChangeProps: [] });
 }
