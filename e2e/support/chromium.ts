@@ -17,14 +17,12 @@ const DISABLED_FEATURES = [
   'WebUIReloadButton',
   'PreloadTopChromeWebUI',
   'AutofillServerCommunication',
-  'DialMediaRouteProvider',
+  'AimEnabled', 'DestroyProfileOnBrowserClose', 'NetworkTimeServiceQuerying', 'PreconnectToSearch', 'SkipListAccountsWithoutGaiaCookies', 'LensOverlay',
   'HttpsUpgrades',
   'MediaRouter',
   'OptimizationHints',
   'PaintHolding',
-  'RenderDocument',
   'ThirdPartyStoragePartitioning',
-  'Translate',
 ];
 
 export const CHROMIUM_ARGUMENTS = [
