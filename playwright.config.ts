@@ -16,6 +16,7 @@ export default defineConfig({
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
     hasTouch: true,
     locale: 'en-NZ',
     permissions: ['clipboard-read', 'clipboard-write'],
