@@ -40,7 +40,8 @@ body {
 }
 
 input:focus,
-textarea:focus {
+textarea:focus,
+[aria-modal] :focus:not([role]) {
   outline: none;
 }
 

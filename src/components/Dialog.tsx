@@ -37,7 +37,7 @@ export function Dialog({ isVisible, onClose, title, picture, children }: DialogP
       backdropOpacity={1}
       avoidKeyboard
       statusBarTranslucent
-      style={{ marginHorizontal: 20, marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }}
+      style={{ margin: 20, paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <View className="max-h-full overflow-hidden rounded-sheet border border-border bg-background">
         <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerClassName="gap-3 p-6">

@@ -1,9 +1,10 @@
 import { getFood, identifyFood } from '../foods/lexicon';
 import { tokenizeWords } from '../foods/text';
 import type { RecipeContent } from '../recipe-changes/recipe-content.types';
+import { findDishIllustration } from './dish-illustrations';
 import type { Dish, HouseholdRecipe } from './dish.types';
 
-const DEFAULT_ILLUSTRATION = 'basket';
+const DEFAULT_ILLUSTRATION = 'fork-and-knife-with-plate';
 
 export type DishClassification = Pick<Dish, 'mealTypes' | 'cuisine' | 'bareNameReading' | 'recipeId'>;
 
@@ -25,7 +26,8 @@ export function createDish(content: RecipeContent, classification: DishClassific
     recipeId: classification.recipeId,
     name: content.name,
     servings: content.servings,
-    illustration: (mainFoodId && getFood(mainFoodId)?.illustration) || DEFAULT_ILLUSTRATION,
+    illustration:
+      findDishIllustration(content.name) ?? (mainFoodId ? getFood(mainFoodId).illustration : DEFAULT_ILLUSTRATION),
     mealTypes: classification.mealTypes,
     cuisine: classification.cuisine,
     bareNameReading: classification.bareNameReading,

@@ -45,7 +45,7 @@ export function DishHeader({ reviewDish, proposedNames, onUpdate }: DishHeaderPr
   }
 
   return (
-    <View className="pb-2 pt-5">
+    <View className="pb-2.5 pt-5">
       <View className="flex-row items-center gap-2 pl-1">
         <Illustration name={dish.illustration} size={28} />
         <View className="flex-1">
@@ -66,7 +66,7 @@ export function DishHeader({ reviewDish, proposedNames, onUpdate }: DishHeaderPr
           onChange={nextServings => onUpdate(state => updateDish(state, key, { servings: nextServings }))}
         />
       </View>
-      <View className="-mb-1 -ml-2 flex-row flex-wrap">
+      <View className="-ml-2 flex-row flex-wrap">
         {mealRequest && (
           <>
             <Button

@@ -57,7 +57,7 @@ export function ReviewItemRow({ item, ingredient, preview, onSelect, onEdit, onC
               {capitalize(name)} <AppText color="textSecondary">{amountText.replace(/ /g, '\u00a0')}</AppText>
             </AppText>
             {details.map(detail => (
-              <AppText key={detail} variant="caption" color="textSecondary" numberOfLines={2}>
+              <AppText key={detail} variant="caption" color="textSecondary" numberOfLines={1}>
                 {detail}
               </AppText>
             ))}
