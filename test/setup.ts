@@ -19,6 +19,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   BottomSheetModal: require('./FakeBottomSheetModal').FakeBottomSheetModal,
 }));
 
+// These two animate by setting state on every frame, outside `act`.
+jest.mock('react-native-modal', () => props => (props.isVisible ? props.children : null));
+jest.mock('react-native-countdown-circle-timer', () => ({ CountdownCircleTimer: () => null }));
+
 require('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -5,10 +5,10 @@ import { RouteError } from '../../../dev/inMemoryServer/routeHandlers';
 import { createFakePlatform } from '../../../test/fakePlatform';
 import { createServerWithList, getServerItems } from '../../../test/listBuilders';
 import { buildParsedItem, buildParseResult } from '../../../test/parseBuilders';
+import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
 
 const getField = () => screen.getByLabelText('Add items, dishes or meals');
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openList({ hasAiConsent = true, speechAvailability = 'available' } = {}) {
   const server = createServerWithList();
@@ -44,7 +44,7 @@ describe('typing', () => {
     const { server } = await openList({ hasAiConsent: false });
     await submitText('milk, 2 leeks');
 
-    await pressButton('Not now');
+    await pressControl('Not now');
 
     await waitFor(() =>
       expect(getServerItems(server)).toMatchObject([
@@ -57,7 +57,7 @@ describe('typing', () => {
   it('does not ask for consent again after Not now', async () => {
     await openList({ hasAiConsent: false });
     await submitText('milk');
-    await pressButton('Not now');
+    await pressControl('Not now');
     await screen.findByText('Milk added');
 
     await submitText('bread');
@@ -101,7 +101,7 @@ describe('voice', () => {
     await startHandsFree();
     act(() => transcriber.hear('coffee'));
 
-    await pressButton('Done');
+    await pressControl('Done');
 
     expect(await screen.findByText('Coffee added')).toBeOnTheScreen();
   });
