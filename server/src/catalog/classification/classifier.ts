@@ -10,7 +10,7 @@ import { parseProducts, type ParsedProduct } from './parse-products';
 import { getAttributeTerm } from './terms';
 
 /** Raise this with every change in this directory that alters a classification. */
-const CLASSIFIER_REVISION = 4;
+const CLASSIFIER_REVISION = 5;
 
 const lexiconHash = createHash('sha256')
   .update(JSON.stringify(FOOD_PHRASES.map(({ food, terms }) => [food.id, food.parentId, food.aisle, terms])))

@@ -1,5 +1,5 @@
 import type { Aisle, Food } from '../../foods/food.types';
-import { isKindOf } from '../../foods/lexicon';
+import { isEdible, isKindOf } from '../../foods/lexicon';
 import { getAisleMismatch } from './aisle-hints';
 import { containsMatch, selectOutermostMatches, type PhraseMatch } from './food-phrases';
 import { FLAVOUR_MARKER_TERMS, PREPOSITION_TERMS } from './vocabulary';
@@ -62,8 +62,11 @@ const HEAD_SCORES_BY_FOOD_ID = Object.entries({
   sausages: 2,
   dip: 2.8,
   yoghurt: 2.8,
+  kefir: 3.6,
   soup: 3,
 });
+
+const LAYOUT_PENALTIES = { ordered: 0, reordered: 0.2, scattered: 1 };
 
 export interface HeadContext {
   /** The aisles that the category or the brand suggests. */
@@ -98,11 +101,11 @@ function getPositionScore(match: PhraseMatch, matches: readonly PhraseMatch[], t
   return (
     0.3 * (match.terms.length - 1) +
     0.01 * match.end -
-    (match.layout === 'reordered' ? 0.2 : 0) -
+    LAYOUT_PENALTIES[match.layout] -
     (match.isBrand ? 0.8 : 0) -
     (modifiesNextFood ? 0.7 : 0) -
     (isFlavourMatch(match, terms) ? 2 : 0) -
-    (isAccompaniment(match, matches, terms) ? 2.5 : 0)
+    (isAccompaniment(match, matches, terms) ? (isEdible(match.food) ? 4 : 2.5) : 0)
   );
 }
 
@@ -123,7 +126,10 @@ export function selectHead(
   terms: readonly string[],
   context: HeadContext,
 ): PhraseMatch | null {
-  const candidates = selectOutermostMatches(matches);
+  // Names of household goods insert a word, "Hand Sanitising Gel"; between food words, that makes another food.
+  const isInterruptedGoods = ({ layout, food, start, end, indexes }: PhraseMatch) =>
+    layout === 'scattered' && !isEdible(food) && end - start === indexes.length + 1;
+  const candidates = [...selectOutermostMatches(matches), ...matches.filter(isInterruptedGoods)];
   const [best] = candidates
     .map(match => ({ match, score: getFoodScore(match.food, context) + getPositionScore(match, candidates, terms) }))
     .sort((a, b) => b.score - a.score);

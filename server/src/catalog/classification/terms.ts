@@ -2,7 +2,7 @@ import { findAttributeMentions, type Attribute } from '../../foods/attributes';
 import { FOODS } from '../../foods/lexicon';
 import { tokenizeWords } from '../../foods/text';
 
-/** The abbreviations of shelf labels. */
+/** The abbreviations and contractions of shelf labels. */
 const WORDS_BY_ABBREVIATION = new Map(
   Object.entries({
     bisc: 'biscuit',
@@ -35,6 +35,7 @@ const WORDS_BY_ABBREVIATION = new Map(
     sml: 'small',
     stk: 'steak',
     swt: 'sweet',
+    teabag: 'tea bag',
     wht: 'white',
     whte: 'white',
     ygt: 'yoghurt',
@@ -44,7 +45,11 @@ const WORDS_BY_ABBREVIATION = new Map(
   }),
 );
 
-const lexiconPhrases = FOODS.flatMap(food => [food.name, ...food.synonyms, ...food.brands]).map(tokenizeWords);
+function expandWords(text: string): string[] {
+  return tokenizeWords(text).flatMap(word => WORDS_BY_ABBREVIATION.get(word)?.split(' ') ?? word);
+}
+
+const lexiconPhrases = FOODS.flatMap(food => [food.name, ...food.synonyms, ...food.brands]).map(expandWords);
 const lexiconWords = new Set(lexiconPhrases.flat());
 const lexiconBigrams = new Map(
   lexiconPhrases.flatMap(words =>
@@ -79,8 +84,7 @@ function foldAttributes(words: string[]): string[] {
  * phrase as one term ("no added salt" is "unsalted", "gluten free" is "gluten-free").
  */
 export function extractTerms(text: string): string[] {
-  const words = tokenizeWords(text).flatMap(word => WORDS_BY_ABBREVIATION.get(word)?.split(' ') ?? word);
-  return foldAttributes(normalizeCompounds(words));
+  return foldAttributes(normalizeCompounds(expandWords(text)));
 }
 
 /** Builds a set from words separated by white space. */

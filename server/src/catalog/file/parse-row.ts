@@ -28,7 +28,7 @@ function readOptionalText(row: TableRow, column: Column, maxLength = MAX_CELL_LE
 
 function readRequiredText(row: TableRow, column: Column, maxLength?: number): string {
   const text = readOptionalText(row, column, maxLength);
-  if (!text) throw createCellError(row, column, 'is empty');
+  if (!text) throw createCellError(row, column, 'is missing');
   return text;
 }
 
@@ -89,7 +89,7 @@ function readDetails(row: TableRow, context: RowContext): ProductDetails {
 function readOffer(row: TableRow, context: RowContext): OfferDetails {
   const isInStock = readAvailability(row);
   const priceCents = readCents(row, 'price', context);
-  if (priceCents === null && isInStock) throw createCellError(row, 'price', 'is empty');
+  if (priceCents === null && isInStock) throw createCellError(row, 'price', 'is missing');
   if (priceCents === 0 && isInStock) context.addWarning('price is zero, so the product is unavailable', row.rowNumber);
 
   const promoPriceCents = readCents(row, 'promo_price', context);

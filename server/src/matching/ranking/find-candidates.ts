@@ -16,7 +16,7 @@ const MODIFIER_PENALTY = 0.3;
 const OTHER_FOOD_PENALTY = 0.4;
 /** Produce means fresh, so frozen mango is a doubtful match for mango. */
 const PRESERVED_KIND_PENALTY = 0.25;
-const GENERAL_FOOD_PENALTY = 0.3;
+const GENERAL_FOOD_PENALTY = 0.42;
 
 /** Each product that could be the item, with its penalty for being the food that it is. */
 export type Candidates = Map<CatalogEntry, number>;
@@ -37,6 +37,7 @@ function getTextPenalty({ classification }: CatalogEntry, query: Query, terms: r
   const [firstTerm = ''] = terms;
   const brandIndex = classification.brandKey.split(' ').indexOf(firstTerm);
   const isBrand = brandIndex === 0 || (brandIndex > 0 && !isValidWord(firstTerm));
+  if (!isBrand && !query.food && !terms.some(term => nameTerms.includes(term))) return EXCLUDED;
   if (foodId === null) {
     const nextTerm = nameTerms[nameTerms.indexOf(terms.at(-1) ?? '') + 1] ?? '';
     // "Tyre Foam" is no tyre.
