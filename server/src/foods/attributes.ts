@@ -4,7 +4,8 @@ import { tokenizeWords } from './text';
 
 /** Each attribute with the other phrases that state it. */
 const ATTRIBUTE_SYNONYMS = {
-  'gluten free': ['gf', 'no gluten', 'free from gluten', 'wheat free'],
+  'gluten free': ['gf', 'no gluten', 'free from gluten'],
+  'wheat free': [],
   'dairy free': ['df', 'non dairy', 'nondairy', 'no dairy', 'milk free', 'free from dairy'],
   'lactose free': ['lactofree', 'no lactose'],
   'nut free': ['no nuts'],
@@ -55,6 +56,7 @@ export const ATTRIBUTES = Object.keys(ATTRIBUTE_SYNONYMS) as Attribute[];
 /** The attributes that a match must never relax. */
 export const FREE_FROM_ATTRIBUTES: readonly Attribute[] = [
   'gluten free',
+  'wheat free',
   'dairy free',
   'lactose free',
   'nut free',

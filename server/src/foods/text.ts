@@ -48,7 +48,7 @@ const SIMPLE_PLURALS = new Set(
 
 /** Plurals whose singular means something else: "pepper" is a spice, and "sweet" and "green" are adjectives. */
 const PLURAL_ONLY_WORDS = new Set(
-  `brazils celebrations crisps franks fries greens lays matches pastries peppers shapes spirits sprinkles sweets tights
+  `brazils celebrations cos crisps franks fries greens lays matches pastries peppers shapes spirits sprinkles sweets tights
   truffles wedges`.split(/\s+/),
 );
 

@@ -72,5 +72,11 @@ export function getBrandAisles(foods: readonly Food[]): Aisle[] {
     .sort((a, b) => b.share - a.share);
   const topShare = shares[0]?.share ?? 0;
   if (topShare < MIN_DOMINANT_AISLE_SHARE) return [];
-  return shares.filter(({ share }) => share >= MIN_SHARE_OF_TOP_AISLE * topShare).map(({ aisle }) => aisle);
+  return (
+    shares
+      .filter(({ share }) => share >= MIN_SHARE_OF_TOP_AISLE * topShare)
+      // A spice or canning brand names herbs and vegetables too, and sells none of them fresh.
+      .filter(({ aisle }, index) => aisle !== 'produce' || index === 0)
+      .map(({ aisle }) => aisle)
+  );
 }

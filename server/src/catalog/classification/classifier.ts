@@ -10,7 +10,7 @@ import { parseProducts, type ParsedProduct } from './parse-products';
 import { getAttributeTerm } from './terms';
 
 /** Raise this with every change in this directory that alters a classification. */
-const CLASSIFIER_REVISION = 5;
+const CLASSIFIER_REVISION = 7;
 
 const lexiconHash = createHash('sha256')
   .update(JSON.stringify(FOOD_PHRASES.map(({ food, terms }) => [food.id, food.parentId, food.aisle, terms])))
@@ -23,11 +23,23 @@ export const CLASSIFIER_VERSION = `${CLASSIFIER_REVISION}.${lexiconHash.slice(0,
 const IMPLIED_TERMS = new Map([
   ['vegan', ['vegetarian', 'dairy-free', 'lactose-free', 'egg-free']],
   ['dairy-free', ['lactose-free']],
+  ['gluten-free', ['wheat-free']],
+  ['slice', ['sliced']],
   ['nut-free', ['peanut-free']],
   ['sugar-free', ['unsweetened']],
   ['fat-free', ['low-fat']],
   ['unsalted', ['reduced-salt']],
 ]);
+
+const MEAT_FREE_PATTERN = /\b(vegan|vegetarian|meat[ -]?free|plant[ -]based)\b/i;
+
+/** The lexicon shelves meat substitutes with dairy and eggs. */
+function isMeatFree({ details, matches }: ParsedProduct): boolean {
+  const hasMeatFreeBrand = matches.some(({ isBrand, food }) => isBrand && food.aisle === 'dairy-eggs');
+  return (
+    hasMeatFreeBrand || [details.category, details.brand, ...details.labels].some(text => MEAT_FREE_PATTERN.test(text))
+  );
+}
 
 function classifyProduct(product: ParsedProduct, brandAisles: readonly Aisle[]): Classification {
   const { details, category, brandKey, nameTerms, packSize } = product;
@@ -36,12 +48,14 @@ function classifyProduct(product: ParsedProduct, brandAisles: readonly Aisle[]):
   const [onlyAisle] = shelfAisles.length === 1 ? shelfAisles : [];
   const stateTerm = onlyAisle && STATE_TERMS_BY_AISLE[onlyAisle];
   const labelTerms = details.labels.flatMap(findAttributes).map(getAttributeTerm);
-  const terms = [...product.terms, ...labelTerms, ...(stateTerm ? [stateTerm] : [])];
+  // "Sausages" in a meat-free range are vegetarian sausages, although the name does not say so.
+  const dietTerms = identity?.food.aisle === 'meat-fish' && isMeatFree(product) ? ['vegetarian'] : [];
+  const terms = [...product.terms, ...dietTerms, ...labelTerms, ...(stateTerm ? [stateTerm] : [])];
   return {
     foodId: identity?.food.id ?? null,
     aisle: stateTerm ? onlyAisle : (identity?.food.aisle ?? shelfAisles[0] ?? 'other'),
     brandKey,
-    nameTerms: [...new Set(nameTerms)],
+    nameTerms: [...new Set([...nameTerms, ...dietTerms])],
     terms: [...new Set(terms.flatMap(term => [term, ...(IMPLIED_TERMS.get(term) ?? [])]))],
     foodPenalty: Math.round(100 * (identity?.penalty ?? 0)) / 100,
     packSize,

@@ -116,7 +116,7 @@ export function refineHead(head: PhraseMatch, matches: readonly PhraseMatch[]): 
     !match.isBrand && match.food !== head.food && isKindOf(match.food.id, head.food.id);
   const usesOtherFood = (match: PhraseMatch) =>
     outermostMatches.some(other => other !== head && other.indexes.some(index => match.indexes.includes(index)));
-  const longerMatches = matches.filter(match => containsMatch(match, head) && !usesOtherFood(match));
+  const longerMatches = matches.filter(match => containsMatch(match, head) && (isKind(match) || !usesOtherFood(match)));
   return longerMatches.sort((a, b) => b.terms.length - a.terms.length)[0] ?? outermostMatches.find(isKind) ?? head;
 }
 

@@ -4,6 +4,7 @@ import { EXCLUSIVE_MISMATCH, getAisleMismatch } from './aisle-hints';
 import { findPhraseMatches, getFoodPhrases, type PhraseMatch } from './food-phrases';
 import { isFlavourMatch, selectHead } from './head-food';
 import type { ParsedProduct } from './parse-products';
+import { createTermSet } from './terms';
 import { ACCESSORY_TERMS, FRESH_PRODUCE_TERMS, PRODUCT_TYPE_TERMS } from './vocabulary';
 
 /** The state that an aisle implies although names omit it. */
@@ -19,7 +20,7 @@ const CATEGORY_FOOD_PENALTY = 0.2;
 const SOLID_FOOD_AISLES: readonly Aisle[] = ['produce', 'meat-fish', 'bakery', 'pasta-rice', 'snacks'];
 const LIQUID_FOOD_IDS = ['alcohol', 'juice', 'milk', 'oil', 'plant-milk', 'soft-drinks', 'vinegar', 'water'];
 const METRIC_WEIGHT_PATTERN = /\d ?(g|gm|gram|kg)\b/i;
-const MEAT_FREE_PATTERN = /\b(vegan|vegetarian|meat[ -]?free|plant[ -]based)\b/i;
+const PET_TERMS = createTermSet('pet cat puppy kitten');
 
 interface Evidence {
   product: ParsedProduct;
@@ -38,8 +39,10 @@ const DOUBTS: readonly [penalty: number, applies: (evidence: Evidence) => boolea
     0.35,
     ({ product: { details }, food }) => isLiquid(food) && METRIC_WEIGHT_PATTERN.test(`${details.name} ${details.size}`),
   ],
-  // "Sausages" in a meat-free range.
-  [0.4, ({ product, food }) => food.aisle === 'meat-fish' && isMeatFree(product)],
+  // "Ripples With Sea Salt".
+  [0.3, ({ product, head, food }) => isEdible(food) && product.terms[head.start - 1] === 'with'],
+  // "Happy Pets Lamb Bones".
+  [0.7, ({ product, food }) => food.aisle === 'meat-fish' && product.terms.some(term => PET_TERMS.has(term))],
   // "Peas & Corn".
   [0.2, isCoordinated],
   // Branded "Sliced Beetroot" without a category is more often a can than a vegetable.
@@ -71,13 +74,6 @@ function isCoordinated({ product: { terms, matches }, head }: Evidence): boolean
 
 function isLiquid({ id }: Food): boolean {
   return LIQUID_FOOD_IDS.some(liquidId => isKindOf(id, liquidId));
-}
-
-function isMeatFree({ details, matches }: ParsedProduct): boolean {
-  const hasMeatFreeBrand = matches.some(({ isBrand, food }) => isBrand && food.aisle === 'dairy-eggs');
-  return (
-    hasMeatFreeBrand || [details.category, details.brand, ...details.labels].some(text => MEAT_FREE_PATTERN.test(text))
-  );
 }
 
 function hasFreshEvidence({ category, nameTerms }: ParsedProduct): boolean {

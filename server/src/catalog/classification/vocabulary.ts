@@ -19,7 +19,7 @@ export const FRESH_PRODUCE_TERMS = createTermSet(
 
 /** Words that say nothing about which food a product is. */
 export const NEUTRAL_TERMS = createTermSet(`
-  a an and the of or with in for on from by to x s per kg g each ea approx min minimum pack pk packet packed pre prepack
+  a an and co the of or with in for on from by to x s per kg g each ea approx min minimum pack pk packet packed pre prepack
   prepacked bag box bottle jar carton tub punnet tray bunch loose net container can tin count block pouch loaf piece size sized value family bulk
   twin multipack fresh freshly original classic regular standard traditional plain natural pure premium finest select
   selected quality choice everyday essential simply real best good great nice farm grown growing living enriched pasteurised pasteurized all local imported class grade rw

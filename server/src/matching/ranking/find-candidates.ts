@@ -1,7 +1,7 @@
 import type { BranchCatalog } from '../../catalog/branch-catalog';
 import type { CatalogEntry } from '../../catalog/catalog.types';
 import { findPhraseMatches, getFoodPhrases, getLineageIds } from '../../catalog/classification/food-phrases';
-import { NEUTRAL_TERMS, PRODUCT_TYPE_TERMS } from '../../catalog/classification/vocabulary';
+import { ACCESSORY_TERMS, NEUTRAL_TERMS, PRODUCT_TYPE_TERMS } from '../../catalog/classification/vocabulary';
 import type { Food } from '../../foods/food.types';
 import { findFoodById, isKindOf } from '../../foods/lexicon';
 import { isValidWord } from '../../foods/spelling';
@@ -38,11 +38,10 @@ function getTextPenalty({ classification }: CatalogEntry, query: Query, terms: r
   const brandIndex = classification.brandKey.split(' ').indexOf(firstTerm);
   const isBrand = brandIndex === 0 || (brandIndex > 0 && !isValidWord(firstTerm));
   if (!isBrand && !query.food && !terms.some(term => nameTerms.includes(term))) return EXCLUDED;
-  if (foodId === null) {
-    const nextTerm = nameTerms[nameTerms.indexOf(terms.at(-1) ?? '') + 1] ?? '';
-    // "Tyre Foam" is no tyre.
-    return !isBrand && PRODUCT_TYPE_TERMS.has(nextTerm) ? MODIFIER_PENALTY : TEXT_PENALTY;
-  }
+  // "Printer Ink" is no printer.
+  const nextTerm = nameTerms[nameTerms.indexOf(terms.at(-1) ?? '') + 1] ?? '';
+  if (!isBrand && ACCESSORY_TERMS.has(nextTerm)) return EXCLUDED;
+  if (foodId === null) return !isBrand && PRODUCT_TYPE_TERMS.has(nextTerm) ? MODIFIER_PENALTY : TEXT_PENALTY;
   // A brand or a product line leads the name. Further inside, the same words are a flavour or a shade.
   const leadsName = isBrand || firstTerm === nameTerms[0];
   if (query.food && query.foodTerms.length === 0)

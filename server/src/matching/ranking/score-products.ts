@@ -6,7 +6,7 @@ import { NEUTRAL_TERMS } from '../../catalog/classification/vocabulary';
 import type { Food } from '../../foods/food.types';
 import { findCandidates } from './find-candidates';
 import { isRelaxableTerm, listPossibleBrandKeys, type Query } from './query';
-import { getExtraTermPenalty, getMissingTermPenalty, sumExtraTermPenalties } from './term-penalties';
+import { getExtraTermPenalty, getMissingTermPenalty, PLANT_BASED_TERMS, sumExtraTermPenalties } from './term-penalties';
 import { getUsualKindIds, isUsualKind } from './usual-kinds';
 
 /** A product with a higher penalty is not the requested item. */
@@ -79,7 +79,10 @@ function getTermShares(products: readonly ScoredProduct[]): Map<string, number> 
 function applyExtraTerms(products: ScoredProduct[], { terms, food }: Query): ScoredProduct[] {
   const foodPhrases = food ? [...getLineageIds(food.id), ...getUsualKindIds(food.id)].flatMap(getFoodPhrases) : [];
   const termShares = getTermShares(products);
-  const penalties = new Map([...terms, ...foodPhrases.flatMap(phrase => phrase.terms)].map(term => [term, 0]));
+  const dietTerms = terms.some(term => PLANT_BASED_TERMS.has(term)) ? PLANT_BASED_TERMS : [];
+  const penalties = new Map(
+    [...terms, ...dietTerms, ...foodPhrases.flatMap(phrase => phrase.terms)].map(term => [term, 0]),
+  );
   const getPenalty = (term: string) => {
     if (!penalties.has(term)) penalties.set(term, getExtraTermPenalty(term, food, termShares.get(term) ?? 0));
     return penalties.get(term) ?? 0;

@@ -43,17 +43,8 @@ const PRESERVED_TERMS = createTermSet('frozen canned dried');
 const COOKED_TERMS = createTermSet('cooked smoked roasted');
 const PRESERVING_CONTAINER_TERMS = createTermSet('jar tin can bottle pouch tube');
 const CUT_TERMS = createTermSet('sliced grated chopped diced minced crushed ground peeled cubed flaked piece');
-const DIET_TERMS = createTermSet('vegan vegetarian');
-const NOTABLE_ATTRIBUTE_TERMS = new Set([
-  'low-fat',
-  'fat-free',
-  'reduced-salt',
-  'wholemeal',
-  'long-life',
-  'smoked',
-  'frozen',
-  'dried',
-]);
+export const PLANT_BASED_TERMS = createTermSet('vegan vegetarian dairy-free');
+const NOTABLE_ATTRIBUTE_TERMS = createTermSet('low-fat fat-free reduced-salt wholemeal long-life smoked frozen dried');
 /** Names often omit these, so their absence does not mean the opposite. */
 const MINOR_ATTRIBUTE_TERMS = createTermSet(
   'raw boneless skinless seedless pitted sliced grated smooth salted lean cooked roasted unsmoked',
@@ -61,7 +52,6 @@ const MINOR_ATTRIBUTE_TERMS = createTermSet(
 const SPECIAL_PURPOSE_TERMS = createTermSet(
   'kid junior baby toddler travel mini trial dog cat car refill party compound baking',
 );
-const PET_TERMS = createTermSet('pet dog cat puppy kitten');
 
 /** The terms that name a food alone, so that in another food's name they are a flavour or an ingredient. */
 const FOODS_BY_TERM = new Map(
@@ -80,11 +70,11 @@ const WEIGHT_PER_SHARE = 2.5;
 /** Returns true for a claim that is true of every such food: "gluten free" on stock. */
 function isInherentAttribute(term: string, food: Food): boolean {
   if (term === 'gluten-free') return !food.allergens.includes('gluten');
-  return (DIET_TERMS.has(term) || term === 'dairy-free') && food.animalOrigins.length === 0;
+  return PLANT_BASED_TERMS.has(term) && food.animalOrigins.length === 0;
 }
 
 function getExtraAttributePenalty(term: string, food: Food, weight: number): number {
-  if ((DIET_TERMS.has(term) || term === 'dairy-free') && food.animalOrigins.length > 0) return 0.45;
+  if (PLANT_BASED_TERMS.has(term) && food.animalOrigins.length > 0) return 0.45;
   if (UNPROCESSED_AISLES.includes(food.aisle) && term === 'frozen') return food.aisle === 'produce' ? 0.1 : 0.06;
   if (UNPROCESSED_AISLES.includes(food.aisle) && PRESERVED_TERMS.has(term)) return 0.4;
   if (UNPROCESSED_AISLES.includes(food.aisle) && COOKED_TERMS.has(term))
@@ -115,7 +105,7 @@ function getExtraFoodPenalty(term: string, food: Food, share: number): number {
   const isUnprocessed = UNPROCESSED_AISLES.includes(food.aisle);
   const weight = Math.max(MIN_TYPICAL_WEIGHT, 1 - WEIGHT_PER_SHARE * share);
   const termFood = FOODS_BY_TERM.get(term);
-  if (PET_TERMS.has(term) && isUnprocessed) return EXCLUDED;
+
   if (food.aisle === 'produce' && PRESERVING_CONTAINER_TERMS.has(term)) return 0.3;
   if (isUnprocessed && CUT_TERMS.has(term)) return food.aisle === 'produce' ? 0.12 : 0.08;
   if (NEUTRAL_TERMS.has(term)) return 0;
