@@ -1,7 +1,7 @@
 import { createUser } from '../support/api';
 import { addPerson, createInvitePath, createMember, createOwner, openTab, pressButton } from '../support/household';
-import { SERVER_URL } from '../support/urls';
 import { captureScene, test } from '../support/scene';
+import { SERVER_URL } from '../support/urls';
 
 async function createFamily(options) {
   const owner = await createOwner(options);
@@ -22,7 +22,7 @@ test('household of one', async ({ openApp }) => {
   const page = await openHousehold(openApp, await createUser());
   await captureScene(page, 'household-solo');
   await pressButton(page, /^Join another household/);
-  await page.getByLabel('Invite link').fill('milk');
+  await page.getByLabel('Invite link', { exact: true }).fill('milk');
   await pressButton(page, 'Continue');
   await captureScene(page, 'household-paste-invite');
 });

@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeColors } from '../theme/useThemeColors';
 
 const CONTENT_INSET = 16;
+/** A one-button `ScreenFooter`, and a field's hint or error. */
+const FIELD_KEYBOARD_CLEARANCE = 120;
 
 /** A page that is clear of the status bar and shrinks above the keyboard. */
 export function Screen({ children }: { children: ReactNode }) {
@@ -59,6 +61,20 @@ export function ScreenScrollView({ children, refresh }: { children: ReactNode; r
     >
       {children}
     </ScrollView>
+  );
+}
+
+/** The content of a pushed screen with text fields. It scrolls the focused field clear of the keyboard and the footer. */
+export function FormScrollView({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FIELD_KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={{ paddingHorizontal: CONTENT_INSET, paddingTop: 4, paddingBottom: CONTENT_INSET }}
+    >
+      {children}
+    </KeyboardAwareScrollView>
   );
 }
 

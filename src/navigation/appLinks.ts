@@ -1,7 +1,7 @@
 export type AppLink = { type: 'invite'; token: string } | { type: 'list'; listId: string } | { type: 'subscription' };
 
 const LINK_PATH_PATTERN = /^(?:punnet:\/\/|https?:\/\/[^/?#]+\/)([^?#]*)/i;
-const ID_PATTERN = /^[\w-]+$/;
+const ID_PATTERN = /^[\w-]{1,100}$/;
 
 /** Reads a `punnet://` link or a web link with the same path. Returns null for any other URL. */
 export function parseAppLink(url: string): AppLink | null {

@@ -15,7 +15,11 @@ export function isSubscribed(status: SubscriptionStatus): boolean {
 }
 
 export function formatMonthlyEquivalent({ priceMicros, currencyCode }: PlanOffer): string {
-  const formatter = new Intl.NumberFormat(undefined, { style: 'currency', currency: currencyCode });
+  const formatter = new Intl.NumberFormat(undefined, {
+    style: 'currency',
+    currency: currencyCode,
+    currencyDisplay: 'narrowSymbol',
+  });
   return formatter.format(priceMicros / MICROS_PER_UNIT / 12);
 }
 

@@ -13,7 +13,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   PUBLIC_URL: httpUrl.transform(url => url.replace(/\/+$/, '')),
-  PORT: z.coerce.number().int().min(0).max(65_535),
+  PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535),
   HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   RATE_LIMIT_PER_MINUTE: positiveInteger.default(600),

@@ -1,6 +1,6 @@
 import { HttpException, HttpStatus } from '@nestjs/common';
-import { QueryFailedError } from 'typeorm';
-import { ApiException } from './api.exception';
+import { EntityNotFoundError, QueryFailedError } from 'typeorm';
+import { ApiException, createNotFoundException } from './api.exception';
 
 export interface ErrorResponse {
   statusCode: number;
@@ -29,6 +29,9 @@ export function toErrorResponse(error: unknown): ErrorResponse {
   }
   if (error instanceof HttpException) {
     return { statusCode: error.getStatus(), message: error.message };
+  }
+  if (error instanceof EntityNotFoundError) {
+    return toErrorResponse(createNotFoundException());
   }
   if (error instanceof QueryFailedError && getErrorCode(error).startsWith(DATA_EXCEPTION_CLASS)) {
     return {

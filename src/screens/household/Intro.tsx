@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/illustrations/Illustration';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
 interface IntroProps {
   illustration: string;
@@ -10,11 +11,14 @@ interface IntroProps {
 
 /** The picture, heading and sentence at the top of a step. */
 export function Intro({ illustration, title, message }: IntroProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="items-center gap-2 px-2 pb-5">
-      <View className="mb-2 h-28 w-28 items-center justify-center rounded-full bg-primaryMuted">
-        <Illustration name={illustration} size={68} />
-      </View>
+      {!isShortWindow && (
+        <View className="mb-2 h-28 w-28 items-center justify-center rounded-full bg-primaryMuted">
+          <Illustration name={illustration} size={68} />
+        </View>
+      )}
       <AppText variant="title" role="heading" className="max-w-full text-center">
         {title}
       </AppText>

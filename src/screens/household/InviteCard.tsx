@@ -70,7 +70,7 @@ function OpenInvite({ invite, householdName }: { invite: InviteDto; householdNam
     <InviteFrame
       illustration="envelope"
       title="Invite link"
-      message={`Anyone with it can join until ${format(invite.expiresAt, 'd MMMM')}.`}
+      message={`Anyone with it can join until ${format(invite.expiresAt, 'd\u00A0MMMM')}.`}
     >
       <View className="flex-row items-center rounded-field bg-surfaceMuted pl-3.5">
         <AppText variant="caption" numberOfLines={1} className="flex-1">

@@ -1,6 +1,5 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import pluralize from 'pluralize';
 import { RowCard } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { showToast } from '../../components/Toast';
@@ -10,6 +9,11 @@ import { useAiUsage } from '../../hooks/account/useAiUsage';
 import { useSetAiConsent } from '../../hooks/account/useSetAiConsent';
 import { getErrorMessage } from '../../services/apiErrors';
 
+function describeUsage(requestCount: number): string {
+  if (requestCount === 0) return 'Not used yet';
+  return requestCount === 1 ? 'AI helped you once' : `AI helped you ${requestCount} times`;
+}
+
 function AiUsageRow() {
   const { data: usage, error, refetch } = useAiUsage();
   if (!usage && error)
@@ -17,9 +21,7 @@ function AiUsageRow() {
       <Row icon={Gauge} title="This month" subtitle="Couldn’t load. Tap to retry." trailing={null} onPress={refetch} />
     );
   if (!usage) return <Row icon={Gauge} title="This month" subtitle="Counting…" />;
-  const subtitle =
-    usage.requestCount === 0 ? 'Not used yet' : `AI helped you ${pluralize('time', usage.requestCount, true)}`;
-  return <Row icon={Gauge} title="This month" subtitle={subtitle} />;
+  return <Row icon={Gauge} title="This month" subtitle={describeUsage(usage.requestCount)} />;
 }
 
 export function AiCard() {

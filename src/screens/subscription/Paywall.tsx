@@ -9,6 +9,7 @@ import { LegalLinks } from '../../components/LegalLinks';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { usePlanOffers, type usePurchasePlan } from '../../hooks/subscription/useSubscription';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { Plan } from '../../platform/billing';
 import type { SubscriptionDto } from '../../services/generated';
 import { describeRenewalTerms, TRIAL_DAY_COUNT } from '../../utils/subscriptions';
@@ -26,9 +27,9 @@ interface PaywallProps {
 function Pitch({ hasLapsed, isTrialEligible }: { hasLapsed: boolean; isTrialEligible: boolean }) {
   const terms = isTrialEligible ? `Free for ${TRIAL_DAY_COUNT} days. Cancel any time.` : 'Cancel any time.';
   return (
-    <View className="gap-2 px-2">
+    <View className="gap-2 px-2 pb-3">
       <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>
-        {hasLapsed ? 'Your subscription has ended' : 'One plan for the whole household'}
+        {hasLapsed ? 'Your plan has ended' : 'One plan for the whole household'}
       </AppText>
       <AppText color="textSecondary">
         {hasLapsed ? 'You can still edit everything. Members can only read until you subscribe again.' : terms}
@@ -40,6 +41,7 @@ function Pitch({ hasLapsed, isTrialEligible }: { hasLapsed: boolean; isTrialElig
 export function Paywall({ subscription, purchase }: PaywallProps) {
   const { data: offers, isFetching, refetch } = usePlanOffers();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
+  const isShortWindow = useIsShortWindow();
   // Nobody is asked to pay for a purchase that the server could not verify.
   const isAvailable = subscription.availableStores.includes(STORE_NAME);
   const offer = isAvailable ? (offers?.find(({ plan }) => plan === selectedPlan) ?? offers?.[0]) : undefined;
@@ -48,7 +50,7 @@ export function Paywall({ subscription, purchase }: PaywallProps) {
     <>
       <ScreenScrollView>
         <Pitch hasLapsed={subscription.status === 'lapsed'} isTrialEligible={offer?.isTrialEligible ?? false} />
-        <PlanBenefits />
+        {!isShortWindow && <PlanBenefits />}
         {offers && offer && <PlanPicker offers={offers} selectedPlan={offer.plan} onSelect={setSelectedPlan} />}
         {!isAvailable && (
           <Banner icon={Info} message="Subscriptions aren’t available yet. Everything but sharing is free." />
@@ -62,6 +64,7 @@ export function Paywall({ subscription, purchase }: PaywallProps) {
             action={{ label: 'Retry', onPress: refetch }}
           />
         )}
+        {isShortWindow && <PlanBenefits />}
       </ScreenScrollView>
       <ScreenFooter>
         <PurchaseNotice outcome={purchase.data} error={purchase.error} />

@@ -56,7 +56,7 @@ export function PlanPicker({ offers, selectedPlan, onSelect }: PlanPickerProps) 
     (first, second) => Number(second.plan === 'yearly') - Number(first.plan === 'yearly'),
   );
   return (
-    <View role="radiogroup" aria-label="Plan" className="gap-2.5">
+    <View role="radiogroup" aria-label="Plan" className="gap-2.5 py-1">
       {yearlyFirst.map(offer => (
         <PlanOption
           key={offer.plan}

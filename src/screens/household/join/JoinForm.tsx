@@ -1,11 +1,12 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
+import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { ScreenFooter, ScreenScrollView } from '../../../components/Screen';
+import { FormScrollView, ScreenFooter } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useAccount } from '../../../hooks/account/useAccount';
 import type { AccountDto, InvitePreviewDto, JoinHouseholdDto, PersonDto } from '../../../services/generated';
@@ -44,7 +45,7 @@ export function JoinForm({ invite, people, isJoining, error, onJoin }: JoinFormP
 
   return (
     <>
-      <ScreenScrollView>
+      <FormScrollView>
         <Intro
           illustration="house-with-garden"
           title={`Join ${invite.householdName}?`}
@@ -74,10 +75,13 @@ export function JoinForm({ invite, people, isJoining, error, onJoin }: JoinFormP
                 </ChoiceRow>
               ))}
             </RowCard>
+            <AppText variant="caption" color="textSecondary" className="px-2 pt-2">
+              Details you leave unticked are deleted.
+            </AppText>
           </>
         )}
         <Banner icon={Info} message={describeConsequences(account)} className="mt-4" />
-      </ScreenScrollView>
+      </FormScrollView>
       <ScreenFooter>
         <ErrorBanner error={error} />
         <Button label="Join household" onPress={submitForm} isLoading={isJoining} />

@@ -4,7 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { IconButton } from '../../../components/IconButton';
-import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Screen';
+import { FormScrollView, Screen, ScreenFooter } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useDeletePerson, useSavePerson } from '../../../hooks/household/usePeople';
@@ -52,7 +52,7 @@ export function PersonEditorScreen({ navigation, route }: ScreenProps<'PersonEdi
         subtitle="Applies to everyone’s lists"
         trailing={person && <IconButton icon={Trash} label="Remove person" onPress={() => confirmDeletion(person)} />}
       />
-      <ScreenScrollView>
+      <FormScrollView>
         <NameField
           label="Name"
           hint="They don’t need a Punnet account."
@@ -61,7 +61,7 @@ export function PersonEditorScreen({ navigation, route }: ScreenProps<'PersonEdi
           isSubmitted={isSubmitted}
         />
         <RestrictionFields draft={draft} onChange={changes => setDraft({ ...draft, ...changes })} />
-      </ScreenScrollView>
+      </FormScrollView>
       <ScreenFooter>
         {/* The name field may be scrolled out of view. */}
         {isSubmitted && !details.displayLabel && <Banner tone="danger" message="Add their name at the top to save." />}

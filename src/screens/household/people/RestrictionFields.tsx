@@ -39,7 +39,7 @@ export function RestrictionFields({ draft, onChange }: RestrictionFieldsProps) {
       </View>
       <EntryField
         label="Other allergies"
-        placeholder="Kiwifruit, strawberries"
+        placeholder="Type a food"
         entries={allergies.filter(allergy => !ALLERGENS.some(allergen => allergen === allergy))}
         text={allergyText}
         onChangeText={text => onChange({ allergyText: text })}
@@ -62,7 +62,7 @@ export function RestrictionFields({ draft, onChange }: RestrictionFieldsProps) {
       <SectionTitle title="Dislikes" />
       <EntryField
         label="Foods to leave out"
-        placeholder="Olives, mushrooms"
+        placeholder="Type a food"
         entries={dislikes}
         text={dislikeText}
         onChangeText={text => onChange({ dislikeText: text })}

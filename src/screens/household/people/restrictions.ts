@@ -14,7 +14,7 @@ export const ALLERGEN_ILLUSTRATIONS: Record<Allergen, string> = {
   crustaceans: 'shrimp',
   molluscs: 'oyster',
   celery: 'celery',
-  mustard: 'sauce-bottle',
+  mustard: 'spice-jar',
   lupin: 'pea-pod',
   sulphites: 'wine-glass',
 };

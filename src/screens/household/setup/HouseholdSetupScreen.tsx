@@ -44,7 +44,11 @@ function InviteStep({ household, onDone }: { household: HouseholdDto; onDone: ()
         <InviteCard household={household} />
       </ScreenScrollView>
       <ScreenFooter>
-        <Button label={household.invite ? 'Done' : 'Invite later'} variant="secondary" onPress={onDone} />
+        <Button
+          label={household.invite ? 'Done' : 'Invite later'}
+          variant={household.invite ? 'primary' : 'secondary'}
+          onPress={onDone}
+        />
       </ScreenFooter>
     </>
   );

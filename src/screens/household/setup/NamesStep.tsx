@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { ScreenFooter, ScreenScrollView } from '../../../components/Screen';
+import { FormScrollView, ScreenFooter } from '../../../components/Screen';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useUpdateDisplayName } from '../../../hooks/account/useAccountChanges';
 import { useUpdateHousehold } from '../../../hooks/household/useHousehold';
@@ -26,7 +26,7 @@ export function NamesStep({ household, onDone }: { household: HouseholdDto; onDo
 
   return (
     <>
-      <ScreenScrollView>
+      <FormScrollView>
         <Intro
           illustration="party-popper"
           title="Set up your household"
@@ -48,7 +48,7 @@ export function NamesStep({ household, onDone }: { household: HouseholdDto; onDo
             isSubmitted={isSubmitted}
           />
         </View>
-      </ScreenScrollView>
+      </FormScrollView>
       <ScreenFooter>
         <ErrorBanner error={accountUpdate.error ?? householdUpdate.error} />
         <Button
