@@ -4,7 +4,7 @@ import { createWordSet } from './phrases';
 const ADJECTIVES =
   createWordSet(`small medium large big little mini jumbo giant thin thick long short extra fresh frozen dried
   dry canned tinned raw ripe unripe firm soft hard tender young mature mild strong hot cold warm cool sweet sour spicy smoked
-  unsmoked salted unsalted sweetened unsweetened plain natural organic whole half full low high reduced fat free range lean
+  unsmoked salted unsalted sweetened unsweetened plain natural organic whole full low high reduced fat free range lean
   light lite dark white brown red green yellow black blue purple pink golden boneless skinless seedless bone-in skin-on
   crunchy smooth creamy crusty crisp crispy fine coarse flaky good nice cheap best regular normal ordinary original diet zero
   decaf skim skimmed semi semi-skimmed wholemeal wholegrain wholewheat still sparkling wild new baby unwaxed unbleached

@@ -5,7 +5,7 @@ import { findUnit } from './unit-names';
 /** Words after a number that describe the product: "2 minute noodles", "9 volt battery". */
 const CLASSIFIER_PHRASES =
   indexPhrases(`%, percent, per cent, minute, min, second, hour, year, month, ply, volt, v, watt,
-  w, inch, in, ", cm, mm, island, degree, degrees`);
+  w, inch, in, ", cm, mm, island, calorie, cal, spf, degree, degrees`);
 const NUMBERED_NAME_PHRASES =
   indexPhrases(`(5|five|7|seven|13) (-|) (spice|spices), (7|seven) (-|) up, (3|three) musketeers,
   (3|three|4|four|5|five) (-|) bean (salad|mix|chilli|chili|soup|medley), (9|nine) lives, (5|five) alive, (7|seven) seas,

@@ -71,7 +71,7 @@ function omitFood(target: Entry, { name, amount, servings }: Entry): Entry | nul
   const entry = { ...target, servings: servings ?? target.servings };
   if (target.meals)
     return { ...entry, meals: { ...target.meals, excludedFoods: [...target.meals.excludedFoods, foodText] } };
-  if (!target.name || !isDishEntry(target) || (name.isDish && (!name.food || servings))) return null;
+  if (!target.name || !isDishEntry(entry) || (name.isDish && (!name.food || servings))) return null;
   return {
     ...entry,
     name: { ...target.name, tokens: tokenize(`${joinTokens(target.name.tokens)} without ${foodText}`) },

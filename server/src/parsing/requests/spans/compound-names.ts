@@ -1,4 +1,4 @@
-import { isEdible, isKindOf } from '../../../foods/lexicon';
+import { findFoodByName, isEdible, isKindOf } from '../../../foods/lexicon';
 import { tokenizeWords } from '../../../foods/text';
 import { isAdjective } from '../../adjectives';
 import { joinTokens } from '../../tokens';
@@ -135,11 +135,9 @@ export function isFlavourPairOf(first: NameSpan, second: NameSpan, product: Name
   const productKey = getKey(product);
   const isFlavoured = isFlavouredProduct(productKey);
   if (isFlavoured && isSingularOfCountNoun(first) && !endsInPlural(second)) return true;
-  const isPlausible =
-    isFlavoured ||
-    ((product.tokens.length === 1 || product.food?.aisle === 'meat-fish') &&
-      !EVERYDAY_NAMES.has(productKey) &&
-      !isFlavour(productKey));
+  const isSeasonedMeat = product.food?.aisle === 'meat-fish' && second.food?.aisle !== 'dairy-eggs';
+const isOtherProduct = product.tokens.length === 1 && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey);
+const isPlausible = isFlavoured || isOtherProduct || isSeasonedMeat;
   return isPlausible && FLAVOUR_PAIRS.has(getKey(first, second));
 }
 
@@ -160,6 +158,8 @@ export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[],
     if (isCooked) return isDishModifier(left) && isFlavour(secondKey) && rest.some(({ isDish }) => isDish);
     if (isSingularOfCountNoun(left) && isFlavourOf(leftKey, productKey))
       return isFlavour(secondKey) || (rest.length > 1 && !isAdjective(secondKey));
-    return FLAVOURING_NAMES.has(leftKey) && isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
+    // "Spinach and tomato sauce" is two items because tomato sauce is a product by itself.
+const isRarelyApart = FLAVOURING_NAMES.has(leftKey) || (!EVERYDAY_NAMES.has(leftKey) && !findFoodByName(words.join(' ')));
+return isRarelyApart && isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
   });
 }

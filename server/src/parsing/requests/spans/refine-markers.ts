@@ -14,7 +14,7 @@ function refineKind(span: Span, previousSpan: Span | undefined, nextSpan: Span |
   // A pause for thought: "milk and, hang on, bread".
   if (kind === 'replace' && previousKind === 'and' && getText(span) !== 'no') return { kind: 'filler', tokens };
   // A negation that is not inside a name: "tacos for four without onions".
-  if (kind === 'link' && /^(without|minus)$|no$/.test(getText(span))) return { kind: 'contrast', tokens };
+  if (kind === 'link' && /^(without|with no)$/.test(getText(span))) return { kind: 'contrast', tokens };
   // The dishes of a meal request: "dinner for six: lasagne".
   if (getText(span) === ':' && (previousKind === 'meals' || previousKind === 'servings'))
     return { kind: 'include', tokens };

@@ -14,12 +14,14 @@ const FRUITS = `apple, apricot, banana, berry, blackberry, blackcurrant, blueber
   fruit, ginger, grape, grapefruit, guava, lemon, lime, mandarin, mango, melon, orange, passion fruit, passionfruit, peach, pear,
   pineapple, plum, pomegranate, raisin, raspberry, rhubarb, strawberry, sultana, watermelon, mint, peppermint`;
 const SWEET_FLAVOURS = `${FRUITS}, almond, caramel, salted caramel, chocolate, chocolate chip, dark chocolate, milk chocolate,
-  white chocolate, cinnamon, hazelnut, macadamia, maple, nut, oat, peanut, pecan, pistachio, toffee, vanilla, walnut`;
+  white chocolate, cinnamon, hazelnut, macadamia, maple, nut, oat, peanut, pecan, pistachio, toffee, vanilla, walnut, brown sugar, sea salt, pumpkin spice, butterscotch, marshmallow`;
 const MEATS =
   'beef, chicken, duck, lamb, pork, turkey, venison, veal, fish, salmon, tuna, cod, prawn, shrimp, crab, vegetable, veggie';
 const VEGETABLES = `basil, bean, beetroot, broccoli, carrot, cauliflower, chickpea, chilli, sweet chilli, chive, coriander, corn, dill,
   garlic, herb, leek, lentil, mushroom, olive, onion, parsley, pea, pepper, black pepper, potato, sweet potato, pumpkin, rosemary,
-  sage, sesame, spinach, sweetcorn, thyme, tomato, truffle, paprika, fennel, lemon, lime`;
+  sage, sesame, spinach, sweetcorn, thyme, tomato, truffle, paprika, fennel, lemon, lime, artichoke,
+  asparagus, black bean, butternut squash, red pepper, red onion, jalapeno, chipotle, sea salt, cider vinegar, balsamic vinegar,
+  cheddar, parmesan, stilton, feta, ricotta, mascarpone, mozzarella, chorizo, oregano, cumin, mango, ginger`;
 
 export const COMPOUND_RULES: readonly CompoundRule[] = [
   {
@@ -43,7 +45,7 @@ export const COMPOUND_RULES: readonly CompoundRule[] = [
   },
   {
     products:
-      createNameSet(`soup, sauce, pasta sauce, dip, hummus, pesto, relish, chutney, dressing, seasoning, stuffing, crisps, chip,
+      createNameSet(`soup, sauce, pasta sauce, dip, salsa, hummus, pesto, relish, chutney, dressing, seasoning, stuffing, crisps, chip,
       cracker, pringles, focaccia, naan, bread, bagel, pizza, quiche, pie, ravioli, tortellini, curry, risotto, salad, oil, salt, butter, cream cheese, burger, fritter, wrap`),
     modifiers: createNameSet(VEGETABLES),
   },
@@ -73,7 +75,7 @@ export const FLAVOUR_PAIRS =
   chicken vegetable, pork apple, pork leek, pork fennel, lamb mint, lamb rosemary, honey mustard, honey soy, honey garlic, honey oat,
   honey almond, honey lemon, garlic herb, garlic parsley, spinach ricotta, spinach feta, fruit nut, cookies cream, beef black bean, rosemary sea salt, rum raisin,
   ginger lemon, mint chocolate, oat honey, sage onion, broccoli stilton, coffee walnut, macaroni cheese, peach cream, strawberry cream, beef onion, beef tomato, tuna sweetcorn, egg cress, cheese pickle,
-  soy ginger, maple bacon, peanut butter jelly`);
+  soy ginger, lemon herb, lemon pepper, lemon garlic, lemon thyme, chocolate hazelnut, chocolate orange, maple bacon, peanut butter jelly`);
 
 /** Foods that head most lists, so they are separate items even with no comma between them. */
 export const EVERYDAY_NAMES =

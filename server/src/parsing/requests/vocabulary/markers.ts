@@ -17,7 +17,7 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     indexPhrases(`plus, then, but, comma, full stop, new line, next item, (along|together) with, as well as,
     in addition (to|), additionally, followed by, (and|oh) actually, actually (also|add|and), not to mention`),
   ],
-  ['link', indexPhrases('with, without, w /, w / o, in, of, minus, (but|with) no')],
+  ['link', indexPhrases('with, without, w /, w / o, in, of, with no')],
   [
     'reset',
     indexPhrases(
@@ -44,7 +44,7 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (${CORRECTION_LEADS}) (we|i) (do|) (have|got),
     (${CORRECTION_LEADS}) (weve|ive) got, (change|swap|replace|switch) the, (${CORRECTION_LEADS}) not, actually no more`),
   ],
-  ['contrast', indexPhrases('not, instead of, rather than, in place of, but not')],
+  ['contrast', indexPhrases('not, instead of, rather than, in place of, but (not|no), minus')],
   [
     'cook',
     indexPhrases(`make, making, cook, bake, prepare, preparing, whip up, rustle up, having, doing, (lets|ill|well|to) do, lets have,
@@ -56,12 +56,12 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     'mealtime',
     indexPhrases(`for (dinner|tea|supper|lunch|breakfast|brunch|dessert|pudding), (${DAYS}|tomorrow) (night|evening|morning|),
     (${DAYS}) (dinner|lunch), tonight, today, (this|next|the) (week|weekend|evening|morning|afternoon), mon, tue, tues, thu, thur, thurs,
-    fri, night, for (everyone|all of us|the family|the whole family)`),
+    fri, night, (dinner|lunch) (tonight|today|tomorrow|is), for (everyone|all of us|the family|the whole family)`),
   ],
   [
     'include',
     indexPhrases(`including, starting with, such as, (one|two|three|four) of (them|which) (should|must|can|to|will|) (be|being|is|are|),
-    one (should be|being|is|night), make one (of them|)`),
+    one (should be|being|is|night|with), make one (of them|)`),
   ],
   ['shop', SHOPPING_VERB_PHRASES],
   ['filler', FILLER_PHRASES],
