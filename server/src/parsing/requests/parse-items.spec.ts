@@ -52,8 +52,8 @@ describe('parseRequestText with single items', () => {
     ['limes not lemons', ['limes (not lemons)']],
     ['tea and jam, start over, rice', ['rice']],
     ['oranges and lemons but no lemons', ['oranges']],
-['butter, jam, replace the butter with margarine', ['jam', 'margarine']],
-['crisps, never mind', []],
+    ['butter, jam, replace the butter with margarine', ['jam', 'margarine']],
+    ['crisps, never mind', []],
   ])('applies the self-correction in "%s"', expectSummary);
 
   it.each([
@@ -68,8 +68,8 @@ describe('parseRequestText with single items', () => {
     ['milk and orange juice', ['milk', 'orange juice']],
     ['lemon and olive oil', ['lemon', 'olive oil']],
     ['bacon and eggs', ['bacon', 'eggs']],
-['cheddar and chive crackers', ['cheddar and chive crackers']],
-['spinach and tomato sauce', ['spinach', 'tomato sauce']],
+    ['cheddar and chive crackers', ['cheddar and chive crackers']],
+    ['spinach and tomato sauce', ['spinach', 'tomato sauce']],
   ])('keeps "and" only within a name in "%s"', expectSummary);
 
   it.each([

@@ -136,8 +136,8 @@ export function isFlavourPairOf(first: NameSpan, second: NameSpan, product: Name
   const isFlavoured = isFlavouredProduct(productKey);
   if (isFlavoured && isSingularOfCountNoun(first) && !endsInPlural(second)) return true;
   const isSeasonedMeat = product.food?.aisle === 'meat-fish' && second.food?.aisle !== 'dairy-eggs';
-const isOtherProduct = product.tokens.length === 1 && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey);
-const isPlausible = isFlavoured || isOtherProduct || isSeasonedMeat;
+  const isOtherProduct = product.tokens.length === 1 && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey);
+  const isPlausible = isFlavoured || isOtherProduct || isSeasonedMeat;
   return isPlausible && FLAVOUR_PAIRS.has(getKey(first, second));
 }
 
@@ -159,7 +159,8 @@ export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[],
     if (isSingularOfCountNoun(left) && isFlavourOf(leftKey, productKey))
       return isFlavour(secondKey) || (rest.length > 1 && !isAdjective(secondKey));
     // "Spinach and tomato sauce" is two items because tomato sauce is a product by itself.
-const isRarelyApart = FLAVOURING_NAMES.has(leftKey) || (!EVERYDAY_NAMES.has(leftKey) && !findFoodByName(words.join(' ')));
-return isRarelyApart && isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
+    const isRarelyApart =
+      FLAVOURING_NAMES.has(leftKey) || (!EVERYDAY_NAMES.has(leftKey) && !findFoodByName(words.join(' ')));
+    return isRarelyApart && isFlavourOf(leftKey, productKey) && isFlavourOf(secondKey, productKey);
   });
 }

@@ -14,8 +14,8 @@ function isConnector(spans: readonly Span[], index: number): boolean {
   const [previousSpan, span, nextSpan] = [spans[index - 1], spans[index], spans[index + 1]];
   if (!span || !isName(previousSpan) || !isName(nextSpan)) return false;
   // In "replace the butter with margarine" the names are two items.
-if (span.kind === 'link' && spans[index - 2]?.kind === 'remove') return false;
-return CONNECTOR_KINDS.includes(span.kind) || (span.tokens[0]?.word === 'the' && !isKnownName(previousSpan));
+  if (span.kind === 'link' && spans[index - 2]?.kind === 'remove') return false;
+  return CONNECTOR_KINDS.includes(span.kind) || (span.tokens[0]?.word === 'the' && !isKnownName(previousSpan));
 }
 
 function mergeSpans(spans: readonly Span[]): NameSpan {

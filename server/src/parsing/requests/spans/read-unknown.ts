@@ -34,8 +34,9 @@ export function isVerb(line: LineState, index: number): boolean {
     getWord(tokens, index + 1),
   ];
   const isClauseStart = !['name', 'amount', 'shop'].includes(previousSpans.at(-1)?.kind ?? '');
-  if (AMBIGUOUS_VERBS.has(word) && (names.foods.get(index)?.tokens.length ?? 1) === 1) {
-    const startsPhrase = (readMarker(tokens, index)?.tokens.length ?? 0) > 1;
+  if (AMBIGUOUS_VERBS.has(word)) {
+    const readings = [names.foods.get(index), names.dishes.get(index)?.span, readMarker(tokens, index)];
+    const startsPhrase = readings.some(span => span && span.tokens.length > 1);
     return isClauseStart && !startsPhrase && /^(?!and$|to$|is$)[\p{L}\d]/u.test(nextWord);
   }
   const hasVerbContext =
