@@ -1,12 +1,13 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, Not, type EntityManager } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user';
 import { ApiException } from '../errors/api.exception';
 import { AISLES } from '../foods/food.types';
+import { ListItem } from '../lists/entities/list-item.entity';
 import { getItemAisle, getItemFood } from '../lists/item-food';
 import { canReadList, createListNotFoundException, requireReadableList } from '../lists/list-access';
 import { ListPresenter, toRowDto } from '../lists/list-presenter';
-import { findUnremovedItems, lockList, type ListState } from '../lists/list-queries';
+import { findRelatedItems, lockList, type ListState } from '../lists/list-queries';
 import { ListWriter } from '../lists/list-writer';
 import { isFirstItem, type FirstItem } from '../lists/rows/group-rows';
 import { getConfirmedRows, isAwaitingMatches } from './apply-matches';
@@ -16,6 +17,11 @@ import { ListMatchingService } from './list-matching.service';
 
 /** A pass discards the result for a row that someone edits while it runs. */
 const MAX_PASS_COUNT = 5;
+
+async function findUnpricedMergeKeys(manager: EntityManager, listId: string): Promise<string[]> {
+  const where = { listId, isPlain: true, isPriceRequested: false, status: Not('removed' as const) };
+  return (await manager.find(ListItem, { select: { mergeKey: true }, where })).map(item => item.mergeKey);
+}
 
 function toComparisonRowDto(item: FirstItem): ComparisonRowDto {
   const row = { ...toRowDto(item.rowState), rowId: item.rowId };
@@ -51,7 +57,9 @@ export class ComparisonService {
   private requestPrices(user: AuthenticatedUser, listId: string): Promise<void> {
     return this.dataSource.transaction(async manager => {
       const list = requireReadableList(user, await lockList(manager, listId));
-      const items = await findUnremovedItems(manager, listId);
+      const mergeKeys = await findUnpricedMergeKeys(manager, listId);
+      if (mergeKeys.length === 0) return;
+      const items = await findRelatedItems(manager, listId, [], mergeKeys);
       const requestedItems = items.map(item => (item.isPlain ? { ...item, isPriceRequested: true } : item));
       await this.listWriter.saveEdit(manager, { list, items }, { list, items: requestedItems });
     });

@@ -1,13 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { OnEvent } from '@nestjs/event-emitter';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource } from 'typeorm';
 import type { PersonRestrictions } from '../avoidance/avoidance.types';
 import { KeyedQueue } from '../concurrency/keyed-queue';
 import { PeopleService } from '../households/people.service';
 import type { List, ListBranch } from '../lists/entities/list.entity';
-import { findUnremovedItems, lockList, type ListState } from '../lists/list-queries';
+import { findChangedItems, findDelta, lockList, type ListState } from '../lists/list-queries';
 import { ListWriter, MATCHES_OUTDATED_EVENT } from '../lists/list-writer';
+import { mergeItems } from '../lists/merge-items';
 import { applyMatches, findOutdatedRows, isAwaitingMatches, type MatchResult } from './apply-matches';
 import { BranchMatcher } from './branch-matcher';
 
@@ -46,15 +47,20 @@ export class ListMatchingService implements OnModuleDestroy {
 
   /** Returns the list as saved, or null when it is deleted. A row that was edited meanwhile is still `matching`. */
   async matchOutdatedRows(listId: string): Promise<ListState | null> {
-    // The lock waits for the transaction that scheduled this pass to commit.
-    const snapshot = await this.dataSource.transaction(manager => this.lockSnapshot(manager, listId));
+    const snapshot = await this.readSnapshot(listId);
     if (!snapshot) return null;
     const results = await Promise.all(snapshot.list.branches.map(branch => this.matchBranch(snapshot, branch)));
 
     return this.dataSource.transaction(async manager => {
-      const current = await this.lockSnapshot(manager, listId, snapshot);
-      if (!current) return null;
-      const validResults = isDeepStrictEqual(current.people, snapshot.people) ? results.flat() : [];
+      const list = await lockList(manager, listId);
+      if (!list || list.isDeleted) return null;
+      const changedItems = await findChangedItems(manager, listId, snapshot.list.version);
+      const current = {
+        list,
+        items: mergeItems(snapshot.items, changedItems).filter(item => item.status !== 'removed'),
+      };
+      const people = await this.peopleService.getRestrictions(list.householdId, manager);
+      const validResults = isDeepStrictEqual(people, snapshot.people) ? results.flat() : [];
       return this.listWriter.saveState(manager, current, applyMatches(current, validResults));
     });
   }
@@ -70,11 +76,13 @@ export class ListMatchingService implements OnModuleDestroy {
     if (state && isAwaitingMatches(state.items)) this.scheduleMatching(state.list);
   }
 
-  private async lockSnapshot(manager: EntityManager, listId: string, previous?: Snapshot): Promise<Snapshot | null> {
-    const list = await lockList(manager, listId);
-    if (!list || list.isDeleted) return null;
-    const items = previous?.list.version === list.version ? previous.items : await findUnremovedItems(manager, listId);
-    return { list, items, people: await this.peopleService.getRestrictions(list.householdId, manager) };
+  private async readSnapshot(listId: string): Promise<Snapshot | null> {
+    const { manager } = this.dataSource;
+    // Outside a transaction, the lock only waits for the transaction that scheduled this pass to commit.
+    await lockList(manager, listId);
+    const state = await findDelta(manager, listId);
+    if (!state || state.list.isDeleted) return null;
+    return { ...state, people: await this.peopleService.getRestrictions(state.list.householdId) };
   }
 
   private async matchBranch({ list, items, people }: Snapshot, branch: ListBranch): Promise<MatchResult[]> {

@@ -10,6 +10,7 @@ import { getEditDeadline, requireReadableList } from '../list-access';
 import { ListPresenter } from '../list-presenter';
 import { findChangedItems, findRelatedItems, getItemStatistics, lockList, type ListState } from '../list-queries';
 import { ListWriter } from '../list-writer';
+import { mergeItems } from '../merge-items';
 import { applyOperations } from './apply-operations';
 import { rememberSelections } from './remember-selections';
 import { validateOperations, type Operation } from './validate-operations';
@@ -55,7 +56,7 @@ export class OperationsService {
       const sinceVersion = Math.min(body.since ?? list.version, list.version);
       const missedItems = sinceVersion < list.version ? await findChangedItems(manager, listId, sinceVersion) : [];
       const savedItems = saved.items.filter(item => item.version > list.version || itemIds.has(item.id));
-      const items = [...new Map([...missedItems, ...savedItems].map(item => [item.id, item])).values()];
+      const items = mergeItems(missedItems, savedItems);
       return {
         ...this.listPresenter.toDeltaDto(user, { list: saved.list, items }, sinceVersion),
         rejectedOperations: [...invalidOperations, ...rejectedOperations],
