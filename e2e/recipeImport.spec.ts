@@ -1,6 +1,7 @@
 import { anonymousApi, createUser } from './support/api';
 import { expect, test } from './support/fixtures';
-import { chooseInDevMenu, pressButton, startImport } from './support/recipes';
+import { pressButton } from './support/household';
+import { chooseInDevMenu, startImport } from './support/recipes';
 
 async function importLink(page, url) {
   await startImport(page, 'Paste link');

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createUser } from './support/api';
 import { expect, test } from './support/fixtures';
-import { buildIngredient, createRecipe, openRecipe, openRecipes, pressButton } from './support/recipes';
+import { pressButton } from './support/household';
+import { buildIngredient, createRecipe, openRecipe, openRecipes } from './support/recipes';
 
 async function createUserWithRecipe(overrides) {
   const user = await createUser();

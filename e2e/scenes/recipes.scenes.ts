@@ -1,5 +1,6 @@
 import { createUser, signInSeededUser } from '../support/api';
-import { chooseInDevMenu, createRecipe, openRecipe, openRecipes, pressButton, startImport } from '../support/recipes';
+import { pressButton } from '../support/household';
+import { chooseInDevMenu, createRecipe, openRecipe, openRecipes, startImport } from '../support/recipes';
 import { captureScene, test } from '../support/scene';
 
 const CURRY = 'Weeknight chicken curry';

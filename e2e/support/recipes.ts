@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openTab, pressButton } from './household';
 
 export function buildIngredient(name, quantity = null, unit = null) {
   return { quantity, unit, name, note: null };
@@ -17,12 +18,8 @@ export async function createRecipe(user, overrides = {}) {
   return data;
 }
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function openRecipes(page) {
-  await page.getByRole('tab', { name: 'Recipes' }).click();
+  await openTab(page, 'Recipes');
   return page;
 }
 

@@ -15,7 +15,7 @@ const MAX_REMOVED_SHARE = 0.5;
 
 const MIN_EGG_DISH_EGGS_PER_SERVING = 1.5;
 
-const CLAIM_IN_NAME = /\b(?:(?<diet>vegan|vegetarian|pescatarian)|(?<allergy>\w+)[- ]free) /gi;
+const CLAIM_IN_NAME = /\b(?:(?<diet>vegan|vegetarian|pescatarian)|(?<allergy>(?:tree[- ])?\w+)[- ]free) /gi;
 
 function toPeople(restrictions: readonly Restriction[]): PersonRestrictions[] {
   const getValues = (kind: Restriction['kind']) =>

@@ -76,6 +76,13 @@ describe('POST /ai/recipe-text', () => {
     expect(body).toMatchObject({ name, servings });
   });
 
+  it('proposes a dish for an open request', async () => {
+    const { body } = await postWithConsent('/ai/recipe-text', { text: 'a vegetarian dinner for 4' });
+
+    expect(body.servings).toBe(4);
+    expect(body.steps).not.toEqual([]);
+  });
+
   it('refuses text that is neither a recipe nor a dish', async () => {
     const { body } = await postWithConsent('/ai/recipe-text', { text: 'see you on Tuesday' });
 

@@ -3,6 +3,7 @@ import { AiUsageService } from '../ai/ai-usage.service';
 import { RecipeGenerationService } from '../ai/recipe-generation.service';
 import type { AuthenticatedUser } from '../auth/authenticated-user';
 import { ApiException } from '../errors/api.exception';
+import { PeopleService } from '../households/people.service';
 import { changeRecipe } from '../recipe-changes/change-recipe';
 import type { RecipeContent } from '../recipe-changes/recipe-content.types';
 import { chooseIllustration } from './choose-illustration';
@@ -31,6 +32,7 @@ export class RecipeDraftsService {
   constructor(
     private readonly aiUsageService: AiUsageService,
     private readonly generationService: RecipeGenerationService,
+    private readonly peopleService: PeopleService,
     private readonly viewsService: RecipeViewsService,
   ) {}
 
@@ -46,7 +48,8 @@ export class RecipeDraftsService {
   async readText(user: AuthenticatedUser, text: string): Promise<RecipeDraftDto> {
     const recipeText = parseRecipeText(text);
     if (recipeText && !isDescription(text, recipeText)) return this.recordDraft(user, text, createDraft(recipeText));
-    const described = findDescribedRecipe(text, user.defaultServings);
+    const people = await this.peopleService.getRestrictions(user.householdId);
+    const described = findDescribedRecipe(text, { people, defaultServings: user.defaultServings });
     if (described) return this.recordDraft(user, text, described);
     const generated = await this.generationService.generateRecipe(user.id, text);
     if (generated) return this.presentDraft(user, generated);

@@ -2,32 +2,29 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { RouteError } from '../../../dev/inMemoryServer/routeHandlers';
 import { createFakePlatform } from '../../../test/fakePlatform';
+import { pressControl } from '../../../test/pressControl';
 import { buildIngredient, buildRecipe } from '../../../test/recipeBuilders';
 import { renderApp } from '../../../test/renderApp';
 
 const PEANUT_CONFLICT = { kind: 'allergy', value: 'peanuts', personLabels: ['Robin'] };
 
-async function press(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
 async function renderRecipes(recipes, options = {}) {
   const server = new InMemoryServer();
   recipes.forEach(recipe => server.recipes.addRecipe(recipe));
   const app = await renderApp({ server, ...options });
-  await press('Recipes');
+  await pressControl('Recipes');
   return app;
 }
 
 async function openRecipe(overrides = {}, options = {}) {
   const recipe = buildRecipe(overrides);
   const app = await renderRecipes([recipe], options);
-  await press(/^Chicken and rice, Serves/);
+  await pressControl(/^Chicken and rice, Serves/);
   return { ...app, recipe };
 }
 
 async function saveRecipe(server) {
-  await press('Save recipe');
+  await pressControl('Save recipe');
   await waitFor(() => expect(screen.queryByLabelText('Save recipe')).toBeNull());
   return [...server.recipes.recipeById.values()].at(-1);
 }
@@ -51,11 +48,11 @@ describe('Recipes', () => {
 
   it('saves a recipe written by hand without AI consent', async () => {
     const { server } = await renderRecipes([], { account: { hasAiConsent: false } });
-    await press('Add recipe');
-    await press(/^Write it yourself/);
+    await pressControl('Add recipe');
+    await pressControl(/^Write it yourself/);
 
     fireEvent.changeText(screen.getByLabelText('Name'), 'Toast');
-    await press('Add ingredient');
+    await pressControl('Add ingredient');
     fireEvent.changeText(screen.getByLabelText('Ingredient'), 'bread');
     fireEvent.changeText(screen.getByLabelText('Amount'), '1 1/2');
 
@@ -71,7 +68,7 @@ describe('recipe detail', () => {
   it('rescales for viewing without editing the recipe', async () => {
     const { server } = await openRecipe();
 
-    await press('More servings');
+    await pressControl('More servings');
 
     expect(screen.getByText('450 g')).toBeOnTheScreen();
     expect(server.getRequests('updateRecipe')).toEqual([]);
@@ -93,17 +90,17 @@ describe('recipe detail', () => {
   it('keeps the display on while the steps show', async () => {
     const { platform } = await openRecipe();
 
-    await press('Steps');
+    await pressControl('Steps');
 
     expect(platform.keepAwake.activate).toHaveBeenCalled();
   });
 
   it('shares the recipe as text at the chosen servings', async () => {
     const { platform } = await openRecipe({ steps: ['Simmer.'] });
-    await press('Fewer servings');
+    await pressControl('Fewer servings');
 
-    await press('Recipe options');
-    await press('Share as text');
+    await pressControl('Recipe options');
+    await pressControl('Share as text');
 
     expect(platform.shareSheet.shareText).toHaveBeenCalledWith(
       'Chicken and rice\nServes 1\n\nIngredients\n100 g rice\n150 g chicken\n\nMethod\n1. Simmer.',
@@ -113,9 +110,9 @@ describe('recipe detail', () => {
   it('deletes the recipe after asking', async () => {
     await openRecipe();
 
-    await press('Recipe options');
-    await press('Delete recipe');
-    await press('Delete');
+    await pressControl('Recipe options');
+    await pressControl('Delete recipe');
+    await pressControl('Delete');
 
     expect(await screen.findByText('No recipes yet')).toBeOnTheScreen();
   });
@@ -124,19 +121,19 @@ describe('recipe detail', () => {
 describe('the editor', () => {
   it('saves reordered steps', async () => {
     const { server } = await openRecipe();
-    await press('Edit recipe');
+    await pressControl('Edit recipe');
 
-    await press('Reorder steps');
-    await press('Move step 2 up');
+    await pressControl('Reorder steps');
+    await pressControl('Move step 2 up');
 
     expect((await saveRecipe(server)).steps).toEqual(['Simmer with the rice.', 'Brown the chicken.']);
   });
 
   it('saves rescaled amounts with new servings', async () => {
     const { server } = await openRecipe();
-    await press('Edit recipe');
+    await pressControl('Edit recipe');
 
-    await press('More servings');
+    await pressControl('More servings');
 
     expect(await saveRecipe(server)).toMatchObject({
       servings: 3,
@@ -146,21 +143,21 @@ describe('the editor', () => {
 
   it('asks before losing an edit', async () => {
     await openRecipe();
-    await press('Edit recipe');
+    await pressControl('Edit recipe');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Pilaf');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('keeps the edit when saving fails', async () => {
     const { server } = await openRecipe();
-    await press('Edit recipe');
+    await pressControl('Edit recipe');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Pilaf');
     server.isReachable = false;
 
-    await press('Save recipe');
+    await pressControl('Save recipe');
 
     expect(await screen.findByText(/We couldn’t reach Punnet/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pilaf');
@@ -168,7 +165,7 @@ describe('the editor', () => {
 
   it('asks before saving over a newer edit', async () => {
     const { server, recipe } = await openRecipe();
-    await press('Edit recipe');
+    await pressControl('Edit recipe');
     server.recipes.saveVersion(recipe.id, buildRecipe({ name: 'Theirs' }));
     server.handlers.updateRecipe = ({ body }) => {
       if (body.baseVersion === 1) throw new RouteError(409, 'Changed.', 'recipeEditConflict');
@@ -176,8 +173,8 @@ describe('the editor', () => {
     };
     fireEvent.changeText(screen.getByLabelText('Name'), 'Mine');
 
-    await press('Save recipe');
-    await press('Save mine');
+    await pressControl('Save recipe');
+    await pressControl('Save mine');
 
     expect(await screen.findByRole('heading', { name: 'Mine' })).toBeOnTheScreen();
   });
@@ -190,8 +187,8 @@ describe('Ask for a change', () => {
       steps: [],
     });
 
-    await press('Ask for a change');
-    await press('Make it free of peanuts');
+    await pressControl('Ask for a change');
+    await pressControl('Make it free of peanuts');
     await screen.findByLabelText('Save as new');
 
     expect(server.getRequests('changeRecipe')[0].body).toEqual({
@@ -207,10 +204,10 @@ describe('Ask for a change', () => {
 
   it('keeps the original on Save as new', async () => {
     const { server } = await openRecipe();
-    await press('Ask for a change');
-    await press('Vegan');
+    await pressControl('Ask for a change');
+    await pressControl('Vegan');
 
-    await press('Save as new');
+    await pressControl('Save as new');
     await screen.findByRole('heading', { name: 'Red lentil dal' });
 
     expect([...server.recipes.recipeById.values()].map(recipe => recipe.name)).toEqual([
@@ -225,18 +222,18 @@ describe('Ask for a change', () => {
       throw new RouteError(422, 'Not changed.', 'recipeNotChanged');
     };
 
-    await press('Ask for a change');
-    await press('Milder');
+    await pressControl('Ask for a change');
+    await pressControl('Milder');
 
     expect(await screen.findByText("Couldn't change recipe, try again")).toBeOnTheScreen();
   });
 
   it('sends nothing when AI consent is declined', async () => {
     const { server } = await openRecipe({}, { account: { hasAiConsent: false } });
-    await press('Ask for a change');
-    await press('Milder');
+    await pressControl('Ask for a change');
+    await pressControl('Milder');
 
-    await press('Not now');
+    await pressControl('Not now');
 
     expect(await screen.findByText("Couldn't change recipe, try again")).toBeOnTheScreen();
     expect(server.getRequests('changeRecipe')).toEqual([]);
@@ -246,8 +243,8 @@ describe('Ask for a change', () => {
 describe('importing', () => {
   async function startImport(route, options) {
     const app = await renderRecipes([], options);
-    await press('Add recipe');
-    await press(route);
+    await pressControl('Add recipe');
+    await pressControl(route);
     return app;
   }
 
@@ -255,7 +252,7 @@ describe('importing', () => {
     await startImport(/^Paste link/);
 
     fireEvent.changeText(screen.getByLabelText('Recipe link'), 'example.com/dal');
-    await press('Get the recipe');
+    await pressControl('Get the recipe');
 
     expect(await screen.findByLabelText('Paste the text instead')).toBeOnTheScreen();
   });
@@ -267,8 +264,8 @@ describe('importing', () => {
     platform.transcriber.recognizeText.mockResolvedValue([line]);
     const { server } = await startImport(/^Photos/, { platform });
 
-    await press('Take photo');
-    await press('Read the recipe');
+    await pressControl('Take photo');
+    await pressControl('Read the recipe');
     await screen.findByText('Recipe review');
 
     expect(server.getRequests('readRecipePhotoText')[0].body).toEqual({ pages: [{ lines: [line] }] });
@@ -278,7 +275,7 @@ describe('importing', () => {
     const platform = createFakePlatform({ photoPicker: { pickPhotos: async () => ({ outcome: 'permissionDenied' }) } });
     await startImport(/^Photos/, { platform });
 
-    await press('Choose photos');
+    await pressControl('Choose photos');
 
     expect(await screen.findByLabelText('Type or paste text')).toBeOnTheScreen();
     expect(screen.getByLabelText('Use a link')).toBeOnTheScreen();

@@ -14,18 +14,23 @@ export interface LineChange {
   parts: TextPart[];
 }
 
-function diffSequences(oldValues: string[], newValues: string[]): { values: string[]; kind: ChangeKind }[] {
-  return diffArrays(oldValues, newValues).map(({ value, added, removed }) => ({
+function diffSequences(
+  oldValues: string[],
+  newValues: string[],
+  ignoresCase = false,
+): { values: string[]; kind: ChangeKind }[] {
+  const comparator = (first: string, second: string) => first.toLowerCase() === second.toLowerCase();
+  return diffArrays(oldValues, newValues, ignoresCase ? { comparator } : {}).map(({ value, added, removed }) => ({
     values: value,
     kind: added ? 'added' : removed ? 'removed' : 'unchanged',
   }));
 }
 
-/** Compares word by word. A punctuation mark is compared apart from the word before it. */
+/** Compares word by word, ignoring case. A punctuation mark is compared apart from the word before it. */
 export function diffWords(oldText: string, newText: string): TextPart[] {
-  const tokenize = (text: string) => text.split(/(?= )|(?=[.,;:!?](?: |$))/);
-  return diffSequences(tokenize(oldText), tokenize(newText)).map(({ values, kind }) => ({
-    text: values.join(''),
+  const tokenize = (text: string) => ` ${text}`.split(/(?= )|(?=[.,;:!?](?: |$))/);
+  return diffSequences(tokenize(oldText), tokenize(newText), true).map(({ values, kind }, index) => ({
+    text: index === 0 ? values.join('').trimStart() : values.join(''),
     kind,
   }));
 }
@@ -59,12 +64,14 @@ export function getOldText(parts: TextPart[]): string {
   return parts
     .filter(part => part.kind !== 'added')
     .map(part => part.text)
-    .join('');
+    .join('')
+    .trimStart();
 }
 
 export function getNewText(parts: TextPart[]): string {
   return parts
     .filter(part => part.kind !== 'removed')
     .map(part => part.text)
-    .join('');
+    .join('')
+    .trimStart();
 }

@@ -25,6 +25,15 @@ describe('scaleIngredients', () => {
 
     expect(formatIngredientAmount(scaled)).toBe(expected);
   });
+
+  it.each([
+    ['red onion', 1, 4, 'red onions'],
+    ['tomatoes', 2, 1, 'tomato'],
+  ])('words %j (%i for 2 servings) at %i servings as %j', (name, quantity, newServings, expected) => {
+    const [scaled] = scaleIngredients({ servings: 2, ingredients: [buildIngredient(name, quantity)] }, newServings);
+
+    expect(scaled.name).toBe(expected);
+  });
 });
 
 describe('the recipe form', () => {
@@ -47,8 +56,8 @@ describe('the recipe form', () => {
   });
 
   it.each([
-    ['lots', 'Use a number, like 2, 0.5 or 1 1/2.'],
-    ['0', 'Use a number, like 2, 0.5 or 1 1/2.'],
+    ['lots', 'Use a number, like 2, 1.5 or 1/2.'],
+    ['0', 'Use a number, like 2, 1.5 or 1/2.'],
     ['9999999', 'That amount is too large.'],
     ['', undefined],
     ['1,5', undefined],

@@ -17,7 +17,7 @@ function validateIngredient(field: IngredientField, servings: number | null): In
   if (isBlankIngredient(field)) return undefined;
   const { quantity, name } = toIngredient(field, servings);
   const errors: IngredientErrors = {};
-  if (quantity === null && field.quantityText.trim() !== '') errors.quantity = 'Use a number, like 2, 0.5 or 1 1/2.';
+  if (quantity === null && field.quantityText.trim() !== '') errors.quantity = 'Use a number, like 2, 1.5 or 1/2.';
   if (quantity !== null && quantity > MAX_QUANTITY) errors.quantity = 'That amount is too large.';
   if (name === '') errors.name = 'Name this ingredient.';
   if (name.length > MAX_RECIPE_NAME_LENGTH) errors.name = 'Shorten the name, or move some of it to the note.';

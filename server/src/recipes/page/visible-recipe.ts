@@ -1,7 +1,7 @@
 import type { RecipeText } from '../recipe.types';
 import { cleanText, countWords } from '../text/clean-text';
 import { hasMeasuredAmount, mentionsFood } from '../text/line-kinds';
-import { findServings } from '../text/servings';
+import { findServings, isYieldLabel } from '../text/servings';
 import { findElements, getRawText, type HtmlElement } from './html-tree';
 import { getPageLines, type PageLine } from './page-lines';
 import { findIngredientList, joinSplitAmounts, markExtras, type LineRange } from './visible-ingredients';
@@ -13,7 +13,6 @@ const MAX_CARD_LINE_COUNT = 25;
 const MAX_DETAIL_DISTANCE = 60;
 const YIELD_SENTENCE = /(?<=^|[.!] ?)(?:(?:this recipe|this) )?(?:serves|makes|yields)\b[^.]{1,30}/i;
 const SECTION_TITLE = /^(?:with|and|for|why|what|more)\b|\b(?:ingredients|tips|recipes|video|faqs?)\b|[?:]$/i;
-const YIELD_LABEL = /^(?:serves|servings?|yields?|makes|portions)\W*$/i;
 
 function getPageTitle(root: HtmlElement): string {
   const [openGraphTitle] = findElements(root, element => element.attributes.property === 'og:title');
@@ -48,7 +47,7 @@ function findName(root: HtmlElement, lines: PageLine[], ingredients: LineRange):
 function findServingsAt(lines: PageLine[], index: number): number | null {
   const text = lines[index]?.text ?? '';
   if (countWords(text) > 25) return findServings(YIELD_SENTENCE.exec(text)?.[0] ?? '');
-  if (!YIELD_LABEL.test(text)) return findServings(text);
+  if (!isYieldLabel(text)) return findServings(text);
   // The label and its value are separate blocks, in either order.
   const values = [lines[index + 1]?.text ?? '', lines[index - 1]?.text ?? ''];
   const value = values.find(candidate => /^\d+(?: ?(?:-|–|to) ?\d+)?$/.test(candidate)) ?? values[0];

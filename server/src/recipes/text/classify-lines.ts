@@ -30,7 +30,7 @@ const SECTION_KINDS: Record<Section, LineKind> = { ingredients: 'ingredient', st
 const MAX_NAME_WORD_COUNT = 6;
 
 function isSentence(text: string): boolean {
-  return countWords(text) > 12 || (countWords(text) > MAX_NAME_WORD_COUNT && /[.!?]$/.test(text));
+  return countWords(text) > 12 || (countWords(text) > 3 && /[.!?]$/.test(text));
 }
 
 function isFoodName(text: string): boolean {
@@ -39,6 +39,7 @@ function isFoodName(text: string): boolean {
 
 function classifyBeforeIngredients(text: string, index: number, hasIngredientsHeading: boolean): LineKind {
   if (hasIngredientsHeading) return 'introduction';
+  if (hasListNumber(text) && isStepLine(text)) return 'step';
   // A title may start with a number ("5 bean chilli") or name a food, so the first line needs a measure or a bullet.
   if (index === 0)
     return hasMeasuredAmount(text) || /^[-•*]/.test(text) || /^\d+ \p{L}+s$/u.test(text)

@@ -72,11 +72,14 @@ export function isGroupHeading(line: string): boolean {
   return line.endsWith(':') || /^(?:for (?:the )?[^,.:\d]+|to (?:serve|finish|garnish|decorate))$/i.test(line);
 }
 
+export function isCapitalizedLabel(line: string): boolean {
+  return /^[\p{Lu} &/'’-]{4,}$/u.test(line);
+}
+
 /** Removes the headings from an ingredient list, including those that only capitals set apart. */
 export function removeGroupHeadings(lines: string[]): string[] {
-  const isCapitalized = (line: string) => /^[\p{Lu} &/'’-]{4,}$/u.test(line);
   const hasLowerCase = lines.some(line => /\p{Ll}/u.test(line));
-  return lines.filter(line => line !== '' && !isGroupHeading(line) && !(hasLowerCase && isCapitalized(line)));
+  return lines.filter(line => line !== '' && !isGroupHeading(line) && !(hasLowerCase && isCapitalizedLabel(line)));
 }
 
 /** True for a yield, a time, a nutrient or a credit. */

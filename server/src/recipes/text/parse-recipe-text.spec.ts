@@ -39,6 +39,14 @@ describe('parseRecipeText', () => {
       'Flatbreads 😍\nServes 4\n🌾 200 g flour\n🥛 150 g yoghurt\n🧂 salt\nMix everything to a dough.\nFry for 2 minutes a side.\n#baking #easy',
     ],
     [
+      'a site’s controls and values on their own lines',
+      'Flatbreads\nServings\n4\nIngredients\n1x 2x 3x\nUS Customary - Metric\n200 g\nflour\n150 g\nyoghurt\nsalt\nMethod\n1\nMix everything to a dough.\n2\nFry for 2 minutes a side.',
+    ],
+    [
+      'one paragraph without headings',
+      'Flatbreads: 200 g flour, 150 g yoghurt, salt. Mix everything to a dough. Fry for 2 minutes a side. Serves 4.',
+    ],
+    [
       'the method first',
       'Flatbreads\nServes 4\nMethod\nMix everything to a dough.\nFry for 2 minutes a side.\nIngredients\n200 g flour\n150 g yoghurt\nsalt',
     ],

@@ -7,27 +7,16 @@ import {
   removeBullet,
   removeListNumber,
   removeStepMarker,
-  splitLines,
   splitNumberedSteps,
 } from './clean-text';
 import { classifyLines, type ClassifiedLine } from './classify-lines';
-import { isIngredientLine, removeGroupHeadings } from './line-kinds';
+import { isCapitalizedLabel, isGroupHeading, isIngredientLine, removeGroupHeadings } from './line-kinds';
+import { prepareLines } from './prepare-lines';
 import { findServings } from './servings';
 
 const MAX_TITLE_WORD_COUNT = 14;
 const MAX_JOINED_LENGTH = 1000;
-const INLINE_HEADING =
-  /(?<=^|[.!] )(ingredients|you(?:['’]ll| will)? need|method|instructions|directions|steps) ?[:–—] ?/gi;
 const OPEN_ENDING = /(?:[,(/&-]|\b(?:and|or|of|for|to|into|with|plus|in|the|a|such as|finely|roughly|thinly))$/i;
-
-/** Removes Markdown marks, and gives a heading that runs into its content ("Method: mix…") a line of its own. */
-function prepareLines(text: string): string[] {
-  return splitLines(text).flatMap(line => {
-    const heading = /^(?:#{1,6} (.+)|\*\*([^*]+)\*\*:?)$/.exec(line);
-    const plainLine = (heading?.[1] ?? heading?.[2] ?? line).replace(/\*\*|__|(?:^| )#\p{L}\S*/gu, '');
-    return splitLines(plainLine.replace(INLINE_HEADING, '\n$1:\n').trim());
-  });
-}
 
 function hasOpenBracket(text: string): boolean {
   return text.lastIndexOf('(') > text.lastIndexOf(')');
@@ -67,10 +56,16 @@ function readIngredientLines(lines: ClassifiedLine[]): string[] {
   return removeGroupHeadings(joinedLines.length === 1 ? joinedLines.flatMap(splitInlineList) : joinedLines);
 }
 
+/** Writes "ICING" as "Icing:", which then leads the step below it. */
+function markSubheading(line: ClassifiedLine): ClassifiedLine {
+  const isSubheading = countWords(line.text) <= 3 && (isCapitalizedLabel(line.text) || isGroupHeading(line.text));
+  return isSubheading ? { ...line, text: `${convertCapitalsToSentence(line.text).replace(/:$/, '')}:` } : line;
+}
+
 function readSteps(lines: ClassifiedLine[]): string[] {
   const hasMarker = (text: string) => hasBullet(text) || removeStepMarker(text) !== text;
   const isNumbered = lines.filter(line => hasListNumber(line.text)).length > 1;
-  const steps = joinLines(lines, (previous, { text, startsParagraph }) => {
+  const steps = joinLines(lines.map(markSubheading), (previous, { text, startsParagraph }) => {
     if (removeStepMarker(previous) === '' || previous.endsWith(':')) return true;
     if (hasMarker(text) || text.endsWith(':')) return false;
     if (isNumbered) return !startsParagraph;

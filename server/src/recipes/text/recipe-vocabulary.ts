@@ -10,7 +10,8 @@ export const COOKING_VERBS: ReadonlySet<string> = new Set(
     deep-fry deglaze dice dip discard dissolve divide dollop drain dredge dress drizzle drop dry dump dust empty enjoy
     fill finish flatten flip fluff fold form freeze fry garnish gather get give grate grease grill grind halve have
     heat increase insert invert keep knead ladle lay layer leave let lift line lower make marinate mash measure melt
-    microwave mix mould move pan-fry pat peel pick pierce pile pipe place poach pop position pour pre-heat preheat
+    microwave mix mould move muddle
+    pan-fry pat peel pick pierce pile pipe place poach pop position pour pre-heat preheat
     prep prepare press prick process pulse puree purée push put reduce refrigerate reheat remove repeat reserve rest return
     rinse roast roll rub saute sauté scatter scoop score scramble scrape scrub seal sear season separate serve set
     shake shape shred sieve sift simmer skim slice slide smash soak soften spoon spray spread sprinkle squeeze stack

@@ -44,3 +44,8 @@ export function findServings(text: string): number | null {
   const yieldLabel = YIELD_AFTER_LABEL.exec(text);
   return findLabelledServings(text) ?? (yieldLabel && findFirstCount(text.slice(yieldLabel.index)));
 }
+
+/** True for a label whose value is on another line. */
+export function isYieldLabel(text: string): boolean {
+  return /^(?:serves|servings?|yields?|makes|portions)\W*$/i.test(text);
+}

@@ -1,16 +1,14 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { CheckPackNote } from '../../../components/CheckPackNote';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { showToast } from '../../../components/Toast';
 import { useCreateRecipe, useUpdateRecipe } from '../../../hooks/recipes/useRecipeMutations';
 import type { ScreenProps } from '../../../navigation/types';
-import { getErrorMessage } from '../../../services/apiErrors';
 import type { RecipeDto } from '../../../services/generated';
 import { RecipeComparison } from '../RecipeComparison';
 
@@ -19,7 +17,6 @@ export function RecipeChangePreviewScreen({ navigation, route }: ScreenProps<'Re
   const creation = useCreateRecipe();
   const update = useUpdateRecipe(original.id);
   const [newId] = useState(() => createUuid());
-  const error = creation.error ?? update.error;
 
   function openRecipe(recipe: RecipeDto | null, message: string) {
     if (!recipe) return;
@@ -47,12 +44,13 @@ export function RecipeChangePreviewScreen({ navigation, route }: ScreenProps<'Re
       <ScreenHeader title="Preview" subtitle={`“${changeRequest}”`} />
       <ScreenScrollView>
         <RecipeComparison oldRecipe={original} newRecipe={changed} />
-        <View className="mt-4">
+        <View className="mt-2 gap-2">
+          <Button label="Ask for something else" variant="link" isCompact onPress={navigation.goBack} />
           <CheckPackNote />
         </View>
       </ScreenScrollView>
       <ScreenFooter>
-        {error && <Banner tone="danger" icon={CircleAlert} message={getErrorMessage(error)} />}
+        <ErrorBanner error={creation.error ?? update.error} />
         <View className="flex-row gap-2">
           {!original.isReadOnly && (
             <Button

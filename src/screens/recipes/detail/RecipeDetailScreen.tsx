@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -25,6 +25,7 @@ import { RecipeMenu } from './RecipeMenu';
 import { StepsTab } from './StepsTab';
 import { VersionsTab } from './VersionsTab';
 
+const MIN_WIDTH_FOR_BUTTON_ICON = 360;
 const TABS = [
   { value: 'ingredients', label: 'Ingredients' },
   { value: 'steps', label: 'Steps' },
@@ -59,6 +60,7 @@ function RecipeDetail({ recipe }: { recipe: RecipeDto }) {
   // Viewing at other servings does not edit the shared recipe. Null follows the recipe's own.
   const [chosenServings, setChosenServings] = useState<number | null>(null);
   const servings = chosenServings ?? recipe.servings;
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_BUTTON_ICON;
   const recipeId = recipe.id;
   const closeSheet = () => setOpenSheet(null);
 
@@ -98,7 +100,7 @@ function RecipeDetail({ recipe }: { recipe: RecipeDto }) {
           <Button
             label="Ask for a change"
             variant="secondary"
-            icon={Sparkles}
+            icon={isNarrow ? undefined : Sparkles}
             className="shrink grow"
             onPress={() => navigation.navigate('RecipeChange', { recipeId })}
           />

@@ -38,7 +38,7 @@ function IngredientInputs({ field, servings, errors, onChange }: IngredientInput
         <TextField
           className="flex-1"
           label="Amount"
-          placeholder="1 1/2"
+          placeholder="200"
           keyboardType="numbers-and-punctuation"
           value={getQuantityText(field, servings)}
           error={errors?.quantity}

@@ -20,6 +20,7 @@ export function RecipeLinkScreen({ navigation, route }: ScreenProps<'RecipeLink'
   const [text, setText] = useState(initialUrl ?? '');
   const [fieldError, setFieldError] = useState<string | null>(null);
   const reading = useReadRecipePage();
+  const isBlank = text.trim() === '';
 
   function changeText(newText: string) {
     reading.reset();
@@ -72,9 +73,7 @@ export function RecipeLinkScreen({ navigation, route }: ScreenProps<'RecipeLink'
             illustration="link"
             title="Just the recipe"
             message="Copy a page’s address, and we’ll pick out the ingredients and steps."
-          >
-            <Button label="Paste from clipboard" variant="secondary" icon={ClipboardPaste} onPress={pasteLink} />
-          </EmptyState>
+          />
         )}
         {reading.isPending && <ImportProgress message={`Reading ${getHostName(reading.variables)}…`} />}
         {reading.isError && (
@@ -84,22 +83,22 @@ export function RecipeLinkScreen({ navigation, route }: ScreenProps<'RecipeLink'
             title={getErrorCode(reading.error) === 'noRecipeFound' ? 'No recipe found' : 'Couldn’t read that page'}
             message={getImportErrorMessage(reading.error)}
           >
-            <Button
-              label="Paste the text instead"
-              variant="secondary"
-              icon={ClipboardPaste}
-              onPress={() => navigation.replace('DescribeRecipe', { sourceUrl: reading.variables })}
-            />
+            <Button label="Try again" variant="secondary" isCompact onPress={submitText} />
           </EmptyState>
         )}
       </ScreenScrollView>
       <ScreenFooter>
-        <Button
-          label={reading.isError ? 'Try again' : 'Get the recipe'}
-          isDisabled={text.trim() === ''}
-          isLoading={reading.isPending}
-          onPress={submitText}
-        />
+        {isBlank && <Button label="Paste from clipboard" icon={ClipboardPaste} onPress={pasteLink} />}
+        {!isBlank && !reading.isError && (
+          <Button label="Get the recipe" isLoading={reading.isPending} onPress={submitText} />
+        )}
+        {reading.isError && (
+          <Button
+            label="Paste the text instead"
+            icon={ClipboardPaste}
+            onPress={() => navigation.replace('DescribeRecipe', { sourceUrl: reading.variables })}
+          />
+        )}
       </ScreenFooter>
     </Screen>
   );

@@ -58,7 +58,8 @@ export function RecipePhotosScreen({ navigation, route }: ScreenProps<'RecipePho
     <View className="flex-row flex-wrap gap-2">
       <Button
         {...sourceButtonProps}
-        label="Choose photos"
+        label="Choose"
+        accessibleName="Choose photos"
         variant="secondary"
         icon={Images}
         onPress={() => addPhotos('library')}
