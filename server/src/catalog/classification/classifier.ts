@@ -10,7 +10,7 @@ import { parseProducts, type ParsedProduct } from './parse-products';
 import { getAttributeTerm } from './terms';
 
 /** Raise this with every change in this directory that alters a classification. */
-const CLASSIFIER_REVISION = 7;
+const CLASSIFIER_REVISION = 8;
 
 const lexiconHash = createHash('sha256')
   .update(JSON.stringify(FOOD_PHRASES.map(({ food, terms }) => [food.id, food.parentId, food.aisle, terms])))
@@ -31,13 +31,18 @@ const IMPLIED_TERMS = new Map([
   ['unsalted', ['reduced-salt']],
 ]);
 
+/** "Not suitable for vegans" names an attribute that the product lacks. */
+function listClaims(labels: readonly string[]): string[] {
+ return labels.filter(label => !/\b(not|unsuitable|non[ -]?(vegan|vegetarian|halal))\b/i.test(label));
+}
+
 const MEAT_FREE_PATTERN = /\b(vegan|vegetarian|meat[ -]?free|plant[ -]based)\b/i;
 
 /** The lexicon shelves meat substitutes with dairy and eggs. */
 function isMeatFree({ details, matches }: ParsedProduct): boolean {
   const hasMeatFreeBrand = matches.some(({ isBrand, food }) => isBrand && food.aisle === 'dairy-eggs');
   return (
-    hasMeatFreeBrand || [details.category, details.brand, ...details.labels].some(text => MEAT_FREE_PATTERN.test(text))
+    hasMeatFreeBrand || [details.category, details.brand, ...listClaims(details.labels)].some(text => MEAT_FREE_PATTERN.test(text))
   );
 }
 
@@ -47,7 +52,7 @@ function classifyProduct(product: ParsedProduct, brandAisles: readonly Aisle[]):
   const identity = identifyProductFood(product, shelfAisles);
   const [onlyAisle] = shelfAisles.length === 1 ? shelfAisles : [];
   const stateTerm = onlyAisle && STATE_TERMS_BY_AISLE[onlyAisle];
-  const labelTerms = details.labels.flatMap(findAttributes).map(getAttributeTerm);
+  const labelTerms = listClaims(details.labels).flatMap(findAttributes).map(getAttributeTerm);
   // "Sausages" in a meat-free range are vegetarian sausages, although the name does not say so.
   const dietTerms = identity?.food.aisle === 'meat-fish' && isMeatFree(product) ? ['vegetarian'] : [];
   const terms = [...product.terms, ...dietTerms, ...labelTerms, ...(stateTerm ? [stateTerm] : [])];

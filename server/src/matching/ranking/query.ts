@@ -4,8 +4,7 @@ import { removeSizes } from '../../catalog/classification/pack-size';
 import { extractTerms } from '../../catalog/classification/terms';
 import {
   ATTRIBUTE_TERMS,
-  DESCRIPTIVE_TERMS,
-  NEUTRAL_TERMS,
+  DESCRIPTIVE_TERMS, FREE_FROM_TERMS, NEUTRAL_TERMS,
   PREPOSITION_TERMS,
 } from '../../catalog/classification/vocabulary';
 import type { Food } from '../../foods/food.types';
@@ -19,7 +18,7 @@ export interface Query {
   food: Food | null;
   /** The terms that name `food`. */
   foodTerms: string[];
-  /** The other terms: brand, attributes, flavour. A brand that names the food ("nutella") is one too. */
+  /** The other terms: brand, attributes, flavour. A brand or a free-from attribute in the food's name is one too. */
   modifiers: string[];
 }
 
@@ -43,7 +42,7 @@ function selectQueryHead(terms: readonly string[]): PhraseMatch | null {
 export function createQuery(terms: string[]): Query {
   const head = selectQueryHead(terms);
   const foodTerms = head && !head.isBrand ? head.terms : [];
-  return { terms, food: head?.food ?? null, foodTerms, modifiers: terms.filter(term => !foodTerms.includes(term)) };
+  return { terms, food: head?.food ?? null, foodTerms, modifiers: terms.filter(term => !foodTerms.includes(term) || FREE_FROM_TERMS.has(term)) };
 }
 
 /** "Eggs for the cake" asks for eggs; a purpose is dropped when it starts with a determiner. */
