@@ -7,7 +7,7 @@ const ATTRIBUTE_SYNONYMS = {
   'gluten free': ['gf', 'no gluten', 'free from gluten'],
   'wheat free': [],
   'dairy free': ['df', 'non dairy', 'nondairy', 'no dairy', 'milk free', 'free from dairy'],
-  'lactose free': ['lactofree', 'zero lactose',  'no lactose'],
+  'lactose free': ['lactofree', 'zero lactose', 'no lactose'],
   'nut free': ['no nuts'],
   'peanut free': [],
   'egg free': ['eggless'],

@@ -36,7 +36,7 @@ describe('ItemMatcher', () => {
       ['gluten free bread', 'White Bread 700g'],
       ['gluten free oats', 'Wheat Free Oats 500g'],
       ['vegan pesto', { name: 'Pesto', labels: ['Not suitable for vegans'] }],
-['printer', 'Printer Ink'],
+      ['printer', 'Printer Ink'],
       ['ladder', 'Milk 2L'],
       ['!!!', 'Milk 2L'],
       ['milk', { name: 'Milk 2L', available: false }],

@@ -33,7 +33,7 @@ const IMPLIED_TERMS = new Map([
 
 /** "Not suitable for vegans" names an attribute that the product lacks. */
 function listClaims(labels: readonly string[]): string[] {
- return labels.filter(label => !/\b(not|unsuitable|non[ -]?(vegan|vegetarian|halal))\b/i.test(label));
+  return labels.filter(label => !/\b(not|unsuitable|non[ -]?(vegan|vegetarian|halal))\b/i.test(label));
 }
 
 const MEAT_FREE_PATTERN = /\b(vegan|vegetarian|meat[ -]?free|plant[ -]based)\b/i;
@@ -42,7 +42,8 @@ const MEAT_FREE_PATTERN = /\b(vegan|vegetarian|meat[ -]?free|plant[ -]based)\b/i
 function isMeatFree({ details, matches }: ParsedProduct): boolean {
   const hasMeatFreeBrand = matches.some(({ isBrand, food }) => isBrand && food.aisle === 'dairy-eggs');
   return (
-    hasMeatFreeBrand || [details.category, details.brand, ...listClaims(details.labels)].some(text => MEAT_FREE_PATTERN.test(text))
+    hasMeatFreeBrand ||
+    [details.category, details.brand, ...listClaims(details.labels)].some(text => MEAT_FREE_PATTERN.test(text))
   );
 }
 

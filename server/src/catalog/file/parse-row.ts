@@ -3,7 +3,7 @@ import { CatalogFileError } from './catalog-file.error';
 import { parsePrice, type DecimalSeparator } from './parse-price';
 import type { Column, TableRow } from './read-table';
 
-export const MAX_PRODUCT_ID_LENGTH = 200;
+const MAX_PRODUCT_ID_LENGTH = 200;
 const MAX_CELL_LENGTH = 2000;
 const EMPTY_VALUE_PATTERN = /^(-+|–|—|n\/a|null)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;

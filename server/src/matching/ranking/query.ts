@@ -4,7 +4,9 @@ import { removeSizes } from '../../catalog/classification/pack-size';
 import { extractTerms } from '../../catalog/classification/terms';
 import {
   ATTRIBUTE_TERMS,
-  DESCRIPTIVE_TERMS, FREE_FROM_TERMS, NEUTRAL_TERMS,
+  DESCRIPTIVE_TERMS,
+  FREE_FROM_TERMS,
+  NEUTRAL_TERMS,
   PREPOSITION_TERMS,
 } from '../../catalog/classification/vocabulary';
 import type { Food } from '../../foods/food.types';
@@ -42,7 +44,12 @@ function selectQueryHead(terms: readonly string[]): PhraseMatch | null {
 export function createQuery(terms: string[]): Query {
   const head = selectQueryHead(terms);
   const foodTerms = head && !head.isBrand ? head.terms : [];
-  return { terms, food: head?.food ?? null, foodTerms, modifiers: terms.filter(term => !foodTerms.includes(term) || FREE_FROM_TERMS.has(term)) };
+  return {
+    terms,
+    food: head?.food ?? null,
+    foodTerms,
+    modifiers: terms.filter(term => !foodTerms.includes(term) || FREE_FROM_TERMS.has(term)),
+  };
 }
 
 /** "Eggs for the cake" asks for eggs; a purpose is dropped when it starts with a determiner. */
