@@ -31,6 +31,13 @@ it('ignores a delta that arrives late', () => {
   expect(mergeDelta(STORED_LIST, { sinceVersion: 3, version: 4, items: [buildItem('jam', 4)] })).toBe(STORED_LIST);
 });
 
+it('returns the same list for a repeated delta', () => {
+  const delta = { sinceVersion: 5, version: 6, items: [buildItem('jam', 6)] };
+  const list = mergeDelta(STORED_LIST, delta);
+
+  expect(mergeDelta(list, structuredClone(delta))).toBe(list);
+});
+
 it('drops an item that the whole list omits', () => {
   const list = mergeDelta(STORED_LIST, { sinceVersion: 0, version: 6, items: [buildItem('milk', 5)] });
 

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { ListDeltaDto, ListItemDto } from '../services/generated';
 import type { ListFields, StoredList } from './types';
 
@@ -39,5 +40,6 @@ export function mergeDelta(storedList: StoredList | undefined, delta: ListDeltaD
   if (storedList && delta.version < storedList.version) return storedList;
   const storedItems = storedList?.items ?? [];
   const retainedItems = delta.sinceVersion === 0 ? dropOmittedItems(storedItems, delta) : storedItems;
-  return { ...pickListFields(delta), items: mergeItems(retainedItems, delta.items) };
+  // A repeated delta returns `storedList` itself, so that it is not written to storage again.
+  return replaceEqualDeep(storedList, { ...pickListFields(delta), items: mergeItems(retainedItems, delta.items) });
 }

@@ -45,7 +45,8 @@ export function createShoppingActions({ store, selectors, sender, clock }: Actio
     if (!session) return;
     const otherRows = session.checkedRows.filter(({ rowId }) => rowId !== row.id);
     const checkedRows = checked ? [...otherRows, { rowId: row.id, aisle: row.aisle }] : otherRows;
-    setSession(listId, { ...session, checkedRows });
+    const localEntries = session.localEntries.filter(entry => !row.itemIds.includes(entry.itemId));
+    setSession(listId, { ...session, checkedRows, localEntries });
   }
 
   /** Removes `checkedRows`, the rows that the shopper saw checked, with Undo. */

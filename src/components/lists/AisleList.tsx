@@ -1,16 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSyncActions, useSyncState } from '../../contexts/SyncContext';
+import { useSyncState } from '../../contexts/SyncContext';
 import { useConflictAlert } from '../../hooks/lists/useConflictAlert';
 import { useRemoteAdditions } from '../../hooks/lists/useRemoteAdditions';
 import { useUndoableChange } from '../../hooks/lists/useUndoableChange';
 import { useVisibleRows } from '../../hooks/lists/useVisibleRows';
 import type { Aisle } from '../../services/generated';
 import type { ListRow, ListView } from '../../sync/types';
-import { Button } from '../Button';
 import { useRefreshControl, type RefreshProps } from '../Screen';
 import { SectionTitle } from '../SectionTitle';
+import { CheckedRowsToggle } from './CheckedRowsToggle';
 import { createListCells, type ListCell, type RowPosition } from './listCells';
 import { PendingRowCard } from './PendingRowCard';
 import { UndoBar } from './UndoBar';
@@ -34,20 +34,22 @@ interface AisleListProps {
   footer?: ReactElement;
 }
 
-const getCellKey = (cell: ListCell) => cell.key;
-const getCellType = (cell: ListCell) => cell.type;
+/** FlashList holds its first visible cell still. This one keeps a list that is at its top there when sections change. */
+const TOP_CELL = { type: 'top', key: 'top' } as const;
+type Cell = ListCell | typeof TOP_CELL;
+
+const getCellKey = (cell: Cell) => cell.key;
+const getCellType = (cell: Cell) => cell.type;
 
 /** A list's rows by aisle, with its pending rows and Undo bar. Only this device's own additions scroll it. */
 export function AisleList({ list, aisleOrder, renderRow, refresh, header, footer }: AisleListProps) {
-  const { setListPreferences } = useSyncActions();
-  const flashListRef = useRef<FlashListRef<ListCell>>(null);
+  const flashListRef = useRef<FlashListRef<Cell>>(null);
   const hidesCheckedRows = useSyncState(state => state.listPreferences[list.id]?.hidesCheckedRows ?? false);
   const { visibleRows, touchHandlers } = useVisibleRows(list.rows, hidesCheckedRows);
-  const cells = useMemo(() => createListCells(visibleRows, aisleOrder), [aisleOrder, visibleRows]);
+  const cells = useMemo(() => [TOP_CELL, ...createListCells(visibleRows, aisleOrder)], [aisleOrder, visibleRows]);
   const change = useUndoableChange(list.id);
   const addedItemIds = change?.addedItemIds;
   const remoteItemIds = useRemoteAdditions(list.rows);
-  const hiddenRowCount = list.rows.length - visibleRows.length;
 
   const scrollToItems = useCallback((itemIds: string[]) => {
     const currentCells = flashListRef.current?.props.data ?? [];
@@ -64,7 +66,8 @@ export function AisleList({ list, aisleOrder, renderRow, refresh, header, footer
     return () => clearTimeout(timer);
   }, [addedItemIds, addedRow?.aisle, addedRow?.isPending, scrollToItems]);
 
-  function renderCell({ item: cell }: { item: ListCell }) {
+  function renderCell({ item: cell }: { item: Cell }) {
+    if (cell.type === 'top') return <View className="h-px" />;
     if (cell.type === 'title')
       return (
         <SectionTitle title={cell.title} detail={cell.remainingCount > 0 ? String(cell.remainingCount) : 'Done'} />
@@ -93,15 +96,7 @@ export function AisleList({ list, aisleOrder, renderRow, refresh, header, footer
         ListHeaderComponent={header}
         ListFooterComponent={
           <>
-            {hiddenRowCount > 0 && (
-              <Button
-                label={`Show ${hiddenRowCount} ticked`}
-                variant="link"
-                isCompact
-                className="mt-2"
-                onPress={() => setListPreferences(list.id, { hidesCheckedRows: false })}
-              />
-            )}
+            <CheckedRowsToggle list={list} hidesCheckedRows={hidesCheckedRows} />
             {footer}
           </>
         }

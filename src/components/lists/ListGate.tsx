@@ -22,11 +22,14 @@ export function ListGate({ listId, children }: ListGateProps) {
   const navigation = useNavigation();
   const { refreshList } = useSyncActions();
   const list = useList(listId);
-  const [status, setStatus] = useState<FetchStatus>('fetching');
+  const [fetchStatus, setFetchStatus] = useState<FetchStatus>('fetching');
+  const [wasStored, setWasStored] = useState(false);
+  if (list && !wasStored) setWasStored(true);
+  const status = wasStored ? 'fetched' : fetchStatus;
 
   const fetchList = useCallback(async () => {
-    setStatus('fetching');
-    setStatus((await refreshList(listId)) ? 'fetched' : 'failed');
+    setFetchStatus('fetching');
+    setFetchStatus((await refreshList(listId)) ? 'fetched' : 'failed');
   }, [listId, refreshList]);
   useEffect(() => void fetchList(), [fetchList]);
 

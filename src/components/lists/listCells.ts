@@ -24,7 +24,8 @@ function createPendingCells(pendingRows: ListRow[]): ListCell[] {
   if (pendingRows.length === 0) return [];
   return [
     { type: 'title', key: 'pendingItems', title: 'Needs your OK', remainingCount: pendingRows.length },
-    ...pendingRows.map((row): ListCell => ({ type: 'pendingRow', key: row.id, row })),
+    // With the row's own key, the scroll offset would follow the row into or out of this section.
+    ...pendingRows.map((row): ListCell => ({ type: 'pendingRow', key: `pending-${row.id}`, row })),
   ];
 }
 

@@ -12,6 +12,6 @@ export const pastItemsQuery = queryOptions({
 });
 
 /** Returns the foods that the household has listed before, also offline. */
-export function usePastItems(): PastItemDto[] {
-  return useQuery(pastItemsQuery).data ?? NO_ITEMS;
+export function usePastItems(options?: { refetchOnMount: 'always' }): PastItemDto[] {
+  return useQuery({ ...pastItemsQuery, ...options }).data ?? NO_ITEMS;
 }

@@ -12,12 +12,14 @@ const getCheckedRowIds = (rows: ListRow[]) => new Set(rows.filter(row => row.che
 export function useVisibleRows(rows: ListRow[], hidesCheckedRows: boolean) {
   const [hiddenRowIds, setHiddenRowIds] = useState(() => getCheckedRowIds(rows));
   const [isTouching, setIsTouching] = useState(false);
+  // A native scroll cancels the touch that began it, and reports its own start and end.
+  const [isDragging, setIsDragging] = useState(false);
 
   useEffect(() => {
-    if (!hidesCheckedRows || isTouching) return;
+    if (!hidesCheckedRows || isTouching || isDragging) return;
     const timer = setTimeout(() => setHiddenRowIds(getCheckedRowIds(rows)), HIDE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [hidesCheckedRows, isTouching, rows]);
+  }, [hidesCheckedRows, isDragging, isTouching, rows]);
 
   const [wasHidingCheckedRows, setWasHidingCheckedRows] = useState(hidesCheckedRows);
   if (wasHidingCheckedRows !== hidesCheckedRows) {
@@ -29,15 +31,12 @@ export function useVisibleRows(rows: ListRow[], hidesCheckedRows: boolean) {
     () => (hidesCheckedRows ? rows.filter(row => row.isPending || !row.checked || !hiddenRowIds.has(row.id)) : rows),
     [hiddenRowIds, hidesCheckedRows, rows],
   );
-  const startTouch = () => setIsTouching(hidesCheckedRows);
-  const endTouch = () => setIsTouching(false);
-  // A native scroll cancels the touch that began it, and reports its own start and end.
   const touchHandlers = {
-    onTouchStart: startTouch,
-    onTouchEnd: endTouch,
-    onTouchCancel: endTouch,
-    onScrollBeginDrag: startTouch,
-    onScrollEndDrag: endTouch,
+    onTouchStart: () => setIsTouching(hidesCheckedRows),
+    onTouchEnd: () => setIsTouching(false),
+    onTouchCancel: () => setIsTouching(false),
+    onScrollBeginDrag: () => setIsDragging(hidesCheckedRows),
+    onScrollEndDrag: () => setIsDragging(false),
   };
   return { visibleRows, touchHandlers };
 }

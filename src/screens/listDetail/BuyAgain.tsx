@@ -16,7 +16,7 @@ const MAX_SUGGESTION_COUNT = 12;
 /** The household's past items that the list lacks, each added with its last amount in one tap. */
 export function BuyAgain({ list }: { list: ListView }) {
   const { addItems, announceAddition } = useSyncActions();
-  const pastItems = usePastItems()
+  const pastItems = usePastItems({ refetchOnMount: 'always' })
     .filter(item => !list.rows.some(row => row.mergeKey === item.mergeKey))
     .slice(0, MAX_SUGGESTION_COUNT);
   if (pastItems.length === 0) return null;

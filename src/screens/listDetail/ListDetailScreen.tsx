@@ -28,6 +28,8 @@ function ListDetail({ list }: { list: ListView }) {
   const { refreshList } = useSyncActions();
   const activeBranch = useActiveBranch(listId);
   const aisleOrder = useAisleOrder(activeBranch?.id).aisles;
+  // Until the server has a new list, its branches are unknown.
+  const needsBranches = !activeBranch && !isReadOnly && list.version > 0;
   const refresh = useRefresh(() => refreshList(listId));
   const openRow = useCallback(
     (row: ListRow) => navigation.navigate('ItemDetail', { listId, rowId: row.id }),
@@ -61,7 +63,7 @@ function ListDetail({ list }: { list: ListView }) {
         header={
           <>
             <RejectionCards listId={listId} />
-            {!activeBranch && !isReadOnly && <StoreChoiceCard list={list} />}
+            {needsBranches && <StoreChoiceCard list={list} />}
           </>
         }
         footer={<ListFooter list={list} />}

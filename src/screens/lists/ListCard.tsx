@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import pluralize from 'pluralize';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -45,7 +46,7 @@ export const ListCard = memo(function ListCard({ list }: { list: ListView }) {
   const navigation = useNavigation();
   const formatPrice = useFormatPrice();
   const { rows } = list;
-  const progress = describeProgress(rows);
+  const progress = describeProgress(rows, pluralize('item', rows.length, true));
   const pendingLabel = describePendingRows(rows);
   const cheapestTotal = rows.length > 0 ? list.cheapestTotal : null;
   const total = cheapestTotal && {

@@ -19,7 +19,7 @@ describe('Lists', () => {
 
     await renderApp({ server });
 
-    expect(await screen.findByLabelText('Weekly shop, 1 of 2 left, $7.49 at Tally Mart')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Weekly shop, 1 of 2 items left, $7.49 at Tally Mart')).toBeOnTheScreen();
   });
 
   it('checks for changes on pull-to-refresh', async () => {
@@ -33,7 +33,7 @@ describe('Lists', () => {
 
     await pullToRefresh('lists');
 
-    expect(screen.getByText('1 of 1 left')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 1 item left')).toBeOnTheScreen();
   });
 
   it('offers Retry when the first fetch fails', async () => {
