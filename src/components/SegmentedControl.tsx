@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
 interface SegmentedControlProps<Value extends string> {
-  segments: readonly { value: Value; label: string }[];
+  segments: readonly { value: Value; label: string; detail?: string }[];
   selectedValue: Value;
   onChange: (value: Value) => void;
 }
@@ -16,18 +16,18 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   return (
     <View role="tablist" className="flex-row rounded-full bg-surfaceMuted px-1">
-      {segments.map(({ value, label }) => {
+      {segments.map(({ value, label, detail }) => {
         const isSelected = value === selectedValue;
         return (
           <Tappable
             key={value}
             role="tab"
-            label={label}
+            label={detail ? `${label}, ${detail}` : label}
             aria-selected={isSelected}
             onPress={() => onChange(value)}
             className="min-h-11 flex-1 py-1"
           >
-            <View className={clsx('grow items-center justify-center rounded-full px-1', isSelected && 'bg-surface')}>
+            <View className={clsx('grow items-center justify-center rounded-full p-1', isSelected && 'bg-surface')}>
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
@@ -35,6 +35,11 @@ export function SegmentedControl<Value extends string>({
               >
                 {label}
               </AppText>
+              {detail !== undefined && (
+                <AppText variant="footnote" color="textSecondary" className="text-center">
+                  {detail}
+                </AppText>
+              )}
             </View>
           </Tappable>
         );

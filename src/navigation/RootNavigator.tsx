@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { AiConsentProvider } from '../contexts/AiConsentContext';
 import { DraftProvider } from '../contexts/DraftContext';
+import { ProductInfoProvider } from '../contexts/ProductInfoContext';
 import { AccountQueryProvider, SignedOutQueryProvider } from '../contexts/QueryProviders';
 import { useSessionState } from '../contexts/SessionContext';
 import { SyncProvider } from '../contexts/SyncContext';
@@ -27,7 +28,9 @@ export function RootNavigator() {
           <DraftProvider>
             <ThemedNavigationContainer>
               <BottomSheetModalProvider>
-                <SignedInNavigator />
+                <ProductInfoProvider>
+                  <SignedInNavigator />
+                </ProductInfoProvider>
               </BottomSheetModalProvider>
             </ThemedNavigationContainer>
           </DraftProvider>

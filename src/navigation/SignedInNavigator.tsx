@@ -1,8 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CompareScreen } from '../screens/compare/CompareScreen';
 import { JoinHouseholdScreen } from '../screens/household/join/JoinHouseholdScreen';
 import { PersonEditorScreen } from '../screens/household/people/PersonEditorScreen';
 import { HouseholdSetupScreen } from '../screens/household/setup/HouseholdSetupScreen';
 import { ParseReviewScreen } from '../screens/input/review/ParseReviewScreen';
+import { ItemDetailScreen } from '../screens/itemDetail/ItemDetailScreen';
+import { SwapProductScreen } from '../screens/itemDetail/SwapProductScreen';
 import { ListDetailScreen } from '../screens/listDetail/ListDetailScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
@@ -16,6 +19,7 @@ import { RecipePhotosScreen } from '../screens/recipes/import/RecipePhotosScreen
 import { RecipeReviewScreen } from '../screens/recipes/editor/RecipeReviewScreen';
 import { RecipeShareHelpScreen } from '../screens/recipes/import/RecipeShareHelpScreen';
 import { ShopInStoreScreen } from '../screens/shop/ShopInStoreScreen';
+import { ListStoresScreen } from '../screens/stores/ListStoresScreen';
 import { SubscriptionScreen } from '../screens/subscription/SubscriptionScreen';
 import { TabNavigator } from './TabNavigator';
 import type { SignedInParamList } from './types';
@@ -36,6 +40,10 @@ export function SignedInNavigator() {
       <Stack.Screen name="ParseReview" component={ParseReviewScreen} />
 
       {/* Prices */}
+      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="SwapProduct" component={SwapProductScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="ListStores" component={ListStoresScreen} />
 
       {/* Cart */}
 

@@ -47,7 +47,9 @@ export type SignedInParamList = {
   ParseReview: { listId: string } & (TextReviewParams | RecipeReviewParams);
 
   // Prices
-  ItemDetail: { listId: string; rowId: string };
+  /** `branchId` defaults to the list's active branch. */
+  ItemDetail: { listId: string; rowId: string; branchId?: string };
+  SwapProduct: { listId: string; rowId: string; branchId: string };
   Compare: { listId: string };
   ListStores: { listId: string };
 

@@ -10,6 +10,9 @@ export const queryKeys = {
   subscription: ['account', 'subscription'],
   aisleOrders: ['stores', 'aisleOrders'],
   branches: (query: string) => ['branches', query],
+  candidates: (request: object) => ['people', 'candidates', request],
+  comparison: (listId: string) => ['lists', 'comparison', listId],
+  productSearch: (request: object) => ['people', 'productSearch', request],
   foodIndex: ['people', 'foodIndex'],
   itemPreviews: (listId: string, branchId: string | undefined, items: object) => [
     'itemPreviews',

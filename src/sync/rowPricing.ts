@@ -16,3 +16,9 @@ export function getPricedProduct(row: ListRow, branchId: string | undefined): Pr
 export function sumLineTotals(rows: ListRow[], branchId: string | undefined): number {
   return rows.reduce((totalCents, row) => totalCents + (getPricedProduct(row, branchId)?.lineTotalCents ?? 0), 0);
 }
+
+/** Says how many rows a total leaves out, or returns null when it covers them all. */
+export function describeUnpricedRows(rows: ListRow[], branchId: string): string | null {
+  const unpricedCount = rows.filter(row => !row.isPending && !getPricedProduct(row, branchId)).length;
+  return unpricedCount === 0 ? null : `${unpricedCount} not priced`;
+}

@@ -16,6 +16,7 @@ export const TEXT_STYLES = {
   field: { fontFamily: SANS_REGULAR, fontSize: 16 },
   reading: { fontFamily: SANS_REGULAR, fontSize: 16, lineHeight: 25 },
   body: { fontFamily: SANS_REGULAR, fontSize: 15, lineHeight: 20 },
+  bodyMedium: { fontFamily: SANS_SEMIBOLD, fontSize: 15, lineHeight: 20 },
   bodyStrong: { fontFamily: SANS_BOLD, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: SANS_REGULAR, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: SANS_SEMIBOLD, fontSize: 13, lineHeight: 18 },

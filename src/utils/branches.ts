@@ -10,3 +10,10 @@ export function formatBranchName({ chainName, name }: BranchDto): string {
 export function pickBranchPerChain(branches: BranchDto[]): BranchDto[] {
   return [...groupBy(branches, branch => branch.chain).values()].map(([branch]) => branch);
 }
+
+/** Removes `branch` from a store set that has it. Otherwise adds it, at the index of its chain's current branch. */
+export function toggleBranch(branches: BranchDto[], branch: BranchDto): BranchDto[] {
+  if (branches.some(({ id }) => id === branch.id)) return branches.filter(({ id }) => id !== branch.id);
+  if (!branches.some(({ chain }) => chain === branch.chain)) return [...branches, branch];
+  return branches.map(current => (current.chain === branch.chain ? branch : current));
+}

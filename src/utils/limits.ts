@@ -3,6 +3,7 @@ export const MAX_TEXT_LENGTH = 20_000;
 export const MAX_ITEM_TEXT_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_QUANTITY = 100_000;
+export const MAX_PURCHASE_QUANTITY = 999;
 export const MAX_RECIPE_NAME_LENGTH = 200;
 export const MAX_UNIT_LENGTH = 30;
 export const MAX_STEP_LENGTH = 5000;

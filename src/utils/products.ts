@@ -1,5 +1,14 @@
-import type { ProductMatchDto } from '../services/generated';
+import type { FormatPrice } from '../hooks/stores/useStoreConfig';
+import type { ProductMatchDto, UnitPriceMeasure } from '../services/generated';
 import { formatAmount } from './amounts';
+
+const UNIT_PRICE_SUFFIXES: Record<UnitPriceMeasure, string> = {
+  '100g': 'per 100 g',
+  kg: 'per kg',
+  '100ml': 'per 100 ml',
+  l: 'per litre',
+  each: 'each',
+};
 
 /** Returns the brand, name and size, without repeating what the catalogue's name already says. */
 export function formatProductName({ brand, name, size }: ProductMatchDto): string {
@@ -10,17 +19,29 @@ export function formatProductName({ brand, name, size }: ProductMatchDto): strin
     .join(' ');
 }
 
+export function formatWeight(kilograms: number): string {
+  return formatAmount(
+    kilograms < 1 ? { quantity: Math.round(kilograms * 1000), unit: 'g' } : { quantity: kilograms, unit: 'kg' },
+  );
+}
+
 /** Returns what to take from the shelf: "2 × Hill Farm mince 400 g" or "Bananas · about 720 g". */
 export function formatPurchase(product: ProductMatchDto): string {
   const name = formatProductName(product);
   const quantity = product.purchaseQuantity;
-  if (product.pricingUnit === 'kg') {
-    const weight = quantity < 1 ? { quantity: Math.round(quantity * 1000), unit: 'g' } : { quantity, unit: 'kg' };
-    return `${name} · about ${formatAmount(weight)}`;
-  }
+  if (product.pricingUnit === 'kg') return `${name} · about ${formatWeight(quantity)}`;
   return quantity > 1 ? `${quantity} × ${name}` : name;
 }
 
 export function isOnPromotion({ priceCents, promoPriceCents }: ProductMatchDto): boolean {
   return promoPriceCents !== null && promoPriceCents < priceCents;
+}
+
+/** Returns "$1.98 per 100 g", or null when the product's size is unknown. */
+export function formatUnitPrice(
+  { unitPriceCents, unitPriceMeasure }: ProductMatchDto,
+  formatPrice: FormatPrice,
+): string | null {
+  if (unitPriceCents === null || unitPriceMeasure === null) return null;
+  return `${formatPrice(unitPriceCents)} ${UNIT_PRICE_SUFFIXES[unitPriceMeasure]}`;
 }

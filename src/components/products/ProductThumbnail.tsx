@@ -7,7 +7,7 @@ import { Illustration } from '../illustrations/Illustration';
 
 const ILLUSTRATION_SCALE = 0.66;
 
-interface ProductThumbnailProps {
+export interface ProductThumbnailProps {
   product?: ProductMatchDto | null;
   /** The item's own illustration, for a product that has none. */
   illustration?: string | null;

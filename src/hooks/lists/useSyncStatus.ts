@@ -8,3 +8,7 @@ export function useIsOffline(): boolean {
 export function useUnsentChangeCount(): number {
   return useSyncState(state => state.outbox.filter(entry => entry.type !== 'learnAisleOrder').length);
 }
+
+export function useHasUnsentItemEdits(listId: string): boolean {
+  return useSyncState(state => state.outbox.some(entry => entry.type === 'editItem' && entry.listId === listId));
+}

@@ -8,7 +8,7 @@ import { describeMatch, describeRowSource, getRowBadges } from '../../components
 import { RowFrame, RowHighlight } from '../../components/lists/RowFrame';
 import { RowTitle } from '../../components/lists/RowTitle';
 import { LinePrice } from '../../components/products/LinePrice';
-import { ProductThumbnail } from '../../components/products/ProductThumbnail';
+import { ProductPhotoButton } from '../../components/products/ProductPhotoButton';
 import { Tappable } from '../../components/Tappable';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useSyncActions } from '../../contexts/SyncContext';
@@ -50,7 +50,6 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
     source,
     ...badges.map(badge => badge.label),
   ];
-  const thumbnail = <ProductThumbnail product={product} illustration={row.illustration} aisle={row.aisle} />;
 
   function setChecked(checked: boolean) {
     haptics.playLightImpact();
@@ -64,13 +63,12 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
           {isHighlighted && <RowHighlight />}
           <Checkbox label={row.name} isChecked={row.checked} isDisabled={isReadOnly} onChange={setChecked} />
           <View className={row.checked ? 'opacity-50' : 'opacity-100'}>
-            {product ? (
-              <Tappable label={`About ${product.name}`} onPress={() => onOpenRow(row)}>
-                {thumbnail}
-              </Tappable>
-            ) : (
-              thumbnail
-            )}
+            <ProductPhotoButton
+              product={product}
+              illustration={row.illustration}
+              aisle={row.aisle}
+              itemConflicts={row.conflicts}
+            />
           </View>
           <Tappable
             label={labelParts.filter(Boolean).join(', ')}

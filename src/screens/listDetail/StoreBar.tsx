@@ -14,15 +14,9 @@ import { Sheet } from '../../components/Sheet';
 import { useSyncActions } from '../../contexts/SyncContext';
 import { useFormatPrice } from '../../hooks/stores/useStoreConfig';
 import type { BranchDto } from '../../services/generated';
-import { getPricedProduct, sumLineTotals } from '../../sync/rowPricing';
-import type { ListRow, ListView } from '../../sync/types';
+import { describeUnpricedRows, sumLineTotals } from '../../sync/rowPricing';
+import type { ListView } from '../../sync/types';
 import { formatBranchName } from '../../utils/branches';
-
-/** Says how many rows a total leaves out, or returns null when it covers them all. */
-function describeUnpricedRows(rows: ListRow[], branchId: string): string | null {
-  const unpricedCount = rows.filter(row => !row.isPending && !getPricedProduct(row, branchId)).length;
-  return unpricedCount === 0 ? null : `${unpricedCount} not priced`;
-}
 
 /** The active branch with the list's total there, and a sheet for choosing another. */
 export function StoreBar({ list, activeBranch }: { list: ListView; activeBranch: BranchDto }) {

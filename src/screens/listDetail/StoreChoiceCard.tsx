@@ -48,7 +48,7 @@ export function StoreChoiceCard({ list }: { list: ListView }) {
               accessibleName={`Use the stores in ${region}`}
               leading={<Icon icon={MapPin} color="primary" size={16} />}
               isDisabled={saveStoreSet.isPending}
-              onPress={() => saveStoreSet.mutate(pickBranchPerChain(regionBranches).map(branch => branch.id))}
+              onPress={() => saveStoreSet.mutate(pickBranchPerChain(regionBranches))}
             />
           ))}
         <Chip

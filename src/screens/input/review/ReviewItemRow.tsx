@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
 import { AllergenMarks } from '../../../components/products/AllergenMarks';
 import { LinePrice } from '../../../components/products/LinePrice';
-import { ProductThumbnail } from '../../../components/products/ProductThumbnail';
+import { ProductPhotoButton } from '../../../components/products/ProductPhotoButton';
 import { Tappable } from '../../../components/Tappable';
 import type { ItemPreviewDto, ParsedIngredientDto } from '../../../services/generated';
 import { formatAmount } from '../../../utils/amounts';
@@ -44,14 +44,14 @@ export function ReviewItemRow({ item, ingredient, preview, onSelect, onEdit, onC
   const details = [preview && describePreview(preview, quantity !== null), note].filter(Boolean);
   return (
     <>
-      <View className="min-h-16 flex-row pl-1.5">
+      <View className="min-h-16 flex-row items-center pl-1.5">
         <Checkbox label={`Add ${name}`} isChecked={isSelected} onChange={onSelect} />
+        <ProductPhotoButton product={product} illustration={illustration} aisle={aisle} itemConflicts={conflicts} />
         <Tappable
           label={`Edit ${name} ${amountText}`.trim()}
           onPress={onEdit}
-          className="flex-1 flex-row items-center gap-3 py-2.5 pr-4"
+          className="flex-1 flex-row items-center gap-3 self-stretch py-2.5 pl-3 pr-4"
         >
-          <ProductThumbnail product={product} illustration={illustration} aisle={aisle} />
           <View className="flex-1">
             <AppText variant="item" color={isSelected ? 'textPrimary' : 'textSecondary'}>
               {capitalize(name)} <AppText color="textSecondary">{amountText.replace(/ /g, '\u00a0')}</AppText>

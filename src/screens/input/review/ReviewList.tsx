@@ -8,7 +8,7 @@ import { useItemPreviews } from '../../../hooks/input/useReviewQueries';
 import { describeConflicts } from '../../../utils/conflicts';
 import { ConflictCard } from './ConflictCard';
 import { DishHeader } from './DishHeader';
-import { EditItemSheet } from './EditItemSheet';
+import { EditItemSheet } from '../../../components/lists/EditItemSheet';
 import { NoteRow } from './NoteRow';
 import { getReviewEntries, type ReviewEntry } from './reviewEntries';
 import { ReviewItemRow } from './ReviewItemRow';

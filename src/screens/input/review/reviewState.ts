@@ -1,3 +1,4 @@
+import type { ItemEdit } from '../../../components/lists/EditItemSheet';
 import type {
   OmittedIngredientDto,
   ParsedDishDto,
@@ -38,8 +39,6 @@ export interface ReviewState {
   /** Every dish shown so far, so that a replaced one is not proposed again. */
   proposedNames: string[];
 }
-
-export type ItemEdit = Pick<ParsedIngredientDto, 'name' | 'quantity' | 'unit' | 'note'>;
 
 function createItem(key: string, ingredient: ParsedIngredientDto, overrides: Partial<ReviewItem> = {}): ReviewItem {
   const unconflictedSelection = ingredient.isStaple ? 'deselected' : 'selected';

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AmountFields, readAmountFields, toAmountFields } from '../../../components/AmountFields';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
-import { MAX_ITEM_TEXT_LENGTH, MAX_NOTE_LENGTH } from '../../../utils/limits';
-import type { ItemEdit } from './reviewState';
+import type { ParsedIngredientDto } from '../../services/generated';
+import { AmountFields, readAmountFields, toAmountFields } from '../AmountFields';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
+import { MAX_ITEM_TEXT_LENGTH, MAX_NOTE_LENGTH } from '../../utils/limits';
+
+export type ItemEdit = Pick<ParsedIngredientDto, 'name' | 'quantity' | 'unit' | 'note'>;
 
 interface EditItemSheetProps {
   initialValues: ItemEdit;
