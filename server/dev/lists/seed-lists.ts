@@ -56,7 +56,7 @@ const LISTS: SeedList[] = [
       { addedBy: 'member', lines: '2 avocados', note: 'Ripe by Tuesday' },
       {
         addedBy: 'member',
-        lines: 'Greek yoghurt, 600 g chicken thighs, spaghetti, frozen peas, coffee, toilet paper, dishwasher tablets',
+        lines: 'Greek yoghurt, 600 g chicken thighs, spaghetti, frozen peas, light soy sauce, toilet paper, Coke',
       },
       {
         addedBy: 'member',

@@ -1,7 +1,5 @@
 export const MAX_ITEM_COUNT = 1000;
 export const MAX_OPERATION_COUNT = 500;
-export const MAX_ITEM_TEXT_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 500;
 export const MAX_LIST_NAME_LENGTH = 100;
 export const MAX_UNIT_LENGTH = 30;
 export const MAX_QUANTITY = 1_000_000;

@@ -1,6 +1,7 @@
 import pluralize from 'pluralize';
 import { correctSpelling } from '../foods/spelling';
 import { splitWords } from '../foods/text';
+import { isCannedByUnit } from '../foods/units';
 import type { MatchRequest } from './matching.types';
 import type { Need } from './purchase-quantity';
 import { createQuery, extractQueryTerms, type Query } from './ranking/query';
@@ -21,11 +22,9 @@ function isPluralName(text: string): boolean {
   return pluralize.singular(lastWord) !== lastWord;
 }
 
-/** The amount can say what the food is: "2 tins of tomatoes" are canned tomatoes. */
 function createItemQuery(text: string, unit: string | null): Query {
   const query = createQuery(extractQueryTerms(text));
-  const isCanned = unit === 'can' && (query.food?.aisle === 'produce' || query.food?.aisle === 'meat-fish');
-  return isCanned ? createQuery(['canned', ...query.terms]) : query;
+  return isCannedByUnit(query.food, unit) ? createQuery(['canned', ...query.terms]) : query;
 }
 
 export function readItem(request: MatchRequest): Item {

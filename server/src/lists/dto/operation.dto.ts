@@ -16,9 +16,8 @@ import {
   ValidateNested,
 } from 'class-validator';
 import { AISLES, type Aisle } from '../../foods/food.types';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../parsing/limits';
 import {
-  MAX_ITEM_TEXT_LENGTH,
-  MAX_NOTE_LENGTH,
   MAX_OPERATION_COUNT,
   MAX_QUANTITY,
   MAX_UNIT_LENGTH,
@@ -78,7 +77,7 @@ export class ItemAmountDto {
 export class ItemFieldsDto extends ItemAmountDto {
   /** Creates the item when `itemId` is new. A rename clears the accepted conflicts. */
   @IsOmittable()
-  @IsText('An item', 1, MAX_ITEM_TEXT_LENGTH)
+  @IsText('An item', 1, MAX_NAME_LENGTH)
   text?: string;
 
   @IsOmittable()
@@ -95,7 +94,7 @@ export class ItemFieldsDto extends ItemAmountDto {
   note?: string | null;
 
   @IsOptional()
-  @IsText('A dish name', 0, MAX_ITEM_TEXT_LENGTH)
+  @IsText('A dish name', 0, MAX_NAME_LENGTH)
   dishName?: string | null;
 
   @ApiPropertyOptional({ enum: AISLES, enumName: 'Aisle' })

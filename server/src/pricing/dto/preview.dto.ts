@@ -3,10 +3,11 @@ import { ArrayMaxSize, IsArray, IsObject, IsOptional, ValidateNested } from 'cla
 import { BranchMatchDto } from '../../lists/dto/list-item.dto';
 import { ItemAmountDto } from '../../lists/dto/operation.dto';
 import { IsText } from '../../lists/dto/validation-decorators';
-import { MAX_ITEM_COUNT, MAX_ITEM_TEXT_LENGTH } from '../../lists/list.types';
+import { MAX_ITEM_COUNT } from '../../lists/list.types';
+import { MAX_NAME_LENGTH } from '../../parsing/limits';
 
 export class ProposedItemDto extends ItemAmountDto {
-  @IsText('An item', 1, MAX_ITEM_TEXT_LENGTH)
+  @IsText('An item', 1, MAX_NAME_LENGTH)
   text!: string;
 }
 
