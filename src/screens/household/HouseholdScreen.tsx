@@ -1,17 +1,16 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SkeletonRows } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useHousehold, useUpdateHousehold } from '../../hooks/household/useHousehold';
 import { usePeople } from '../../hooks/household/usePeople';
 import { useRefresh } from '../../hooks/lists/useRefresh';
 import type { HouseholdDto } from '../../services/generated';
 import { HouseholdBanner } from './HouseholdBanner';
+import { HouseholdPlaceholder } from './HouseholdPlaceholder';
 import { InviteCard } from './InviteCard';
 import { MemberList } from './MemberList';
 import { MembershipActions } from './MembershipActions';
@@ -55,11 +54,13 @@ export function HouseholdScreen() {
           isOwner && <IconButton icon={Pencil} label="Rename household" onPress={() => setIsRenaming(true)} />
         }
       />
-      <ScreenScrollView refresh={refresh}>
-        {household && <HouseholdSections household={household} isOwner={isOwner} />}
-        {!household && error && <ErrorState title="Couldn’t load your household" error={error} onRetry={refetch} />}
-        {!household && !error && <SkeletonRows rowCount={3} />}
-      </ScreenScrollView>
+      {household ? (
+        <ScreenScrollView refresh={refresh}>
+          <HouseholdSections household={household} isOwner={isOwner} />
+        </ScreenScrollView>
+      ) : (
+        <HouseholdPlaceholder error={error} onRetry={refetch} />
+      )}
       <RenameSheet
         isVisible={isRenaming}
         onClose={() => setIsRenaming(false)}

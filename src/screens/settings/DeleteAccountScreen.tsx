@@ -8,19 +8,18 @@ import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { ErrorState } from '../../components/ErrorState';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SkeletonRows } from '../../components/Skeleton';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useDeleteAccount } from '../../hooks/account/useAccountChanges';
 import { useHousehold } from '../../hooks/household/useHousehold';
 import { useManageSubscription } from '../../hooks/subscription/useSubscription';
 import type { HouseholdDto, Role } from '../../services/generated';
+import { HouseholdPlaceholder } from '../household/HouseholdPlaceholder';
 import { getMemberName } from '../household/names';
 
 function describeHouseholdOutcome({ members }: HouseholdDto, role: Role): string {
@@ -111,13 +110,7 @@ export function DeleteAccountScreen() {
       {household ? (
         <DeleteAccountForm household={household} />
       ) : (
-        <ScreenScrollView>
-          {error ? (
-            <ErrorState title="Couldn’t load your household" error={error} onRetry={refetch} />
-          ) : (
-            <SkeletonRows rowCount={2} />
-          )}
-        </ScreenScrollView>
+        <HouseholdPlaceholder error={error} onRetry={refetch} />
       )}
     </Screen>
   );

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ErrorState } from '../../../components/ErrorState';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { SkeletonRows } from '../../../components/Skeleton';
 import { useHousehold } from '../../../hooks/household/useHousehold';
 import type { ScreenProps } from '../../../navigation/types';
 import type { HouseholdDto } from '../../../services/generated';
+import { HouseholdPlaceholder } from '../HouseholdPlaceholder';
 import { Intro } from '../Intro';
 import { InviteCard } from '../InviteCard';
 import { PeopleList } from '../people/PeopleList';
@@ -81,13 +80,7 @@ export function HouseholdSetupScreen({ navigation }: ScreenProps<'HouseholdSetup
       {household && Step ? (
         <Step household={household} onDone={finishStep} />
       ) : (
-        <ScreenScrollView>
-          {error ? (
-            <ErrorState title="Couldn’t load your household" error={error} onRetry={refetch} />
-          ) : (
-            <SkeletonRows rowCount={2} />
-          )}
-        </ScreenScrollView>
+        <HouseholdPlaceholder error={error} onRetry={refetch} />
       )}
     </Screen>
   );
