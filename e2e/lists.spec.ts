@@ -4,6 +4,8 @@ import { pressButton } from './support/household';
 import { addItems, createHousehold, createList, getCheckbox, getItems, openShopInStore } from './support/lists';
 import { startTouch } from './support/touch';
 
+/** FlashList treats a scroll as ended 100 ms after its last event. */
+const SCROLL_END_DELAY_MS = 500;
 const PRODUCE = ['apples', 'bananas', 'carrots', 'leeks', 'lemons', 'onions'];
 const LONG_LIST = [...PRODUCE, 'bread', 'bagels', 'ham', 'bacon', 'butter', 'eggs', 'rice', 'pasta', 'tea', 'soap'];
 
@@ -93,6 +95,7 @@ test('holds its rows still when another member adds one above them', async ({ op
   const page = await openApp(owner, `/lists/${listId}`);
   await getCheckbox(page, 'apples').waitFor();
   await page.getByTestId('aisle-list').evaluate(element => (element.scrollTop = 600));
+  await page.waitForTimeout(SCROLL_END_DELAY_MS);
   const boxBefore = await getCheckbox(page, 'bacon').boundingBox();
 
   await addItems(member, listId, ['broccoli']);

@@ -19,7 +19,7 @@ function RejectionCard({ rejection }: { rejection: Rejection }) {
   }
 
   return (
-    <View role="alert" className="mb-2 gap-1 rounded-card bg-dangerMuted p-3.5">
+    <View role="alert" className="my-2 gap-1 rounded-card bg-dangerMuted p-3.5">
       <AppText variant="itemStrong" color="danger" numberOfLines={2}>
         {list ? `Not saved to ${list.name}` : 'Some changes weren’t saved'}
       </AppText>

@@ -13,11 +13,12 @@ interface ComposerFieldProps {
   onChangeText: (text: string) => void;
   onSubmit: () => void;
   isBusy: boolean;
+  autoFocus: boolean;
   /** Shown instead of the submit button while the field is empty. */
   idleButton: ReactNode;
 }
 
-export function ComposerField({ text, onChangeText, onSubmit, isBusy, idleButton }: ComposerFieldProps) {
+export function ComposerField({ text, onChangeText, onSubmit, isBusy, autoFocus, idleButton }: ComposerFieldProps) {
   const colors = useThemeColors();
   return (
     <View className="flex-row items-end gap-2">
@@ -32,6 +33,7 @@ export function ComposerField({ text, onChangeText, onSubmit, isBusy, idleButton
           onSubmitEditing={onSubmit}
           // A single-line input would join the lines of a pasted list.
           multiline
+          autoFocus={autoFocus}
           submitBehavior="submit"
           enterKeyHint="send"
           style={[

@@ -55,6 +55,7 @@ export function ItemComposer({ listId, isInline = false }: ItemComposerProps) {
         onChangeText={changeText}
         onSubmit={submitDraft}
         isBusy={isParsing}
+        autoFocus={isInline}
         idleButton={!isInline && canUseSpeech(speech.availability) && <MicButton speech={speech} />}
       />
     </View>

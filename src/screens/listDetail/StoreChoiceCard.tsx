@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import Store from 'lucide-react-native/icons/store';
 import { View } from 'react-native';
@@ -46,7 +45,6 @@ export function StoreChoiceCard({ list }: { list: ListView }) {
               key={region}
               label={region}
               accessibleName={`Use the stores in ${region}`}
-              leading={<Icon icon={MapPin} color="primary" size={16} />}
               isDisabled={saveStoreSet.isPending}
               onPress={() => saveStoreSet.mutate(pickBranchPerChain(regionBranches))}
             />

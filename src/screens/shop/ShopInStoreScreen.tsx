@@ -68,7 +68,7 @@ function ShopInStore({ list }: { list: ListView }) {
           className="mx-4 mb-2"
         />
       )}
-      {hasRows && <ShopProgress rows={rows} branchId={branch?.id} />}
+      {hasRows && !isAdding && <ShopProgress rows={rows} branchId={branch?.id} />}
       <AisleList
         list={list}
         aisleOrder={aisleOrder}
@@ -90,10 +90,12 @@ function ShopInStore({ list }: { list: ListView }) {
       <ScreenFooter>
         <CheckPackNote />
         {isAdding && !isReadOnly ? (
-          <>
-            <ItemComposer listId={listId} isInline />
-            <Button label="Done adding" variant="link" isCompact onPress={() => setIsAdding(false)} />
-          </>
+          <View className="flex-row items-end gap-1">
+            <View className="flex-1">
+              <ItemComposer listId={listId} isInline />
+            </View>
+            <Button label="Done" accessibleName="Done adding" variant="link" onPress={() => setIsAdding(false)} />
+          </View>
         ) : (
           <View className="flex-row gap-2">
             {!isReadOnly && (

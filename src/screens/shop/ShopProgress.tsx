@@ -10,10 +10,10 @@ export function ShopProgress({ rows, branchId }: { rows: ListRow[]; branchId: st
   const checkedRows = rows.filter(row => row.checked);
   const remainingCount = rows.length - checkedRows.length;
   return (
-    <View className="gap-2 px-5 pb-1 pt-1.5">
+    <View className="gap-2 px-5 pb-2 pt-1.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <AppText variant="heading" aria-live="polite" maxFontSizeMultiplier={1.4}>
-          {remainingCount === 0 ? 'That’s everything' : `${remainingCount} to go`}
+          {remainingCount === 0 ? 'All done' : `${remainingCount} to go`}
         </AppText>
         {branchId !== undefined && (
           <AppText color="textSecondary" maxFontSizeMultiplier={1.4}>
