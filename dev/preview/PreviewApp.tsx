@@ -6,8 +6,12 @@ import { Icon } from '../../src/components/Icon';
 import { Tappable } from '../../src/components/Tappable';
 import { BillingSection } from '../menu/BillingSection';
 import { DevApp } from '../menu/DevApp';
+import { NotificationsSection } from '../menu/NotificationsSection';
+import { PushSection } from '../menu/PushSection';
 import { RecipeSourcesSection } from '../menu/RecipeSourcesSection';
+import { ShortcutSection } from '../menu/ShortcutSection';
 import { SpeechSection } from '../menu/SpeechSection';
+import { WidgetSection } from '../menu/WidgetSection';
 import type { PreviewPlatform } from './previewPlatform';
 
 export function PreviewApp({ platform, config }: { platform: PreviewPlatform; config: AppConfig }) {
@@ -30,6 +34,10 @@ export function PreviewApp({ platform, config }: { platform: PreviewPlatform; co
         <RecipeSourcesSection platform={platform} onClose={closeMenu} />
         <SpeechSection transcriber={platform.transcriber} />
         <BillingSection billing={platform.billing} onClose={closeMenu} />
+        <ShortcutSection platform={platform} onClose={closeMenu} />
+        <PushSection platform={platform} onClose={closeMenu} />
+        <NotificationsSection platform={platform} onClose={closeMenu} />
+        <WidgetSection platform={platform} onClose={closeMenu} />
       </DevApp>
     </>
   );

@@ -7,6 +7,8 @@ const PENDING_URL_KEY = 'pendingUrl';
 
 interface PendingLinkValue {
   pendingLink: AppLink | null;
+  /** Opens `url` if it is one of the app's links. */
+  openUrl: (url: string | null) => void;
   clearPendingLink: () => void;
 }
 
@@ -18,24 +20,28 @@ export function PendingLinkProvider({ children }: { children: ReactNode }) {
   const { links, storage } = usePlatform();
   const [pendingLink, setPendingLink] = useState<AppLink | null>(null);
 
-  useEffect(() => {
-    function receiveUrl(url: string | null) {
+  const openUrl = useCallback(
+    (url: string | null) => {
       const link = url ? parseAppLink(url) : null;
       if (!url || !link) return;
       void storage.setItem(PENDING_URL_KEY, url);
       setPendingLink(link);
-    }
+    },
+    [storage],
+  );
+
+  useEffect(() => {
     void Promise.all([links.getInitialUrl(), storage.getItem(PENDING_URL_KEY)]).then(([initialUrl, storedUrl]) =>
-      receiveUrl(initialUrl ?? storedUrl),
+      openUrl(initialUrl ?? storedUrl),
     );
-    return links.onUrl(receiveUrl);
-  }, [links, storage]);
+    return links.onUrl(openUrl);
+  }, [links, openUrl, storage]);
 
   const clearPendingLink = useCallback(() => {
     setPendingLink(null);
     void storage.removeItem(PENDING_URL_KEY);
   }, [storage]);
 
-  const value = useMemo(() => ({ pendingLink, clearPendingLink }), [pendingLink, clearPendingLink]);
+  const value = useMemo(() => ({ pendingLink, openUrl, clearPendingLink }), [pendingLink, openUrl, clearPendingLink]);
   return <PendingLinkContext value={value}>{children}</PendingLinkContext>;
 }

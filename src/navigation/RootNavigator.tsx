@@ -5,6 +5,7 @@ import { ProductInfoProvider } from '../contexts/ProductInfoContext';
 import { AccountQueryProvider, SignedOutQueryProvider } from '../contexts/QueryProviders';
 import { useSessionState } from '../contexts/SessionContext';
 import { SyncProvider } from '../contexts/SyncContext';
+import { SignedInTasks, SignedOutTasks } from './SessionTasks';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -16,6 +17,7 @@ export function RootNavigator() {
       <SignedOutQueryProvider>
         <ThemedNavigationContainer>
           <SignedOutNavigator />
+          <SignedOutTasks />
         </ThemedNavigationContainer>
       </SignedOutQueryProvider>
     );
@@ -32,6 +34,7 @@ export function RootNavigator() {
                   <SignedInNavigator />
                 </ProductInfoProvider>
               </BottomSheetModalProvider>
+              <SignedInTasks />
             </ThemedNavigationContainer>
           </DraftProvider>
         </AiConsentProvider>

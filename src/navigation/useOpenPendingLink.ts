@@ -1,24 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useAppendToDraft } from '../contexts/DraftContext';
 import { usePendingLink } from '../contexts/PendingLinkContext';
+import { useSyncState } from '../contexts/SyncContext';
+import { useResolveTargetList } from '../hooks/homeScreen/useResolveTargetList';
+import type { AppLink } from './appLinks';
 
 export function useOpenPendingLink(): void {
   const navigation = useNavigation();
   const { pendingLink, clearPendingLink } = usePendingLink();
+  const resolveTargetList = useResolveTargetList();
+  const appendToDraft = useAppendToDraft();
+  const isWaitingForLists = useSyncState(state => pendingLink?.type === 'addItem' && !state.hasFetchedLists);
+
+  const openLink = useEffectEvent((link: AppLink) => {
+    switch (link.type) {
+      case 'home':
+        return navigation.navigate('Tabs', { screen: 'Lists' }, { pop: true });
+      case 'invite':
+        return navigation.navigate('JoinHousehold', { token: link.token });
+      case 'list':
+        return navigation.navigate('ListDetail', { listId: link.listId }, { pop: true });
+      case 'subscription':
+        return navigation.navigate('Subscription');
+      case 'addItem': {
+        const listId = resolveTargetList({ name: link.listName }).id;
+        appendToDraft(listId, link.text);
+        return navigation.navigate('ListDetail', { listId }, { pop: true });
+      }
+    }
+  });
 
   useEffect(() => {
-    if (!pendingLink) return;
+    if (!pendingLink || isWaitingForLists) return;
     clearPendingLink();
-    switch (pendingLink.type) {
-      case 'invite':
-        navigation.navigate('JoinHousehold', { token: pendingLink.token });
-        break;
-      case 'list':
-        navigation.navigate('ListDetail', { listId: pendingLink.listId }, { pop: true });
-        break;
-      case 'subscription':
-        navigation.navigate('Subscription');
-        break;
-    }
-  }, [pendingLink, clearPendingLink, navigation]);
+    openLink(pendingLink);
+  }, [pendingLink, isWaitingForLists, clearPendingLink]);
 }

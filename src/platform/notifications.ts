@@ -4,6 +4,7 @@ export type PushMessage =
   { type: 'itemPending'; listId: string; itemText: string } | { type: 'trialEnding'; trialEndsAt: string };
 
 export interface PushGateway {
+  /** `token` is the session's, which identifies this phone to the server. */
   register(token: string): Promise<void>;
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
 }

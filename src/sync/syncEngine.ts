@@ -105,6 +105,9 @@ export function createSyncEngine(options: SyncEngineOptions) {
     /** Call once, before any action. */
     load: () => storage.load(),
 
+    /** Resolves when every edit made so far is in storage. */
+    save: () => storage.flush(),
+
     enterForeground(): void {
       isInForeground = true;
       connection.connect();

@@ -1,15 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { queryKeys } from '../../services/queryKeys';
 
+/** Rereads the permission on each return to the app, because it can change in the phone's settings. */
 export function useNotificationPermission() {
   const { links, localNotifications } = usePlatform();
   const { data: permission, refetch } = useQuery({
     queryKey: queryKeys.notificationPermission,
     queryFn: () => localNotifications.getPermission(),
+    networkMode: 'always',
     staleTime: 0,
-    subscribed: useIsFocused(),
   });
 
   /** The system asks only once. After that, the choice is in the phone's settings. */

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { useSyncEngine, useSyncState } from '../../contexts/SyncContext';
 import type { BranchDto } from '../../services/generated';
-import type { ListRow, ListView } from '../../sync/types';
+import type { ListPreferences, ListRow, ListView } from '../../sync/types';
 
 /** Returns every list that the account can read, most recently edited first, including unsent changes. */
 export function useLists(): ListView[] {
@@ -22,10 +22,13 @@ export function useListRow(listId: string, itemId: string): ListRow | undefined 
 }
 
 /** Returns the branch whose prices and `aisleOrder` the list shows: the one chosen on this device, else the first. */
+export function selectActiveBranch(branches: BranchDto[], preferences?: ListPreferences): BranchDto | undefined {
+  return branches.find(branch => branch.id === preferences?.activeBranchId) ?? branches.at(0);
+}
+
 export function useActiveBranch(listId: string): BranchDto | undefined {
   const { selectors } = useSyncEngine();
-  return useSyncState(state => {
-    const branches = selectors.selectList(state, listId)?.branches ?? [];
-    return branches.find(branch => branch.id === state.listPreferences[listId]?.activeBranchId) ?? branches.at(0);
-  });
+  return useSyncState(state =>
+    selectActiveBranch(selectors.selectList(state, listId)?.branches ?? [], state.listPreferences[listId]),
+  );
 }

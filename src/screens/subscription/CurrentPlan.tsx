@@ -13,6 +13,7 @@ import { useManageSubscription } from '../../hooks/subscription/useSubscription'
 import type { SubscriptionDto } from '../../services/generated';
 import { describeSubscriptionStatus, PLAN_NAMES } from '../../utils/subscriptions';
 import { Intro } from '../household/Intro';
+import { TrialReminderBanner } from './TrialReminderBanner';
 
 function getDateTitle({ status, willRenew }: SubscriptionDto): string {
   if (!willRenew) return 'Ends';
@@ -52,6 +53,7 @@ export function CurrentPlan({ subscription }: { subscription: SubscriptionDto })
             />
           )}
         </RowCard>
+        <TrialReminderBanner />
         <LegalLinks />
       </ScreenScrollView>
       <ScreenFooter>

@@ -8,6 +8,7 @@ import { useHousehold } from '../../../hooks/household/useHousehold';
 import type { ScreenProps } from '../../../navigation/types';
 import type { HouseholdDto } from '../../../services/generated';
 import { HouseholdPlaceholder } from '../HouseholdPlaceholder';
+import { TrialReminderBanner } from '../../subscription/TrialReminderBanner';
 import { Intro } from '../Intro';
 import { InviteCard } from '../InviteCard';
 import { PeopleList } from '../people/PeopleList';
@@ -41,6 +42,7 @@ function InviteStep({ household, onDone }: { household: HouseholdDto; onDone: ()
           message="They tap your link, sign in and land on your lists."
         />
         <InviteCard household={household} />
+        <TrialReminderBanner />
       </ScreenScrollView>
       <ScreenFooter>
         <Button

@@ -1,0 +1,5 @@
+import { shareInbox, shortcutInbox, widgetPublisher } from './ios/appGroup';
+
+export function createOsServices() {
+  return { shareInbox, shortcutInbox, widgetPublisher };
+}
