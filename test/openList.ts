@@ -3,7 +3,7 @@ import { pressControl } from './pressControl';
 import { renderApp } from './renderApp';
 
 /** Lets pending requests and socket messages arrive, after running `change` if one is given. */
-export function settleNetwork(change = () => undefined) {
+export function flushNetwork(change = () => undefined) {
   return act(async () => {
     change();
     await new Promise(resolve => setTimeout(resolve, 5));
@@ -15,16 +15,16 @@ export async function openList(server, options = {}) {
   const app = await renderApp({ server, ...options });
   await pressControl(/^Weekly shop/);
   await screen.findByLabelText('List menu');
-  await settleNetwork();
+  await flushNetwork();
   return app;
 }
 
 export async function chooseMenuAction(title) {
   await pressControl('List menu');
   await pressControl(title);
-  await settleNetwork();
+  await flushNetwork();
 }
 
 export function pullToRefresh(testId) {
-  return settleNetwork(() => screen.getByTestId(testId).props.refreshControl.props.onRefresh());
+  return flushNetwork(() => screen.getByTestId(testId).props.refreshControl.props.onRefresh());
 }

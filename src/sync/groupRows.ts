@@ -48,6 +48,19 @@ function createRow(items: NonEmptyArray<LocalItem>, isOutdated: boolean): ListRo
   };
 }
 
+const rowsByFirstItem = new WeakMap<LocalItem, { items: LocalItem[]; row: ListRow }>();
+
+/** Memoizes `createRow`. Items are immutable, so an edit to a long list rebuilds only the rows that it touches. */
+function getRow(items: NonEmptyArray<LocalItem>, isOutdated: boolean): ListRow {
+  const cached = rowsByFirstItem.get(items[0]);
+  const hasSameItems =
+    cached?.items.length === items.length && items.every((item, index) => item === cached.items[index]);
+  if (hasSameItems && cached.row.isPriceOutdated === isOutdated) return cached.row;
+  const row = createRow(items, isOutdated);
+  rowsByFirstItem.set(items[0], { items, row });
+  return row;
+}
+
 /**
  * Groups `items` by the server's `rowId`. A row splits where unacknowledged operations make its items differ, as when
  * one user checks it while another adds to it.
@@ -57,6 +70,6 @@ export function groupRows(items: LocalItem[]): ListRow[] {
   const activeItems = items.filter(item => item.status !== 'removed').sort((a, b) => a.position - b.position);
   return [...groupBy(activeItems, item => item.rowId)].flatMap(([rowId, rowItems]) => {
     const groups = [...groupBy(rowItems, item => `${item.status}:${item.checked}`).values()];
-    return groups.map(group => createRow(group, groups.length > 1 || outdatedRowIds.has(rowId)));
+    return groups.map(group => getRow(group, groups.length > 1 || outdatedRowIds.has(rowId)));
   });
 }

@@ -59,10 +59,17 @@ export class LiveConnection {
 
   private receiveMessage(message: ServerMessage): void {
     this.setTimer(() => this.sendPing(), PING_INTERVAL_MS);
-    if (message.event === 'authenticated') this.options.onConnected();
-    // Only a connection that lasts until a heartbeat resets the back-off, so a server that drops every socket is spared.
-    else if (message.event === 'pong') this.failureCount = 0;
-    else this.options.onChange(message);
+    switch (message.event) {
+      case 'authenticated':
+        this.options.onConnected();
+        break;
+      case 'pong':
+        // Resetting on `authenticated` would reconnect every second to a server that closes each socket at once.
+        this.failureCount = 0;
+        break;
+      default:
+        this.options.onChange(message);
+    }
   }
 
   private sendPing(): void {

@@ -49,7 +49,7 @@ export function createSyncEngine(options: SyncEngineOptions) {
       void refreshLists();
       RESOURCES.forEach(resource => options.onResourceChanged(resource));
     },
-    // If this request fails too, the app is offline. If not, it stands in for live updates until the socket is back.
+    // If this request fails too, the app is offline. If not, it polls for changes until the socket reconnects.
     onDisconnected: () => fetcher.refreshLists(),
   });
 

@@ -40,15 +40,28 @@ it('reports a full disk and still sends the operation', async () => {
 });
 
 it.each([
-  ['is truncated', '{"formatVersion":1,"val'],
-  ['has another format version', JSON.stringify({ formatVersion: 0, value: { id: LIST_ID, version: 2 } })],
-])('fetches a list again when its record %s', async (_, json) => {
+  ['a truncated chunk', `${LIST_KEY}/0`, '{"formatVersion":1,"val'],
+  ['another format version', LIST_KEY, JSON.stringify({ formatVersion: 0, value: { id: LIST_ID, version: 2 } })],
+  ['a corrupt account record', 'sync', '\0'],
+])('starts with its list after reading %s', async (_, key, json) => {
   const device = await FakeDevice.start(createServerWithList(['milk']));
-  await device.storage.setItem(LIST_KEY, json);
+  await device.storage.setItem(key, json);
 
   await device.restart();
 
   expect(device.getRowNames()).toEqual(['milk']);
+});
+
+it('rewrites only the chunk of a long list that changed', async () => {
+  const device = await FakeDevice.start(
+    createServerWithList(Array.from({ length: 120 }, (_, index) => `item ${index}`)),
+  );
+  const setItem = jest.spyOn(device.storage, 'setItem');
+
+  device.updateRow('item 60', { checked: true });
+  await advanceTime();
+
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['sync', `${LIST_KEY}/1`, LIST_KEY, 'sync']);
 });
 
 it('forgets removed items at the next start', async () => {

@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { KeyValueStorage } from '../platform/storage';
+import { joinRecords, LIST_KEY_PREFIX, splitIntoRecords, type ListRecord } from './listRecords';
 import { EMPTY_ACCOUNT_STATE, type SyncStore } from './syncStore';
 import type { AccountState, OutboxEntry, StoredList } from './types';
 
 const ACCOUNT_KEY = 'sync';
-const LIST_KEY_PREFIX = 'list/';
 /** Raise when `StoredList` changes shape. Lists in another format are discarded and fetched again. */
 const LIST_FORMAT_VERSION = 1;
 /** Raise only together with a migration in `load`: this record holds edits that exist nowhere else. */
@@ -15,7 +15,7 @@ function pickAccountState(state: AccountState): AccountState {
   return { outbox, rejections, shoppingSessions, listPreferences, members, clockOffsetMs, hasFetchedLists };
 }
 
-/** Undo does not outlive the process, so a removed item is needed only by the outbox or to outrank a late delta. */
+/** Undo does not outlive the process, so a removed item is needed only by the outbox or to supersede a late delta. */
 function pruneRemovedItems(list: StoredList, outbox: OutboxEntry[]): StoredList {
   const editedItemIds = new Set(outbox.filter(entry => entry.type === 'editItem').map(entry => entry.itemId));
   const items = list.items.filter(
@@ -24,9 +24,10 @@ function pruneRemovedItems(list: StoredList, outbox: OutboxEntry[]): StoredList 
   return { ...list, items };
 }
 
-/** Mirrors one account's store in key-value storage: one record for each list and one for everything else. */
+/** Mirrors one account's store in key-value storage: a few records for each list, and one for the rest. */
 export class SyncStorage {
-  private readonly savedLists = new Map<string, StoredList>();
+  private readonly savedListRecords = new Map<string, ListRecord | null>();
+  private savedLists: Record<string, StoredList> | undefined;
   private savedAccountState = EMPTY_ACCOUNT_STATE;
   private lastWrite = Promise.resolve();
   private isClosed = false;
@@ -38,17 +39,17 @@ export class SyncStorage {
 
   /** Fills the store from storage, then saves its every change until `close`. */
   async load(): Promise<void> {
+    this.savedAccountState = (await this.readRecord(ACCOUNT_KEY, ACCOUNT_FORMAT_VERSION)) ?? EMPTY_ACCOUNT_STATE;
     const listKeys = (await this.storage.getAllKeys()).filter(key => key.startsWith(LIST_KEY_PREFIX));
-    const [accountState, ...storedLists] = await Promise.all([
-      this.readRecord<AccountState>(ACCOUNT_KEY, ACCOUNT_FORMAT_VERSION),
-      // An unreadable list is fetched again.
-      ...listKeys.map(key => this.readRecord<StoredList>(key, LIST_FORMAT_VERSION).catch(() => null)),
-    ]);
-    this.savedAccountState = accountState ?? EMPTY_ACCOUNT_STATE;
-    for (const list of storedLists) {
-      if (list) this.savedLists.set(list.id, pruneRemovedItems(list, this.savedAccountState.outbox));
-    }
-    this.store.setState({ ...this.savedAccountState, lists: Object.fromEntries(this.savedLists) });
+    await Promise.all(
+      listKeys.map(async key => {
+        // A list with an unreadable record is fetched again.
+        this.savedListRecords.set(key, await this.readRecord<ListRecord>(key, LIST_FORMAT_VERSION).catch(() => null));
+      }),
+    );
+    const { outbox } = this.savedAccountState;
+    const lists = joinRecords(this.savedListRecords).map(list => [list.id, pruneRemovedItems(list, outbox)]);
+    this.store.setState({ ...this.savedAccountState, lists: Object.fromEntries(lists) });
     this.store.subscribe((state, previousState) => {
       if (state.hasStorageFailed === previousState.hasStorageFailed) void this.flush();
     });
@@ -87,16 +88,20 @@ export class SyncStorage {
   }
 
   private async writeLists(lists: Record<string, StoredList>): Promise<void> {
-    for (const listId of this.savedLists.keys()) {
-      if (listId in lists) continue;
-      await this.storage.removeItem(LIST_KEY_PREFIX + listId);
-      this.savedLists.delete(listId);
+    if (lists === this.savedLists) return;
+    const records = new Map(Object.values(lists).flatMap(splitIntoRecords));
+    // Sorting puts a list's fields before its chunks, so an interrupted removal leaves no partial list.
+    for (const key of [...this.savedListRecords.keys()].sort()) {
+      if (records.has(key)) continue;
+      await this.storage.removeItem(key);
+      this.savedListRecords.delete(key);
     }
-    for (const list of Object.values(lists)) {
-      if (this.savedLists.get(list.id) === list) continue;
-      await this.writeRecord(LIST_KEY_PREFIX + list.id, LIST_FORMAT_VERSION, list);
-      this.savedLists.set(list.id, list);
+    for (const [key, record] of records) {
+      if (shallow(this.savedListRecords.get(key), record)) continue;
+      await this.writeRecord(key, LIST_FORMAT_VERSION, record);
+      this.savedListRecords.set(key, record);
     }
+    this.savedLists = lists;
   }
 
   private async writeAccountState(accountState: AccountState): Promise<void> {
@@ -105,13 +110,18 @@ export class SyncStorage {
     this.savedAccountState = accountState;
   }
 
-  private writeRecord(key: string, formatVersion: number, value: AccountState | StoredList): Promise<void> {
+  private writeRecord(key: string, formatVersion: number, value: AccountState | ListRecord): Promise<void> {
     return this.storage.setItem(key, JSON.stringify({ formatVersion, value }));
   }
 
+  /** Returns null for a record that is absent, corrupt or in another format. Rejects when the storage itself fails. */
   private async readRecord<Value>(key: string, formatVersion: number): Promise<Value | null> {
     const json = await this.storage.getItem(key);
-    const record: { formatVersion: number; value: Value } | null = json === null ? null : JSON.parse(json);
-    return record?.formatVersion === formatVersion ? record.value : null;
+    try {
+      const record: { formatVersion: number; value: Value } | null = JSON.parse(json ?? 'null');
+      return record?.formatVersion === formatVersion ? record.value : null;
+    } catch {
+      return null;
+    }
   }
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createServerWithList, getServerItems, LIST_ID, PEANUT_CONFLICT, saveItem } from '../../../test/listBuilders';
-import { chooseMenuAction, openList, pullToRefresh, settleNetwork } from '../../../test/openList';
+import { chooseMenuAction, openList, pullToRefresh, flushNetwork } from '../../../test/openList';
 import { pressControl } from '../../../test/pressControl';
 import * as rowDetails from '../../components/lists/rowDetails';
 
@@ -37,7 +37,7 @@ describe('a row', () => {
     const renderRow = jest.spyOn(rowDetails, 'describeRowSource');
 
     await pressControl('item 3');
-    await settleNetwork();
+    await flushNetwork();
 
     expect(renderRow.mock.calls.map(([row]) => row.name)).toEqual(['item 3']);
     renderRow.mockRestore();
@@ -53,7 +53,7 @@ describe('a row', () => {
   it('comes back with Undo after a swipe', async () => {
     const server = createServerWithList([{ id: 'milk', text: 'milk' }]);
     await openList(server);
-    await settleNetwork(() =>
+    await flushNetwork(() =>
       fireGestureHandler(getByGestureTestId('swipe-milk'), [{ translationX: 0 }, { translationX: -200 }]),
     );
     await screen.findByText('Milk removed');
@@ -67,7 +67,7 @@ describe('a row', () => {
     const server = createServerWithList(['milk']);
     await openList(server);
 
-    await settleNetwork(() => fireEvent(screen.getByLabelText(/^milk, /), 'accessibilityAction'));
+    await flushNetwork(() => fireEvent(screen.getByLabelText(/^milk, /), 'accessibilityAction'));
 
     expect(getServerItems(server)).toEqual([]);
   });
@@ -139,7 +139,7 @@ it('says so when another member deletes the open list', async () => {
   const server = createServerWithList(['milk']);
   await openList(server);
 
-  await settleNetwork(() => server.lists.deleteList(LIST_ID));
+  await flushNetwork(() => server.lists.deleteList(LIST_ID));
 
   expect(screen.getByText('This list is gone')).toBeOnTheScreen();
 });

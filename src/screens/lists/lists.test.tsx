@@ -8,7 +8,7 @@ import {
   PEANUT_CONFLICT,
   saveItem,
 } from '../../../test/listBuilders';
-import { chooseMenuAction, openList, pullToRefresh, settleNetwork } from '../../../test/openList';
+import { chooseMenuAction, openList, pullToRefresh, flushNetwork } from '../../../test/openList';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
 
@@ -26,7 +26,7 @@ describe('Lists', () => {
     const server = createServerWithList();
     await renderApp({ server });
     await screen.findByText('No items yet');
-    await settleNetwork();
+    await flushNetwork();
     server.isReachable = false;
     saveItem(server, 'milk');
     server.isReachable = true;
@@ -131,7 +131,7 @@ describe('Shop in store', () => {
     const aisles = ['dairy-eggs', 'bakery', 'produce'];
     server.handlers.getAisleOrders = () => ({ defaultAisles: aisles, orders: [{ branchId: 'tally', aisles }] });
 
-    await settleNetwork(() => server.lists.changes.emit({ event: 'resourceChanged', data: { resource: 'stores' } }));
+    await flushNetwork(() => server.lists.changes.emit({ event: 'resourceChanged', data: { resource: 'stores' } }));
 
     expect(getRowNames()).toEqual(['basil', 'bread', 'milk']);
   });
@@ -160,9 +160,9 @@ describe('Shop in store', () => {
   it('alerts the shopper to a conflict found on a checked row', async () => {
     const { server } = await openShop();
     await pressControl(/^milk, /);
-    await settleNetwork();
+    await flushNetwork();
 
-    await settleNetwork(() => saveItem(server, { id: 'milk', status: 'pending', conflicts: [PEANUT_CONFLICT] }));
+    await flushNetwork(() => saveItem(server, { id: 'milk', status: 'pending', conflicts: [PEANUT_CONFLICT] }));
 
     expect(await screen.findByText('Check the milk you ticked. Robin is allergic to peanuts.')).toBeOnTheScreen();
   });

@@ -47,13 +47,13 @@ export function AisleOrderSheet({ list, branchId, aisleOrder, ...sheetProps }: A
     setSessionAisleOrder(list.id, nextAisleOrder ?? defaultAisles);
   }
 
-  function renderMoveButton(aisle: Aisle, neighbour: Aisle | undefined, icon: IconComponent, direction: string) {
-    const moveAisle = () => neighbour && applyAisleOrder(swapAisles(aisleOrder, aisle, neighbour));
+  function renderMoveButton(aisle: Aisle, adjacentAisle: Aisle | undefined, icon: IconComponent, direction: string) {
+    const moveAisle = () => adjacentAisle && applyAisleOrder(swapAisles(aisleOrder, aisle, adjacentAisle));
     return (
       <IconButton
         icon={icon}
         label={`Move ${AISLE_NAMES[aisle]} ${direction}`}
-        isDisabled={!neighbour}
+        isDisabled={!adjacentAisle}
         onPress={moveAisle}
       />
     );
