@@ -1,6 +1,7 @@
 import { parseIngredientLine } from '../parsing/ingredients/parse-ingredient-line';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../parsing/limits';
 import type { RecipeContent, RecipeIngredient } from '../recipe-changes/recipe-content.types';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_STEP_LENGTH } from './recipe-limits';
+import { MAX_STEP_LENGTH } from './recipe-limits';
 import type { RecipeText } from './recipe.types';
 
 /** `name` is empty and `servings` is null when the source lacks them. */

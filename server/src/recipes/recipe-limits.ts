@@ -1,13 +1,9 @@
-export const MAX_NAME_LENGTH = 200;
-export const MAX_SERVINGS = 999;
 export const MAX_INGREDIENT_COUNT = 100;
 export const MAX_QUANTITY = 100_000;
 export const MAX_UNIT_LENGTH = 30;
-export const MAX_NOTE_LENGTH = 500;
 export const MAX_STEP_COUNT = 100;
 export const MAX_STEP_LENGTH = 5000;
 export const MAX_URL_LENGTH = 2000;
-export const MAX_TEXT_LENGTH = 20_000;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_PHOTO_LINE_COUNT = 400;
 export const MAX_PAGE_BYTES = 5 * 1024 * 1024;

@@ -15,16 +15,8 @@ import {
   ValidateNested,
 } from 'class-validator';
 import { NormalizeText } from '../../http/normalize-text.decorator';
-import {
-  MAX_INGREDIENT_COUNT,
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  MAX_QUANTITY,
-  MAX_SERVINGS,
-  MAX_STEP_COUNT,
-  MAX_STEP_LENGTH,
-  MAX_UNIT_LENGTH,
-} from '../recipe-limits';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SERVINGS } from '../../parsing/limits';
+import { MAX_INGREDIENT_COUNT, MAX_QUANTITY, MAX_STEP_COUNT, MAX_STEP_LENGTH, MAX_UNIT_LENGTH } from '../recipe-limits';
 
 const QUANTITY_MESSAGE = `Enter an amount above 0 and up to ${MAX_QUANTITY}.`;
 const SERVINGS_MESSAGE = `Enter a number of servings from 1 to ${MAX_SERVINGS}.`;

@@ -10,13 +10,8 @@ import {
   ValidateNested,
 } from 'class-validator';
 import { NormalizeText } from '../../http/normalize-text.decorator';
-import {
-  MAX_CHANGE_REQUEST_LENGTH,
-  MAX_PHOTO_COUNT,
-  MAX_PHOTO_LINE_COUNT,
-  MAX_TEXT_LENGTH,
-  MAX_URL_LENGTH,
-} from '../recipe-limits';
+import { MAX_TEXT_LENGTH } from '../../parsing/limits';
+import { MAX_CHANGE_REQUEST_LENGTH, MAX_PHOTO_COUNT, MAX_PHOTO_LINE_COUNT, MAX_URL_LENGTH } from '../recipe-limits';
 import { RecipeContentDto } from './recipe-content.dto';
 import { MarkedIngredientDto } from './recipe.dto';
 

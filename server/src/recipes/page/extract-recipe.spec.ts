@@ -44,6 +44,7 @@ describe('extractRecipe with JSON-LD', () => {
     ['a graph', { '@graph': [{ '@type': 'WebSite', name: 'Site' }, buildJsonLd()] }],
     ['a main entity with several types', [{ mainEntity: buildJsonLd({ '@type': ['Recipe', 'NewsArticle'] }) }]],
     ['a teaser before the recipe', [{ '@type': 'Recipe', name: 'Related: naan' }, buildJsonLd()]],
+    ['a name with the site’s name', buildJsonLd({ name: 'Red lentil dal | Pat’s Kitchen' })],
     ['a yield array', buildJsonLd({ recipeYield: ['4', '4 bowls'] })],
     ['a yield object', buildJsonLd({ recipeYield: { '@type': 'QuantitativeValue', value: 4 } })],
     ['steps as HTML', buildJsonLd({ recipeInstructions: STEP_LIST })],
@@ -146,8 +147,55 @@ describe('extractRecipe without structured data', () => {
     ],
     ['a second copy for small screens', `<p>Serves 4</p>${INGREDIENT_LIST}${INGREDIENT_LIST}${STEP_LIST}`],
     ['the method first', `<p>Serves 4</p><h3>Method</h3>${STEP_LIST}<h3>Ingredients</h3>${INGREDIENT_LIST}`],
+    [
+      'parts that each have ingredients and steps',
+      `<p>Serves 4</p><h3>Lentils</h3>${buildList('ul', DAL.ingredientLines.slice(0, 2))}<p>${DAL.steps[0]}</p>
+       <h3>Topping</h3>${buildList('ul', DAL.ingredientLines.slice(2))}<p>${DAL.steps[1]}</p>`,
+    ],
+    ['a yield that only its class names', `<span class="yield">4 bowls</span>${INGREDIENT_LIST}${STEP_LIST}`],
+    ['a yield in a field', `<label>People <input name="servings" value="4"></label>${INGREDIENT_LIST}${STEP_LIST}`],
+    [
+      'a yield in a table',
+      `<table><tr><th>Prep time<th>Servings<th>Cook time<tr><td>5 min<td>4<td>25 min</table>${INGREDIENT_LIST}${STEP_LIST}`,
+    ],
+    [
+      'blocks with generated class names',
+      `<div>Serves 4</div><div>Ingredients</div>
+       ${['250 g|red lentils', '2 tsp|cumin', '1|onion, sliced', '|Salt'].map(row => `<div class="x1"><div class="a7">${row.replace('|', '</div><div class="b2">')}</div></div>`).join('')}
+       <div>Method</div>${DAL.steps.map((step, index) => `<div><div class="c3">${index + 1}</div><div class="d4">${step}</div></div>`).join('')}`,
+    ],
+    [
+      'one block for each line, with inline styles',
+      ['<b>Serves 4</b>', '<br>', ...DAL.ingredientLines, '<br>', ...DAL.steps, '<br>', 'Happy cooking, everyone!']
+        .map(line => `<div><span style="color:#222">${line}</span></div>`)
+        .join(''),
+    ],
+    [
+      'steps with photos and a promotion between them',
+      `<p>Serves 4</p>${INGREDIENT_LIST}<div><button>Add to basket</button><p>Get the app</p></div><h3>Directions</h3>
+       ${DAL.steps.map((step, index) => `<h4>Step ${index + 1}</h4><p>${step}</p><figure><img><figcaption>Add the lentils</figcaption></figure>`).join('')}
+       <h3>You may also like</h3><p>Try our naan, which takes ten minutes.</p>`,
+    ],
+    [
+      'a method that starts as a paragraph and continues as a list',
+      `<p>Serves 4</p>${INGREDIENT_LIST}<h3>Method</h3><p>${DAL.steps[0]}</p>${buildList('ol', DAL.steps.slice(1))}`,
+    ],
+    [
+      'headings that share a line with their content',
+      `<p>Serves 4</p><p><b>Ingredients:</b> ${DAL.ingredientLines.join('<br>')}</p><p><b>Method:</b> ${DAL.steps.join('<br>')}</p>`,
+    ],
   ])('reads %s', async (_, content) => {
     expect(await extractRecipe(buildPage(content))).toEqual(DAL);
+  });
+
+  it('reads a list without amounts under an ingredients heading', async () => {
+    const ingredientLines = ['Red lentils', 'Cumin', 'Onion', 'Salt'];
+
+    const recipe = await extractRecipe(
+      buildPage(`<h3>Ingredients</h3>${buildList('ul', ingredientLines)}${STEP_LIST}`),
+    );
+
+    expect(recipe?.ingredientLines).toEqual(ingredientLines);
   });
 
   it.each([

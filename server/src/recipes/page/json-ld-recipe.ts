@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH } from '../recipe-limits';
+import { MAX_TEXT_LENGTH } from '../../parsing/limits';
 import type { RecipeText } from '../recipe.types';
 import { removeStepMarker, splitNumberedSteps } from '../text/clean-text';
 import { parseYield } from '../text/servings';
@@ -98,7 +98,7 @@ export function readJsonLdRecipe(root: HtmlElement): RecipeText | null {
     withIngredients.find(candidate => candidate.recipeInstructions) ?? withIngredients[0] ?? graph.recipes[0];
   if (!recipe) return null;
   return {
-    name: readText(recipe.name ?? recipe.headline) || null,
+    name: readText(recipe.name ?? recipe.headline).split(' | ')[0] || null,
     servings: readServings(recipe),
     ingredientLines: readIngredientLines(getIngredients(recipe)),
     steps: readSteps(recipe.recipeInstructions ?? recipe.instructions ?? recipe.step, graph),

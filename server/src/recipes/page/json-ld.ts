@@ -1,5 +1,5 @@
 import { jsonrepair } from 'jsonrepair';
-import { MAX_TEXT_LENGTH } from '../recipe-limits';
+import { MAX_TEXT_LENGTH } from '../../parsing/limits';
 import { findElements, getRawText, type HtmlElement } from './html-tree';
 
 export type JsonObject = Record<string, unknown>;

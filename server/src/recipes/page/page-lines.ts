@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH } from '../recipe-limits';
+import { MAX_TEXT_LENGTH } from '../../parsing/limits';
 import { cleanText } from '../text/clean-text';
 import type { Section } from '../text/line-kinds';
 import type { HtmlElement } from './html-tree';

@@ -1,13 +1,12 @@
 import { countWords } from '../text/clean-text';
 import {
   getSectionHeading,
-  hasLeadingAmount,
   hasMeasuredAmount,
-  isBareAmount,
   isGroupHeading,
   isIngredientLine,
   isMetadataLine,
   isStepLine,
+  mentionsFood,
 } from '../text/line-kinds';
 import type { PageLine } from './page-lines';
 
@@ -18,13 +17,21 @@ export interface LineRange {
 }
 
 export interface IngredientList extends LineRange {
-  lines: string[];
+  members: PageLine[];
 }
 
 const MIN_LIST_SCORE = 4;
 const HEADING_BONUS = 3;
 /** Controls for units and scaling sit between a heading and its list. */
 const MAX_HEADING_DISTANCE = 8;
+
+/** The most lines of method between the ingredient lists of two parts of a recipe. */
+const MAX_PART_DISTANCE = 20;
+
+/** True for a list item such as "Salt", which has no amount. */
+function isFoodItem({ element, isLink, text }: PageLine): boolean {
+  return element.tag === 'li' && !isLink && countWords(text) <= 5 && !isStepLine(text) && mentionsFood(text);
+}
 
 function scoreLine(line: PageLine): number {
   if (line.section === 'extras') return -Infinity;
@@ -35,6 +42,7 @@ function scoreLine(line: PageLine): number {
     if (hasMeasuredAmount(line.text)) return 2 + sectionBonus;
     return line.isLink || line.isHeading ? 0 : 1 + sectionBonus;
   }
+  if (isFoodItem(line)) return 0.4 + sectionBonus;
   return sectionBonus + (countWords(line.text) > 12 ? -3 : -0.4);
 }
 
@@ -74,23 +82,11 @@ function isSubheading(line: PageLine): boolean {
 function findIngredientSignatures(lines: PageLine[]): Set<string> {
   const scores = new Map<string, number>();
   for (const line of lines.filter(candidate => !isSubheading(candidate))) {
-    scores.set(line.signature, (scores.get(line.signature) ?? 0) + (isIngredientLine(line.text) ? 2 : -1));
+    const namesFood = hasMeasuredAmount(line.text) || mentionsFood(line.text);
+    const score = (isIngredientLine(line.text) && namesFood) || isFoodItem(line) ? 2 : -1;
+    scores.set(line.signature, (scores.get(line.signature) ?? 0) + score);
   }
   return new Set([...scores].filter(([, score]) => score > 0).map(([signature]) => signature));
-}
-
-/** Joins an amount that has a block of its own ("200 g") to the name that follows it. */
-export function joinSplitAmounts(lines: PageLine[]): PageLine[] {
-  const joinedLines: PageLine[] = [];
-  for (const line of lines) {
-    const previous = joinedLines.at(-1);
-    const isAmountOnly = previous && isBareAmount(previous.text);
-    const isSameRow = previous?.element.parent === line.element.parent && !isStepLine(line.text);
-    if (isAmountOnly && isSameRow && !hasLeadingAmount(line.text))
-      joinedLines[joinedLines.length - 1] = { ...line, text: `${previous.text} ${line.text}` };
-    else joinedLines.push(line);
-  }
-  return joinedLines;
 }
 
 function isListLine(line: PageLine, signatures: Set<string>): boolean {
@@ -113,15 +109,26 @@ function countContinuingLines(edge: PageLine, candidates: PageLine[], signatures
   return count;
 }
 
-/** Assigns the list that follows a heading such as "Equipment" or "Nutrition" to that section. */
-export function markExtras(lines: PageLine[]): PageLine[] {
-  let extrasList: PageLine['element'] | null = null;
-  return lines.map((line, index) => {
-    const isAfterHeading = getSectionHeading(lines[index - 1]?.text ?? '') === 'extras' && lines[index - 1]?.isHeading;
-    if (isAfterHeading && line.element.tag === 'li' && lines[index - 1]?.element.tag !== 'li')
-      extrasList = line.element.parent;
-    return line.element.parent === extrasList && line.section === null ? { ...line, section: 'extras' } : line;
-  });
+function getContainer({ element }: PageLine): PageLine['element'] | null | undefined {
+  return element.tag === 'li' ? element.parent?.parent : element.parent;
+}
+
+/** Returns the ingredients of further parts (an icing, a sauce) that follow `edge`, each after a stretch of method. */
+function findFurtherParts(edge: PageLine, candidates: PageLine[]): PageLine[] {
+  const isSibling = (line: PageLine | undefined) =>
+    line?.signature === edge.signature && getContainer(line) === getContainer(edge);
+  const isIngredient = (line: PageLine | undefined) =>
+    line !== undefined && isSibling(line) && isIngredientLine(line.text);
+  const members: PageLine[] = [];
+  let distance = 0;
+  for (const [index, line] of candidates.entries()) {
+    if (distance > MAX_PART_DISTANCE || getSectionHeading(line.text) === 'extras') break;
+    const hasNeighbour = isIngredient(candidates[index - 1]) || isIngredient(candidates[index + 1]);
+    const isMember = hasNeighbour && (isIngredient(line) || (isSibling(line) && isFoodItem(line)));
+    if (isMember) members.push(line);
+    distance = isMember ? 0 : distance + 1;
+  }
+  return members;
 }
 
 /** Finds the ingredient list by its wording, then uses its markup to take in the adjacent lines without an amount. */
@@ -130,8 +137,8 @@ export function findIngredientList(lines: PageLine[]): IngredientList | null {
   if (!run) return null;
   const runLines = lines.slice(run.start, run.end);
   const signatures = findIngredientSignatures(runLines);
-  const members = runLines.filter(line => isListLine(line, signatures));
-  const [first, last] = [members[0], members.at(-1)];
+  const runMembers = runLines.filter(line => isListLine(line, signatures));
+  const [first, last] = [runMembers[0], runMembers.at(-1)];
   if (!first || !last) return null;
 
   const [firstIndex, afterLastIndex] = [lines.indexOf(first), lines.indexOf(last) + 1];
@@ -140,6 +147,10 @@ export function findIngredientList(lines: PageLine[]): IngredientList | null {
   const linesBelowHeading = headingDistance < 0 ? precedingLines : precedingLines.slice(0, headingDistance);
   const start = firstIndex - countContinuingLines(first, linesBelowHeading, signatures);
   const end = afterLastIndex + countContinuingLines(last, lines.slice(afterLastIndex), signatures);
-  const listLines = lines.slice(start, end).filter(line => isListLine(line, signatures));
-  return { start, end, lines: listLines.map(line => line.text) };
+  const members = [
+    ...findFurtherParts(first, lines.slice(0, start).reverse()).reverse(),
+    ...lines.slice(start, end).filter(line => isListLine(line, signatures)),
+    ...findFurtherParts(last, lines.slice(end)),
+  ];
+  return { start: lines.indexOf(members[0] ?? first), end: lines.indexOf(members.at(-1) ?? last) + 1, members };
 }

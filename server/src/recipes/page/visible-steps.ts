@@ -2,7 +2,7 @@ import { countWords, hasListNumber, removeStepMarker, splitNumberedSteps } from 
 import { getSectionHeading, isGroupHeading, isMetadataLine, isStepLine } from '../text/line-kinds';
 import { getAncestors, type HtmlElement } from './html-tree';
 import type { PageLine } from './page-lines';
-import type { LineRange } from './visible-ingredients';
+import type { IngredientList } from './visible-ingredients';
 
 /** The most lines between the ingredient list and the first step, and in a method. */
 const MAX_SEARCH_LINE_COUNT = 150;
@@ -26,7 +26,11 @@ function isStepCandidate(line: PageLine): boolean {
 }
 
 function findFirstStepIndex(lines: PageLine[]): number {
-  const headingIndex = lines.findIndex(isStepsHeading);
+  // A heading that comes after several instructions belongs to something else, or to a later part.
+  const instructionIndexes = lines.flatMap((line, index) =>
+    countWords(line.text) >= 8 && isStepLine(line.text) ? [index] : [],
+  );
+  const headingIndex = lines.slice(0, instructionIndexes[2]).findIndex(isStepsHeading);
   const isFirstStep = (line: PageLine, index: number) =>
     index > headingIndex &&
     isStepCandidate(line) &&
@@ -52,8 +56,11 @@ function collectSteps(lines: PageLine[], container: HtmlElement | undefined): Pa
     const isEndHeading = getSectionHeading(line.text) === 'extras' && line.element.tag !== 'li';
     if (isOutside || isEndHeading || gapCount > MAX_GAP_LINE_COUNT) break;
     const isSameList = line.element.tag === 'li' && line.element.parent === first?.element.parent;
+    const isAdjacentItem =
+      line.element.tag === 'li' && gapCount === 0 && line.element.parent?.parent === first?.element.parent;
+    const isFurtherStep = (line.section === 'steps' || isAdjacentItem) && isStepLine(line.text);
     const isSameMarkup =
-      isSameList || line.signature === first?.signature || (line.section === 'steps' && isStepLine(line.text));
+      isSameList || isFurtherStep || [first, steps.at(-1)].some(step => step?.signature === line.signature);
     if (isSameMarkup && isStepCandidate(line)) {
       steps.push(line);
       gapCount = 0;
@@ -84,9 +91,15 @@ function findStepsIn(lines: PageLine[], ingredientLine: PageLine | undefined): s
 }
 
 /** Finds the method that belongs to `ingredients`: after them, unless its only heading comes before them. */
-export function findSteps(lines: PageLine[], ingredients: LineRange): string[] {
+export function findSteps(lines: PageLine[], ingredients: IngredientList): string[] {
   const ingredientLine = lines[ingredients.start];
-  const followingLines = lines.slice(ingredients.end, ingredients.end + MAX_SEARCH_LINE_COUNT);
+  const members = new Set(ingredients.members);
+  const innerSteps = lines
+    .slice(ingredients.start, ingredients.end)
+    .filter(
+      line => !members.has(line) && line.section !== 'ingredients' && /[.!]$/.test(line.text) && isStepLine(line.text),
+    );
+  const followingLines = [...innerSteps, ...lines.slice(ingredients.end, ingredients.end + MAX_SEARCH_LINE_COUNT)];
   const precedingLines = lines.slice(Math.max(0, ingredients.start - MAX_SEARCH_LINE_COUNT), ingredients.start);
   const followingSteps = findStepsIn(followingLines, ingredientLine);
   const headingIndex = precedingLines.findLastIndex(isStepsHeading);

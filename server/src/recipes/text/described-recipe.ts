@@ -3,9 +3,9 @@ import { proposeMeals } from '../../ai/review/propose-meals';
 import type { PersonRestrictions } from '../../avoidance/avoidance.types';
 import { DISHES } from '../../dishes/dish-library';
 import type { Dish } from '../../dishes/dish.types';
+import { MAX_NAME_LENGTH } from '../../parsing/limits';
 import { parseRequestText } from '../../parsing/requests/parse-request-text';
 import type { RecipeContent } from '../../recipe-changes/recipe-content.types';
-import { MAX_NAME_LENGTH } from '../recipe-limits';
 import type { RecipeText } from '../recipe.types';
 
 interface Household {

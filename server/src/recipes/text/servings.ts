@@ -1,4 +1,4 @@
-import { MAX_SERVINGS } from '../recipe-limits';
+import { MAX_SERVINGS } from '../../parsing/limits';
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const NUMBER = `(\\d+(?:\\.\\d+)?|(?:${NUMBER_WORDS.join('|')})\\b)`;
