@@ -1,5 +1,7 @@
 import supertest from 'supertest';
+import { queryAsAdmin } from '../dev/database/admin-database';
 import { createOperation } from '../dev/lists/create-operation';
+import { lockList } from '../src/lists/list-queries';
 import { BranchMatcher } from '../src/pricing/branch-matcher';
 import { ListClient } from './list-client';
 import { LiveClient } from './live-client';
@@ -64,6 +66,28 @@ it(
   },
   PROCESS_TEST_TIMEOUT_MS,
 );
+
+it('loses no check when PostgreSQL terminates its sessions, as it does on shutdown', async () => {
+  const { list, itemIds } = await createList();
+  const sql = 'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1';
+  const databaseName = new URL(server.databaseUrl).pathname.slice(1);
+
+  const unanswered = await checkItemsUntilFailure(list, itemIds, () => queryAsAdmin(sql, [databaseName]));
+  await list.sendOperations(...unanswered);
+
+  expect(await countCheckedItems(list)).toBe(ITEM_COUNT);
+});
+
+it("has PostgreSQL end a transaction that goes silent with a list's lock", async () => {
+  const { list } = await createList();
+
+  const settings = await server.dataSource.transaction(async manager => {
+    await lockList(manager, list.id);
+    return manager.query('SHOW idle_in_transaction_session_timeout');
+  });
+
+  expect(settings).toEqual([{ idle_in_transaction_session_timeout: '15s' }]);
+});
 
 describe('when the database connections are lost', () => {
   it('loses no check once the unanswered ones are sent again', async () => {

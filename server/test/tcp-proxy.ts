@@ -11,7 +11,11 @@ export class TcpProxy {
     client.pipe(upstream).pipe(client);
     for (const socket of [client, upstream]) {
       this.sockets.add(socket);
-      socket.on('error', () => socket.destroy()).on('close', () => this.sockets.delete(socket));
+      socket.on('close', () => this.sockets.delete(socket));
+      socket.on('error', () => {
+        client.destroy();
+        upstream.destroy();
+      });
     }
   });
 

@@ -20,8 +20,17 @@ type JsonItem = Omit<ListItem, 'updatedAt'> & { updatedAt: string };
 
 const IS_UNREMOVED = "status <> 'removed'";
 
+/** Frees the locks of a process whose host fails without closing its database connections. */
+const IDLE_TIMEOUT_SETTING = "set_config('idle_in_transaction_session_timeout', '15s', true)";
+
 function selectLists(manager: EntityManager, clauses: string, parameters: unknown[]): Promise<List[]> {
   return manager.query(`SELECT ${getSelectList(manager, List)} FROM lists ${clauses}`, parameters);
+}
+
+/** Locks in the order of ids, so that two such transactions cannot deadlock. */
+function lockLists(manager: EntityManager, condition: string, parameters: unknown[]): Promise<List[]> {
+  const clauses = `CROSS JOIN ${IDLE_TIMEOUT_SETTING} WHERE ${condition} ORDER BY id FOR NO KEY UPDATE OF lists`;
+  return selectLists(manager, clauses, parameters);
 }
 
 /** The query's one value is the JSON array of the items of list `$1` that meet `condition`. */
@@ -52,14 +61,11 @@ export function findReadableLists(manager: EntityManager, user: AuthenticatedUse
 
 /** Serializes changes to the list and its items until the transaction ends. */
 export async function lockList(manager: EntityManager, id: string): Promise<List | undefined> {
-  return (await selectLists(manager, 'WHERE id = $1 FOR NO KEY UPDATE', [id]))[0];
+  return (await lockLists(manager, 'id = $1', [id]))[0];
 }
 
-/** Locks the household's undeleted lists in the order of their ids, so that two such transactions cannot deadlock. */
 export function lockHouseholdLists(manager: EntityManager, householdId: string): Promise<List[]> {
-  return selectLists(manager, 'WHERE household_id = $1 AND NOT is_deleted ORDER BY id FOR NO KEY UPDATE', [
-    householdId,
-  ]);
+  return lockLists(manager, 'household_id = $1 AND NOT is_deleted', [householdId]);
 }
 
 /** Reads, in one snapshot, the list with its items changed after `sinceVersion`, or else its unremoved items. */
