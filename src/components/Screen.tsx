@@ -71,7 +71,12 @@ export function FormScrollView({ children }: { children: ReactNode }) {
       bottomOffset={FIELD_KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      contentContainerStyle={{ paddingHorizontal: CONTENT_INSET, paddingTop: 4, paddingBottom: CONTENT_INSET }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: CONTENT_INSET,
+        paddingTop: 4,
+        paddingBottom: CONTENT_INSET,
+      }}
     >
       {children}
     </KeyboardAwareScrollView>

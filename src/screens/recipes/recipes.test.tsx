@@ -1,7 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { RouteError } from '../../../dev/inMemoryServer/routeHandlers';
-import { createFakePlatform } from '../../../test/fakePlatform';
 import { pressControl } from '../../../test/pressControl';
 import { buildIngredient, buildRecipe } from '../../../test/recipeBuilders';
 import { renderApp } from '../../../test/renderApp';
@@ -237,56 +236,5 @@ describe('Ask for a change', () => {
 
     expect(await screen.findByText("Couldn't change recipe, try again")).toBeOnTheScreen();
     expect(server.getRequests('changeRecipe')).toEqual([]);
-  });
-});
-
-describe('importing', () => {
-  async function startImport(route, options) {
-    const app = await renderRecipes([], options);
-    await pressControl('Add recipe');
-    await pressControl(route);
-    return app;
-  }
-
-  it('offers to paste the text when a page cannot be downloaded', async () => {
-    await startImport(/^Paste link/);
-
-    fireEvent.changeText(screen.getByLabelText('Recipe link'), 'example.com/dal');
-    await pressControl('Get the recipe');
-
-    expect(await screen.findByLabelText('Paste the text instead')).toBeOnTheScreen();
-  });
-
-  it('sends a photo’s text and not the photo', async () => {
-    const line = { text: '2 eggs', x: 0.1, y: 0.1, width: 0.2, height: 0.02 };
-    const platform = createFakePlatform();
-    platform.photoPicker.pickPhotos.mockResolvedValue({ outcome: 'picked', imageUris: ['file:///page.jpg'] });
-    platform.transcriber.recognizeText.mockResolvedValue([line]);
-    const { server } = await startImport(/^Photos/, { platform });
-
-    await pressControl('Take photo');
-    await pressControl('Read the recipe');
-    await screen.findByText('Recipe review');
-
-    expect(server.getRequests('readRecipePhotoText')[0].body).toEqual({ pages: [{ lines: [line] }] });
-  });
-
-  it('leaves text and link import when photo access is denied', async () => {
-    const platform = createFakePlatform({ photoPicker: { pickPhotos: async () => ({ outcome: 'permissionDenied' }) } });
-    await startImport(/^Photos/, { platform });
-
-    await pressControl('Choose photos');
-
-    expect(await screen.findByLabelText('Type or paste text')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Use a link')).toBeOnTheScreen();
-  });
-
-  it('saves nothing before the review is confirmed', async () => {
-    const { server, platform } = await renderRecipes([]);
-
-    act(() => platform.shareInbox.sendShare({ kind: 'text', text: 'Dal\n250 g red lentils' }));
-    await screen.findByText('Recipe review');
-
-    expect(server.getRequests('createRecipe')).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 import { cleanText, countWords } from '../text/clean-text';
 import { findServings, isYieldLabel, parseYield } from '../text/servings';
 import { findElements, getRawText, type HtmlElement } from './html-tree';
-import type { PageLine } from './page-lines';
+import { getPageLines, type PageLine } from './page-lines';
 import type { LineRange } from './visible-ingredients';
 
 /** How many lines from the ingredient list its yield may be. */
@@ -37,7 +37,7 @@ function findNamedServings(root: HtmlElement): number | null {
   const [element] = findElements(root, isNamed);
   if (!element) return null;
   const [input] = element.tag === 'input' ? [element] : findElements(element, ({ tag }) => tag === 'input');
-  const text = input?.attributes.value ?? getText(element);
+  const text = input?.attributes.value ?? getPageLines(element)[0]?.text ?? '';
   return text.length <= MAX_YIELD_LENGTH ? parseYield(text) : null;
 }
 

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Screen';
+import { FormScrollView, Screen, ScreenFooter } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { TextField } from '../../../components/TextField';
 import { useConsentGate } from '../../../hooks/recipes/useConsentGate';
@@ -49,7 +49,7 @@ export function RecipeChangeScreen({ navigation, route }: ScreenProps<'RecipeCha
   return (
     <Screen>
       <ScreenHeader title="Ask for a change" subtitle={recipe.name} isModal />
-      <ScreenScrollView>
+      <FormScrollView>
         <TextField
           label="What should change?"
           placeholder="Swap the rice for couscous"
@@ -69,7 +69,7 @@ export function RecipeChangeScreen({ navigation, route }: ScreenProps<'RecipeCha
             if (!suggestion.request.endsWith(' ')) void previewChange(recipe, suggestion.request);
           }}
         />
-      </ScreenScrollView>
+      </FormScrollView>
       <ScreenFooter>
         {isConsentDeclined && (
           <ChangeFailure reason="Changes need AI turned on. You can still edit the recipe yourself." />

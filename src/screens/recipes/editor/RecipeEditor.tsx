@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Screen';
+import { FormScrollView, Screen, ScreenFooter } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { TextField } from '../../../components/TextField';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -58,7 +58,7 @@ export function RecipeEditor({
   return (
     <Screen>
       <ScreenHeader title={title} isModal />
-      <ScreenScrollView>
+      <FormScrollView>
         {children}
         <TextField
           label="Name"
@@ -79,7 +79,7 @@ export function RecipeEditor({
           fields={form.steps}
           onChange={update => setForm(current => ({ ...current, steps: update(current.steps) }))}
         />
-      </ScreenScrollView>
+      </FormScrollView>
       <ScreenFooter>
         {footerMessage ? <Banner tone="danger" icon={CircleAlert} message={footerMessage} /> : null}
         <Button label="Save recipe" isLoading={isSaving} onPress={saveRecipe} />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
-import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Screen';
+import { FormScrollView, Screen, ScreenFooter } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { TextField } from '../../../components/TextField';
@@ -61,7 +61,7 @@ export function DescribeRecipeScreen({ navigation, route }: ScreenProps<'Describ
   return (
     <Screen>
       <ScreenHeader title={sharedText ? 'Shared recipe' : 'Describe'} isModal />
-      <ScreenScrollView>
+      <FormScrollView>
         <TextField
           label="A dish, or a recipe’s text"
           placeholder="Name a dish and how many it’s for, or paste a whole recipe."
@@ -90,7 +90,7 @@ export function DescribeRecipeScreen({ navigation, route }: ScreenProps<'Describ
             </View>
           </>
         )}
-      </ScreenScrollView>
+      </FormScrollView>
       <ScreenFooter>
         {isConsentDeclined && <ConsentNeededBanner />}
         <Button

@@ -3,7 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Screen';
+import { FormScrollView, Screen, ScreenFooter } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { TextField } from '../../../components/TextField';
 import { usePlatform } from '../../../contexts/PlatformContext';
@@ -53,7 +53,7 @@ export function RecipeLinkScreen({ navigation, route }: ScreenProps<'RecipeLink'
   return (
     <Screen>
       <ScreenHeader title={isShared ? 'Shared link' : 'Paste link'} isModal />
-      <ScreenScrollView>
+      <FormScrollView>
         <TextField
           label="Recipe link"
           placeholder="https://"
@@ -86,7 +86,7 @@ export function RecipeLinkScreen({ navigation, route }: ScreenProps<'RecipeLink'
             <Button label="Try again" variant="secondary" isCompact onPress={submitText} />
           </EmptyState>
         )}
-      </ScreenScrollView>
+      </FormScrollView>
       <ScreenFooter>
         {isBlank && <Button label="Paste from clipboard" icon={ClipboardPaste} onPress={pasteLink} />}
         {!isBlank && !reading.isError && (
