@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CartFillScreen } from '../screens/cart/CartFillScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { JoinHouseholdScreen } from '../screens/household/join/JoinHouseholdScreen';
 import { PersonEditorScreen } from '../screens/household/people/PersonEditorScreen';
@@ -46,6 +47,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="ListStores" component={ListStoresScreen} />
 
       {/* Cart */}
+      <Stack.Screen name="CartFill" component={CartFillScreen} />
 
       {/* Recipes */}
       <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />

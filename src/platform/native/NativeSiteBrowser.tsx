@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
-import { WebView } from 'react-native-webview';
+import { Platform, View } from 'react-native';
+import { WebView, type WebViewNavigation } from 'react-native-webview';
 import type { SiteBrowserProps } from '../siteBrowser';
 
 export function NativeSiteBrowser({
@@ -11,20 +12,27 @@ export function NativeSiteBrowser({
   onMessage,
 }: SiteBrowserProps) {
   const webViewRef = useRef<WebView>(null);
+  useImperativeHandle(ref, () => ({ runScript: script => webViewRef.current?.injectJavaScript(script) }), []);
 
-  useImperativeHandle(ref, () => ({
-    runScript: script => webViewRef.current?.injectJavaScript(`${script}\ntrue;`),
-    loadUrl: url => webViewRef.current?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`),
-  }));
+  function handleLoadStart({ url, loading }: WebViewNavigation) {
+    // Android reports a History API navigation as a load start with `loading` false; iOS reports it as a load end.
+    if (Platform.OS === 'android' && !loading) onLoadEnd(url);
+    else onLoadStart();
+  }
 
   return (
     <WebView
       ref={webViewRef}
       source={{ uri: initialUrl }}
-      onLoadStart={({ nativeEvent }) => onLoadStart(nativeEvent.url)}
-      onLoad={({ nativeEvent }) => onLoadEnd(nativeEvent.url)}
+      allowsBackForwardNavigationGestures
+      onLoadStart={event => handleLoadStart(event.nativeEvent)}
+      // The library's `onLoadEnd` also fires after an error.
+      onLoad={event => onLoadEnd(event.nativeEvent.url)}
       onError={onLoadError}
-      onMessage={({ nativeEvent: { url, data } }) => onMessage({ url, data })}
+      onContentProcessDidTerminate={onLoadError}
+      onRenderProcessGone={onLoadError}
+      onMessage={onMessage && (({ nativeEvent: { url, data } }) => onMessage({ url, data }))}
+      renderError={() => <View />}
     />
   );
 }
