@@ -1,6 +1,7 @@
 import type { Environment } from '../src/config/server-config';
 import { DEV_CHAIN_ENVIRONMENT } from './catalog/chains';
 import { getDatabaseUrl } from './database/admin-database';
+import { createSites, getSiteEnvironment } from './supermarkets/sites';
 
 /** Shifts every port and names a separate database, so that several checkouts can run at once. */
 const PORT_OFFSET = Number(process.env.PORT_OFFSET || 0);
@@ -8,6 +9,7 @@ const HOST = process.env.HOST || '127.0.0.1';
 
 export const API_PORT = 4000 + PORT_OFFSET;
 export const SMTP_PORT = 4025 + PORT_OFFSET;
+export const SITES = createSites(API_PORT);
 export const PREVIEW_URL = `http://${HOST === '0.0.0.0' ? '127.0.0.1' : HOST}:${5173 + PORT_OFFSET}`;
 export const DATABASE_NAME =
   process.env.DEV_DATABASE_NAME || (PORT_OFFSET ? `punnet_dev_${PORT_OFFSET}` : 'punnet_dev');
@@ -18,6 +20,7 @@ export const DEV_ENVIRONMENT: Environment = {
   MAIL_FROM: 'Punnet <hello@punnet.test>',
   LOG_LEVEL: 'warn',
   ...DEV_CHAIN_ENVIRONMENT,
+  ...getSiteEnvironment(SITES),
   PUBLIC_RATE_LIMIT_PER_MINUTE: '100000',
   ...process.env,
   DATABASE_URL: getDatabaseUrl(DATABASE_NAME),

@@ -4,9 +4,10 @@ import { AccountFactoryModule } from './accounts/account-factory.module';
 import { DevAccountsController } from './accounts/dev-accounts.controller';
 import { DevInbox } from './mail/dev-inbox';
 import { DevRecipePagesController } from './recipes/dev-recipe-pages.controller';
+import { SupermarketsModule } from './supermarkets/supermarkets.module';
 
 @Module({
-  imports: [AccountFactoryModule, AuthModule],
+  imports: [AccountFactoryModule, AuthModule, SupermarketsModule],
   controllers: [DevAccountsController, DevRecipePagesController],
 })
 export class DevModule {

@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { AiModule } from './ai/ai.module';
 import { AisleOrdersModule } from './aisle-orders/aisle-orders.module';
 import { AuthModule } from './auth/auth.module';
+import { CartRunsModule } from './cart-runs/cart-runs.module';
 import { DependenciesModule } from './config/dependencies.module';
 import type { ExternalServices } from './config/external-services';
 import type { ServerConfig } from './config/server-config';
@@ -29,6 +30,7 @@ import { UsersModule } from './users/users.module';
     AiModule,
     AisleOrdersModule,
     AuthModule,
+    CartRunsModule,
     EventsModule,
     FoodsModule,
     HealthModule,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createOperation } from '../dev/lists/create-operation';
 import openApi from '../openapi.json';
+import { CART_ENVIRONMENT, createCartRun } from './cart-builders';
 import { ListClient } from './list-client';
 import { LiveClient } from './live-client';
 import { importBranch } from './small-catalog';
@@ -18,11 +19,14 @@ const RECIPE = {
 const REQUESTS_WITH_IDS = {
   applyOperations: (api, { listId, itemId }) =>
     api.post(`/lists/${listId}/operations`).send({ operations: [createOperation(itemId, { checked: true })] }),
+  createCartRun: (api, { listId }) => api.post('/cart-runs').send({ listId, branchId: 'a-north' }),
   createList: (api, { listId }) => api.post('/lists').send({ id: listId, name: 'Weekly shop' }),
   createRecipe: (api, { recipeId }) => api.post('/recipes').send({ ...RECIPE, id: recipeId, sourceType: 'text' }),
   deleteList: (api, { listId }) => api.delete(`/lists/${listId}`),
   deletePerson: (api, { personId }) => api.delete(`/people/${personId}`),
   deleteRecipe: (api, { recipeId }) => api.delete(`/recipes/${recipeId}`),
+  failCartRun: (api, { runId }) => api.put(`/cart-runs/${runId}/failure`).send({ reason: 'cancelled' }),
+  getCartRun: (api, { runId }) => api.get(`/cart-runs/${runId}`),
   getList: (api, { listId }) => api.get(`/lists/${listId}?since=0`),
   getRecipe: (api, { recipeId }) => api.get(`/recipes/${recipeId}`),
   getRecipeVersions: (api, { recipeId }) => api.get(`/recipes/${recipeId}/versions`),
@@ -30,10 +34,13 @@ const REQUESTS_WITH_IDS = {
   priceList: (api, { listId }) => api.post('/price').send({ listId }),
   removeMember: (api, { memberId }) => api.delete(`/household/members/${memberId}`),
   restoreRecipeVersion: (api, { recipeId }) => api.post(`/recipes/${recipeId}/versions/1/restore`),
+  setCartRunState: (api, { runId }) => api.put(`/cart-runs/${runId}/state`).send({ state: 'signingIn' }),
   setRecipeSharing: (api, { recipeId }) => api.put(`/recipes/${recipeId}/sharing`).send({ isPrivate: true }),
   updateList: (api, { listId }) => api.patch(`/lists/${listId}`).send({ name: 'Renamed' }),
   updatePerson: (api, { personId }) => api.put(`/people/${personId}`).send(PERSON),
   updateRecipe: (api, { recipeId }) => api.put(`/recipes/${recipeId}`).send({ ...RECIPE, servings: 6, baseVersion: 2 }),
+  verifyCartRun: (api, { runId }) =>
+    api.put(`/cart-runs/${runId}/verification`).send({ siteLines: [], skippedLines: [] }),
 };
 
 /** Tested one by one below, because they do not answer 404. */
@@ -41,7 +48,8 @@ const OPERATIONS_WITH_OPTIONAL_IDS = ['deleteAccount', 'joinHousehold'];
 
 /** These act on the caller's own account or household, or name only branches and invite tokens. */
 const OPERATIONS_WITHOUT_IDS = `
-  changeRecipe createInvite createPerson extractRecipe getAccount getAisleOrders getAiUsage getConfig getFoodIndex
+  changeRecipe createInvite createPerson extractRecipe getAccount getAisleOrders getAiUsage getCartProfiles
+  getConfig getFoodIndex
   getHealth getHousehold getLists getPastItems getPeople getRecipes getStoreSet getSubscription learnAisleOrder
   leaveHousehold matchProducts parseText previewInvite readRecipePhotoText readRecipeText replaceDish
   requestSignInCode resetAisleOrder reviewDish revokeInvites saveAisleOrder saveStoreSet searchBranches searchProducts
@@ -52,7 +60,7 @@ const ROUTES = Object.entries(openApi.paths).flatMap(([path, operations]) =>
   Object.entries(operations).map(([method, { operationId }]) => ({ path, method, operationId })),
 );
 
-const server = useTestServer();
+const server = useTestServer(() => ({ environment: CART_ENVIRONMENT }));
 beforeAll(() => importBranch(server, 'a-north', 'A'));
 
 /** Returns a household with one record of each kind, and the owner of another household. */
@@ -75,7 +83,8 @@ async function createHouseholds() {
     .put(`/recipes/${recipeId}`)
     .send({ ...RECIPE, baseVersion: 1 })
     .expect(200);
-  const ids = { ownerId: owner.id, memberId: member.id, personId: person.id, listId: list.id, itemId, recipeId };
+  const { id: runId } = await createCartRun(owner, list.id, 'verifying');
+  const ids = { ownerId: owner.id, memberId: member.id, personId: person.id, listId: list.id, itemId, recipeId, runId };
   return { owner, outsider, list, ids };
 }
 

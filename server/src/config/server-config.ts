@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cartEnvironmentShape } from '../cart-runs/cart-environment';
 import { storeEnvironmentShape } from '../stores/store-environment';
 
 const httpUrl = z.url({ protocol: /^https?$/ });
@@ -24,6 +25,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   LANGUAGE_MODEL_API_KEY: z.string().optional(),
   LANGUAGE_MODEL_TIMEOUT_MS: positiveInteger.default(20_000),
   ...storeEnvironmentShape,
+  ...cartEnvironmentShape,
   SUPPORT_EMAIL: z.email().optional(),
   APPLE_BUNDLE_ID: z.string().default('app.punnet'),
   APPLE_TEAM_ID: z.string().optional(),

@@ -154,11 +154,13 @@ export function roundPurchaseQuantity(quantity: number, { details }: ClassifiedP
   return details.pricingUnit === 'kg' ? Math.max(MIN_KILOGRAMS, Math.round(quantity * 1000) / 1000) : roundUp(quantity);
 }
 
-export function getEffectivePriceCents({ priceCents, promoPriceCents }: OfferDetails): number {
+type Prices = Pick<OfferDetails, 'priceCents' | 'promoPriceCents'>;
+
+export function getEffectivePriceCents({ priceCents, promoPriceCents }: Prices): number {
   return promoPriceCents ?? priceCents;
 }
 
 /** Multiplies in integer thousandths, so that the line is rounded exactly once, half up. */
-export function calculateLineTotalCents(purchaseQuantity: number, offer: OfferDetails): number {
+export function calculateLineTotalCents(purchaseQuantity: number, offer: Prices): number {
   return Math.round((Math.round(purchaseQuantity * 1000) * getEffectivePriceCents(offer)) / 1000);
 }

@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { ApplyOperationsData, ApplyOperationsResponses, ChangeRecipeData, ChangeRecipeResponses, CreateInviteData, CreateInviteResponses, CreateListData, CreateListResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeleteListData, DeleteListResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, ExtractRecipeData, ExtractRecipeResponses, GetAccountData, GetAccountResponses, GetAisleOrdersData, GetAisleOrdersResponses, GetAiUsageData, GetAiUsageResponses, GetConfigData, GetConfigResponses, GetFoodIndexData, GetFoodIndexResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetListData, GetListResponses, GetListsData, GetListsResponses, GetPastItemsData, GetPastItemsResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetStoreSetData, GetStoreSetResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LearnAisleOrderData, LearnAisleOrderResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, ParseTextData, ParseTextResponses, PreviewInviteData, PreviewInviteResponses, PreviewItemsData, PreviewItemsResponses, PriceListData, PriceListResponses, ReadRecipePhotoTextData, ReadRecipePhotoTextResponses, ReadRecipeTextData, ReadRecipeTextResponses, RemoveMemberData, RemoveMemberResponses, ReplaceDishData, ReplaceDishResponses, RequestSignInCodeData, RequestSignInCodeResponses, ResetAisleOrderData, ResetAisleOrderResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, ReviewDishData, ReviewDishResponses, RevokeInvitesData, RevokeInvitesResponses, SaveAisleOrderData, SaveAisleOrderResponses, SaveStoreSetData, SaveStoreSetResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdateListData, UpdateListResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
+import type { ApplyOperationsData, ApplyOperationsResponses, ChangeRecipeData, ChangeRecipeResponses, CreateCartRunData, CreateCartRunResponses, CreateInviteData, CreateInviteResponses, CreateListData, CreateListResponses, CreatePersonData, CreatePersonResponses, CreateRecipeData, CreateRecipeResponses, DeleteAccountData, DeleteAccountResponses, DeleteListData, DeleteListResponses, DeletePersonData, DeletePersonResponses, DeleteRecipeData, DeleteRecipeResponses, ExtractRecipeData, ExtractRecipeResponses, FailCartRunData, FailCartRunResponses, GetAccountData, GetAccountResponses, GetAisleOrdersData, GetAisleOrdersResponses, GetAiUsageData, GetAiUsageResponses, GetCartProfilesData, GetCartProfilesResponses, GetCartRunData, GetCartRunResponses, GetConfigData, GetConfigResponses, GetFoodIndexData, GetFoodIndexResponses, GetHealthData, GetHealthResponses, GetHouseholdData, GetHouseholdResponses, GetListData, GetListResponses, GetListsData, GetListsResponses, GetPastItemsData, GetPastItemsResponses, GetPeopleData, GetPeopleResponses, GetRecipeData, GetRecipeResponses, GetRecipesData, GetRecipesResponses, GetRecipeVersionsData, GetRecipeVersionsResponses, GetStoreSetData, GetStoreSetResponses, GetSubscriptionData, GetSubscriptionResponses, JoinHouseholdData, JoinHouseholdResponses, LearnAisleOrderData, LearnAisleOrderResponses, LeaveHouseholdData, LeaveHouseholdResponses, MatchProductsData, MatchProductsResponses, ParseTextData, ParseTextResponses, PreviewInviteData, PreviewInviteResponses, PreviewItemsData, PreviewItemsResponses, PriceListData, PriceListResponses, ReadRecipePhotoTextData, ReadRecipePhotoTextResponses, ReadRecipeTextData, ReadRecipeTextResponses, RemoveMemberData, RemoveMemberResponses, ReplaceDishData, ReplaceDishResponses, RequestSignInCodeData, RequestSignInCodeResponses, ResetAisleOrderData, ResetAisleOrderResponses, RestoreRecipeVersionData, RestoreRecipeVersionResponses, ReviewDishData, ReviewDishResponses, RevokeInvitesData, RevokeInvitesResponses, SaveAisleOrderData, SaveAisleOrderResponses, SaveStoreSetData, SaveStoreSetResponses, SearchBranchesData, SearchBranchesResponses, SearchProductsData, SearchProductsResponses, SetAiConsentData, SetAiConsentResponses, SetCartRunStateData, SetCartRunStateResponses, SetRecipeSharingData, SetRecipeSharingResponses, SignOutData, SignOutResponses, SubmitReceiptData, SubmitReceiptResponses, UpdateAccountData, UpdateAccountResponses, UpdateHouseholdData, UpdateHouseholdResponses, UpdateListData, UpdateListResponses, UpdatePersonData, UpdatePersonResponses, UpdateRecipeData, UpdateRecipeResponses, VerifyCartRunData, VerifyCartRunResponses, VerifySignInCodeData, VerifySignInCodeResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -239,21 +239,90 @@ export const submitReceipt = <ThrowOnError extends boolean = true>(options: Opti
 });
 
 /**
- * Returns what the app needs offline for suggestions, aisles and avoidance prompts.
+ * Cart fill is not available at a chain that is absent.
  */
-export const getFoodIndex = <ThrowOnError extends boolean = true>(options?: Options<GetFoodIndexData, ThrowOnError>) => (options?.client ?? client).get<GetFoodIndexResponses, unknown, ThrowOnError>({
+export const getCartProfiles = <ThrowOnError extends boolean = true>(options?: Options<GetCartProfilesData, ThrowOnError>) => (options?.client ?? client).get<GetCartProfilesResponses, unknown, ThrowOnError>({
     responseType: 'json',
-    url: '/foods/index',
+    url: '/cart-profiles',
     ...options
 });
 
 /**
- * Responds with 503 while the database is unreachable.
+ * Prices the list and records what the cart should hold. Only the caller can read the run.
  */
-export const getHealth = <ThrowOnError extends boolean = true>(options?: Options<GetHealthData, ThrowOnError>) => (options?.client ?? client).get<GetHealthResponses, unknown, ThrowOnError>({
+export const createCartRun = <ThrowOnError extends boolean = true>(options: Options<CreateCartRunData, ThrowOnError>) => (options.client ?? client).post<CreateCartRunResponses, unknown, ThrowOnError>({
     responseType: 'json',
-    url: '/health',
+    url: '/cart-runs',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const getCartRun = <ThrowOnError extends boolean = true>(options: Options<GetCartRunData, ThrowOnError>) => (options.client ?? client).get<GetCartRunResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/cart-runs/{id}',
     ...options
+});
+
+export const setCartRunState = <ThrowOnError extends boolean = true>(options: Options<SetCartRunStateData, ThrowOnError>) => (options.client ?? client).put<SetCartRunStateResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/cart-runs/{id}/state',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+export const failCartRun = <ThrowOnError extends boolean = true>(options: Options<FailCartRunData, ThrowOnError>) => (options.client ?? client).put<FailCartRunResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/cart-runs/{id}/failure',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Ends a run in the state `verifying` as `matched` or `mismatch`.
+ */
+export const verifyCartRun = <ThrowOnError extends boolean = true>(options: Options<VerifyCartRunData, ThrowOnError>) => (options.client ?? client).put<VerifyCartRunResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/cart-runs/{id}/verification',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Prices the list at each of its branches. A branch that failed is tried again.
+ */
+export const priceList = <ThrowOnError extends boolean = true>(options: Options<PriceListData, ThrowOnError>) => (options.client ?? client).post<PriceListResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/price',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Returns the match of each proposed item, and the row that it would join. Saves nothing.
+ */
+export const previewItems = <ThrowOnError extends boolean = true>(options: Options<PreviewItemsData, ThrowOnError>) => (options.client ?? client).post<PreviewItemsResponses, unknown, ThrowOnError>({
+    responseType: 'json',
+    url: '/lists/{id}/preview',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 export const getLists = <ThrowOnError extends boolean = true>(options?: Options<GetListsData, ThrowOnError>) => (options?.client ?? client).get<GetListsResponses, unknown, ThrowOnError>({
@@ -360,29 +429,21 @@ export const searchProducts = <ThrowOnError extends boolean = true>(options: Opt
 });
 
 /**
- * Prices the list at each of its branches. A branch that failed is tried again.
+ * Returns what the app needs offline for suggestions, aisles and avoidance prompts.
  */
-export const priceList = <ThrowOnError extends boolean = true>(options: Options<PriceListData, ThrowOnError>) => (options.client ?? client).post<PriceListResponses, unknown, ThrowOnError>({
+export const getFoodIndex = <ThrowOnError extends boolean = true>(options?: Options<GetFoodIndexData, ThrowOnError>) => (options?.client ?? client).get<GetFoodIndexResponses, unknown, ThrowOnError>({
     responseType: 'json',
-    url: '/price',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
+    url: '/foods/index',
+    ...options
 });
 
 /**
- * Returns the match of each proposed item, and the row that it would join. Saves nothing.
+ * Responds with 503 while the database is unreachable.
  */
-export const previewItems = <ThrowOnError extends boolean = true>(options: Options<PreviewItemsData, ThrowOnError>) => (options.client ?? client).post<PreviewItemsResponses, unknown, ThrowOnError>({
+export const getHealth = <ThrowOnError extends boolean = true>(options?: Options<GetHealthData, ThrowOnError>) => (options?.client ?? client).get<GetHealthResponses, unknown, ThrowOnError>({
     responseType: 'json',
-    url: '/lists/{id}/preview',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
+    url: '/health',
+    ...options
 });
 
 export const extractRecipe = <ThrowOnError extends boolean = true>(options: Options<ExtractRecipeData, ThrowOnError>) => (options.client ?? client).post<ExtractRecipeResponses, unknown, ThrowOnError>({

@@ -405,76 +405,69 @@ export type ReceiptDto = {
     token: string;
 };
 
-export type FoodIndexEntryDto = {
-    aisle: Aisle;
-    id: string;
+export type Chain = 'A' | 'B' | 'C';
+
+export type CartAdapterName = 'cookieRest' | 'bearerRest' | 'bearerGraphql';
+
+export type CartApiPathsDto = {
+    session: string;
+    store: string;
+    items: string;
+    cart: string;
+};
+
+export type CredentialSource = 'cookie' | 'localStorage';
+
+export type CredentialLocationDto = {
+    source: CredentialSource;
     name: string;
     /**
-     * Regional names and other spellings.
+     * The request header that carries it. In `Authorization` it is sent as a bearer token.
      */
-    synonyms: Array<string>;
+    header: string;
+};
+
+export type CartProfileDto = {
+    chain: Chain;
+    adapter: CartAdapterName;
     /**
-     * Brands that stand for the food. Two brands of one food are separate rows on a list.
+     * The only origins on which the app runs its script and accepts messages.
      */
-    brands: Array<string>;
-    illustration: string;
+    pageOrigins: Array<string>;
+    cartUrl: string;
+    checkoutUrl: string;
+    signInUrl: string;
     /**
-     * The conflicts of the plain food with the caller's household.
+     * Path prefixes on `pageOrigins` under which no script runs.
      */
-    conflicts: Array<ConflictDto>;
-};
-
-export type FoodIndexDto = {
+    signInPaths: Array<string>;
+    apiOrigin: string;
+    apiPaths: CartApiPathsDto;
+    credential: CredentialLocationDto;
     /**
-     * In the order for suggestions: the most commonly bought foods come first.
+     * The ISO 4217 code of the catalogue's prices.
      */
-    foods: Array<FoodIndexEntryDto>;
+    currency: string;
 };
 
-export type HealthDto = {
-    status: string;
+export type CreateCartRunDto = {
+    listId: string;
+    /**
+     * One of the list's branches.
+     */
+    branchId: string;
 };
 
-export type TokenDto = {
-    token: string;
-};
-
-export type AuthenticateMessageDto = {
-    event: 'authenticate';
-    data: TokenDto;
-};
-
-export type AuthenticatedMessageDto = {
-    event: 'authenticated';
-};
-
-export type PingMessageDto = {
-    event: 'ping';
-};
-
-export type PongMessageDto = {
-    event: 'pong';
-};
-
-export type ItemStatus = 'pending' | 'confirmed' | 'removed';
-
-export type AvoidFlag = 'none' | 'asked' | 'keptAnyway';
-
-/**
- * The allergens on the labels of the products in `row.matches`.
- */
-export type Allergen = 'gluten' | 'crustaceans' | 'eggs' | 'fish' | 'peanuts' | 'soy' | 'milk' | 'tree-nuts' | 'celery' | 'mustard' | 'sesame' | 'sulphites' | 'lupin' | 'molluscs';
-
-/**
- * Only `matched` counts towards a total. `unpriced`: a plain item, until the list is priced. `matching`: a later
- * delta brings the result. `conflicting`: `product.conflicts` must be accepted first. `failed`: the branch's
- * catalogue could not be read.
- */
-export type MatchStatus = 'unpriced' | 'matching' | 'matched' | 'conflicting' | 'notFound' | 'failed';
+export type CartRunState = 'signingIn' | 'filling' | 'verifying' | 'matched' | 'mismatch' | 'failed';
 
 export type PricingUnit = 'each' | 'kg';
 
 export type UnitPriceMeasure = '100g' | 'kg' | '100ml' | 'l' | 'each';
+
+/**
+ * The allergens that `labels` declare.
+ */
+export type Allergen = 'gluten' | 'crustaceans' | 'eggs' | 'fish' | 'peanuts' | 'soy' | 'milk' | 'tree-nuts' | 'celery' | 'mustard' | 'sesame' | 'sulphites' | 'lupin' | 'molluscs';
 
 export type ProductMatchDto = {
     aisle: Aisle;
@@ -551,6 +544,156 @@ export type ProductMatchDto = {
     conflicts: Array<ConflictDto>;
 };
 
+export type CartLineDto = {
+    /**
+     * The names of the list's rows that are matched to the product.
+     */
+    rowNames: Array<string>;
+    /**
+     * Its `purchaseQuantity` and `lineTotalCents` cover all of those rows.
+     */
+    product: ProductMatchDto;
+};
+
+export type OmissionReason = 'notFound' | 'lowConfidence' | 'conflicting';
+
+export type OmittedRowDto = {
+    aisle: Aisle;
+    reason: OmissionReason;
+    rowId: string;
+    name: string;
+    illustration: string | null;
+};
+
+export type SkipReason = 'outOfStock' | 'existingQuantityKept';
+
+export type SkippedLineDto = {
+    reason: SkipReason;
+    productId: string;
+};
+
+export type DifferenceReason = 'quantity' | 'price' | 'promotion';
+
+export type LineDifferenceDto = {
+    reasons: Array<DifferenceReason>;
+    productId: string;
+    /**
+     * 0 when the cart lacks the product.
+     */
+    cartQuantity: number;
+    cartTotalCents: number;
+    /**
+     * `cartTotalCents` minus the line's expected total.
+     */
+    differenceCents: number;
+};
+
+export type CartRunDto = {
+    state: CartRunState;
+    id: string;
+    listId: string;
+    branchId: string;
+    /**
+     * The branch's id on the chain's site.
+     */
+    storeId: string;
+    /**
+     * The total of `lines`. After verification it excludes `skippedLines`.
+     */
+    expectedCents: number;
+    /**
+     * The cart's total for the same lines. Null before verification.
+     */
+    cartCents: number | null;
+    lines: Array<CartLineDto>;
+    omittedRows: Array<OmittedRowDto>;
+    skippedLines: Array<SkippedLineDto>;
+    /**
+     * Also listed when they cancel out and `state` is `matched`.
+     */
+    differences: Array<LineDifferenceDto>;
+    /**
+     * One sentence for each out-of-stock product, or the cause of the failure.
+     */
+    errors: Array<string>;
+};
+
+export type ActiveCartRunState = 'signingIn' | 'filling' | 'verifying';
+
+export type SetCartRunStateDto = {
+    state: ActiveCartRunState;
+};
+
+export type CartFailureReason = 'cancelled' | 'siteUnreachable' | 'siteError' | 'storeRefused';
+
+export type FailCartRunDto = {
+    reason: CartFailureReason;
+};
+
+export type SiteLineDto = {
+    productId: string;
+    /**
+     * Packs, or kilograms for goods sold by weight.
+     */
+    quantity: number;
+    totalCents: number;
+    isOnPromotion: boolean;
+};
+
+export type VerifyCartRunDto = {
+    siteLines: Array<SiteLineDto>;
+    skippedLines: Array<SkippedLineDto>;
+};
+
+export type PriceListDto = {
+    listId: string;
+};
+
+export type BranchDto = {
+    chain: Chain;
+    id: string;
+    /**
+     * The display name of `chain`.
+     */
+    chainName: string;
+    name: string;
+    region: string;
+    /**
+     * ISO 8601 time of the last catalogue import.
+     */
+    pricesUpdatedAt: string;
+};
+
+export type BranchTotalDto = {
+    branch: BranchDto;
+    /**
+     * The sum of the line totals of the rows that the branch has.
+     */
+    totalCents: number;
+    /**
+     * The total of the rows that every priced branch has. Null unless the branches lack different rows.
+     */
+    commonTotalCents: number | null;
+    /**
+     * `totalCents` minus the cheapest branch's. Null when the branch lacks more rows than that one.
+     */
+    extraCents: number | null;
+    missingRowIds: Array<string>;
+    substitutedRowIds: Array<string>;
+    lowConfidenceRowIds: Array<string>;
+    /**
+     * Why the branch could not be priced, safe to show. Its rows then count as missing.
+     */
+    failureMessage: string | null;
+};
+
+/**
+ * Only `matched` counts towards a total. `unpriced`: a plain item, until the list is priced. `matching`: a later
+ * delta brings the result. `conflicting`: `product.conflicts` must be accepted first. `failed`: the branch's
+ * catalogue could not be read.
+ */
+export type MatchStatus = 'unpriced' | 'matching' | 'matched' | 'conflicting' | 'notFound' | 'failed';
+
 export type BranchMatchDto = {
     /**
      * Only `matched` counts towards a total. `unpriced`: a plain item, until the list is priced. `matching`: a later
@@ -564,6 +707,134 @@ export type BranchMatchDto = {
      */
     product: ProductMatchDto | null;
 };
+
+export type ComparisonRowDto = {
+    aisle: Aisle;
+    rowId: string;
+    checked: boolean;
+    illustration: string | null;
+    /**
+     * The branches with the lowest line total. Empty when no branch is dearer.
+     */
+    cheapestBranchIds: Array<string>;
+    name: string;
+    /**
+     * The sum of the amounts of the row's items. Null when none of them states an amount.
+     */
+    quantity: number | null;
+    unit: string | null;
+    /**
+     * One entry for each of the list's branches, in their order.
+     */
+    matches: Array<BranchMatchDto>;
+};
+
+export type ComparisonDto = {
+    listId: string;
+    listName: string;
+    /**
+     * The list version that was priced.
+     */
+    version: number;
+    /**
+     * In the order of the list's branches. Empty when it has none.
+     */
+    totals: Array<BranchTotalDto>;
+    /**
+     * The lowest total among the branches with the fewest missing rows. Null when no row has a price.
+     */
+    cheapestBranchId: string | null;
+    /**
+     * The number of rows in `commonTotalCents`.
+     */
+    commonRowCount: number;
+    /**
+     * The confirmed rows, checked or not, in aisle order.
+     */
+    rows: Array<ComparisonRowDto>;
+    /**
+     * The number of rows left out because a conflict is unaccepted.
+     */
+    pendingCount: number;
+    /**
+     * ISO 8601 time of the oldest of the branches' catalogue imports.
+     */
+    pricesUpdatedAt: string | null;
+};
+
+export type ProposedItemDto = {
+    text: string;
+    /**
+     * Null when no amount is stated. Shares its timestamp with `unit`.
+     */
+    quantity?: number | null;
+    unit?: string | null;
+    /**
+     * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
+     */
+    acceptedConflicts?: Array<string>;
+};
+
+export type PreviewItemsDto = {
+    /**
+     * One of the list's branches. Defaults to the first.
+     */
+    branchId?: string;
+    items: Array<ProposedItemDto>;
+};
+
+export type ExistingRowDto = {
+    rowId: string;
+    name: string;
+    /**
+     * The row's amount before the addition.
+     */
+    quantity: number | null;
+    unit: string | null;
+};
+
+export type ItemPreviewDto = {
+    /**
+     * The match for the proposed amount alone. Null when the list has no branch.
+     */
+    match: BranchMatchDto | null;
+    /**
+     * The unchecked row that the item would join.
+     */
+    existingRow: ExistingRowDto | null;
+};
+
+export type PreviewDto = {
+    /**
+     * One entry for each proposed item, in their order.
+     */
+    items: Array<ItemPreviewDto>;
+};
+
+export type TokenDto = {
+    token: string;
+};
+
+export type AuthenticateMessageDto = {
+    event: 'authenticate';
+    data: TokenDto;
+};
+
+export type AuthenticatedMessageDto = {
+    event: 'authenticated';
+};
+
+export type PingMessageDto = {
+    event: 'ping';
+};
+
+export type PongMessageDto = {
+    event: 'pong';
+};
+
+export type ItemStatus = 'pending' | 'confirmed' | 'removed';
+
+export type AvoidFlag = 'none' | 'asked' | 'keptAnyway';
 
 export type RowDto = {
     name: string;
@@ -651,23 +922,6 @@ export type ListItemDto = {
      * ISO 8601 time of the latest edit.
      */
     updatedAt: string;
-};
-
-export type Chain = 'A' | 'B' | 'C';
-
-export type BranchDto = {
-    chain: Chain;
-    id: string;
-    /**
-     * The display name of `chain`.
-     */
-    chainName: string;
-    name: string;
-    region: string;
-    /**
-     * ISO 8601 time of the last catalogue import.
-     */
-    pricesUpdatedAt: string;
 };
 
 export type CheapestTotalDto = {
@@ -998,134 +1252,34 @@ export type SearchProductsDto = {
     query: string;
 };
 
-export type PriceListDto = {
-    listId: string;
-};
-
-export type BranchTotalDto = {
-    branch: BranchDto;
-    /**
-     * The sum of the line totals of the rows that the branch has.
-     */
-    totalCents: number;
-    /**
-     * The total of the rows that every priced branch has. Null unless the branches lack different rows.
-     */
-    commonTotalCents: number | null;
-    /**
-     * `totalCents` minus the cheapest branch's. Null when the branch lacks more rows than that one.
-     */
-    extraCents: number | null;
-    missingRowIds: Array<string>;
-    substitutedRowIds: Array<string>;
-    lowConfidenceRowIds: Array<string>;
-    /**
-     * Why the branch could not be priced, safe to show. Its rows then count as missing.
-     */
-    failureMessage: string | null;
-};
-
-export type ComparisonRowDto = {
+export type FoodIndexEntryDto = {
     aisle: Aisle;
-    rowId: string;
-    checked: boolean;
-    illustration: string | null;
-    /**
-     * The branches with the lowest line total. Empty when no branch is dearer.
-     */
-    cheapestBranchIds: Array<string>;
+    id: string;
     name: string;
     /**
-     * The sum of the amounts of the row's items. Null when none of them states an amount.
+     * Regional names and other spellings.
      */
-    quantity: number | null;
-    unit: string | null;
+    synonyms: Array<string>;
     /**
-     * One entry for each of the list's branches, in their order.
+     * Brands that stand for the food. Two brands of one food are separate rows on a list.
      */
-    matches: Array<BranchMatchDto>;
+    brands: Array<string>;
+    illustration: string;
+    /**
+     * The conflicts of the plain food with the caller's household.
+     */
+    conflicts: Array<ConflictDto>;
 };
 
-export type ComparisonDto = {
-    listId: string;
-    listName: string;
+export type FoodIndexDto = {
     /**
-     * The list version that was priced.
+     * In the order for suggestions: the most commonly bought foods come first.
      */
-    version: number;
-    /**
-     * In the order of the list's branches. Empty when it has none.
-     */
-    totals: Array<BranchTotalDto>;
-    /**
-     * The lowest total among the branches with the fewest missing rows. Null when no row has a price.
-     */
-    cheapestBranchId: string | null;
-    /**
-     * The number of rows in `commonTotalCents`.
-     */
-    commonRowCount: number;
-    /**
-     * The confirmed rows, checked or not, in aisle order.
-     */
-    rows: Array<ComparisonRowDto>;
-    /**
-     * The number of rows left out because a conflict is unaccepted.
-     */
-    pendingCount: number;
-    /**
-     * ISO 8601 time of the oldest of the branches' catalogue imports.
-     */
-    pricesUpdatedAt: string | null;
+    foods: Array<FoodIndexEntryDto>;
 };
 
-export type ProposedItemDto = {
-    text: string;
-    /**
-     * Null when no amount is stated. Shares its timestamp with `unit`.
-     */
-    quantity?: number | null;
-    unit?: string | null;
-    /**
-     * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
-     */
-    acceptedConflicts?: Array<string>;
-};
-
-export type PreviewItemsDto = {
-    /**
-     * One of the list's branches. Defaults to the first.
-     */
-    branchId?: string;
-    items: Array<ProposedItemDto>;
-};
-
-export type ExistingRowDto = {
-    rowId: string;
-    name: string;
-    /**
-     * The row's amount before the addition.
-     */
-    quantity: number | null;
-    unit: string | null;
-};
-
-export type ItemPreviewDto = {
-    /**
-     * The match for the proposed amount alone. Null when the list has no branch.
-     */
-    match: BranchMatchDto | null;
-    /**
-     * The unchecked row that the item would join.
-     */
-    existingRow: ExistingRowDto | null;
-};
-
-export type PreviewDto = {
-    /**
-     * One entry for each proposed item, in their order.
-     */
-    items: Array<ItemPreviewDto>;
+export type HealthDto = {
+    status: string;
 };
 
 export type ExtractRecipeDto = {
@@ -1683,31 +1837,119 @@ export type SubmitReceiptResponses = {
 
 export type SubmitReceiptResponse = SubmitReceiptResponses[keyof SubmitReceiptResponses];
 
-export type GetFoodIndexData = {
+export type GetCartProfilesData = {
     body?: never;
     path?: never;
     query?: never;
-    url: '/foods/index';
+    url: '/cart-profiles';
 };
 
-export type GetFoodIndexResponses = {
-    200: FoodIndexDto;
+export type GetCartProfilesResponses = {
+    200: Array<CartProfileDto>;
 };
 
-export type GetFoodIndexResponse = GetFoodIndexResponses[keyof GetFoodIndexResponses];
+export type GetCartProfilesResponse = GetCartProfilesResponses[keyof GetCartProfilesResponses];
 
-export type GetHealthData = {
-    body?: never;
+export type CreateCartRunData = {
+    body: CreateCartRunDto;
     path?: never;
     query?: never;
-    url: '/health';
+    url: '/cart-runs';
 };
 
-export type GetHealthResponses = {
-    200: HealthDto;
+export type CreateCartRunResponses = {
+    201: CartRunDto;
 };
 
-export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
+export type CreateCartRunResponse = CreateCartRunResponses[keyof CreateCartRunResponses];
+
+export type GetCartRunData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/cart-runs/{id}';
+};
+
+export type GetCartRunResponses = {
+    200: CartRunDto;
+};
+
+export type GetCartRunResponse = GetCartRunResponses[keyof GetCartRunResponses];
+
+export type SetCartRunStateData = {
+    body: SetCartRunStateDto;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/cart-runs/{id}/state';
+};
+
+export type SetCartRunStateResponses = {
+    200: CartRunDto;
+};
+
+export type SetCartRunStateResponse = SetCartRunStateResponses[keyof SetCartRunStateResponses];
+
+export type FailCartRunData = {
+    body: FailCartRunDto;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/cart-runs/{id}/failure';
+};
+
+export type FailCartRunResponses = {
+    200: CartRunDto;
+};
+
+export type FailCartRunResponse = FailCartRunResponses[keyof FailCartRunResponses];
+
+export type VerifyCartRunData = {
+    body: VerifyCartRunDto;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/cart-runs/{id}/verification';
+};
+
+export type VerifyCartRunResponses = {
+    200: CartRunDto;
+};
+
+export type VerifyCartRunResponse = VerifyCartRunResponses[keyof VerifyCartRunResponses];
+
+export type PriceListData = {
+    body: PriceListDto;
+    path?: never;
+    query?: never;
+    url: '/price';
+};
+
+export type PriceListResponses = {
+    200: ComparisonDto;
+};
+
+export type PriceListResponse = PriceListResponses[keyof PriceListResponses];
+
+export type PreviewItemsData = {
+    body: PreviewItemsDto;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/lists/{id}/preview';
+};
+
+export type PreviewItemsResponses = {
+    200: PreviewDto;
+};
+
+export type PreviewItemsResponse = PreviewItemsResponses[keyof PreviewItemsResponses];
 
 export type GetListsData = {
     body?: never;
@@ -1870,33 +2112,31 @@ export type SearchProductsResponses = {
 
 export type SearchProductsResponse = SearchProductsResponses[keyof SearchProductsResponses];
 
-export type PriceListData = {
-    body: PriceListDto;
+export type GetFoodIndexData = {
+    body?: never;
     path?: never;
     query?: never;
-    url: '/price';
+    url: '/foods/index';
 };
 
-export type PriceListResponses = {
-    200: ComparisonDto;
+export type GetFoodIndexResponses = {
+    200: FoodIndexDto;
 };
 
-export type PriceListResponse = PriceListResponses[keyof PriceListResponses];
+export type GetFoodIndexResponse = GetFoodIndexResponses[keyof GetFoodIndexResponses];
 
-export type PreviewItemsData = {
-    body: PreviewItemsDto;
-    path: {
-        id: string;
-    };
+export type GetHealthData = {
+    body?: never;
+    path?: never;
     query?: never;
-    url: '/lists/{id}/preview';
+    url: '/health';
 };
 
-export type PreviewItemsResponses = {
-    200: PreviewDto;
+export type GetHealthResponses = {
+    200: HealthDto;
 };
 
-export type PreviewItemsResponse = PreviewItemsResponses[keyof PreviewItemsResponses];
+export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
 
 export type ExtractRecipeData = {
     body: ExtractRecipeDto;
