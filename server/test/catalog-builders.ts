@@ -2,6 +2,7 @@ import type { PersonRestrictions } from '../src/avoidance/avoidance.types';
 import { BranchCatalog } from '../src/catalog/branch-catalog';
 import type { CatalogEntry, OfferDetails, ProductDetails } from '../src/catalog/catalog.types';
 import { classifyProducts } from '../src/catalog/classification/classifier';
+import { ProductIndex } from '../src/catalog/product-index';
 import { readItem } from '../src/matching/item';
 import { ItemMatcher } from '../src/matching/item-matcher';
 import type { MatchRequest } from '../src/matching/matching.types';
@@ -38,10 +39,24 @@ export function createEntries(products: readonly ProductOverrides[]): CatalogEnt
   );
 }
 
+export function createBranchCatalog(entries: readonly CatalogEntry[]): BranchCatalog {
+  const index = new ProductIndex();
+  entries.forEach((entry, rowId) => index.add(rowId, entry));
+  const getColumn = <Field extends keyof OfferDetails>(field: Field) => entries.map(({ offer }) => offer[field]);
+  return new BranchCatalog('branch', index, {
+    rowId: [...entries.keys()],
+    priceCents: getColumn('priceCents'),
+    promoPriceCents: getColumn('promoPriceCents'),
+    promoText: getColumn('promoText'),
+    aisleLabel: getColumn('aisleLabel'),
+    available: getColumn('available'),
+  });
+}
+
 export function createMatcher(products: readonly ProductOverrides[], people: readonly PersonRestrictions[] = []) {
   const entries = createEntries(products);
   const knownBrands = entries.map(({ classification }) => classification);
-  const matcher = new ItemMatcher(new BranchCatalog('branch', entries), people, knownBrands);
+  const matcher = new ItemMatcher(createBranchCatalog(entries), people, knownBrands);
   const createItem = (text: string, overrides?: Partial<MatchRequest>) =>
     readItem({ text, quantity: null, unit: null, ...overrides });
   return {

@@ -1,54 +1,78 @@
-import type { CatalogEntry } from './catalog.types';
-import { getLineageIds } from './classification/food-phrases';
+import { randomUUID } from 'node:crypto';
+import type { CatalogEntry, OfferDetails } from './catalog.types';
+import type { IndexedProduct, ProductIndex } from './product-index';
 
-function addEntry(index: Map<string, CatalogEntry[]>, key: string, entry: CatalogEntry): void {
-  const entries = index.get(key);
-  if (!entries) index.set(key, [entry]);
-  else entries.push(entry);
-}
+/** A branch's offers as parallel arrays, which need a fraction of the memory of one object for each offer. */
+export type OfferColumns = { [Field in keyof OfferDetails]: OfferDetails[Field][] } & { rowId: number[] };
 
-/** One version of a branch's products and prices, indexed in memory. */
+const NO_OFFER = -1;
+
+/** One version of a branch's catalogue: its offers, over the index of its chain's products. */
 export class BranchCatalog {
-  private readonly entriesByProductId = new Map<string, CatalogEntry>();
-  private readonly entriesByFoodId = new Map<string, CatalogEntry[]>();
-  private readonly entriesByTerm = new Map<string, CatalogEntry[]>();
+  /** Identifies this instance in caches of results. */
+  readonly cacheKey = randomUUID();
+  private readonly offerIndexesByPosition: Int32Array;
 
   constructor(
     readonly branchId: string,
-    entries: readonly CatalogEntry[],
+    readonly index: ProductIndex,
+    private readonly offers: OfferColumns,
   ) {
-    for (const entry of entries) {
-      this.entriesByProductId.set(entry.details.productId, entry);
-      for (const foodId of getLineageIds(entry.classification.foodId)) addEntry(this.entriesByFoodId, foodId, entry);
-      for (const term of entry.classification.terms) addEntry(this.entriesByTerm, term, entry);
-    }
+    this.offerIndexesByPosition = new Int32Array(index.size).fill(NO_OFFER);
+    offers.rowId.forEach((rowId, offerIndex) => {
+      const product = index.productsByRowId.get(rowId);
+      if (product) this.offerIndexesByPosition[product.position] = offerIndex;
+    });
   }
 
   get productCount(): number {
-    return this.entriesByProductId.size;
+    return this.offers.rowId.length;
   }
 
   getEntry(productId: string): CatalogEntry | undefined {
-    return this.entriesByProductId.get(productId);
+    const [product] = this.selectOffered(this.index.productsByProductId.get(productId));
+    return product && this.createEntry(product);
+  }
+
+  /** Joins a product that this catalogue returned with its offer. */
+  createEntry(product: IndexedProduct): CatalogEntry {
+    const offerIndex = this.getOfferIndex(product);
+    const offer = {
+      priceCents: this.offers.priceCents[offerIndex] ?? 0,
+      promoPriceCents: this.offers.promoPriceCents[offerIndex] ?? null,
+      promoText: this.offers.promoText[offerIndex] ?? null,
+      aisleLabel: this.offers.aisleLabel[offerIndex] ?? null,
+      available: this.offers.available[offerIndex] ?? false,
+    };
+    return { details: product.details, classification: product.classification, offer };
   }
 
   /** Includes the kinds of the food: cheddar for cheese. */
-  getEntriesByFood(foodId: string): readonly CatalogEntry[] {
-    return this.entriesByFoodId.get(foodId) ?? [];
+  getProductsByFood(foodId: string): IndexedProduct[] {
+    return this.selectOffered(this.index.productsByFoodId.get(foodId));
   }
 
-  getEntriesByTerm(term: string): readonly CatalogEntry[] {
-    return this.entriesByTerm.get(term) ?? [];
+  /** Returns the products that have all of `terms`. */
+  getProductsByTerms(terms: readonly string[]): IndexedProduct[] {
+    const [fewestProducts] = terms
+      .map(term => this.index.productsByTerm.get(term) ?? [])
+      .sort((a, b) => a.length - b.length);
+    const products = this.selectOffered(fewestProducts);
+    return terms.length === 1
+      ? products
+      : products.filter(({ classification }) => terms.every(term => classification.terms.includes(term)));
   }
 
-  /** Returns the entries that have all of `terms`. */
-  getEntriesByTerms(terms: readonly string[]): readonly CatalogEntry[] {
-    const [fewestEntries = []] = terms.map(term => this.getEntriesByTerm(term)).sort((a, b) => a.length - b.length);
-    if (terms.length === 1) return fewestEntries;
-    return fewestEntries.filter(({ classification }) => terms.every(term => classification.terms.includes(term)));
-  }
-
+  /** Returns the terms of the whole chain, so the branch may lack some of them. */
   getTerms(): Iterable<string> {
-    return this.entriesByTerm.keys();
+    return this.index.productsByTerm.keys();
+  }
+
+  private getOfferIndex({ position }: IndexedProduct): number {
+    return this.offerIndexesByPosition[position] ?? NO_OFFER;
+  }
+
+  private selectOffered(products: readonly IndexedProduct[] = []): IndexedProduct[] {
+    return products.filter(product => this.getOfferIndex(product) !== NO_OFFER);
   }
 }

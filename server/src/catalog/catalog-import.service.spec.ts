@@ -68,6 +68,14 @@ describe('CatalogImportService', () => {
     expect((await getEntry('labelled', 'bar')).details.labels).toEqual(['Contains peanuts']);
   });
 
+  it('does not serve a product that only another branch of the chain offers', async () => {
+    await importLines('stocked', ['figs,Figs,4', 'jam,Jam,3']);
+    await importLines('unstocked', ['jam,Jam,3']);
+    await getEntry('stocked', 'figs');
+
+    expect(await getEntry('unstocked', 'figs')).toBeUndefined();
+  });
+
   it('keeps the previous catalogue when the import fails after its first writes', async () => {
     await importLines('interrupted', ['1,Milk,2']);
     const onProgress = stage => {

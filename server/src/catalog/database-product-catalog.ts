@@ -1,47 +1,42 @@
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { DataSource, type EntityManager } from 'typeorm';
-import { BranchCatalog } from './branch-catalog';
+import type { Chain } from '../stores/chains';
+import type { Branch } from '../stores/entities/branch.entity';
+import { BranchCatalog, type OfferColumns } from './branch-catalog';
 import type { ClassifiedProduct, KnownBrand } from './catalog.types';
 import { ProductCatalog } from './product-catalog';
+import { ProductIndex } from './product-index';
 
-/** Both caches are bounded by product count, which bounds memory whatever the number of branches. */
-const MAX_CACHED_OFFER_COUNT = 600_000;
-const MAX_CACHED_PRODUCT_COUNT = 200_000;
+/** These two limits bound memory, whatever the number of branches and imports. */
+const MAX_CACHED_OFFER_COUNT = 1_200_000;
+const MAX_UNUSED_PRODUCT_COUNT_PER_CHAIN = 50_000;
 
-type OfferTuple = [
-  rowId: number,
-  priceCents: number,
-  promoPriceCents: number | null,
-  promoText: string | null,
-  aisleLabel: string | null,
-  available: boolean,
-];
+type BranchVersion = Pick<Branch, 'id' | 'chain' | 'catalogVersion'>;
 
-/** Serves catalogues from PostgreSQL through an in-memory index of the recently used branches. */
+/** Serves catalogues from PostgreSQL, and keeps each chain's products and the recently used branches in memory. */
 @Injectable()
 export class DatabaseProductCatalog extends ProductCatalog {
+  private readonly indexesByChain = new Map<Chain, ProductIndex>();
+
   /** Keyed by catalogue version and branch id, so that an import by any process takes effect on the next request. */
-  private readonly catalogs = new LRUCache<string, BranchCatalog, string>({
+  private readonly catalogs = new LRUCache<string, BranchCatalog, BranchVersion>({
     maxSize: MAX_CACHED_OFFER_COUNT,
     sizeCalculation: ({ productCount }) => productCount + 1,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _staleCatalog, { context: branchId }) => this.loadCatalog(branchId),
+    fetchMethod: (_key, _staleCatalog, { context: branch }) => this.loadCatalog(branch),
   });
-
-  /** Shared by the branches of a chain, so that loading one more branch reads only its prices. */
-  private readonly products = new LRUCache<number, ClassifiedProduct>({ max: MAX_CACHED_PRODUCT_COUNT });
 
   constructor(private readonly dataSource: DataSource) {
     super();
   }
 
   async getBranchCatalog(branchId: string): Promise<BranchCatalog | null> {
-    const [branch] = await this.dataSource.query<{ version: number }[]>(
-      'SELECT catalog_version AS version FROM branches WHERE id = $1',
+    const [branch] = await this.dataSource.query<BranchVersion[]>(
+      'SELECT id, chain, catalog_version AS "catalogVersion" FROM branches WHERE id = $1',
       [branchId],
     );
-    return branch ? this.catalogs.forceFetch(`${branch.version}:${branchId}`, { context: branchId }) : null;
+    return branch ? this.catalogs.forceFetch(`${branch.catalogVersion}:${branchId}`, { context: branch }) : null;
   }
 
   async findBrands(brandKeys: readonly string[]): Promise<KnownBrand[]> {
@@ -53,45 +48,43 @@ export class DatabaseProductCatalog extends ProductCatalog {
   }
 
   /** Reads offers and products in one snapshot, because an import deletes the products that it no longer offers. */
-  private loadCatalog(branchId: string): Promise<BranchCatalog> {
+  private loadCatalog({ id, chain }: BranchVersion): Promise<BranchCatalog> {
     return this.dataSource.transaction('REPEATABLE READ', async manager => {
-      const offers = await this.loadOffers(manager, branchId);
-      const productsByRowId = await this.loadProducts(
-        manager,
-        offers.map(([rowId]) => rowId),
+      const offers = await this.loadOffers(manager, id);
+      const index = this.getIndex(chain, offers.rowId);
+      const products = await manager.query<(ClassifiedProduct & { id: number })[]>(
+        'SELECT id, details, classification FROM products WHERE id = ANY($1)',
+        [offers.rowId.filter(rowId => !index.productsByRowId.has(rowId))],
       );
-      const entries = offers.flatMap(([rowId, priceCents, promoPriceCents, promoText, aisleLabel, available]) => {
-        const product = productsByRowId.get(rowId);
-        const offer = { priceCents, promoPriceCents, promoText, aisleLabel, available };
-        return product ? { details: product.details, classification: product.classification, offer } : [];
-      });
-      return new BranchCatalog(branchId, entries);
+      for (const product of products) index.add(product.id, product);
+      return new BranchCatalog(id, index, offers);
     });
   }
 
-  /** One JSON value is parsed several times faster than a row for each offer. */
-  private async loadOffers(manager: EntityManager, branchId: string): Promise<OfferTuple[]> {
-    const [result] = await manager.query<{ offers: OfferTuple[] | null }[]>(
-      `SELECT json_agg(json_build_array(product_row_id, price_cents, promo_price_cents, promo_text, aisle_label, available)) AS offers
+  /** Every branch has offers, because an import without products fails. */
+  private async loadOffers(manager: EntityManager, branchId: string): Promise<OfferColumns> {
+    const [offers] = await manager.query<[OfferColumns]>(
+      `SELECT json_agg(product_row_id) AS "rowId", json_agg(price_cents) AS "priceCents",
+         json_agg(promo_price_cents) AS "promoPriceCents", json_agg(promo_text) AS "promoText",
+         json_agg(aisle_label) AS "aisleLabel", json_agg(available) AS available
        FROM offers WHERE branch_id = $1`,
       [branchId],
     );
-    return result?.offers ?? [];
+    return offers;
   }
 
-  private async loadProducts(
-    manager: EntityManager,
-    rowIds: readonly number[],
-  ): Promise<Map<number, ClassifiedProduct | undefined>> {
-    const productsByRowId = new Map(rowIds.map(rowId => [rowId, this.products.get(rowId)]));
-    const uncachedProducts = await manager.query<(ClassifiedProduct & { id: number })[]>(
-      'SELECT id, details, classification FROM products WHERE id = ANY($1)',
-      [rowIds.filter(rowId => !productsByRowId.get(rowId))],
-    );
-    for (const product of uncachedProducts) {
-      productsByRowId.set(product.id, product);
-      this.products.set(product.id, product);
+  /** Starts a new index once the chain's holds too many products that a branch with `rowIds` does not use. */
+  private getIndex(chain: Chain, rowIds: readonly number[]): ProductIndex {
+    const index = this.indexesByChain.get(chain);
+    const usedCount = rowIds.filter(rowId => index?.productsByRowId.has(rowId)).length;
+    const isComplete = usedCount === rowIds.length;
+    if (index && (isComplete || index.size - usedCount <= MAX_UNUSED_PRODUCT_COUNT_PER_CHAIN)) return index;
+
+    for (const [key, catalog] of [...this.catalogs.entries()]) {
+      if (catalog.index === index) this.catalogs.delete(key);
     }
-    return productsByRowId;
+    const newIndex = new ProductIndex();
+    this.indexesByChain.set(chain, newIndex);
+    return newIndex;
   }
 }

@@ -10,6 +10,7 @@ import { findProducts } from './ranking/find-products';
 import { orderProducts } from './ranking/order-products';
 import type { ScoredProduct } from './ranking/score-products';
 import { searchProductsByText } from './ranking/search-products';
+import { EXCLUDED } from './ranking/term-penalties';
 import { toProductMatch } from './to-product-match';
 
 const MAX_CONFIDENCE = 0.98;
@@ -56,10 +57,13 @@ export class ItemMatcher {
   searchProducts(searchText: string, item: Item): ProductMatchDto[] {
     const { queries, need } = readItem({ text: searchText, quantity: null, unit: null });
     const scoredProducts = [...orderProducts(findProducts(queries, this.catalog, this.knownBrands), need)];
-    const confidences = new Map(scoredProducts.map(({ entry, penalty }) => [entry, getConfidence(penalty)]));
-    return [...new Set([...confidences.keys(), ...searchProductsByText(searchText, this.catalog)])]
+    const foundIds = new Set(scoredProducts.map(({ entry }) => entry.details.productId));
+    const otherEntries = searchProductsByText(searchText, this.catalog).filter(
+      ({ details }) => !foundIds.has(details.productId),
+    );
+    return [...scoredProducts, ...otherEntries.map(entry => ({ entry, penalty: EXCLUDED }))]
       .slice(0, MAX_SEARCH_RESULT_COUNT)
-      .map(entry => this.createMatch(entry, item, confidences.get(entry) ?? MIN_CONFIDENCE));
+      .map(({ entry, penalty }) => this.createMatch(entry, item, getConfidence(penalty)));
   }
 
   private selectProducts(item: Item, limit: number): ScoredProduct[] {

@@ -1,7 +1,7 @@
 import type { BranchCatalog } from '../../catalog/branch-catalog';
-import type { CatalogEntry } from '../../catalog/catalog.types';
 import { findPhraseMatches, getFoodPhrases, getLineageIds } from '../../catalog/classification/food-phrases';
 import { ACCESSORY_TERMS, NEUTRAL_TERMS, PRODUCT_TYPE_TERMS } from '../../catalog/classification/vocabulary';
+import type { IndexedProduct } from '../../catalog/product-index';
 import type { Food } from '../../foods/food.types';
 import { findFoodById, isKindOf } from '../../foods/lexicon';
 import { isValidWord } from '../../foods/spelling';
@@ -14,25 +14,37 @@ const RELATED_FOOD_PENALTY = 0.08;
 const PRODUCT_LINE_PENALTY = 0.12;
 const MODIFIER_PENALTY = 0.3;
 const OTHER_FOOD_PENALTY = 0.4;
-/** Produce means fresh, so frozen mango is a doubtful match for mango. */
-const PRESERVED_KIND_PENALTY = 0.25;
+/** Frozen mango is a doubtful match for mango, which means fresh; so is any one fruit for "fruit". */
+const DOUBTFUL_KIND_PENALTY = 0.26;
+const GROUP_FOOD_IDS = new Set([
+  'alcohol',
+  'fruit',
+  'grains',
+  'herbs',
+  'meat',
+  'medicine',
+  'sauce',
+  'seafood',
+  'spices',
+  'vegetables',
+]);
 const GENERAL_FOOD_PENALTY = 0.42;
 
 /** Each product that could be the item, with its penalty for being the food that it is. */
-export type Candidates = Map<CatalogEntry, number>;
+export type Candidates = Map<IndexedProduct, number>;
 
 function addCandidates(
   candidates: Candidates,
-  entries: readonly CatalogEntry[],
-  getPenalty: (entry: CatalogEntry) => number,
+  products: readonly IndexedProduct[],
+  getPenalty: (product: IndexedProduct) => number,
 ): void {
-  for (const entry of entries) {
-    const penalty = getPenalty(entry);
-    if (penalty < (candidates.get(entry) ?? EXCLUDED)) candidates.set(entry, penalty);
+  for (const product of products) {
+    const penalty = getPenalty(product);
+    if (penalty < (candidates.get(product) ?? EXCLUDED)) candidates.set(product, penalty);
   }
 }
 
-function getTextPenalty({ classification }: CatalogEntry, query: Query, terms: readonly string[]): number {
+function getTextPenalty({ classification }: IndexedProduct, query: Query, terms: readonly string[]): number {
   const { foodId, aisle, nameTerms } = classification;
   const [firstTerm = ''] = terms;
   const brandIndex = classification.brandKey.split(' ').indexOf(firstTerm);
@@ -54,7 +66,7 @@ function getTextPenalty({ classification }: CatalogEntry, query: Query, terms: r
 function addTextCandidates(candidates: Candidates, query: Query, catalog: BranchCatalog): void {
   const significantTerms = query.terms.filter(term => !NEUTRAL_TERMS.has(term));
   const terms = significantTerms.length > 0 ? significantTerms : query.terms;
-  addCandidates(candidates, catalog.getEntriesByTerms(terms), entry => getTextPenalty(entry, query, terms));
+  addCandidates(candidates, catalog.getProductsByTerms(terms), product => getTextPenalty(product, query, terms));
 }
 
 /** "Greek Yoghurt Strawberry" is classified as Greek yoghurt, and is strawberry yoghurt too. */
@@ -64,7 +76,7 @@ function addRelatedCandidates(candidates: Candidates, food: Food, catalog: Branc
       .filter(match => match.end === terms.length && match.food.aisle === food.aisle)
       .map(match => match.food.id);
     const relatedIds = food.parentId ? [food.parentId, ...baseFoodIds] : baseFoodIds;
-    addCandidates(candidates, catalog.getEntriesByTerms(terms), ({ classification: { foodId, foodPenalty } }) =>
+    addCandidates(candidates, catalog.getProductsByTerms(terms), ({ classification: { foodId, foodPenalty } }) =>
       getLineageIds(foodId).some(id => relatedIds.includes(id)) && !getLineageIds(foodId).includes(food.id)
         ? RELATED_FOOD_PENALTY + foodPenalty
         : EXCLUDED,
@@ -80,16 +92,17 @@ function findGeneralFood({ foodTerms }: Query, food: Food): Food | null {
 }
 
 function addFoodCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
-  addCandidates(candidates, catalog.getEntriesByFood(food.id), ({ classification: { foodId, foodPenalty } }) => {
+  addCandidates(candidates, catalog.getProductsByFood(food.id), ({ classification: { foodId, foodPenalty } }) => {
     const isPreservedKind =
       food.aisle === 'produce' && findFoodById(foodId)?.aisle !== 'produce' && !isUsualKind(foodId, food.id);
-    return foodPenalty + (isPreservedKind ? PRESERVED_KIND_PENALTY : 0);
+    const isGuess = GROUP_FOOD_IDS.has(food.id) && foodId !== food.id;
+    return foodPenalty + (isPreservedKind || isGuess ? DOUBTFUL_KIND_PENALTY : 0);
   });
 }
 
 /** Another variety is no substitute: sunflower seeds are not chia seeds. */
 function addGeneralCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
-  addCandidates(candidates, catalog.getEntriesByFood(food.id), ({ classification: { foodId, foodPenalty } }) =>
+  addCandidates(candidates, catalog.getProductsByFood(food.id), ({ classification: { foodId, foodPenalty } }) =>
     foodId === food.id || isUsualKind(foodId, food.id) ? GENERAL_FOOD_PENALTY + foodPenalty : EXCLUDED,
   );
 }

@@ -6,11 +6,15 @@ import { scoreProducts, type ScoredProduct } from './score-products';
 import { respellForCatalog } from './spelling';
 
 const RESPELLING_PENALTY = 0.1;
-const MAX_CACHED_QUERY_COUNT = 1000;
-const MAX_CACHED_PRODUCT_COUNT = 30_000;
+const MAX_CACHED_QUERY_COUNT = 10_000;
+const MAX_CACHED_PRODUCT_COUNT = 150_000;
 
-/** Households ask for the same foods, and scores do not depend on who asks. A cache is dropped with its catalogue. */
-const cachesByCatalog = new WeakMap<BranchCatalog, LRUCache<string, readonly ScoredProduct[]>>();
+/** Households ask for the same foods, and scores do not depend on who asks. */
+const cache = new LRUCache<string, readonly ScoredProduct[]>({
+  max: MAX_CACHED_QUERY_COUNT,
+  maxSize: MAX_CACHED_PRODUCT_COUNT,
+  sizeCalculation: products => products.length + 1,
+});
 
 function getBestPenalty(products: readonly ScoredProduct[]): number {
   return products.reduce((best, { penalty }) => Math.min(best, penalty), Number.POSITIVE_INFINITY);
@@ -33,18 +37,6 @@ function scoreBestReading(
   );
 }
 
-function getCache(catalog: BranchCatalog): LRUCache<string, readonly ScoredProduct[]> {
-  const cache =
-    cachesByCatalog.get(catalog) ??
-    new LRUCache<string, readonly ScoredProduct[]>({
-      max: MAX_CACHED_QUERY_COUNT,
-      maxSize: MAX_CACHED_PRODUCT_COUNT,
-      sizeCalculation: products => products.length + 1,
-    });
-  cachesByCatalog.set(catalog, cache);
-  return cache;
-}
-
 /** Returns the products that could be the item: the named brand first, then from the lowest penalty. */
 export function findProducts(
   queries: readonly Query[],
@@ -54,10 +46,10 @@ export function findProducts(
   const brandKeys = queries.flatMap(listPossibleBrandKeys);
   const namedBrands = knownBrands.filter(({ brandKey }) => brandKeys.includes(brandKey));
   const key = JSON.stringify([
+    catalog.cacheKey,
     queries.map(({ terms }) => terms),
     namedBrands.map(({ brandKey, aisle }) => [brandKey, aisle]),
   ]);
-  const cache = getCache(catalog);
   const products =
     cache.get(key) ??
     scoreBestReading(queries, catalog, namedBrands).sort(

@@ -115,8 +115,8 @@ export function scoreProducts(
   knownBrands: readonly KnownBrand[],
 ): ScoredProduct[] {
   const isPlausible = ({ entry, penalty }: ScoredProduct) => entry.offer.available && penalty <= MAX_PENALTY;
-  const candidates = [...findCandidates(query, catalog)].map(([entry, penalty]) => ({
-    entry,
+  const candidates = [...findCandidates(query, catalog)].map(([product, penalty]) => ({
+    entry: catalog.createEntry(product),
     penalty,
     isSubstituted: false,
   }));

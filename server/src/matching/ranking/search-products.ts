@@ -8,14 +8,16 @@ export function searchProductsByText(text: string, catalog: BranchCatalog): Cata
   const prefix = terms.pop();
   if (!prefix) return [];
   const hasPrefix = (term: string) => term.startsWith(prefix);
-  const entries =
+  const products =
     terms.length > 0
-      ? catalog.getEntriesByTerms(terms).filter(({ classification }) => classification.terms.some(hasPrefix))
-      : [...catalog.getTerms()].filter(hasPrefix).flatMap(term => catalog.getEntriesByTerm(term));
-  return [...new Set(entries)].sort(
-    (a, b) =>
-      Number(b.offer.available) - Number(a.offer.available) ||
-      a.classification.nameTerms.length - b.classification.nameTerms.length ||
-      a.offer.priceCents - b.offer.priceCents,
-  );
+      ? catalog.getProductsByTerms(terms).filter(({ classification }) => classification.terms.some(hasPrefix))
+      : [...catalog.getTerms()].filter(hasPrefix).flatMap(term => catalog.getProductsByTerms([term]));
+  return [...new Set(products)]
+    .map(product => catalog.createEntry(product))
+    .sort(
+      (a, b) =>
+        Number(b.offer.available) - Number(a.offer.available) ||
+        a.classification.nameTerms.length - b.classification.nameTerms.length ||
+        a.offer.priceCents - b.offer.priceCents,
+    );
 }

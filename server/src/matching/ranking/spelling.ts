@@ -8,13 +8,13 @@ const MIN_LENGTH_FOR_TWO_EDITS = 9;
 const MIN_COMPOUND_PART_LENGTH = 2;
 
 function countProducts(catalog: BranchCatalog, term: string): number {
-  return catalog.getEntriesByTerm(term).length;
+  return catalog.getProductsByTerms([term]).length;
 }
 
 function findCompoundParts(term: string, catalog: BranchCatalog): string[] | undefined {
   return Array.from(term, (_, index) => [term.slice(0, index), term.slice(index)])
     .filter(parts => parts.every(part => part.length >= MIN_COMPOUND_PART_LENGTH))
-    .find(parts => catalog.getEntriesByTerms(parts).length > 0);
+    .find(parts => catalog.getProductsByTerms(parts).length > 0);
 }
 
 function findNearestTerm(term: string, catalog: BranchCatalog): string | undefined {
