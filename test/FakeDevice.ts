@@ -3,7 +3,7 @@ import { RouteError } from '../dev/inMemoryServer/routeHandlers';
 import { createSyncEngine } from '../src/sync/syncEngine';
 import { RequestRejectedError } from '../src/sync/transport';
 import { createInMemoryStorage } from './inMemoryStorage';
-import { LIST_ID } from './listBuilders';
+import { createServerWithList, LIST_ID } from './listBuilders';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -131,4 +131,12 @@ export class FakeDevice {
       throw isRejected ? new RequestRejectedError(error.statusCode, error.message) : error;
     }
   }
+}
+
+/** Returns two devices, of the users `maya` and `jo`, on a server whose list holds `items`. */
+export async function startTwoDevices(items, firstOptions = {}, secondOptions = {}) {
+  const server = createServerWithList(items);
+  const maya = await FakeDevice.start(server, firstOptions);
+  const jo = await FakeDevice.start(server, { userId: 'jo', ...secondOptions });
+  return { server, maya, jo };
 }

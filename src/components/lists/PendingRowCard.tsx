@@ -15,7 +15,7 @@ interface PendingRowCardProps {
 }
 
 /** A row with an unaccepted conflict. Only a person resolves it; no timer does. */
-export const PendingRowCard = memo(function PendingRowCard({ listId, row, isReadOnly }: PendingRowCardProps) {
+export const PendingRowCard = memo(function PendingRowCardContent({ listId, row, isReadOnly }: PendingRowCardProps) {
   const { keepRowAnyway, removeRows } = useSyncActions();
   const sentences = [
     describeConflicts(row.pendingConflicts),

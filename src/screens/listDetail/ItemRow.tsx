@@ -30,7 +30,7 @@ interface ItemRowProps extends AisleRowProps {
   onOpenRow: (row: ListRow) => void;
 }
 
-export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
+export const ItemRow = memo(function ItemRowContent(props: ItemRowProps) {
   const { listId, row, branchId, isReadOnly, isFirst, isLast, isHighlighted, onOpenRow } = props;
   const { haptics } = usePlatform();
   const { removeRows, updateRow } = useSyncActions();

@@ -42,7 +42,7 @@ function ListAudience({ list }: { list: ListView }) {
   );
 }
 
-export const ListCard = memo(function ListCard({ list }: { list: ListView }) {
+export const ListCard = memo(function ListCardContent({ list }: { list: ListView }) {
   const navigation = useNavigation();
   const formatPrice = useFormatPrice();
   const { rows } = list;

@@ -25,7 +25,7 @@ interface ShopRowProps extends AisleRowProps {
 }
 
 /** The whole row is the check box, for a shopper with one free hand. */
-export const ShopRow = memo(function ShopRow(props: ShopRowProps) {
+export const ShopRow = memo(function ShopRowContent(props: ShopRowProps) {
   const { listId, row, branchId, isDisabled, isFirst, isLast, isHighlighted } = props;
   const { haptics } = usePlatform();
   const { checkRowInStore } = useSyncActions();
