@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Text, View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 import { useSyncActions } from '../../contexts/SyncContext';
 import type { UndoableChange } from '../../sync/types';
 import { FLOATING_SHADOW } from '../../theme/effects';
+import { TEXT_STYLES } from '../../theme/typography';
 import { useThemeColors } from '../../theme/useThemeColors';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
@@ -39,9 +40,9 @@ export function UndoBar({ change }: { change: UndoableChange }) {
             onComplete={() => confirmChange(change)}
           >
             {({ remainingTime }) => (
-              <AppText variant="label" color="background" allowFontScaling={false}>
+              <Text style={[TEXT_STYLES.label, { color: colors.background }]} allowFontScaling={false}>
                 {remainingTime}
-              </AppText>
+              </Text>
             )}
           </CountdownCircleTimer>
         </View>

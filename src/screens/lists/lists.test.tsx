@@ -141,10 +141,9 @@ describe('Shop in store', () => {
     await pressControl('Aisle order');
 
     await pressControl('Move Bakery earlier');
+    await flushNetwork();
 
-    await waitFor(() =>
-      expect(server.getRequests('saveAisleOrder')[0].body.aisles.slice(0, 2)).toEqual(['bakery', 'produce']),
-    );
+    expect(server.getRequests('saveAisleOrder')[0].body.aisles.slice(0, 2)).toEqual(['bakery', 'produce']);
   });
 
   it('clears the checked rows on Finish shopping', async () => {
