@@ -42,9 +42,13 @@ export class BranchCatalog {
       promoPriceCents: this.offers.promoPriceCents[offerIndex] ?? null,
       promoText: this.offers.promoText[offerIndex] ?? null,
       aisleLabel: this.offers.aisleLabel[offerIndex] ?? null,
-      available: this.offers.available[offerIndex] ?? false,
+      available: this.isAvailable(product),
     };
     return { details: product.details, classification: product.classification, offer };
+  }
+
+  isAvailable(product: IndexedProduct): boolean {
+    return this.offers.available[this.getOfferIndex(product)] ?? false;
   }
 
   /** Includes the kinds of the food: cheddar for cheese. */

@@ -7,8 +7,7 @@ import type { ProductMatchDto } from './dto/product-match.dto';
 import { readItem, type Item } from './item';
 import { calculatePurchase, roundPurchaseQuantity } from './purchase-quantity';
 import { findProducts } from './ranking/find-products';
-import { orderProducts } from './ranking/order-products';
-import type { ScoredProduct } from './ranking/score-products';
+import { orderProducts, type ScoredEntry } from './ranking/order-products';
 import { searchProductsByText } from './ranking/search-products';
 import { EXCLUDED } from './ranking/term-penalties';
 import { toProductMatch } from './to-product-match';
@@ -56,7 +55,9 @@ export class ItemMatcher {
   /** Returns anything that `searchText` finds, with conflicts marked and quantities that cover the amount of `item`. */
   searchProducts(searchText: string, item: Item): ProductMatchDto[] {
     const { queries, need } = readItem({ text: searchText, quantity: null, unit: null });
-    const scoredProducts = [...orderProducts(findProducts(queries, this.catalog, this.knownBrands), need)];
+    const scoredProducts = [
+      ...orderProducts(findProducts(queries, this.catalog, this.knownBrands), need, this.catalog),
+    ];
     const foundIds = new Set(scoredProducts.map(({ entry }) => entry.details.productId));
     const otherEntries = searchProductsByText(searchText, this.catalog).filter(
       ({ details }) => !foundIds.has(details.productId),
@@ -66,10 +67,14 @@ export class ItemMatcher {
       .map(({ entry, penalty }) => this.createMatch(entry, item, getConfidence(penalty)));
   }
 
-  private selectProducts(item: Item, limit: number): ScoredProduct[] {
-    const allowedProducts: ScoredProduct[] = [];
-    const conflictingProducts: ScoredProduct[] = [];
-    for (const product of orderProducts(findProducts(item.queries, this.catalog, this.knownBrands), item.need)) {
+  private selectProducts(item: Item, limit: number): ScoredEntry[] {
+    const allowedProducts: ScoredEntry[] = [];
+    const conflictingProducts: ScoredEntry[] = [];
+    for (const product of orderProducts(
+      findProducts(item.queries, this.catalog, this.knownBrands),
+      item.need,
+      this.catalog,
+    )) {
       (this.findConflicts(product.entry, item).length === 0 ? allowedProducts : conflictingProducts).push(product);
       if (allowedProducts.length === limit) break;
     }

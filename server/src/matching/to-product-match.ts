@@ -25,12 +25,15 @@ export function toProductMatch(
   const { details, classification, offer } = entry;
   const unitPrice = calculateUnitPrice(entry);
   return {
-    ...outcome,
-    ...offer,
     productId: details.productId,
     name: details.name,
     brand: details.brand,
     size: details.size,
+    priceCents: offer.priceCents,
+    promoPriceCents: offer.promoPriceCents,
+    promoText: offer.promoText,
+    available: offer.available,
+    aisleLabel: offer.aisleLabel,
     origin: details.origin || null,
     labels: details.labels,
     imageUrl: details.imageUrl || null,
@@ -43,5 +46,6 @@ export function toProductMatch(
     unitPriceMeasure: unitPrice?.measure ?? null,
     allergens: getLabelAllergens(details.labels),
     isAllergenInformationMissing: details.labels.length === 0 && people.some(({ allergies }) => allergies.length > 0),
+    ...outcome,
   };
 }

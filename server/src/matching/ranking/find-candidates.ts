@@ -71,15 +71,15 @@ function addTextCandidates(candidates: Candidates, query: Query, catalog: Branch
 
 /** "Greek Yoghurt Strawberry" is classified as Greek yoghurt, and is strawberry yoghurt too. */
 function addRelatedCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
+  const ownProducts = new Set(catalog.getProductsByFood(food.id));
   for (const { terms } of getFoodPhrases(food.id)) {
     const baseFoodIds = findPhraseMatches(terms)
       .filter(match => match.end === terms.length && match.food.aisle === food.aisle)
       .map(match => match.food.id);
     const relatedIds = food.parentId ? [food.parentId, ...baseFoodIds] : baseFoodIds;
-    addCandidates(candidates, catalog.getProductsByTerms(terms), ({ classification: { foodId, foodPenalty } }) =>
-      getLineageIds(foodId).some(id => relatedIds.includes(id)) && !getLineageIds(foodId).includes(food.id)
-        ? RELATED_FOOD_PENALTY + foodPenalty
-        : EXCLUDED,
+    const otherProducts = catalog.getProductsByTerms(terms).filter(product => !ownProducts.has(product));
+    addCandidates(candidates, otherProducts, ({ classification: { foodId, foodPenalty } }) =>
+      getLineageIds(foodId).some(id => relatedIds.includes(id)) ? RELATED_FOOD_PENALTY + foodPenalty : EXCLUDED,
     );
   }
 }

@@ -1,4 +1,5 @@
-import type { CatalogEntry } from '../../catalog/catalog.types';
+import type { BranchCatalog } from '../../catalog/branch-catalog';
+import type { CatalogEntry, PackSize } from '../../catalog/catalog.types';
 import { calculateLineTotalCents, calculatePurchase, type Need } from '../purchase-quantity';
 import type { ScoredProduct } from './score-products';
 
@@ -7,52 +8,56 @@ const EQUAL_FIT_TOLERANCE = 0.05;
 /** Without an amount, a pack below this share of the median size is a single serve, not a household size. */
 const MIN_SHARE_OF_MEDIAN_SIZE = 0.55;
 
-function getPackMeasure({ classification: { packSize } }: CatalogEntry): number | null {
-  return packSize.grams ?? packSize.millilitres;
+export interface ScoredEntry extends Omit<ScoredProduct, 'product'> {
+  entry: CatalogEntry;
 }
 
-function getMinHouseholdSize(
-  products: readonly ScoredProduct[],
-  getSize: (entry: CatalogEntry) => number | null,
-): number {
-  const sizes = products.flatMap(({ entry }) => getSize(entry) ?? []).sort((a, b) => a - b);
-  return MIN_SHARE_OF_MEDIAN_SIZE * (sizes[Math.floor(sizes.length / 2)] ?? 0);
+function getMeasure({ grams, millilitres }: PackSize): number | null {
+  return grams ?? millilitres;
+}
+
+function getMinHouseholdSize(sizes: readonly (number | null)[]): number {
+  const knownSizes = Float64Array.from(sizes.filter(size => size !== null)).sort();
+  return MIN_SHARE_OF_MEDIAN_SIZE * (knownSizes[Math.floor(knownSizes.length / 2)] ?? 0);
 }
 
 /** Orders by the cost of covering the amount. Packs of an unknown or a single-serve size come last. */
-function sortByCost(products: readonly ScoredProduct[], need: Need): ScoredProduct[] {
-  const getPackCount = ({ classification }: CatalogEntry) => classification.packSize.count;
-  const minMeasure = getMinHouseholdSize(products, getPackMeasure);
-  const minCount = getMinHouseholdSize(products, getPackCount);
+function sortByCost(products: readonly ScoredProduct[], need: Need, catalog: BranchCatalog): ScoredEntry[] {
+  const packSizes = products.map(({ product }) => product.classification.packSize);
+  const minMeasure = getMinHouseholdSize(packSizes.map(getMeasure));
+  const minCount = getMinHouseholdSize(packSizes.map(({ count }) => count));
   const isPackRequest = !need.amount || (need.amount.unit === null ? !need.isPlural : need.amount.unit === 'pack');
   return products
-    .map(product => {
-      const { entry } = product;
+    .map(({ product, penalty, isSubstituted }) => {
+      const entry = catalog.createEntry(product);
+      const { packSize } = entry.classification;
       const { quantity, isAmountCovered } = calculatePurchase(need, entry);
-      const isUndersized =
-        (getPackMeasure(entry) ?? minMeasure) < minMeasure || (getPackCount(entry) ?? minCount) < minCount;
+      const isUndersized = (getMeasure(packSize) ?? minMeasure) < minMeasure || (packSize.count ?? minCount) < minCount;
       const isUnsuitable =
         !isAmountCovered || (isPackRequest && isUndersized && quantity === (need.amount?.quantity ?? 1));
-      return { product, isUnsuitable, cents: calculateLineTotalCents(quantity, entry.offer) };
+      return { entry, penalty, isSubstituted, isUnsuitable, cents: calculateLineTotalCents(quantity, entry.offer) };
     })
     .sort(
       (a, b) =>
         Number(a.isUnsuitable) - Number(b.isUnsuitable) ||
         a.cents - b.cents ||
-        a.product.penalty - b.product.penalty ||
-        a.product.entry.details.productId.localeCompare(b.product.entry.details.productId),
-    )
-    .map(({ product }) => product);
+        a.penalty - b.penalty ||
+        (a.entry.details.productId < b.entry.details.productId ? -1 : 1),
+    );
 }
 
 /** Yields the result of `findProducts` in groups of equally fitting products, each from the lowest cost. */
-export function* orderProducts(products: readonly ScoredProduct[], need: Need): Generator<ScoredProduct> {
+export function* orderProducts(
+  products: readonly ScoredProduct[],
+  need: Need,
+  catalog: BranchCatalog,
+): Generator<ScoredEntry> {
   const remaining = [...products];
   for (let best = remaining[0]; best; best = remaining[0]) {
     const { penalty, isSubstituted } = best;
     const groupEnd = remaining.findIndex(
       other => other.isSubstituted !== isSubstituted || other.penalty > penalty + EQUAL_FIT_TOLERANCE,
     );
-    yield* sortByCost(remaining.splice(0, groupEnd < 0 ? remaining.length : groupEnd), need);
+    yield* sortByCost(remaining.splice(0, groupEnd < 0 ? remaining.length : groupEnd), need, catalog);
   }
 }

@@ -1,8 +1,9 @@
 import type { BranchCatalog } from '../../catalog/branch-catalog';
-import type { CatalogEntry, KnownBrand } from '../../catalog/catalog.types';
+import type { KnownBrand } from '../../catalog/catalog.types';
 import { getAisleMismatch } from '../../catalog/classification/aisle-hints';
 import { getFoodPhrases, getLineageIds } from '../../catalog/classification/food-phrases';
 import { NEUTRAL_TERMS } from '../../catalog/classification/vocabulary';
+import type { IndexedProduct } from '../../catalog/product-index';
 import type { Food } from '../../foods/food.types';
 import { findCandidates } from './find-candidates';
 import { isRelaxableTerm, listPossibleBrandKeys, type Query } from './query';
@@ -21,7 +22,7 @@ const MAX_SAMPLE_PENALTY = 0.25;
 const MIN_TYPICAL_TERM_COUNT = 3;
 
 export interface ScoredProduct {
-  entry: CatalogEntry;
+  product: IndexedProduct;
   /** 0 for exactly the requested item; it rises with each difference. */
   penalty: number;
   /** The product lacks the brand that the query names. */
@@ -45,28 +46,28 @@ function findBrandTerms(query: Query, food: Food, knownBrands: readonly KnownBra
 }
 
 /** Adds the penalties for what the query asks and a product lacks. */
-function applyModifiers(products: ScoredProduct[], query: Query, knownBrands: readonly KnownBrand[]): ScoredProduct[] {
+function addMissingTermPenalties(products: ScoredProduct[], query: Query, knownBrands: readonly KnownBrand[]): void {
   const { food, foodTerms, modifiers } = query;
-  if (!food || modifiers.length === 0) return products;
+  if (!food || modifiers.length === 0) return;
   const brandTerms = findBrandTerms(query, food, knownBrands);
   const brandPenalty = foodTerms.length === 0 ? MISSING_GENERIC_BRAND_PENALTY : MISSING_BRAND_PENALTY;
-  return products.map(({ entry, penalty }) => {
-    const entryTerms = entry.classification.terms;
-    const missingTerms = modifiers.filter(term => !entryTerms.includes(term));
-    const isSubstituted = missingTerms.some(term => brandTerms.includes(term) && !NEUTRAL_TERMS.has(term));
+  for (const scored of products) {
+    const productTerms = scored.product.classification.terms;
+    const missingTerms = modifiers.filter(term => !productTerms.includes(term));
+    scored.isSubstituted = missingTerms.some(term => brandTerms.includes(term) && !NEUTRAL_TERMS.has(term));
     const termPenalty = sumPenalties(missingTerms, term =>
-      brandTerms.includes(term) ? 0 : getMissingTermPenalty(term, food, entryTerms),
+      brandTerms.includes(term) ? 0 : getMissingTermPenalty(term, food, productTerms),
     );
-    return { entry, isSubstituted, penalty: penalty + termPenalty + (isSubstituted ? brandPenalty : 0) };
-  });
+    scored.penalty += termPenalty + (scored.isSubstituted ? brandPenalty : 0);
+  }
 }
 
 /** Returns the share of the plausible products that have each term. "Thickened" is typical of cream, "garlic" is not. */
 function getTermShares(products: readonly ScoredProduct[]): Map<string, number> {
   const sample = products.filter(({ penalty, isSubstituted }) => penalty <= MAX_SAMPLE_PENALTY && !isSubstituted);
   const counts = new Map<string, number>();
-  for (const { entry } of sample) {
-    for (const term of entry.classification.nameTerms) counts.set(term, (counts.get(term) ?? 0) + 1);
+  for (const { product } of sample) {
+    for (const term of product.classification.nameTerms) counts.set(term, (counts.get(term) ?? 0) + 1);
   }
   return new Map(
     [...counts]
@@ -76,7 +77,7 @@ function getTermShares(products: readonly ScoredProduct[]): Map<string, number> 
 }
 
 /** Adds the penalties for what a product says and the query does not. */
-function applyExtraTerms(products: ScoredProduct[], { terms, food }: Query): ScoredProduct[] {
+function addExtraTermPenalties(products: ScoredProduct[], { terms, food }: Query): void {
   const foodPhrases = food ? [...getLineageIds(food.id), ...getUsualKindIds(food.id)].flatMap(getFoodPhrases) : [];
   const termShares = getTermShares(products);
   const dietTerms = terms.some(term => PLANT_BASED_TERMS.has(term)) ? PLANT_BASED_TERMS : [];
@@ -87,25 +88,20 @@ function applyExtraTerms(products: ScoredProduct[], { terms, food }: Query): Sco
     if (!penalties.has(term)) penalties.set(term, getExtraTermPenalty(term, food, termShares.get(term) ?? 0));
     return penalties.get(term) ?? 0;
   };
-  return products.map(({ entry, penalty, isSubstituted }) => ({
-    entry,
-    isSubstituted,
-    penalty: penalty + sumExtraTermPenalties(entry.classification.nameTerms.map(getPenalty)),
-  }));
+  for (const scored of products)
+    scored.penalty += sumExtraTermPenalties(scored.product.classification.nameTerms.map(getPenalty));
 }
 
 /** Prefers the usual kind of a general food, and the person's own words to a synonym when some product uses them. */
-function applyPreferences(products: ScoredProduct[], { food, foodTerms }: Query): ScoredProduct[] {
-  if (!food) return products;
+function addPreferencePenalties(products: ScoredProduct[], { food, foodTerms }: Query): void {
+  if (!food) return;
   const hasUsualKinds = getUsualKindIds(food.id).length > 0;
-  const isPreferred = ({ entry: { classification } }: ScoredProduct) =>
+  const isPreferred = ({ product: { classification } }: ScoredProduct) =>
     isUsualKind(classification.foodId, food.id) ||
     ((!hasUsualKinds || classification.foodId === food.id) &&
       foodTerms.every(term => classification.terms.includes(term)));
-  if (!products.some(isPreferred)) return products;
-  return products.map(product =>
-    isPreferred(product) ? product : { ...product, penalty: product.penalty + PREFERENCE_PENALTY },
-  );
+  if (!products.some(isPreferred)) return;
+  for (const scored of products) scored.penalty += isPreferred(scored) ? 0 : PREFERENCE_PENALTY;
 }
 
 /** Returns the available products that could be the item of `query`, in no particular order. */
@@ -114,12 +110,16 @@ export function scoreProducts(
   catalog: BranchCatalog,
   knownBrands: readonly KnownBrand[],
 ): ScoredProduct[] {
-  const isPlausible = ({ entry, penalty }: ScoredProduct) => entry.offer.available && penalty <= MAX_PENALTY;
-  const candidates = [...findCandidates(query, catalog)].map(([product, penalty]) => ({
-    entry: catalog.createEntry(product),
+  const isPlausible = ({ product, penalty }: ScoredProduct) => penalty <= MAX_PENALTY && catalog.isAvailable(product);
+  const candidates = Array.from(findCandidates(query, catalog), ([product, penalty]) => ({
+    product,
     penalty,
     isSubstituted: false,
   }));
-  const requestedProducts = applyModifiers(candidates, query, knownBrands).filter(isPlausible);
-  return applyPreferences(applyExtraTerms(requestedProducts, query).filter(isPlausible), query);
+  addMissingTermPenalties(candidates, query, knownBrands);
+  const requestedProducts = candidates.filter(isPlausible);
+  addExtraTermPenalties(requestedProducts, query);
+  const plausibleProducts = requestedProducts.filter(isPlausible);
+  addPreferencePenalties(plausibleProducts, query);
+  return plausibleProducts;
 }
