@@ -22,7 +22,10 @@ test('no recipes', async ({ openApp }) => {
   await captureWhenVisible(page, 'No recipes yet', 'recipes-empty');
   await pressButton(page, 'Add recipe');
   await captureWhenVisible(page, 'Add a recipe', 'recipes-add');
-  await pressButton(page, /^From shared/);
+});
+
+test('sharing a recipe from another app', async ({ openApp }) => {
+  const page = await startImport(await openApp(await createUser()), 'From shared');
   await captureWhenVisible(page, 'Send it to Punnet', 'recipe-share-help');
 });
 

@@ -33,6 +33,7 @@ export async function startImport(page, menuTitle) {
   await openRecipes(page);
   await pressButton(page, 'Add recipe');
   await pressButton(page, new RegExp(`^${menuTitle}, `));
+  await page.getByRole('dialog', { name: 'Add a recipe' }).waitFor({ state: 'detached' });
   return page;
 }
 
