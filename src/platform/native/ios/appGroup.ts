@@ -9,7 +9,7 @@ type QueueName = 'shortcuts' | 'shares';
 
 interface QueueEntry {
   id: string;
-  createdAt: string;
+  createdAtMs: number;
   text?: string;
   listId?: string;
   imageUris?: string[];
@@ -18,7 +18,7 @@ interface QueueEntry {
 /** Returns the oldest entry first. */
 async function readQueue(queueName: QueueName): Promise<QueueEntry[]> {
   const entries = (await AppGroup.readQueue(queueName)).map(json => JSON.parse(json) as QueueEntry);
-  return entries.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  return entries.sort((a, b) => a.createdAtMs - b.createdAtMs);
 }
 
 /** Another process sends no event, so every return to the foreground counts as a change. */
