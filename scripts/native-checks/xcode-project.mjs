@@ -37,7 +37,9 @@ function findTargetProblems(name, sharedSources) {
   const expectedPaths = listFiles(...sourcePatterns, `${sharedSources}.swift`, 'assets/fonts');
   return [
     ...expectedPaths.filter(file => !memberPaths.includes(file)).map(file => `${file} is not in target ${name}.`),
-    ...[...memberPaths, ...settingPaths].filter(file => !existsSync(file)).map(file => `${name} refers to a missing ${file}.`),
+    ...[...memberPaths, ...settingPaths]
+      .filter(file => !existsSync(file))
+      .map(file => `${name} refers to a missing ${file}.`),
   ];
 }
 
@@ -46,7 +48,9 @@ function findEmbeddingProblems() {
   const embeddedIds = getPhaseFileIds(app, 'PBXCopyFilesBuildPhase');
   const dependencies = app.dependencies.map(id => objects[objects[id].target]);
   return targets
-    .filter(target => target !== app && !(embeddedIds.includes(target.productReference) && dependencies.includes(target)))
+    .filter(
+      target => target !== app && !(embeddedIds.includes(target.productReference) && dependencies.includes(target)),
+    )
     .map(target => `${APP_TARGET_NAME} does not build and embed ${target.name}.`);
 }
 
