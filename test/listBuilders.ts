@@ -32,6 +32,7 @@ export function saveItem(server, item) {
 /** Returns an in-memory server with the list `LIST_ID`, "Weekly shop", priced by the fixed records. */
 export function createServerWithList(items = [], { branches = BRANCHES, ownerId = 'owner' } = {}) {
   const server = new InMemoryServer();
+  server.stores.branches = branches;
   server.lists.branches = branches;
   server.lists.matchItem = matchAtFixedPrice;
   server.lists.createList({ id: LIST_ID, name: 'Weekly shop' }, ownerId);

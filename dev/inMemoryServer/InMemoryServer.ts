@@ -7,6 +7,7 @@ import { ListRecords } from './ListRecords';
 import { createListHandlers } from './listRoutes';
 import { createRecipeHandlers, RecipeRecords } from './recipeRoutes';
 import { RouteError, type RouteHandlers, type RouteRequest } from './routeHandlers';
+import { createStoreHandlers, StoreRecords } from './storeRoutes';
 
 const PUBLIC_OPERATION_IDS = ['requestSignInCode', 'verifySignInCode'];
 const router = new OpenAPIRouter({ definition: openApiDocument as unknown as Document });
@@ -20,12 +21,14 @@ export class InMemoryServer {
   readonly household = new HouseholdRecords();
   readonly lists = new ListRecords();
   readonly recipes = new RecipeRecords();
+  readonly stores = new StoreRecords();
 
   readonly handlers: RouteHandlers = {
     ...createAccountHandlers(this.accounts),
     ...createHouseholdHandlers(this.household),
-    ...createListHandlers(this.lists, this.accounts),
+    ...createListHandlers(this.lists, this.accounts, this.stores),
     ...createRecipeHandlers(this.recipes),
+    ...createStoreHandlers(this.stores),
   };
 
   readonly requests: (RouteRequest & { operationId: string })[] = [];

@@ -3,8 +3,13 @@ import { AISLES } from '../../src/utils/aisles';
 import type { AccountRecords } from './accountRoutes';
 import type { ListRecords } from './ListRecords';
 import type { RouteHandlers, RouteRequest } from './routeHandlers';
+import type { StoreRecords } from './storeRoutes';
 
-export function createListHandlers(records: ListRecords, accounts: AccountRecords): RouteHandlers {
+export function createListHandlers(
+  records: ListRecords,
+  accounts: AccountRecords,
+  stores: StoreRecords,
+): RouteHandlers {
   return {
     getLists() {
       const members = [...accounts.accountByToken.values()].map(({ id, displayName }) => ({ id, displayName }));
@@ -13,7 +18,11 @@ export function createListHandlers(records: ListRecords, accounts: AccountRecord
     },
     getList: ({ params: { id = '' }, query }) => records.getDelta(id, Number(query.since ?? 0)),
     createList: ({ body, account }: RouteRequest<CreateListDto>) => records.createList(body, account.id),
-    updateList: ({ params: { id = '' }, body }: RouteRequest<UpdateListDto>) => records.updateList(id, body),
+    updateList({ params: { id = '' }, body: { branchIds, ...changes } }: RouteRequest<UpdateListDto>) {
+      const hasOwnBranches = Boolean(branchIds?.length);
+      const branches = hasOwnBranches ? stores.getBranches(branchIds ?? []) : records.branches;
+      return records.updateList(id, { ...changes, ...(branchIds && { branches, hasOwnBranches }) });
+    },
     deleteList: ({ params: { id = '' } }) => records.deleteList(id),
     applyOperations({ params: { id = '' }, body, account }: RouteRequest<ApplyOperationsDto>) {
       records.applyOperations(id, body.operations, account.id);
@@ -21,8 +30,6 @@ export function createListHandlers(records: ListRecords, accounts: AccountRecord
     },
     getPastItems: () => [],
     getFoodIndex: () => ({ foods: [] }),
-    getConfig: () => ({ currency: 'NZD', locale: 'en-NZ', chains: [] }),
-    searchBranches: () => records.branches,
     getAisleOrders: () => ({ defaultAisles: AISLES, orders: [] }),
     saveAisleOrder: () => undefined,
     learnAisleOrder: () => undefined,

@@ -13,6 +13,14 @@ interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
+export const DISCARD_CONFIRMATION: ConfirmOptions = {
+  title: 'Discard your changes?',
+  message: 'What you have here isn’t saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 interface ConfirmRequest extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void;
 }

@@ -1,28 +1,41 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { ProductInfo, type ProductInfoProps } from '../components/products/ProductInfo';
 import { Sheet } from '../components/Sheet';
 import { createRequiredContext } from './createRequiredContext';
 
-const [ProductInfoContext, useShowProductInfo] =
-  createRequiredContext<(info: ProductInfoProps) => void>('ProductInfoContext');
-export { useShowProductInfo };
+interface ProductInfoState {
+  /** Outlives `isVisible` so that the sheet keeps its content while it slides out. */
+  info: ProductInfoProps | null;
+  isVisible: boolean;
+}
 
-/** Holds the one Product info sheet, which every product photo opens. */
+const [ProductInfoContext, useProductInfoStore] =
+  createRequiredContext<StoreApi<ProductInfoState>>('ProductInfoContext');
+
+/** Holds the state in a store, so that opening the sheet renders none of the photos that can open it. */
 export function ProductInfoProvider({ children }: { children: ReactNode }) {
-  // `info` outlives `isVisible` so that the sheet keeps its content while it slides out.
-  const [info, setInfo] = useState<ProductInfoProps | null>(null);
-  const [isVisible, setIsVisible] = useState(false);
-  const showProductInfo = useCallback((nextInfo: ProductInfoProps) => {
-    setInfo(nextInfo);
-    setIsVisible(true);
-  }, []);
+  const [store] = useState(() => createStore<ProductInfoState>(() => ({ info: null, isVisible: false })));
+  return <ProductInfoContext value={store}>{children}</ProductInfoContext>;
+}
 
+export function useShowProductInfo(): (info: ProductInfoProps) => void {
+  const store = useProductInfoStore();
+  return info => store.setState({ info, isVisible: true });
+}
+
+/** The one Product info sheet, which every product photo opens. */
+export function ProductInfoSheet() {
+  const store = useProductInfoStore();
+  const { info, isVisible } = useStore(store);
   return (
-    <ProductInfoContext value={showProductInfo}>
-      {children}
-      <Sheet isVisible={isVisible} onClose={() => setIsVisible(false)} title="Product info" isTitleHidden>
-        {info && <ProductInfo {...info} />}
-      </Sheet>
-    </ProductInfoContext>
+    <Sheet
+      isVisible={isVisible}
+      onClose={() => store.setState({ isVisible: false })}
+      title="Product info"
+      isTitleHidden
+    >
+      {info && <ProductInfo {...info} />}
+    </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { AiConsentProvider } from '../contexts/AiConsentContext';
 import { DraftProvider } from '../contexts/DraftContext';
-import { ProductInfoProvider } from '../contexts/ProductInfoContext';
+import { ProductInfoProvider, ProductInfoSheet } from '../contexts/ProductInfoContext';
 import { AccountQueryProvider, SignedOutQueryProvider } from '../contexts/QueryProviders';
 import { useSessionState } from '../contexts/SessionContext';
 import { SyncProvider } from '../contexts/SyncContext';
@@ -29,11 +29,12 @@ export function RootNavigator() {
         <AiConsentProvider>
           <DraftProvider>
             <ThemedNavigationContainer>
-              <BottomSheetModalProvider>
-                <ProductInfoProvider>
+              <ProductInfoProvider>
+                <BottomSheetModalProvider>
                   <SignedInNavigator />
-                </ProductInfoProvider>
-              </BottomSheetModalProvider>
+                  <ProductInfoSheet />
+                </BottomSheetModalProvider>
+              </ProductInfoProvider>
               <SignedInTasks />
             </ThemedNavigationContainer>
           </DraftProvider>

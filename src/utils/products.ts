@@ -2,6 +2,7 @@ import type { FormatPrice } from '../hooks/stores/useStoreConfig';
 import type { ProductMatchDto, UnitPriceMeasure } from '../services/generated';
 import { formatAmount } from './amounts';
 
+const SIZE_PLACEHOLDER_PATTERN = /^each$/i;
 const UNIT_PRICE_SUFFIXES: Record<UnitPriceMeasure, string> = {
   '100g': 'per 100 g',
   kg: 'per kg',
@@ -14,7 +15,7 @@ const UNIT_PRICE_SUFFIXES: Record<UnitPriceMeasure, string> = {
 export function formatProductName({ brand, name, size }: ProductMatchDto): string {
   const compactName = name.toLowerCase().replace(/\s/g, '');
   const isInName = (part: string) => compactName.includes(part.toLowerCase().replace(/\s/g, ''));
-  return [isInName(brand) ? '' : brand, name, isInName(size) || /^each$/i.test(size) ? '' : size]
+  return [isInName(brand) ? '' : brand, name, isInName(size) || SIZE_PLACEHOLDER_PATTERN.test(size) ? '' : size]
     .filter(Boolean)
     .join(' ');
 }
@@ -44,4 +45,12 @@ export function formatUnitPrice(
 ): string | null {
   if (unitPriceCents === null || unitPriceMeasure === null) return null;
   return `${formatPrice(unitPriceCents)} ${UNIT_PRICE_SUFFIXES[unitPriceMeasure]}`;
+}
+
+/** Returns the line beneath a product's name: "Hill Farm · 2 × 400 g", or "about 720 g" for loose goods. */
+export function formatBrandAndQuantity({ brand, size, pricingUnit, purchaseQuantity }: ProductMatchDto): string {
+  const packSize = SIZE_PLACEHOLDER_PATTERN.test(size) ? '' : size;
+  const multiplePacks = packSize ? `${purchaseQuantity} × ${packSize}` : `× ${purchaseQuantity}`;
+  const packs = purchaseQuantity > 1 ? multiplePacks : packSize;
+  return [brand, pricingUnit === 'kg' ? `about ${formatWeight(purchaseQuantity)}` : packs].filter(Boolean).join(' · ');
 }

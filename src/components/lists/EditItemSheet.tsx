@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { DISCARD_CONFIRMATION, useConfirm } from '../../contexts/ConfirmContext';
 import type { ParsedIngredientDto } from '../../services/generated';
 import { AmountFields, readAmountFields, toAmountFields } from '../AmountFields';
 import { Button } from '../Button';
@@ -16,6 +17,8 @@ interface EditItemSheetProps {
 }
 
 export function EditItemSheet({ initialValues, onSave, onClose }: EditItemSheetProps) {
+  const confirm = useConfirm();
+  const [isVisible, setIsVisible] = useState(true);
   const [name, setName] = useState(initialValues.name);
   const [amountFields, setAmountFields] = useState(() => toAmountFields(initialValues));
   const [note, setNote] = useState(initialValues.note ?? '');
@@ -26,8 +29,18 @@ export function EditItemSheet({ initialValues, onSave, onClose }: EditItemSheetP
     if (amount) onSave({ ...amount, name: name.trim(), note: note.trim() || null });
   }
 
+  async function handleDismiss() {
+    const hasTypedText =
+      name !== initialValues.name ||
+      note !== (initialValues.note ?? '') ||
+      amountFields.quantityText !== toAmountFields(initialValues).quantityText;
+    setIsVisible(false);
+    if (!hasTypedText || (await confirm(DISCARD_CONFIRMATION))) onClose();
+    else setIsVisible(true);
+  }
+
   return (
-    <Sheet isVisible title="Edit item" onClose={onClose}>
+    <Sheet isVisible={isVisible} title="Edit item" onClose={handleDismiss}>
       <View className="gap-3">
         <TextField
           label="Name"

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useFormatPrice } from '../../hooks/stores/useStoreConfig';
 import type { ProductMatchDto } from '../../services/generated';
-import { formatPurchase, formatUnitPrice } from '../../utils/products';
+import { formatBrandAndQuantity, formatPurchase, formatUnitPrice } from '../../utils/products';
 import { AppText } from '../AppText';
 import type { BadgeProps } from '../Badge';
 import { BadgeList } from '../BadgeList';
@@ -45,13 +45,13 @@ export function ProductRow({ product, actionLabel, onPress, isDisabled = false, 
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
             <AppText variant="bodyMedium" color={product.available ? 'textPrimary' : 'textSecondary'}>
-              {purchase}
+              {product.name}
             </AppText>
-            {unitPrice && (
-              <AppText variant="caption" color="textSecondary">
-                {unitPrice}
+            {[formatBrandAndQuantity(product), unitPrice].filter(Boolean).map(detail => (
+              <AppText key={detail} variant="caption" color="textSecondary">
+                {detail}
               </AppText>
-            )}
+            ))}
           </View>
           <LinePrice product={product} isMuted={!product.available} />
         </View>

@@ -6,7 +6,7 @@ import { priceList, type ComparisonDto } from '../../services/generated';
 import { queryKeys } from '../../services/queryKeys';
 import type { SyncActions } from '../../sync/syncEngine';
 import type { ListView } from '../../sync/types';
-import { useHasUnsentItemEdits } from '../lists/useSyncStatus';
+import { useHasUnsentPriceEdits } from '../lists/useSyncStatus';
 
 async function requestPrices({ sendOutbox, refreshList }: SyncActions, listId: string): Promise<ComparisonDto> {
   await sendOutbox();
@@ -20,7 +20,7 @@ async function requestPrices({ sendOutbox, refreshList }: SyncActions, listId: s
 export function useComparison(list: ListView) {
   const syncActions = useSyncActions();
   const isFocused = useIsFocused();
-  const hasUnsentEdits = useHasUnsentItemEdits(list.id);
+  const hasUnsentEdits = useHasUnsentPriceEdits(list.id);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: queryKeys.comparison(list.id),
     queryFn: () => requestPrices(syncActions, list.id),

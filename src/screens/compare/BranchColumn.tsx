@@ -31,7 +31,8 @@ export function BranchColumn({ comparison, total, isOutdated, isSelected, onSele
   const rank = isOutdated ? 'Out of date' : currentRank;
   const price = hasPrices(comparison, total) ? formatPrice(total.totalCents) : null;
   const hasEverything = missingRowIds.length === 0;
-  const coverage = hasEverything ? 'Has everything' : `${missingRowIds.length} missing`;
+  const fullCoverage = isWide ? 'Has everything' : 'Has it all';
+  const coverage = hasEverything ? fullCoverage : `${missingRowIds.length} missing`;
   const substitutions = substitutedRowIds.length > 0 && `${substitutedRowIds.length} substituted`;
   const lowConfidence = lowConfidenceRowIds.length > 0 && `${lowConfidenceRowIds.length} unsure`;
 

@@ -1,6 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import Store from 'lucide-react-native/icons/store';
-import { IconButton } from '../../components/IconButton';
 import { ListGate } from '../../components/lists/ListGate';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -12,26 +9,13 @@ import { Comparison } from './Comparison';
 import { ComparisonPlaceholder } from './ComparisonPlaceholder';
 
 function Compare({ list }: { list: ListView }) {
-  const navigation = useNavigation();
   const { comparison, ...status } = useComparison(list);
   const hasTotals = comparison !== undefined && comparison.totals.length > 0 && comparison.rows.length > 0;
   const priceAge =
     hasTotals && comparison.pricesUpdatedAt && `prices from ${formatPriceAge(comparison.pricesUpdatedAt)}`;
   return (
     <Screen>
-      <ScreenHeader
-        title="Compare stores"
-        subtitle={[list.name, priceAge].filter(Boolean).join(' · ')}
-        trailing={
-          !list.isReadOnly && (
-            <IconButton
-              icon={Store}
-              label="Change this list’s stores"
-              onPress={() => navigation.navigate('ListStores', { listId: list.id })}
-            />
-          )
-        }
-      />
+      <ScreenHeader title="Compare stores" subtitle={[list.name, priceAge].filter(Boolean).join(' · ')} />
       {hasTotals ? (
         <Comparison {...status} comparison={comparison} canEditBranches={!list.isReadOnly} />
       ) : (

@@ -65,12 +65,22 @@ export function Comparison({ comparison, isOutdated, isFetching, error, refetch,
     </View>
   );
 
+  const changeBranchesButton = (
+    <Button
+      label="Change this list’s stores"
+      variant="link"
+      className="mt-2"
+      onPress={() => navigation.navigate('ListStores', { listId: comparison.listId })}
+    />
+  );
+
   return (
     <>
       <ComparisonTable
         comparison={comparison}
         branches={totals.map(total => total.branch)}
         header={header}
+        footer={canEditBranches ? changeBranchesButton : null}
         refresh={refresh}
       />
       {selectedTotal && (

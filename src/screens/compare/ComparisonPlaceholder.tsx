@@ -10,7 +10,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
-import { useHasUnsentItemEdits, useIsOffline } from '../../hooks/lists/useSyncStatus';
+import { useHasUnsentPriceEdits, useIsOffline } from '../../hooks/lists/useSyncStatus';
 import { useFormatPrice } from '../../hooks/stores/useStoreConfig';
 import { describeUnpricedRows, sumLineTotals } from '../../sync/rowPricing';
 import type { ListView } from '../../sync/types';
@@ -45,7 +45,7 @@ function ComparisonSkeleton({ list }: { list: ListView }) {
 /** Sums the matches stored on the device. It ranks nothing, because they may no longer be current. */
 function StoredTotals({ list }: { list: ListView }) {
   const formatPrice = useFormatPrice();
-  const hasUnsentEdits = useHasUnsentItemEdits(list.id);
+  const hasUnsentEdits = useHasUnsentPriceEdits(list.id);
   const pricedBranches = list.branches.filter(branch => sumLineTotals(list.rows, branch.id) > 0);
   if (pricedBranches.length === 0) return null;
   return (

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -33,6 +34,7 @@ interface ComparisonRowProps {
 
 export function ComparisonRow({ row, branches, onPress }: ComparisonRowProps) {
   const formatPrice = useFormatPrice();
+  const isSingleColumn = branches.length === 1;
   const title = formatRowTitle(row);
   const cells = branches.map(branch => getCell(row, branch, formatPrice));
   const cellLabels = cells.map(({ branch, text, isCheapest, marks }) =>
@@ -41,14 +43,18 @@ export function ComparisonRow({ row, branches, onPress }: ComparisonRowProps) {
       .join(', '),
   );
   return (
-    <Tappable label={[title, ...cellLabels].join('; ')} onPress={() => onPress()} className="gap-1 py-2.5">
-      <View className="flex-row items-center gap-2 px-4">
+    <Tappable
+      label={[title, ...cellLabels].join('; ')}
+      onPress={() => onPress()}
+      className={clsx('gap-1 py-2.5', isSingleColumn && 'min-h-12 flex-row items-center')}
+    >
+      <View className={clsx('flex-row items-center gap-2 px-4', isSingleColumn && 'flex-1')}>
         <Illustration name={row.illustration ?? AISLE_ILLUSTRATIONS[row.aisle]} size={22} />
         <AppText variant="bodyMedium" numberOfLines={2} className="flex-1">
           {title}
         </AppText>
       </View>
-      <View className="flex-row gap-2">
+      <View className={clsx('flex-row gap-2', isSingleColumn && 'w-28')}>
         {cells.map(({ branch, text, isMissing, isCheapest, marks }) => (
           <View
             key={branch.id}

@@ -19,6 +19,7 @@ interface ComparisonTableProps {
   /** In column order. */
   branches: BranchDto[];
   header: ReactElement;
+  footer: ReactElement | null;
   refresh: RefreshProps;
 }
 
@@ -38,7 +39,13 @@ function PinnedColumnNames({ branches }: { branches: BranchDto[] }) {
 }
 
 /** Scrolls `header` and every row's prices, and keeps the columns named while it does. */
-export function ComparisonTable({ comparison: { listId, rows }, branches, header, refresh }: ComparisonTableProps) {
+export function ComparisonTable({
+  comparison: { listId, rows },
+  branches,
+  header,
+  footer,
+  refresh,
+}: ComparisonTableProps) {
   const navigation = useNavigation();
   const [areNamesPinned, setAreNamesPinned] = useState(false);
   // `openedRowId` outlives `isSheetVisible` so that the sheet keeps its content while it slides out.
@@ -75,6 +82,7 @@ export function ComparisonTable({ comparison: { listId, rows }, branches, header
         refreshControl={useRefreshControl(refresh)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={CONTENT_STYLE}
+        ListFooterComponent={footer}
         ListHeaderComponent={
           <>
             {header}

@@ -12,21 +12,19 @@ import { EditItemSheet, type ItemEdit } from '../../components/lists/EditItemShe
 import { PendingRowCard } from '../../components/lists/PendingRowCard';
 import { ReadOnlyBanner } from '../../components/lists/ReadOnlyBanner';
 import { RejectionCards } from '../../components/lists/RejectionCards';
-import { describeRowSource, formatShortPrice } from '../../components/lists/rowDetails';
+import { describeRowSource } from '../../components/lists/rowDetails';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSyncActions } from '../../contexts/SyncContext';
 import { useActiveBranch } from '../../hooks/lists/useLists';
 import { useOtherMemberNames } from '../../hooks/lists/useOtherMemberNames';
-import { useFormatPrice } from '../../hooks/stores/useStoreConfig';
 import type { ScreenProps } from '../../navigation/types';
-import { getRowMatch } from '../../sync/rowPricing';
 import type { ListRow, ListView } from '../../sync/types';
 import { formatAmounts } from '../../utils/amounts';
 import { capitalize } from '../../utils/text';
 import { BranchProducts } from './BranchProducts';
+import { BranchSelector } from './BranchSelector';
 import { getChangedFields, toItemEdit } from './itemEdits';
 import { ItemFieldsCard } from './ItemFieldsCard';
 import { RowGate } from './RowGate';
@@ -41,7 +39,6 @@ function ItemDetail({ list, row, initialBranchId }: ItemDetailProps) {
   const { id: listId, branches, isReadOnly } = list;
   const navigation = useNavigation();
   const { removeRows, updateRow } = useSyncActions();
-  const formatPrice = useFormatPrice();
   const activeBranch = useActiveBranch(listId);
   const source = describeRowSource(row, useOtherMemberNames());
   const [branchId, setBranchId] = useState(initialBranchId);
@@ -60,7 +57,9 @@ function ItemDetail({ list, row, initialBranchId }: ItemDetailProps) {
     <Screen>
       <ScreenHeader
         title={capitalize(row.name)}
-        subtitle={[formatAmounts(row.amounts), source || list.name].filter(Boolean).join(' · ')}
+        subtitle={[row.amounts.length > 0 && `Need ${formatAmounts(row.amounts)}`, source || list.name]
+          .filter(Boolean)
+          .join(' · ')}
         trailing={!isReadOnly && <IconButton icon={Pencil} label="Edit item" onPress={startEditing} />}
       />
       <OfflineBanner className="mx-4 mb-2" />
@@ -68,15 +67,7 @@ function ItemDetail({ list, row, initialBranchId }: ItemDetailProps) {
         <RejectionCards listId={listId} />
         {row.isPending && <PendingRowCard listId={listId} row={row} isReadOnly={isReadOnly} />}
         {branch && branches.length > 1 && (
-          <SegmentedControl
-            segments={branches.map(({ id, chainName }) => ({
-              value: id,
-              label: chainName,
-              detail: formatShortPrice(getRowMatch(row, id), formatPrice),
-            }))}
-            selectedValue={branch.id}
-            onChange={setBranchId}
-          />
+          <BranchSelector row={row} branches={branches} selectedBranchId={branch.id} onChange={setBranchId} />
         )}
         {branch ? (
           <BranchProducts key={`${branch.id} ${row.mergeKey}`} list={list} row={row} branch={branch} />

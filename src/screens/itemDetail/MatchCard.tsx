@@ -17,7 +17,7 @@ import { useFormatPrice } from '../../hooks/stores/useStoreConfig';
 import type { ProductMatchDto } from '../../services/generated';
 import type { ListRow } from '../../sync/types';
 import { MAX_PURCHASE_QUANTITY } from '../../utils/limits';
-import { formatProductName, formatUnitPrice, formatWeight } from '../../utils/products';
+import { formatBrandAndQuantity, formatUnitPrice, formatWeight } from '../../utils/products';
 import type { ProductActions } from './useProductActions';
 
 const PHOTO_SIZE = 72;
@@ -47,7 +47,7 @@ function PurchaseRow({ product, isPriceOutdated, isReadOnly, actions }: MatchCar
   const step = isSoldByWeight ? WEIGHT_STEP_KG : 1;
   const quantityText = isSoldByWeight ? `About ${formatWeight(purchaseQuantity)}` : `Buy ${purchaseQuantity}`;
   return (
-    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2.5">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2.5">
       {isReadOnly || product.conflicts.length > 0 ? (
         <AppText variant="bodyMedium">{quantityText}</AppText>
       ) : (
@@ -82,7 +82,7 @@ function SelectionButtons({ product, actions }: MatchCardProps) {
       <View className="flex-row flex-wrap gap-2">
         {isKept ? (
           <Button
-            label="Pick for me"
+            label="Forget choice"
             variant="secondary"
             isCompact
             className="grow basis-28"
@@ -113,6 +113,7 @@ function SelectionButtons({ product, actions }: MatchCardProps) {
 export function MatchCard(props: MatchCardProps) {
   const { row, product, isReadOnly } = props;
   const unitPrice = formatUnitPrice(product, useFormatPrice());
+  const brandAndQuantity = formatBrandAndQuantity(product);
   const badges = [
     ...(product.isSelected ? [SELECTED_BADGE] : getMatchBadges(product)),
     ...getOfferBadges(product),
@@ -129,7 +130,8 @@ export function MatchCard(props: MatchCardProps) {
             size={PHOTO_SIZE}
           />
           <View className="flex-1 gap-0.5">
-            <AppText variant="heading">{formatProductName(product)}</AppText>
+            <AppText variant="heading">{product.name}</AppText>
+            {brandAndQuantity ? <AppText color="textSecondary">{brandAndQuantity}</AppText> : null}
             {unitPrice && (
               <AppText variant="caption" color="textSecondary">
                 {unitPrice}

@@ -13,7 +13,9 @@ import { ProductThumbnail } from '../../components/products/ProductThumbnail';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Tappable } from '../../components/Tappable';
 import { useSyncState } from '../../contexts/SyncContext';
+import { useHasUnsentPriceEdits } from '../../hooks/lists/useSyncStatus';
 import { useFormatPrice } from '../../hooks/stores/useStoreConfig';
+import type { CheapestTotalDto } from '../../services/generated';
 import type { ListRow, ListView } from '../../sync/types';
 import { AISLE_ILLUSTRATIONS } from '../../utils/aisles';
 import { countRemainingRows, describePendingRows, describeProgress } from '../../utils/listProgress';
@@ -42,6 +44,10 @@ function ListAudience({ list }: { list: ListView }) {
   );
 }
 
+function describeCheapestBranch({ branch, missingCount }: CheapestTotalDto): string {
+  return `at ${branch.chainName}${missingCount > 0 ? `, ${missingCount} missing` : ''}`;
+}
+
 export const ListCard = memo(function ListCardContent({ list }: { list: ListView }) {
   const navigation = useNavigation();
   const formatPrice = useFormatPrice();
@@ -49,14 +55,15 @@ export const ListCard = memo(function ListCardContent({ list }: { list: ListView
   const progress = describeProgress(rows, pluralize('item', rows.length, true));
   const pendingLabel = describePendingRows(rows);
   const cheapestTotal = rows.length > 0 ? list.cheapestTotal : null;
+  const isTotalOutdated = useHasUnsentPriceEdits(list.id) || cheapestTotal?.isOutdated;
   const total = cheapestTotal && {
     price: formatPrice(cheapestTotal.totalCents),
-    store: `at ${cheapestTotal.branch.chainName}`,
+    caption: isTotalOutdated ? 'when last priced' : describeCheapestBranch(cheapestTotal),
   };
   const labelParts = [
     list.name,
     progress,
-    total && `${total.price} ${total.store}`,
+    total && `${total.price} ${total.caption}`,
     pendingLabel,
     list.isPrivate && 'Only you',
     list.isReadOnly && 'View only',
@@ -99,9 +106,11 @@ export const ListCard = memo(function ListCardContent({ list }: { list: ListView
               </View>
               {total && (
                 <View className="shrink items-end">
-                  <AppText variant="total">{total.price}</AppText>
+                  <AppText variant="total" color={isTotalOutdated ? 'textSecondary' : 'textPrimary'}>
+                    {total.price}
+                  </AppText>
                   <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                    {total.store}
+                    {total.caption}
                   </AppText>
                 </View>
               )}

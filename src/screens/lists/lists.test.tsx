@@ -22,6 +22,18 @@ describe('Lists', () => {
     expect(await screen.findByLabelText('Weekly shop, 1 of 2 items left, $7.49 at Tally Mart')).toBeOnTheScreen();
   });
 
+  it.each([
+    [{ missingCount: 2 }, '$7.49 at Tally Mart, 2 missing'],
+    [{ isOutdated: true }, '$7.49 when last priced'],
+  ])('qualifies a cheapest total with %j', async (fields, expectedText) => {
+    const server = createServerWithList(['milk']);
+    server.lists.updateList(LIST_ID, { cheapestTotal: { branch: buildBranch(), totalCents: 749, ...fields } });
+
+    await renderApp({ server });
+
+    expect(await screen.findByLabelText(expectedText, { exact: false })).toBeOnTheScreen();
+  });
+
   it('checks for changes on pull-to-refresh', async () => {
     const server = createServerWithList();
     await renderApp({ server });

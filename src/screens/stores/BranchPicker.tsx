@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { RowFrame } from '../../components/lists/RowFrame';
-import { useContentBottomPadding } from '../../components/Screen';
+import { ScreenScrollView, useContentBottomPadding } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SkeletonRows } from '../../components/Skeleton';
@@ -41,7 +42,9 @@ export function BranchPicker(props: BranchPickerProps) {
   const paddingBottom = useContentBottomPadding();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDebouncedValue(typedQuery.trim());
-  const { data: branches, error, refetch } = useBranchesQuery(query);
+  const { data: branches, error, isPlaceholderData, refetch } = useBranchesQuery(query);
+  const flashListRef = useRef<FlashListRef<BranchCell>>(null);
+  useEffect(() => flashListRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   const isDisabled = isOffline || isReadOnly;
   const canRemove = canBeEmpty || selectedBranches.length > 1;
   const isSelected = (branch: BranchDto) => selectedBranches.some(({ id }) => id === branch.id);
@@ -75,12 +78,36 @@ export function BranchPicker(props: BranchPickerProps) {
   }
 
   function renderPlaceholder() {
-    if (branches) return <NoBranches query={query} />;
+    if (branches && !isPlaceholderData) {
+      const message = `Nothing matches “${query}”. Try a chain, a branch or a region.`;
+      return (
+        <EmptyState
+          illustration="magnifying-glass-tilted-left"
+          tone="neutral"
+          title="No stores found"
+          message={message}
+        />
+      );
+    }
     if (isOffline) return null;
     return (
       <View className="mt-4">
         {error ? <ErrorBanner error={error} onRetry={refetch} /> : <SkeletonRows rowCount={3} />}
       </View>
+    );
+  }
+
+  if (query === '' && branches?.length === 0 && !isPlaceholderData) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          illustration="convenience-store"
+          title="No stores yet"
+          message="No supermarket prices have been loaded yet. Your lists work without them in the meantime."
+        >
+          <Button label="Check again" variant="secondary" onPress={refetch} />
+        </EmptyState>
+      </ScreenScrollView>
     );
   }
 
@@ -97,7 +124,7 @@ export function BranchPicker(props: BranchPickerProps) {
 
   return (
     <>
-      <View className="gap-2 px-4 pb-1">
+      <View className="gap-2 px-4 py-1">
         <SearchField label="Search by branch or region" query={typedQuery} onChange={setTypedQuery} />
         {isOffline ? (
           <Banner tone="warning" icon={CloudOff} message="Offline. You can change stores when you’re back online." />
@@ -106,7 +133,7 @@ export function BranchPicker(props: BranchPickerProps) {
         )}
       </View>
       <FlashList
-        key={query}
+        ref={flashListRef}
         data={createBranchCells(branches ?? [], selectedBranches)}
         renderItem={renderCell}
         keyExtractor={cell => cell.key}
@@ -119,22 +146,5 @@ export function BranchPicker(props: BranchPickerProps) {
         ListEmptyComponent={renderPlaceholder()}
       />
     </>
-  );
-}
-
-function NoBranches({ query }: { query: string }) {
-  return query === '' ? (
-    <EmptyState
-      illustration="convenience-store"
-      title="No stores yet"
-      message="No supermarket prices have been loaded yet. Your lists work without them in the meantime."
-    />
-  ) : (
-    <EmptyState
-      illustration="magnifying-glass-tilted-left"
-      tone="neutral"
-      title="No stores found"
-      message={`Nothing matches “${query}”. Try a chain, a branch or a region.`}
-    />
   );
 }

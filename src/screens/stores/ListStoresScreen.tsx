@@ -40,12 +40,13 @@ function ListStores({ list }: { list: ListView }) {
         canBeEmpty={false}
         isReadOnly={list.isReadOnly}
       >
-        {list.hasOwnBranches && !list.isReadOnly && (
+        {!list.isReadOnly && (
           <Button
             label={offersDefaults ? 'Make these my default stores' : 'Use the default stores'}
             variant="secondary"
             isCompact
             className="mt-3"
+            isDisabled={!list.hasOwnBranches}
             isLoading={saveStoreSet.isPending}
             onPress={offersDefaults ? saveAsDefaults : clearOwnBranches}
           />

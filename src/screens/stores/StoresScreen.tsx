@@ -31,12 +31,13 @@ function DefaultStores({ storeSet: { branches, isInherited } }: { storeSet: Stor
       saveError={saveStoreSet.error}
       canBeEmpty={!isMember}
     >
-      {isMember && !isInherited && branches.length > 0 && (
+      {isMember && (
         <Button
           label="Use the household’s stores"
           variant="secondary"
           isCompact
           className="mt-3"
+          isDisabled={isInherited || branches.length === 0}
           onPress={() => saveStoreSet.mutate([])}
         />
       )}
