@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getItemField, openNewList, ROBIN, submitText } from './support/input';
-import { getCheckbox, getItems } from './support/lists';
+import { getItems } from './support/lists';
 
 function recordAiRequests(page) {
   const urls = [];
@@ -88,7 +88,7 @@ test('offers one more of an item that is already on the list', async ({ openApp 
 
   await page.getByRole('button', { name: 'Add one more' }).click();
 
-  await expect(getCheckbox(page, 'milk')).toHaveAccessibleName(/2/);
+  await expect(page.getByText(/^Milk\s2$/i)).toBeVisible();
 });
 
 test('replaces plain items with their reviewed ones', async ({ openApp }) => {

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { anonymousApi, createUser } from './support/api';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/household';
@@ -43,6 +45,23 @@ test('a link from the clipboard is imported without AI consent', async ({ openAp
       sourceUrl: 'https://kitchen.example/shakshuka',
     },
   ]);
+});
+
+test('a recipe site receives no token or cookie', async ({ openApp }) => {
+  const requestHeaders = [];
+  const site = createServer((request, response) => {
+    requestHeaders.push(...Object.keys(request.headers));
+    response.end(
+      '<h1>Toast</h1><h2>Ingredients</h2><p>2 slices bread</p><p>10 g butter</p><h2>Method</h2><p>Toast the bread and butter it.</p>',
+    );
+  });
+  await once(site.listen(0, '127.0.0.1').unref(), 'listening');
+  const page = await openApp(await createUser());
+
+  await importLink(page, `http://127.0.0.1:${site.address().port}/toast`);
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Toast');
+  expect(requestHeaders.filter(name => /authorization|cookie/.test(name))).toEqual([]);
 });
 
 test('an import with no yield asks for servings', async ({ openApp }) => {

@@ -8,7 +8,7 @@ import { FakeWidgetPublisher } from '../fakes/FakeWidgetPublisher';
 import { InMemoryShareInbox } from '../fakes/InMemoryShareInbox';
 import { InMemoryShortcutInbox } from '../fakes/InMemoryShortcutInbox';
 import { ScriptedTranscriber } from '../fakes/ScriptedTranscriber';
-import { SamplePageDownloader } from '../recipes/SamplePageDownloader';
+import { PreviewPageDownloader } from '../recipes/PreviewPageDownloader';
 import { SamplePhotoPicker } from '../recipes/SamplePhotoPicker';
 import { recognizeSampleText } from '../recipes/samplePhotos';
 import { browserClipboard, clipboardShareSheet, tabSecureStorage, tabStorage, takeInitialUrl } from './browserServices';
@@ -32,7 +32,7 @@ export function createPreviewPlatform(serverUrl: string) {
     ),
     localNotifications: new FakeLocalNotifications(),
 
-    pageDownloader: new SamplePageDownloader(serverUrl),
+    pageDownloader: new PreviewPageDownloader(serverUrl),
     photoPicker: new SamplePhotoPicker(),
     transcriber: new ScriptedTranscriber(recognizeSampleText),
 

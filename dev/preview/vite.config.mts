@@ -4,6 +4,7 @@ import tailwindcss from 'tailwindcss';
 import { defineConfig, type Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 import { DEV_HOST, getDevPorts } from '../ports.mts';
+import { createPageDownloadPlugin } from './pageDownloadPlugin.mts';
 
 const ports = getDevPorts();
 const WORKLET_PACKAGES =
@@ -40,7 +41,7 @@ export default defineConfig({
   cacheDir: '../../node_modules/.vite',
   clearScreen: false,
   logLevel: 'warn',
-  plugins: [createWorkletsPlugin(), rnw({ jsxImportSource: 'nativewind' })],
+  plugins: [createPageDownloadPlugin(), createWorkletsPlugin(), rnw({ jsxImportSource: 'nativewind' })],
   optimizeDeps: { rolldownOptions: { plugins: [createWorkletsPlugin()] } },
   css: { postcss: { plugins: [tailwindcss()] } },
   define: { 'import.meta.env.SERVER_PORT': ports.server },
