@@ -12,6 +12,7 @@ import { FakeWidgetPublisher } from '../fakes/FakeWidgetPublisher';
 import { BillingSection } from '../menu/BillingSection';
 import { DevApp } from '../menu/DevApp';
 import { PushSection } from '../menu/PushSection';
+import { SupermarketsSection } from '../menu/SupermarketsSection';
 
 const nativePlatform = createNativePlatform();
 const platform = {
@@ -31,6 +32,7 @@ function PhoneDevApp({ config }: { config: AppConfig }) {
 
   return (
     <DevApp platform={platform} config={config} isMenuOpen={isMenuOpen} onCloseMenu={closeMenu}>
+      <SupermarketsSection serverUrl={config.serverUrl} onClose={closeMenu} />
       <BillingSection billing={platform.billing} onClose={closeMenu} />
       <PushSection platform={platform} onClose={closeMenu} />
     </DevApp>

@@ -11,6 +11,7 @@ import { PushSection } from '../menu/PushSection';
 import { RecipeSourcesSection } from '../menu/RecipeSourcesSection';
 import { ShortcutSection } from '../menu/ShortcutSection';
 import { SpeechSection } from '../menu/SpeechSection';
+import { SupermarketsSection } from '../menu/SupermarketsSection';
 import { WidgetSection } from '../menu/WidgetSection';
 import type { PreviewPlatform } from './previewPlatform';
 
@@ -33,6 +34,7 @@ export function PreviewApp({ platform, config }: { platform: PreviewPlatform; co
       <DevApp platform={platform} config={config} isMenuOpen={isMenuOpen} onCloseMenu={closeMenu}>
         <RecipeSourcesSection platform={platform} onClose={closeMenu} />
         <SpeechSection transcriber={platform.transcriber} />
+        <SupermarketsSection serverUrl={config.serverUrl} onClose={closeMenu} />
         <BillingSection billing={platform.billing} onClose={closeMenu} />
         <ShortcutSection platform={platform} onClose={closeMenu} />
         <PushSection platform={platform} onClose={closeMenu} />

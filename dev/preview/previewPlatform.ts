@@ -12,6 +12,7 @@ import { PreviewPageDownloader } from '../recipes/PreviewPageDownloader';
 import { SamplePhotoPicker } from '../recipes/SamplePhotoPicker';
 import { recognizeSampleText } from '../recipes/samplePhotos';
 import { browserClipboard, clipboardShareSheet, tabSecureStorage, tabStorage, takeInitialUrl } from './browserServices';
+import { FrameSiteBrowser } from './FrameSiteBrowser';
 
 const doNothing = () => undefined;
 
@@ -42,7 +43,7 @@ export function createPreviewPlatform(serverUrl: string) {
     shareSheet: clipboardShareSheet,
     shortcutInbox: new InMemoryShortcutInbox(),
 
-    SiteBrowser: undefined as never,
+    SiteBrowser: FrameSiteBrowser,
 
     storage: tabStorage,
     widgetPublisher: new FakeWidgetPublisher(),

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CartFillScreen } from '../screens/cart/CartFillScreen';
+import { StoreSiteScreen } from '../screens/cart/StoreSiteScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { JoinHouseholdScreen } from '../screens/household/join/JoinHouseholdScreen';
 import { PersonEditorScreen } from '../screens/household/people/PersonEditorScreen';
@@ -48,6 +49,7 @@ export function SignedInNavigator() {
 
       {/* Cart */}
       <Stack.Screen name="CartFill" component={CartFillScreen} />
+      <Stack.Screen name="StoreSite" component={StoreSiteScreen} options={{ animation: 'slide_from_bottom' }} />
 
       {/* Recipes */}
       <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />

@@ -55,6 +55,7 @@ export type SignedInParamList = {
 
   // Cart
   CartFill: { listId: string; branchId: string };
+  StoreSite: { url: string; chainName: string };
 
   // Recipes
   RecipeDetail: { recipeId: string };

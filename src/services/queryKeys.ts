@@ -13,6 +13,7 @@ export const queryKeys = {
   candidates: (request: object) => ['people', 'candidates', request],
   comparison: (listId: string) => ['lists', 'comparison', listId],
   productSearch: (request: object) => ['people', 'productSearch', request],
+  cartPreparation: (listId: string, branchId: string) => ['cartPreparation', listId, branchId],
   foodIndex: ['people', 'foodIndex'],
   itemPreviews: (listId: string, branchId: string | undefined, items: object) => [
     'itemPreviews',

@@ -1,7 +1,7 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { randomUUID } from 'node:crypto';
-import { DataSource, LessThan } from 'typeorm';
+import { DataSource, In, LessThan } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user';
 import { ApiException, createNotFoundException } from '../errors/api.exception';
 import { requireReadableList } from '../lists/list-access';
@@ -104,13 +104,12 @@ export class CartRunsService {
     await this.dataSource.manager.delete(CartRun, { createdAt: LessThan(new Date(Date.now() - RETENTION_MS)) });
   }
 
-  /** A repeated transition changes nothing. The update is conditional, so only one of two concurrent ones applies. */
+  /** A repeated transition changes nothing. The update is conditional, so a concurrent one cannot reopen an ended run. */
   private async applyTransition(run: CartRunDto, changes: RunChanges): Promise<CartRunDto> {
     if (run.state === changes.state) return run;
-    if (SOURCE_STATES[changes.state].includes(run.state)) {
-      const { affected } = await this.dataSource.manager.update(CartRun, { id: run.id, state: run.state }, changes);
-      if (affected) return { ...run, ...changes };
-    }
+    const where = { id: run.id, state: In(SOURCE_STATES[changes.state]) };
+    const { affected } = await this.dataSource.manager.update(CartRun, where, changes);
+    if (affected) return { ...run, ...changes };
     throw new ApiException(HttpStatus.CONFLICT, 'invalidTransition', 'This cart fill has moved on. Start it again.');
   }
 }

@@ -8,7 +8,7 @@ import type { SyncActions } from '../../sync/syncEngine';
 import type { ListView } from '../../sync/types';
 import { useHasUnsentPriceEdits } from '../lists/useSyncStatus';
 
-async function requestPrices({ sendOutbox, refreshList }: SyncActions, listId: string): Promise<ComparisonDto> {
+export async function requestPrices({ sendOutbox, refreshList }: SyncActions, listId: string): Promise<ComparisonDto> {
   await sendOutbox();
   const comparison = (await priceList({ body: { listId } })).data;
   // Pricing stores new matches on the list, and the socket that would bring them may be down.

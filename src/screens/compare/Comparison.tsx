@@ -3,10 +3,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { IndicativePricesNote } from '../../components/products/IndicativePricesNote';
 import { ScreenFooter } from '../../components/Screen';
 import { useRefresh } from '../../hooks/lists/useRefresh';
 import { useIsOffline } from '../../hooks/lists/useSyncStatus';
@@ -85,9 +85,7 @@ export function Comparison({ comparison, isOutdated, isFetching, error, refetch,
       />
       {selectedTotal && (
         <ScreenFooter>
-          <AppText variant="footnote" color="textSecondary" className="text-center">
-            Prices are a guide. The store’s checkout is final.
-          </AppText>
+          <IndicativePricesNote />
           <Button
             label={`Fill cart at ${selectedTotal.branch.chainName}`}
             icon={ShoppingCart}
