@@ -19,6 +19,7 @@ export function buildParsedItem(name, overrides = {}) {
 export function buildParsedDish(name, items, overrides = {}) {
   return {
     name,
+    requestedName: null,
     servings: 4,
     illustration: 'taco',
     source: 'library',

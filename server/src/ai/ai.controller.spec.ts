@@ -186,6 +186,20 @@ describe('POST /ai/replace-dish', () => {
     expect(body.omittedItems).toEqual([]);
   });
 
+  it('keeps to the keywords and the excluded foods', async () => {
+    const user = await createUser();
+    const candidateNames = ['Lasagne', 'Prawn linguine', 'Beef tacos'];
+    const excludedNames = DISHES.map(({ name }) => name).filter(name => !candidateNames.includes(name));
+    const criteria = { keywords: ['italian'], excludedFoods: ['prawns'] };
+
+    const { body } = await user.api
+      .post('/ai/replace-dish')
+      .send({ ...request, ...criteria, excludedNames })
+      .expect(200);
+
+    expect(body).toMatchObject({ name: 'Lasagne', mealRequest: criteria });
+  });
+
   it('answers 404 when every dish is excluded', async () => {
     const user = await createUser();
 

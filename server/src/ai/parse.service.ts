@@ -60,9 +60,9 @@ export class ParseService {
 
   async replaceDish(
     user: AuthenticatedUser,
-    { mealType, diet, servings, excludedNames }: ReplaceDishDto,
+    { mealType, diet, keywords, excludedFoods, servings, excludedNames }: ReplaceDishDto,
   ): Promise<ParsedDishDto> {
-    const meals = { count: 1, mealType, diet: diet ?? null, keywords: [], excludedFoods: [], servings };
+    const meals = { count: 1, mealType, diet: diet ?? null, keywords: keywords ?? [], excludedFoods: excludedFoods ?? [], servings };
     const [dish] = proposeMeals(meals, excludedNames, await this.loadContext(user));
     if (!dish) throw createNotFoundException("We're out of other ideas that suit your household.");
     return dish;

@@ -31,6 +31,7 @@ export function createDish(content: RecipeContent, classification: DishClassific
     mealTypes: classification.mealTypes,
     cuisine: classification.cuisine,
     bareNameReading: classification.bareNameReading,
+    isApproximate: false,
     ingredients,
     steps: content.steps,
   };

@@ -20,6 +20,8 @@ export interface Dish extends RecipeContent {
   mealTypes: readonly MealType[];
   cuisine: string | null;
   bareNameReading: BareNameReading;
+  /** The requested name has words that describe no known dish or food, so this is only the closest dish. */
+  isApproximate: boolean;
   /** Amounts are for `servings`. The first ingredient of a library dish is its main ingredient. */
   ingredients: DishIngredient[];
 }

@@ -4,6 +4,7 @@ import { findTextConflicts } from '../avoidance/conflicts';
 import { applyRestrictions } from '../recipe-changes/restriction-change';
 import { createDish, createHouseholdDish, getNameKey } from './create-dish';
 import { DISHES } from './dish-library';
+import { matchesKeyword } from './dish-traits';
 import type { Dish, HouseholdRecipe, MealType } from './dish.types';
 import { resolveDish } from './resolve-dish';
 
@@ -12,6 +13,8 @@ export interface MealPlanRequest {
   /** Defaults to dinner. */
   mealType?: MealType | null;
   diet?: Diet | null;
+  /** Words that every dish must match: "italian", "chicken", "quick". One that matches no dish is ignored. */
+  keywords?: readonly string[];
   people: readonly PersonRestrictions[];
   householdRecipes?: readonly HouseholdRecipe[];
   /** Names of dishes that must not be proposed, such as those already shown. */
@@ -97,6 +100,10 @@ function adaptDish(dish: Dish, people: readonly PersonRestrictions[]): Dish | nu
   return adapted && createDish({ ...adapted, name: `${dish.name} (with substitutes)` }, dish);
 }
 
+function filterByMealType(dishes: readonly Dish[], { mealType }: MealPlanRequest): Dish[] {
+  return dishes.filter(({ mealTypes }) => mealTypes.includes(mealType ?? 'dinner'));
+}
+
 function selectCandidates(
   dishes: readonly Dish[],
   request: MealPlanRequest,
@@ -104,11 +111,10 @@ function selectCandidates(
 ): Dish[] {
   const people = getPeople(request);
   const excludedKeys = new Set(request.excludedNames?.map(getNameKey));
-  const dishesOfMealType = dishes.filter(({ mealTypes }) => mealTypes.includes(request.mealType ?? 'dinner'));
   const candidates: Dish[] = [];
-  for (const dish of shuffleDishes(dishesOfMealType, request.seed)) {
+  for (const dish of shuffleDishes(filterByMealType(dishes, request), request.seed)) {
     if (candidates.length >= request.count * CANDIDATE_COUNT_PER_MEAL) break;
-    const candidate = prepareDish(dish);
+    const candidate = (request.keywords ?? []).every(keyword => matchesKeyword(dish, keyword)) && prepareDish(dish);
     if (candidate && !excludedKeys.has(getNameKey(candidate.name)) && isSuitable(candidate, people)) {
       candidates.push(candidate);
     }
@@ -120,11 +126,14 @@ function selectCandidates(
  * Proposes up to `count` distinct dishes without a conflict: household recipes first, then everyday dishes, then
  * the rest of the library, then library dishes with substitutes.
  */
-export function planMeals(request: MealPlanRequest): Dish[] {
-  const { count, householdRecipes = [], excludedNames = [] } = request;
+export function planMeals(planRequest: MealPlanRequest): Dish[] {
+  const { count, householdRecipes = [], excludedNames = [] } = planRequest;
   const householdDishes = householdRecipes.map(recipe =>
     createHouseholdDish(recipe, resolveDish(recipe.name, { isCookingRequested: true })),
   );
+  const allDishes = filterByMealType([...householdDishes, ...DISHES], planRequest);
+  const keywords = planRequest.keywords?.filter(keyword => allDishes.some(dish => matchesKeyword(dish, keyword)));
+  const request = { ...planRequest, keywords };
   const householdPlan = extendPlan([], selectCandidates(householdDishes, request), count);
   const libraryRequest = { ...request, excludedNames: [...excludedNames, ...householdRecipes.map(({ name }) => name)] };
   const everydayPlan = extendPlan(householdPlan, selectCandidates(EVERYDAY_DISHES, libraryRequest), count);

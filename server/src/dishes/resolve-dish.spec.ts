@@ -43,6 +43,13 @@ describe('library names', () => {
     expect(resolveDish(text)).toBeNull();
   });
 
+  it.each([
+    ['zorvat pie', true],
+    ['a quick leek soup', false],
+  ])('marks "%s" as approximate: %s', (text, expected) => {
+    expect(resolveDish(text, { isCookingRequested: true }).isApproximate).toBe(expected);
+  });
+
   it('ignores an unknown adjective when cooking is requested', () => {
     expect(resolveForCooking("grandma's meatloaf").name).toBe('Meatloaf');
   });

@@ -20,6 +20,8 @@ const MAX_PHRASE_LENGTH = 150;
 /** The base for a phrase that names a protein but no dish: "honey garlic salmon". */
 const DEFAULT_BASE_NAME = 'baked';
 
+const DEFAULT_ROAST_NAME = 'roast chicken';
+
 /** Without "make" or servings, only these foods read as part of a dish's name and not as the previous list item. */
 const DISH_MODIFIER_CATEGORIES = new Set<FoodCategory>([
   'protein',
@@ -67,6 +69,7 @@ function selectDish(phrase: DishPhrase, foods: readonly string[], recipes: reado
     return hasProtein ? selectBaseDish(DEFAULT_BASE_NAME, foods) : null;
   }
   if (head.isBaseName) {
+    if (headText === 'roast' && foods.length === 0) return resolveDish(DEFAULT_ROAST_NAME, { householdRecipes: recipes });
     const isIncomplete = foods.length === 0 && (isCookingMethod(head) || phrase.hasUnknownHead);
     return isIncomplete ? null : selectBaseDish(headText, foods);
   }
@@ -79,7 +82,7 @@ function isSingleDish({ head, hasUnknownWords, foodsBeforeHead, foodsAfterHead }
   if (!head || hasUnknownWords) return false;
   const isProteinAfterBase = head.isBaseName && foodsAfterHead.every(name => getNameCategory(name) === 'protein');
   if (foodsAfterHead.length > 0 && !isProteinAfterBase) return false;
-  const acceptsAnyFlavour = head.dish.bareNameReading !== 'dish';
+  const acceptsAnyFlavour = head.dish.bareNameReading !== 'dish' && !head.dish.mealTypes.includes('dinner');
   return acceptsAnyFlavour || foodsBeforeHead.every(name => DISH_MODIFIER_CATEGORIES.has(getNameCategory(name)));
 }
 
@@ -104,9 +107,10 @@ export function resolveDish(text: string, options: ResolveDishOptions = {}): Dis
   const varied = dish && varyDish(dish, phrase, foods);
   if (!dish || !varied) return null;
   const bareNameReading = getBareNameReading(text, dish, phrase, foods);
+  const isApproximate = phrase.hasUnknownWords;
   const isUnchanged = isDeepStrictEqual(varied.ingredients, dish.ingredients);
-  if (isUnchanged && (foods.length === 0 || !phrase.head?.isBaseName)) return { ...dish, bareNameReading };
+  if (isUnchanged && (foods.length === 0 || !phrase.head?.isBaseName)) return { ...dish, bareNameReading, isApproximate };
   const nameWords = phrase.head ? phrase.displayWords : [DEFAULT_BASE_NAME, ...phrase.displayWords];
   const name = capitalize(nameWords.join(' ').replace(/^and | and$/g, ''));
-  return createDish({ ...varied, name }, { ...dish, bareNameReading, recipeId: null });
+  return { ...createDish({ ...varied, name }, { ...dish, bareNameReading, recipeId: null }), isApproximate };
 }

@@ -8,7 +8,7 @@ import { CANONICAL_SPELLINGS, getCanonicalWord, splitWords } from './text';
 
 const MIN_WORD_LENGTH = 4;
 const MAX_WORD_LENGTH = 20;
-const MIN_OBSCURE_WORD_LENGTH = 8;
+const MIN_OBSCURE_WORD_LENGTH = 7;
 const MAX_EDIT_COUNT = 3;
 const CONTEXT_WORD_COUNT = 3;
 

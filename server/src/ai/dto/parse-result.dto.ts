@@ -41,10 +41,17 @@ export class MealRequestDto {
 
   @ApiProperty({ enum: DIETS, enumName: 'Diet', nullable: true })
   diet!: Diet | null;
+
+  /** The words that describe the meals: "italian", "quick". */
+  keywords!: string[];
+  /** The foods of "no fish". */
+  excludedFoods!: string[];
 }
 
 export class ParsedDishDto {
   name!: string;
+  /** The person's words when some of them were not understood, so that this dish is only the closest one. */
+  requestedName!: string | null;
   /** The servings that the amounts in `items` and `omittedItems` are for. */
   servings!: number;
   illustration!: string;

@@ -4,6 +4,8 @@ import { DIETS, type Diet } from '../../avoidance/avoidance.types';
 import { MEAL_TYPES, type MealType } from '../../dishes/dish.types';
 import { MAX_NAME_LENGTH, MAX_SERVINGS } from '../../parsing/limits';
 
+const MAX_CRITERION_COUNT = 50;
+
 export class ReplaceDishDto {
   @ApiProperty({ enum: MEAL_TYPES, enumName: 'MealType' })
   @IsIn(MEAL_TYPES)
@@ -13,6 +15,18 @@ export class ReplaceDishDto {
   @IsIn(DIETS)
   @IsOptional()
   diet?: Diet | null;
+
+  @MaxLength(MAX_NAME_LENGTH, { each: true })
+  @ArrayMaxSize(MAX_CRITERION_COUNT)
+  @IsArray()
+  @IsOptional()
+  keywords?: string[];
+
+  @MaxLength(MAX_NAME_LENGTH, { each: true })
+  @ArrayMaxSize(MAX_CRITERION_COUNT)
+  @IsArray()
+  @IsOptional()
+  excludedFoods?: string[];
 
   @Max(MAX_SERVINGS)
   @Min(1)

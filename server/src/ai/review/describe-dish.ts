@@ -40,6 +40,7 @@ export function describeDish(dish: Dish, servings: number, people: readonly Pers
     .map(ingredient => describeDishIngredient(scaleIngredient(ingredient, servings / dish.servings), people));
   return {
     name: dish.name,
+    requestedName: null,
     servings,
     illustration: dish.illustration,
     source: dish.recipeId ? 'recipe' : 'library',

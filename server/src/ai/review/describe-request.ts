@@ -25,7 +25,8 @@ function describeRequestedDish(
   if (dish)
     return {
       ...describeDish(dish, targetServings, people),
-      alternativeItem: isAlsoProduct ? describeName(text, people) : null,
+      requestedName: dish.isApproximate ? text : null,
+      alternativeItem: isAlsoProduct || dish.isApproximate ? describeName(text, people) : null,
     };
   if (!generatedRecipe) return null;
   return {

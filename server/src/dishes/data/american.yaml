@@ -122,6 +122,7 @@ dishes:
 
   - name: Barbecue ribs
     aliases: [sticky ribs, barbecue pork ribs, baby back ribs]
+    bareNameReading: either
     ingredients: 1.6 kg pork ribs, 300 ml barbecue sauce, 3 tbsp brown sugar, 1 tbsp smoked paprika, 2 tsp garlic powder
     steps:
       - Rub the ribs with the sugar and spices, wrap in foil and bake at 150°C for 3 hours.
@@ -137,6 +138,7 @@ dishes:
 
   - name: Barbecue brisket
     aliases: [smoked brisket, braised brisket]
+    bareNameReading: either
     servings: 8
     ingredients: 2 kg beef brisket, 2 onions, 3 tbsp brown sugar, 2 tbsp smoked paprika, 250 ml beef stock,
       250 ml barbecue sauce
@@ -257,7 +259,7 @@ dishes:
       - Top with the cheese and tater tots and bake at 190°C for 40 minutes.
 
   - name: American goulash
-    aliases: [american chop suey, chilli mac, beefaroni, hamburger casserole, cheeseburger pasta]
+    aliases: [american chop suey, chilli mac, beefaroni, hamburger casserole]
     ingredients: 500 g beef mince, 300 g macaroni, 1 onion, 2 cloves garlic, 2 cans chopped tomatoes, 2 tsp paprika,
       120 g cheddar cheese
     steps:
@@ -267,6 +269,7 @@ dishes:
 
   - name: Salisbury steak
     aliases: [hamburger steak]
+    bareNameReading: either
     ingredients:
       600 g beef mince, 50 g breadcrumbs, 1 egg, 1 onion, 200 g mushrooms, 400 ml beef stock, 2 tbsp plain flour,
       1 tbsp worcestershire sauce
@@ -298,6 +301,7 @@ dishes:
   - name: Stuffed peppers
     isEveryday: true
     aliases: [stuffed bell peppers, stuffed capsicums, stuffed green peppers]
+    bareNameReading: either
     ingredients: 4 red peppers, 400 g beef mince, 120 g rice, 1 onion, 1 can chopped tomatoes, 120 g cheddar cheese
     steps:
       - Brown the mince and onion and mix with the boiled rice and tomatoes.
@@ -415,6 +419,7 @@ dishes:
       - Add the fish, prawns and mussels and cover for 6 minutes.
 
   - name: Jerk chicken
+    bareNameReading: either
     ingredients: 1 kg chicken thighs, 4 spring onions, 2 red chillies, 1 tbsp allspice, 2 tsp dried thyme, 2 limes,
       2 tbsp brown sugar, 2 tbsp soy sauce
     steps:
@@ -457,6 +462,7 @@ dishes:
 
   - name: Beef tips
     aliases: [beef tips and gravy, beef and noodles]
+    bareNameReading: either
     ingredients: 800 g stewing beef, 1 onion, 200 g mushrooms, 600 ml beef stock, 3 tbsp plain flour,
       1 tbsp worcestershire sauce, 300 g egg noodles
     steps:
@@ -482,6 +488,7 @@ dishes:
 
   - name: London broil
     aliases: [marinated flank steak]
+    bareNameReading: either
     ingredients: 900 g flank steak, 80 ml soy sauce, 3 tbsp balsamic vinegar, 4 cloves garlic, 3 tbsp olive oil
     steps:
       - Marinate the steak in everything else overnight.
@@ -622,6 +629,7 @@ dishes:
 
   - name: Beer brats
     aliases: [bratwurst and onions]
+    bareNameReading: either
     ingredients: 8 bratwurst, 500 ml beer, 2 onions, 8 hot dog buns, 3 tbsp yellow mustard
     steps:
       - Simmer the bratwurst with the onions in the beer for 12 minutes, then grill.
@@ -700,3 +708,78 @@ dishes:
       - Brown the chicken and potato wedges in the oil.
       - Add the garlic, oregano and wine and bake at 190°C for 35 minutes.
       - Stir in the peas.
+
+  - name: Clams casino
+    ingredients: 24 clams, 4 slices bacon, 1 red pepper, 50 g breadcrumbs, 40 g butter, 2 cloves garlic, 30 g parmesan
+    steps:
+      - Fry the chopped bacon, pepper and garlic in the butter and stir in the breadcrumbs and parmesan.
+      - Spoon over the opened clams and bake at 220°C for 10 minutes.
+
+  - name: Cincinnati chilli
+    ingredients: 500 g beef mince, 400 g spaghetti, 400 g passata, 1 onion, 2 tsp chilli powder, 1 tsp ground cinnamon, 1 tbsp cocoa powder, 120 g cheddar cheese
+    steps:
+      - Simmer the mince with the passata, onion, spices and cocoa for 1 hour.
+      - Serve over the spaghetti with the grated cheese.
+
+  - name: Beer can chicken
+    aliases: [beer butt chicken]
+    ingredients: 1.6 kg whole chicken, 1 can beer, 1 tbsp paprika, 1 tbsp brown sugar, 1 tsp garlic powder, salt
+    steps:
+      - Rub the chicken with the paprika, sugar, garlic powder and salt.
+      - Stand it on the half-full can of beer and roast at 190°C for 80 minutes.
+
+  - name: Nashville hot chicken
+    ingredients: 900 g chicken thighs, 300 ml buttermilk, 200 g plain flour, 1 tbsp cayenne pepper, 1 tbsp brown sugar, 500 ml vegetable oil, 80 g pickles
+    steps:
+      - Soak the chicken in the buttermilk for 1 hour, coat in flour and fry until cooked through.
+      - Brush with the cayenne and sugar stirred into a ladle of the oil, and top with pickles.
+
+  - name: Smothered chicken
+    ingredients: 900 g chicken thighs, 2 onions, 50 g plain flour, 400 ml chicken stock, 100 ml milk, 2 tbsp vegetable oil
+    steps:
+      - Flour the chicken and brown it in the oil, then soften the onions.
+      - Stir in the stock and milk and simmer for 30 minutes.
+
+  - name: Cheeseburger macaroni
+    aliases: [hamburger helper, cheeseburger casserole, cheeseburger pasta]
+    bareNameReading: product
+    ingredients: 500 g beef mince, 300 g macaroni, 1 onion, 2 tbsp tomato paste, 500 ml beef stock, 250 ml milk, 180 g cheddar cheese
+    steps:
+      - Brown the mince and onion and add the tomato paste, stock, milk and macaroni.
+      - Simmer for 12 minutes and stir in the cheese.
+
+  - name: Shrimp Creole
+    aliases: [prawn creole]
+    ingredients: 600 g prawns, 1 can chopped tomatoes, 1 onion, 1 green pepper, 2 sticks celery, 1 tbsp cajun seasoning, 300 g rice
+    steps:
+      - Soften the onion, pepper and celery and simmer with the tomatoes and seasoning for 20 minutes.
+      - Add the prawns until pink and serve over the rice.
+
+  - name: Salmon loaf
+    ingredients: 2 cans canned salmon, 100 g breadcrumbs, 2 eggs, 120 ml milk, 1 onion, 1 lemon
+    steps:
+      - Mix the salmon, breadcrumbs, eggs, milk, onion and lemon juice.
+      - Bake in a loaf tin at 180°C for 45 minutes.
+
+  - name: Broiled lobster tails
+    aliases: [lobster tails]
+    bareNameReading: product
+    ingredients: 4 lobster tails, 80 g butter, 2 cloves garlic, 1 lemon, 1 tsp paprika
+    steps:
+      - Split the lobster tails and brush with the butter, garlic and paprika.
+      - Grill for 8 minutes and serve with lemon.
+
+  - name: Stuffed clams
+    aliases: [stuffies]
+    bareNameReading: either
+    ingredients: 20 clams, 100 g breadcrumbs, 1 onion, 2 cloves garlic, 60 g butter, 1 lemon
+    steps:
+      - Steam the clams open, chop them and mix with the breadcrumbs and the onion and garlic softened in the butter.
+      - Fill the shells, bake at 200°C for 15 minutes and serve with lemon.
+
+  - name: Tamale pie
+    servings: 6
+    ingredients: 600 g beef mince, 1 can chopped tomatoes, 200 g sweetcorn, 1 onion, 2 tbsp taco seasoning, 160 g cornmeal, 250 ml milk, 1 egg, 150 g cheddar cheese
+    steps:
+      - Brown the mince and onion and simmer with the tomatoes, corn and seasoning.
+      - Top with a batter of the cornmeal, milk, egg and cheese and bake at 200°C for 25 minutes.

@@ -97,6 +97,7 @@ dishes:
 
   - name: Crumbed lamb cutlets
     aliases: [crumbed cutlets]
+    bareNameReading: either
     ingredients: 12 lamb cutlets, 2 eggs, 150 g breadcrumbs, 50 g plain flour, 4 tbsp olive oil
     steps:
       - Coat the lamb cutlets in flour, egg and breadcrumbs.
@@ -128,6 +129,7 @@ dishes:
 
   - name: Garlic prawns
     aliases: [garlic butter prawns, gambas al ajillo]
+    bareNameReading: either
     ingredients: 600 g prawns, 6 cloves garlic, 60 g butter, 2 tbsp olive oil, 1 bunch parsley, 1 baguette
     steps:
       - Sizzle the garlic in the butter and oil and cook the prawns for 3 minutes.

@@ -84,6 +84,7 @@ dishes:
 
   - name: Pineapple upside-down cake
     aliases: [upside down cake]
+    bareNameReading: either
     servings: 8
     ingredients: 1 can pineapple, 180 g self-raising flour, 200 g butter, 220 g brown sugar, 3 eggs
     steps:
@@ -420,7 +421,7 @@ dishes:
       - Bake at 200°C for 22 minutes.
 
   - name: Cinnamon rolls
-    aliases: [cinnamon buns, cinnamon scrolls, sticky buns, monkey bread]
+    aliases: [cinnamon buns, cinnamon scrolls, monkey bread]
     bareNameReading: product
     servings: 12
     ingredients:
@@ -614,7 +615,6 @@ dishes:
       - Roll around the cream cheese beaten with icing sugar.
 
   - name: Peanut butter cookies
-    aliases: [peanut butter blossoms]
     bareNameReading: product
     servings: 12
     ingredients: 250 g peanut butter, 180 g plain flour, 110 g butter, 220 g brown sugar, 1 egg, 1 tsp baking soda
@@ -707,6 +707,7 @@ dishes:
       - Shape into a log, roll in coconut and chill.
 
   - name: Chocolate crackles
+    bareNameReading: either
     servings: 12
     ingredients: 120 g rice krispies, 200 g coconut oil, 150 g icing sugar, 3 tbsp cocoa powder, 80 g desiccated coconut
     steps:
@@ -824,3 +825,178 @@ dishes:
     steps:
       - Knead everything with 180 ml warm water and rest.
       - Roll thinly and cook in a hot dry pan.
+
+  - name: Louise cake
+    aliases: [louise slice]
+    bareNameReading: either
+    servings: 12
+    ingredients: 250 g plain flour, 120 g butter, 220 g caster sugar, 3 eggs, 160 g raspberry jam, 90 g desiccated coconut
+    steps:
+      - Press a dough of the flour, butter, egg yolks and a third of the sugar into a tin and spread with jam.
+      - Top with the whites whisked with the remaining sugar and the coconut, and bake at 170°C for 25 minutes.
+
+  - name: Honey joys
+    servings: 12
+    ingredients: 120 g cornflakes, 90 g butter, 70 g sugar, 1 tbsp honey
+    steps:
+      - Melt the butter, sugar and honey and stir in the cornflakes.
+      - Spoon into paper cases and bake at 150°C for 10 minutes.
+
+  - name: Muddy buddies
+    aliases: [puppy chow]
+    bareNameReading: either
+    servings: 12
+    ingredients: 270 g rice cereal, 170 g chocolate chips, 130 g peanut butter, 55 g butter, 180 g icing sugar
+    steps:
+      - Melt the chocolate, peanut butter and butter and stir in the cereal.
+      - Shake with the icing sugar and cool.
+
+  - name: Caramel popcorn
+    aliases: [caramel corn]
+    bareNameReading: product
+    servings: 8
+    mealTypes: [snack]
+    ingredients: 120 g popping corn, 200 g brown sugar, 110 g butter, 60 ml golden syrup, 0.5 tsp bicarbonate of soda
+    steps:
+      - Pop the corn.
+      - Boil the sugar, butter and syrup for 4 minutes, add the soda and toss with the popcorn.
+      - Bake at 120°C for 45 minutes.
+
+  - name: Party snack mix
+    aliases: [chex mix]
+    bareNameReading: product
+    servings: 12
+    mealTypes: [snack]
+    ingredients: 270 g rice cereal, 100 g pretzels, 140 g mixed nuts, 85 g butter, 2 tbsp worcestershire sauce, 1 tsp garlic powder
+    steps:
+      - Toss the cereal, pretzels and nuts with the melted butter, sauce and garlic powder.
+      - Bake at 120°C for 1 hour, stirring often.
+
+  - name: Garlic knots
+    bareNameReading: either
+    servings: 8
+    mealTypes: [side]
+    ingredients: 450 g pizza dough, 60 g butter, 4 cloves garlic, 30 g parmesan, 0.5 bunch parsley
+    steps:
+      - Tie strips of the dough into knots and bake at 200°C for 15 minutes.
+      - Toss with the melted butter, garlic, parmesan and parsley.
+
+  - name: Breadsticks
+    bareNameReading: product
+    servings: 8
+    mealTypes: [side]
+    ingredients: 400 g bread flour, 2 tsp dried yeast, 50 g butter, 1 tsp garlic powder, salt
+    steps:
+      - Knead the flour, yeast and salt with 250 ml warm water and let it rise for 1 hour.
+      - Shape into sticks, bake at 200°C for 14 minutes and brush with the butter and garlic powder.
+
+  - name: English muffins
+    bareNameReading: product
+    servings: 8
+    mealTypes: [breakfast]
+    ingredients: 450 g bread flour, 2 tsp dried yeast, 280 ml milk, 30 g butter, 30 g semolina, salt
+    steps:
+      - Knead the flour, yeast, milk, butter and salt and let it rise for 1 hour.
+      - Cut into rounds, dust with semolina and cook on a griddle for 7 minutes a side.
+
+  - name: Shortcrust pastry
+    aliases: [pie crust, pie dough]
+    bareNameReading: product
+    servings: 8
+    ingredients: 300 g plain flour, 170 g butter, salt
+    steps:
+      - Rub the butter into the flour and salt and bind with 5 tbsp cold water.
+      - Chill for 30 minutes before rolling.
+
+  - name: Spice cake
+    bareNameReading: either
+    servings: 12
+    ingredients: 300 g plain flour, 280 g brown sugar, 170 g butter, 3 eggs, 240 ml buttermilk, 2 tsp baking powder, 2 tsp ground cinnamon, 1 tsp ground ginger, 0.5 tsp nutmeg
+    steps:
+      - Cream the butter and sugar, then beat in the eggs, buttermilk, flour, baking powder and spices.
+      - Bake at 180°C for 35 minutes.
+
+  - name: Italian cream cake
+    bareNameReading: either
+    servings: 12
+    ingredients: 250 g plain flour, 400 g sugar, 220 g butter, 5 eggs, 240 ml buttermilk, 100 g shredded coconut, 110 g pecans, 250 g cream cheese, 300 g icing sugar
+    steps:
+      - Cream the butter and sugar, beat in the eggs, buttermilk, flour, coconut and pecans and bake at 180°C for 30 minutes.
+      - Ice with the cream cheese and icing sugar.
+
+  - name: Gooey butter cake
+    bareNameReading: either
+    servings: 12
+    ingredients: 1 pack cake mix, 220 g butter, 3 eggs, 250 g cream cheese, 400 g icing sugar
+    steps:
+      - Press the cake mix, half the melted butter and one egg into a tin.
+      - Cover with the rest beaten together and bake at 180°C for 40 minutes.
+
+  - name: King cake
+    bareNameReading: either
+    servings: 12
+    ingredients: 500 g bread flour, 2 tsp dried yeast, 240 ml milk, 2 eggs, 110 g butter, 150 g brown sugar, 1 tbsp ground cinnamon, 200 g icing sugar
+    steps:
+      - Knead the flour, yeast, milk, eggs and half the butter and let it rise for 90 minutes.
+      - Roll up with the remaining butter, the sugar and cinnamon, form a ring and bake at 190°C for 28 minutes.
+      - Glaze with the icing sugar.
+
+  - name: Cake pops
+    aliases: [cake balls]
+    bareNameReading: either
+    servings: 12
+    ingredients: 1 pack cake mix, 3 eggs, 120 ml vegetable oil, 150 g icing, 350 g white chocolate
+    steps:
+      - Bake the cake mix with the eggs and oil, crumble it and bind with the icing.
+      - Roll into balls, chill and dip in the melted chocolate.
+
+  - name: Blueberry buckle
+    servings: 8
+    ingredients: 350 g blueberries, 300 g plain flour, 230 g sugar, 120 g butter, 1 egg, 120 ml milk, 2 tsp baking powder
+    steps:
+      - Rub a third of the flour, sugar and butter into crumbs, and beat the rest with the egg, milk and baking powder.
+      - Fold in the blueberries, top with the crumbs and bake at 190°C for 40 minutes.
+
+  - name: Peanut butter blossoms
+    aliases: [peanut blossoms]
+    bareNameReading: either
+    servings: 12
+    ingredients: 190 g peanut butter, 200 g plain flour, 110 g butter, 200 g brown sugar, 1 egg, 1 tsp bicarbonate of soda, 200 g milk chocolate
+    steps:
+      - Beat everything but the chocolate to a dough, roll into balls and bake at 190°C for 9 minutes.
+      - Press a piece of chocolate into each.
+
+  - name: Linzer cookies
+    aliases: [linzer biscuits]
+    bareNameReading: either
+    servings: 12
+    ingredients: 250 g plain flour, 100 g ground almonds, 200 g butter, 120 g icing sugar, 1 egg, 160 g raspberry jam
+    steps:
+      - Make a dough of the flour, almonds, butter, sugar and egg, cut into rounds and bake at 175°C for 11 minutes.
+      - Sandwich with the jam.
+
+  - name: Pizzelle
+    bareNameReading: product
+    servings: 12
+    ingredients: 220 g plain flour, 3 eggs, 150 g sugar, 110 g butter, 2 tsp baking powder, 1 tsp aniseed
+    steps:
+      - Whisk everything to a thick batter.
+      - Cook spoonfuls in a pizzelle iron until golden.
+
+  - name: Rugelach
+    bareNameReading: either
+    servings: 12
+    ingredients: 250 g plain flour, 225 g cream cheese, 225 g butter, 100 g brown sugar, 100 g walnuts, 160 g apricot jam, 2 tsp ground cinnamon
+    steps:
+      - Make a dough of the flour, cream cheese and butter and chill for 1 hour.
+      - Spread with the jam, sugar, walnuts and cinnamon, roll up wedges and bake at 180°C for 20 minutes.
+
+  - name: Sticky buns
+    aliases: [pecan rolls, caramel rolls]
+    bareNameReading: either
+    servings: 12
+    ingredients: 500 g bread flour, 2 tsp dried yeast, 250 ml milk, 1 egg, 180 g butter, 250 g brown sugar, 150 g pecans, 1 tbsp ground cinnamon
+    steps:
+      - Knead the flour, yeast, milk, egg and a third of the butter and let it rise for 1 hour.
+      - Roll up with the cinnamon, slice and set on the remaining butter, the sugar and the pecans.
+      - Bake at 180°C for 28 minutes and turn out.

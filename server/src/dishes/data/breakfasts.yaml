@@ -66,6 +66,7 @@ dishes:
   - name: Poached eggs
     isEveryday: true
     aliases: [eggs on toast, poached eggs on toast]
+    bareNameReading: either
     ingredients: 8 eggs, 4 slices bread, 1 tbsp white vinegar, 20 g butter
     steps:
       - Slip the eggs into barely simmering water with the vinegar for 3 minutes.
@@ -109,6 +110,7 @@ dishes:
   - name: Breakfast burritos
     isEveryday: true
     aliases: [breakfast tacos]
+    bareNameReading: either
     ingredients: 8 eggs, 4 tortillas, 200 g bacon, 120 g cheddar cheese, 150 g salsa
     steps:
       - Fry the bacon and scramble the eggs.

@@ -33,6 +33,7 @@ dishes:
 
   - name: Fish and chips
     aliases: [fish n chips, battered fish]
+    bareNameReading: either
     ingredients:
       600 g white fish, 1 kg potatoes, 200 g self-raising flour, 300 ml sparkling water, 750 ml vegetable oil,
       1 lemon
@@ -97,6 +98,7 @@ dishes:
 
   - name: Roast lamb
     aliases: [lamb roast, roast leg of lamb, slow roast lamb]
+    bareNameReading: either
     servings: 6
     ingredients: 2 kg leg of lamb, 1.2 kg potatoes, 6 cloves garlic, 1 bunch rosemary, 3 tbsp olive oil, 4 tbsp mint sauce
     steps:
@@ -106,6 +108,7 @@ dishes:
 
   - name: Roast pork
     aliases: [pork roast, roast pork with crackling]
+    bareNameReading: either
     servings: 6
     ingredients: 1.8 kg pork shoulder, 1.2 kg potatoes, 3 apples, 2 onions, 2 tbsp olive oil, 2 tsp salt
     steps:
@@ -115,6 +118,7 @@ dishes:
 
   - name: Roast turkey
     aliases: [thanksgiving turkey, christmas turkey, turkey dinner, christmas dinner, thanksgiving dinner]
+    bareNameReading: either
     servings: 8
     ingredients: 4.5 kg turkey, 2 kg potatoes, 125 g butter, 2 onions, 1 lemon, 1 bunch thyme, 200 g cranberry sauce
     steps:
@@ -124,6 +128,7 @@ dishes:
 
   - name: Glazed ham
     aliases: [baked ham, christmas ham, roast gammon, honey glazed ham]
+    bareNameReading: either
     servings: 10
     ingredients: 2.5 kg ham, 120 g honey, 80 g brown sugar, 3 tbsp dijon mustard
     steps:
@@ -143,6 +148,7 @@ dishes:
     isEveryday: true
     aliases: [beef casserole]
     baseNames: [stew, hotpot]
+    bareNameReading: either
     ingredients: 800 g stewing beef, 600 g potatoes, 3 carrots, 1 onion, 2 sticks celery, 2 tbsp tomato paste,
       2 tbsp plain flour, 750 ml beef stock, 2 tbsp vegetable oil
     steps:
@@ -160,6 +166,7 @@ dishes:
 
   - name: Irish stew
     aliases: [lamb stew, scouse, cawl]
+    bareNameReading: either
     ingredients: 800 g lamb shoulder, 800 g potatoes, 3 carrots, 2 onions, 750 ml chicken stock, 1 bunch thyme
     steps:
       - Brown the diced lamb and add the onions, carrots, thyme and stock.
@@ -167,6 +174,7 @@ dishes:
 
   - name: Lancashire hotpot
     aliases: [lamb hotpot]
+    bareNameReading: either
     ingredients:
       800 g lamb shoulder, 900 g potatoes, 2 onions, 2 carrots, 500 ml chicken stock, 1 tbsp worcestershire sauce,
       40 g butter
@@ -224,6 +232,7 @@ dishes:
       - Add the carrots, potatoes, thyme and stock, cover and bake at 180°C for 1 hour.
 
   - name: Hunter's chicken
+    bareNameReading: either
     ingredients: 600 g chicken breast, 150 g bacon, 150 ml barbecue sauce, 120 g cheddar cheese
     steps:
       - Wrap the chicken in bacon and bake at 200°C for 25 minutes.
@@ -246,6 +255,7 @@ dishes:
 
   - name: Corned beef hash
     baseNames: [hash]
+    bareNameReading: either
     ingredients: 340 g corned beef, 800 g potatoes, 1 onion, 4 eggs, 2 tbsp vegetable oil
     steps:
       - Parboil the diced potatoes and fry in the oil with the onion until crisp.
@@ -284,6 +294,7 @@ dishes:
 
   - name: Braised lamb shanks
     aliases: [slow cooked lamb shanks]
+    bareNameReading: either
     ingredients: 4 lamb shanks, 1 onion, 2 carrots, 3 cloves garlic, 250 ml red wine, 1 can chopped tomatoes,
       400 ml beef stock, 1 bunch rosemary
     steps:
@@ -346,3 +357,9 @@ dishes:
     steps:
       - Brown the oxtail, onions and carrots.
       - Simmer with the tomato paste, stock and thyme for 3 hours and add the beans.
+
+  - name: Stovies
+    ingredients: 1 kg potatoes, 400 g roast beef slices, 2 onions, 300 ml beef stock, 30 g butter
+    steps:
+      - Soften the onions in the butter and add the sliced potatoes and stock.
+      - Simmer for 35 minutes and stir in the beef.

@@ -24,6 +24,7 @@ dishes:
       - Glaze with egg and bake at 190°C for 50 minutes.
 
   - name: Peach cobbler
+    bareNameReading: either
     servings: 6
     baseNames: [cobbler]
     ingredients: 900 g peaches, 180 g self-raising flour, 160 g sugar, 100 g butter, 160 ml milk
@@ -195,6 +196,7 @@ dishes:
       - Top with custard and whipped cream.
 
   - name: Strawberry shortcake
+    bareNameReading: either
     servings: 6
     ingredients: 600 g strawberries, 280 g self-raising flour, 100 g butter, 90 g sugar, 160 ml milk, 250 ml double cream
     steps:
@@ -229,6 +231,7 @@ dishes:
       - Dust with nutmeg.
 
   - name: Banana pudding
+    bareNameReading: either
     servings: 8
     ingredients: 5 bananas, 250 g vanilla wafers, 750 ml milk, 3 eggs, 130 g sugar, 40 g cornflour
     steps:
@@ -588,3 +591,147 @@ dishes:
     steps:
       - Whisk the flour, egg and milk and stir in the chopped apples.
       - Fry spoonfuls in the oil and toss in the sugar.
+
+  - name: Shoofly pie
+    bareNameReading: either
+    servings: 8
+    ingredients: 250 g molasses, 320 g shortcrust pastry, 190 g plain flour, 140 g brown sugar, 60 g butter, 1 egg, 1 tsp bicarbonate of soda
+    steps:
+      - Line a dish with the pastry and fill with the molasses, egg and soda mixed with 180 ml hot water.
+      - Top with crumbs of the flour, sugar and butter and bake at 190°C for 40 minutes.
+
+  - name: Divinity
+    aliases: [divinity candy]
+    bareNameReading: either
+    servings: 12
+    ingredients: 500 g sugar, 120 ml corn syrup, 2 eggs, 1 tsp vanilla extract, 100 g pecans
+    steps:
+      - Boil the sugar and syrup with 120 ml water to 127°C and beat into the whisked egg whites.
+      - Add the vanilla and pecans and drop spoonfuls on paper to set.
+
+  - name: Pecan pralines
+    aliases: [pralines]
+    bareNameReading: product
+    servings: 12
+    ingredients: 200 g pecans, 300 g brown sugar, 120 ml double cream, 60 g butter, 1 tsp vanilla extract
+    steps:
+      - Boil the sugar, cream and butter to 115°C.
+      - Beat in the pecans and vanilla and drop spoonfuls on paper to set.
+
+  - name: Icebox cake
+    servings: 8
+    ingredients: 300 g chocolate biscuits, 600 ml double cream, 50 g icing sugar, 1 tsp vanilla extract
+    steps:
+      - Whip the cream with the sugar and vanilla and layer with the biscuits.
+      - Chill overnight.
+
+  - name: Apple dumplings
+    bareNameReading: either
+    servings: 6
+    ingredients: 6 apples, 500 g shortcrust pastry, 150 g brown sugar, 80 g butter, 2 tsp ground cinnamon
+    steps:
+      - Core the apples, fill with some of the sugar, butter and cinnamon and wrap in the pastry.
+      - Pour over a syrup of the rest and bake at 190°C for 45 minutes.
+
+  - name: Cranachan
+    ingredients: 300 g raspberries, 300 ml double cream, 60 g oats, 3 tbsp honey, 3 tbsp whisky
+    steps:
+      - Toast the oats and whip the cream with the honey and whisky.
+      - Layer with the raspberries.
+
+  - name: Queen of puddings
+    servings: 6
+    ingredients: 600 ml milk, 110 g breadcrumbs, 3 eggs, 150 g caster sugar, 120 g raspberry jam, 25 g butter, 1 lemon
+    steps:
+      - Soak the breadcrumbs in the warm milk, butter, egg yolks and lemon zest and bake at 170°C for 25 minutes.
+      - Spread with jam, top with the whites whisked with the sugar and bake for 15 minutes.
+
+  - name: Eve's pudding
+    aliases: [apple sponge]
+    servings: 6
+    ingredients: 600 g apples, 120 g self raising flour, 120 g butter, 160 g caster sugar, 2 eggs
+    steps:
+      - Slice the apples into a dish and cover with a batter of the flour, butter, sugar and eggs.
+      - Bake at 180°C for 40 minutes.
+
+  - name: Impossible pie
+    servings: 8
+    ingredients: 90 g desiccated coconut, 500 ml milk, 4 eggs, 200 g caster sugar, 75 g plain flour, 120 g butter
+    steps:
+      - Whisk the coconut, milk, eggs, sugar, flour and melted butter together.
+      - Bake at 180°C for 50 minutes.
+
+  - name: Noodle kugel
+    aliases: [kugel, lokshen kugel]
+    servings: 8
+    ingredients: 350 g egg noodles, 450 g cottage cheese, 300 ml sour cream, 5 eggs, 120 g sugar, 80 g butter, 1 tsp ground cinnamon
+    steps:
+      - Boil the noodles and mix with the other ingredients.
+      - Bake at 180°C for 50 minutes.
+
+  - name: Watergate salad
+    aliases: [pistachio salad, pistachio fluff]
+    servings: 8
+    ingredients: 1 can crushed pineapple, 1 pack instant pudding, 100 g mini marshmallows, 300 ml double cream, 60 g pistachios
+    steps:
+      - Stir the pudding mix into the pineapple and its juice.
+      - Fold in the whipped cream, marshmallows and pistachios and chill for 2 hours.
+
+  - name: Jello salad
+    aliases: [jell o salad]
+    servings: 8
+    ingredients: 2 packs jelly, 1 can crushed pineapple, 1 can canned mandarins, 250 g cream cheese
+    steps:
+      - Dissolve the jelly in 500 ml hot water and whisk in the cream cheese.
+      - Add the fruit and chill for 4 hours.
+
+  - name: Sopapillas
+    aliases: [sopaipillas]
+    servings: 6
+    ingredients: 250 g plain flour, 2 tsp baking powder, 30 g shortening, 500 ml vegetable oil, 4 tbsp honey
+    steps:
+      - Make a dough of the flour, baking powder, shortening and 180 ml warm water, and cut it into squares.
+      - Fry until puffed and serve with the honey.
+
+  - name: Apple brown Betty
+    aliases: [brown betty, apple betty]
+    servings: 6
+    ingredients: 900 g apples, 150 g breadcrumbs, 140 g brown sugar, 90 g butter, 1 tsp ground cinnamon
+    steps:
+      - Layer the sliced apples with the breadcrumbs, sugar, butter and cinnamon.
+      - Bake at 180°C for 45 minutes.
+
+  - name: Vanilla pudding
+    aliases: [blancmange]
+    bareNameReading: product
+    ingredients: 600 ml milk, 100 g sugar, 35 g cornflour, 2 eggs, 2 tsp vanilla extract, 20 g butter
+    steps:
+      - Whisk the milk, sugar, cornflour and egg yolks over medium heat until thick.
+      - Stir in the butter and vanilla and chill for 2 hours.
+
+  - name: Toffee
+    aliases: [english toffee]
+    bareNameReading: product
+    servings: 12
+    ingredients: 300 g sugar, 225 g butter, 170 g dark chocolate, 80 g almonds
+    steps:
+      - Boil the sugar and butter to 149°C and pour onto a lined tray.
+      - Spread with the chocolate, scatter with the almonds and cool.
+
+  - name: Peppermint bark
+    bareNameReading: product
+    servings: 12
+    ingredients: 300 g dark chocolate, 300 g white chocolate, 6 candy canes, 1 tsp peppermint extract
+    steps:
+      - Spread the melted dark chocolate on a tray, let it set and cover with the white chocolate and extract.
+      - Scatter with crushed candy canes and chill.
+
+  - name: Candied pecans
+    aliases: [glazed pecans, sugared pecans]
+    bareNameReading: product
+    servings: 12
+    mealTypes: [snack]
+    ingredients: 450 g pecans, 200 g sugar, 1 egg, 2 tsp ground cinnamon
+    steps:
+      - Toss the pecans in the whisked egg white, then in the sugar and cinnamon.
+      - Bake at 120°C for 1 hour, stirring often.

@@ -65,3 +65,26 @@ dishes:
     steps:
       - Crush the mint with the lime juice and sugar.
       - Add ice, the rum and sparkling water.
+
+  - name: Horchata
+    bareNameReading: product
+    servings: 6
+    ingredients: 200 g white rice, 500 ml milk, 120 g sugar, 2 cinnamon sticks, 1 tsp vanilla extract
+    steps:
+      - Blend the rice and cinnamon with 1 l water and soak overnight.
+      - Strain and stir in the milk, sugar and vanilla.
+
+  - name: Piña coladas
+    bareNameReading: product
+    ingredients: 400 ml pineapple juice, 200 ml coconut cream, 200 ml white rum, 400 g ice
+    steps:
+      - Blend the juice, coconut cream, rum and ice until smooth.
+
+  - name: Sweet tea
+    aliases: [iced tea]
+    bareNameReading: product
+    servings: 8
+    ingredients: 6 tea bags, 150 g sugar, 1 lemon
+    steps:
+      - Steep the tea bags in 2 l hot water for 5 minutes and stir in the sugar.
+      - Chill and serve with lemon.

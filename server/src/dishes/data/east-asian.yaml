@@ -33,6 +33,7 @@ dishes:
       - Season with soy sauce, sesame oil and spring onions.
 
   - name: Special fried rice
+    bareNameReading: either
     ingredients: 300 g rice, 200 g prawns, 150 g ham, 3 eggs, 150 g frozen peas, 4 spring onions, 3 tbsp soy sauce,
       2 tbsp vegetable oil
     steps:
@@ -43,6 +44,7 @@ dishes:
   - name: Chicken chow mein
     isEveryday: true
     baseNames: [chow mein, lo mein, yakisoba, noodle stir fry, stir fry noodles]
+    bareNameReading: either
     ingredients: 450 g chicken breast, 300 g egg noodles, 250 g cabbage, 1 carrot, 150 g bean sprouts, 4 spring onions,
       4 tbsp soy sauce, 2 tsp sesame oil, 2 tbsp vegetable oil
     steps:
@@ -53,6 +55,7 @@ dishes:
   - name: Sweet and sour chicken
     isEveryday: true
     baseNames: [sweet and sour]
+    bareNameReading: either
     ingredients: 600 g chicken breast, 1 can pineapple, 1 red pepper, 1 onion, 4 tbsp ketchup, 3 tbsp rice vinegar,
       3 tbsp brown sugar, 3 tbsp cornflour, 300 g rice, 3 tbsp vegetable oil
     steps:
@@ -88,6 +91,7 @@ dishes:
 
   - name: Pepper steak
     aliases: [chinese pepper steak]
+    bareNameReading: either
     ingredients:
       600 g beef steak, 2 green peppers, 1 onion, 2 cloves garlic, 4 tbsp soy sauce, 1 tbsp cornflour, 300 g rice,
       2 tbsp vegetable oil
@@ -111,6 +115,7 @@ dishes:
       - Add the soy sauce, vinegar, sugar and peanuts and serve with boiled rice.
 
   - name: General Tso's chicken
+    bareNameReading: either
     ingredients: 700 g chicken thighs, 70 g cornflour, 4 tbsp soy sauce, 3 tbsp rice vinegar, 4 tbsp sugar,
       1 tsp chilli flakes, 3 cloves garlic, 20 g ginger, 300 g rice, 250 ml vegetable oil
     steps:
@@ -119,6 +124,7 @@ dishes:
       - Serve with boiled rice.
 
   - name: Orange chicken
+    bareNameReading: either
     ingredients:
       700 g chicken breast, 3 oranges, 70 g cornflour, 3 tbsp soy sauce, 2 tbsp rice vinegar, 4 tbsp brown sugar,
       2 cloves garlic, 300 g rice, 250 ml vegetable oil
@@ -128,6 +134,7 @@ dishes:
 
   - name: Sesame chicken
     aliases: [honey sesame chicken]
+    bareNameReading: either
     ingredients:
       700 g chicken breast, 60 g cornflour, 4 tbsp honey, 4 tbsp soy sauce, 1 tbsp sesame oil, 2 tbsp sesame seeds,
       300 g rice, 4 tbsp vegetable oil
@@ -146,6 +153,7 @@ dishes:
   - name: Honey soy chicken
     isEveryday: true
     aliases: [honey garlic chicken, sticky chicken]
+    bareNameReading: either
     ingredients: 1 kg chicken drumsticks, 4 tbsp honey, 80 ml soy sauce, 4 cloves garlic, 300 g rice
     steps:
       - Coat the chicken in the honey, soy sauce and garlic.
@@ -184,6 +192,7 @@ dishes:
       - Spoon into lettuce leaves.
 
   - name: Pork dumplings
+    aliases: [pot stickers]
     bareNameReading: product
     baseNames: [dumplings, gyoza, potstickers, wontons]
     ingredients:
@@ -233,6 +242,7 @@ dishes:
   - name: Teriyaki chicken
     isEveryday: true
     baseNames: [teriyaki]
+    bareNameReading: either
     ingredients: 700 g chicken thighs, 80 ml soy sauce, 60 ml mirin, 2 tbsp brown sugar, 20 g ginger, 1 broccoli, 300 g rice
     steps:
       - Brown the chicken, add the soy sauce, mirin, sugar and ginger and simmer until glazed and cooked through.
@@ -241,6 +251,7 @@ dishes:
   - name: Chicken katsu curry
     isEveryday: true
     baseNames: [katsu curry, katsu, japanese curry]
+    bareNameReading: either
     ingredients: 600 g chicken breast, 120 g panko breadcrumbs, 2 eggs, 60 g plain flour, 1 onion, 2 carrots,
       2 tbsp curry powder, 500 ml chicken stock, 300 g rice, 120 ml vegetable oil
     steps:
@@ -268,7 +279,7 @@ dishes:
       - Serve with steamed bok choy and boiled rice.
 
   - name: Sushi rolls
-    aliases: [sushi, maki, california rolls]
+    aliases: [sushi, maki]
     bareNameReading: product
     mealTypes: [lunch]
     ingredients: 350 g sushi rice, 6 sheets nori, 250 g salmon, 1 avocado, 1 cucumber, 4 tbsp rice vinegar, 3 tbsp soy sauce
@@ -312,6 +323,7 @@ dishes:
       - Arrange in bowls with a fried egg and gochujang.
 
   - name: Korean fried chicken
+    bareNameReading: either
     ingredients: 1 kg chicken wings, 100 g cornflour, 3 tbsp gochujang, 3 tbsp honey, 2 tbsp soy sauce, 3 cloves garlic,
       750 ml vegetable oil
     steps:
@@ -370,6 +382,7 @@ dishes:
       - Coat in cornflour and fry in the oil for 6 minutes.
 
   - name: Yakitori
+    bareNameReading: either
     ingredients: 700 g chicken thighs, 8 spring onions, 100 ml soy sauce, 100 ml mirin, 2 tbsp sugar
     steps:
       - Boil the soy sauce, mirin and sugar to a glaze.
@@ -449,3 +462,10 @@ dishes:
     steps:
       - Coat the chicken in the gochujang and soy sauce.
       - Fry with the cabbage and sliced sweet potato until cooked through and serve with boiled rice.
+
+  - name: California rolls
+    bareNameReading: either
+    ingredients: 300 g sushi rice, 200 g crab sticks, 2 avocados, 1 cucumber, 4 sheets nori, 3 tbsp rice vinegar, 1 tbsp sesame seeds
+    steps:
+      - Cook the rice and season it with the vinegar.
+      - Spread it on the nori, sprinkle with sesame, turn over and roll around the crab sticks, avocado and cucumber.

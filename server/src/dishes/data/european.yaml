@@ -13,6 +13,7 @@ dishes:
 
   - name: Beef bourguignon
     aliases: [boeuf bourguignon, beef burgundy]
+    bareNameReading: either
     servings: 6
     baseNames: [bourguignon]
     ingredients:
@@ -31,7 +32,6 @@ dishes:
       - Add the wine, stock and thyme and simmer for 1 hour.
 
   - name: Chicken chasseur
-    aliases: [chicken fricassee]
     ingredients: 800 g chicken thighs, 250 g mushrooms, 3 shallots, 200 ml white wine, 2 tbsp tomato paste,
       300 ml chicken stock, 30 g butter
     steps:
@@ -99,6 +99,7 @@ dishes:
 
   - name: Cabbage rolls
     aliases: [stuffed cabbage, golabki, stuffed cabbage rolls]
+    bareNameReading: either
     servings: 6
     ingredients: 1 cabbage, 700 g beef mince, 150 g rice, 1 onion, 1 egg, 700 g passata
     steps:
@@ -114,6 +115,7 @@ dishes:
 
   - name: Ratatouille
     isEveryday: true
+    bareNameReading: either
     ingredients:
       1 aubergine, 2 courgettes, 2 red peppers, 1 onion, 3 cloves garlic, 1 can chopped tomatoes, 1 bunch basil,
       5 tbsp olive oil
@@ -165,6 +167,7 @@ dishes:
 
   - name: Cheese fondue
     aliases: [fondue]
+    bareNameReading: either
     ingredients: 400 g gruyere, 300 g swiss cheese, 300 ml white wine, 1 tbsp cornflour, 1 clove garlic, 2 baguettes
     steps:
       - Warm the wine with the garlic and melt in the grated cheese tossed with cornflour.
@@ -248,3 +251,30 @@ dishes:
     steps:
       - Cook the cabbage and onions slowly in the butter until golden.
       - Toss with the boiled noodles.
+
+  - name: Chicken fricassee
+    ingredients: 900 g chicken thighs, 250 g mushrooms, 1 onion, 2 carrots, 150 ml white wine, 300 ml chicken stock, 200 ml double cream, 30 g butter
+    steps:
+      - Brown the chicken, mushrooms, onion and carrots in the butter.
+      - Simmer in the wine and stock for 30 minutes and stir in the cream.
+
+  - name: Chicken Provençal
+    ingredients: 900 g chicken thighs, 1 can chopped tomatoes, 100 g black olives, 1 onion, 4 cloves garlic, 150 ml white wine, 2 tsp herbes de provence
+    steps:
+      - Brown the chicken with the onion and garlic.
+      - Simmer with the wine, tomatoes, olives and herbs for 35 minutes.
+
+  - name: Steak tartare
+    aliases: [beef tartare]
+    ingredients: 450 g fillet steak, 4 eggs, 2 shallots, 2 tbsp capers, 1 tbsp dijon mustard, 1 tbsp worcestershire sauce
+    steps:
+      - Chop the very fresh steak finely and mix with the shallots, capers, mustard and sauce.
+      - Top each portion with an egg yolk.
+
+  - name: Coquilles St Jacques
+    aliases: [coquilles saint jacques]
+    bareNameReading: either
+    ingredients: 450 g scallops, 150 g mushrooms, 120 ml white wine, 200 ml double cream, 60 g gruyère, 40 g breadcrumbs, 30 g butter
+    steps:
+      - Poach the scallops in the wine, then reduce it with the cream and the mushrooms fried in the butter.
+      - Top with the cheese and breadcrumbs and grill until golden.

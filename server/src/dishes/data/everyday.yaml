@@ -42,6 +42,7 @@ dishes:
 
   - name: Stuffed chicken breasts
     aliases: [stuffed chicken]
+    bareNameReading: either
     ingredients: 700 g chicken breast, 120 g cream cheese, 100 g spinach, 2 cloves garlic, 1 tsp paprika, 1 tbsp olive oil
     steps:
       - Fill pockets cut in the chicken with the cream cheese, wilted spinach and garlic.
@@ -73,6 +74,7 @@ dishes:
 
   - name: Crispy pork belly
     aliases: [roast pork belly]
+    bareNameReading: either
     ingredients: 1.2 kg pork belly, 2 tsp salt, 1 tsp fennel seeds, 1 tbsp olive oil
     steps:
       - Score and dry the pork rind and rub with the oil, salt and fennel seeds.
@@ -133,6 +135,7 @@ dishes:
 
   - name: Braised beef
     baseNames: [braised, slow roasted]
+    bareNameReading: either
     ingredients: 1 kg stewing beef, 2 onions, 2 carrots, 3 cloves garlic, 500 ml beef stock, 2 tbsp olive oil
     steps:
       - Brown the beef in the oil with the onions, carrots and garlic.

@@ -4,6 +4,7 @@ dishes:
   - name: Chicken curry
     isEveryday: true
     baseNames: [curry, masala, karahi]
+    bareNameReading: either
     ingredients:
       700 g chicken thighs, 2 onions, 3 cloves garlic, 20 g ginger, 2 tbsp curry powder, 1 can chopped tomatoes,
       1 can coconut milk, 300 g basmati rice, 2 tbsp vegetable oil
@@ -15,6 +16,7 @@ dishes:
   - name: Chicken tikka masala
     isEveryday: true
     baseNames: [tikka masala]
+    bareNameReading: either
     ingredients: 700 g chicken breast, 150 g plain yoghurt, 1 onion, 3 cloves garlic, 20 g ginger, 2 tbsp garam masala,
       1 can chopped tomatoes, 150 ml double cream, 300 g basmati rice
     steps:
@@ -36,6 +38,7 @@ dishes:
   - name: Chicken korma
     isEveryday: true
     baseNames: [korma, pasanda]
+    bareNameReading: either
     ingredients: 700 g chicken breast, 2 onions, 3 cloves garlic, 20 g ginger, 1 tbsp garam masala, 60 g ground almonds,
       150 g plain yoghurt, 150 ml double cream, 300 g basmati rice
     steps:
@@ -45,6 +48,7 @@ dishes:
 
   - name: Chicken jalfrezi
     baseNames: [jalfrezi, balti, bhuna, dopiaza]
+    bareNameReading: either
     ingredients:
       700 g chicken breast, 2 onions, 2 green peppers, 2 green chillies, 3 cloves garlic, 2 tbsp curry powder,
       1 can chopped tomatoes, 300 g basmati rice, 2 tbsp vegetable oil
@@ -55,6 +59,7 @@ dishes:
 
   - name: Lamb rogan josh
     baseNames: [rogan josh]
+    bareNameReading: either
     ingredients: 800 g lamb shoulder, 2 onions, 4 cloves garlic, 20 g ginger, 1 tbsp garam masala, 1 tbsp paprika,
       1 can chopped tomatoes, 150 g plain yoghurt, 300 g basmati rice
     steps:
@@ -64,6 +69,7 @@ dishes:
 
   - name: Beef madras
     baseNames: [madras]
+    bareNameReading: either
     ingredients: 800 g stewing beef, 2 onions, 4 cloves garlic, 20 g ginger, 3 tbsp curry powder, 1 tsp chilli powder,
       1 can chopped tomatoes, 300 g basmati rice
     steps:
@@ -83,6 +89,7 @@ dishes:
   - name: Chicken biryani
     isEveryday: true
     baseNames: [biryani, pulao]
+    bareNameReading: either
     ingredients: 700 g chicken thighs, 350 g basmati rice, 2 onions, 150 g plain yoghurt, 3 cloves garlic, 20 g ginger,
       2 tbsp garam masala, 1 tsp turmeric, 40 g ghee
     steps:
@@ -92,6 +99,7 @@ dishes:
   - name: Tandoori chicken
     aliases: [chicken tikka]
     baseNames: [tandoori, tikka]
+    bareNameReading: either
     ingredients: 1 kg chicken thighs, 200 g plain yoghurt, 1 lemon, 3 cloves garlic, 20 g ginger, 1 tbsp garam masala,
       1 tbsp paprika
     steps:
@@ -102,6 +110,7 @@ dishes:
     isEveryday: true
     aliases: [palak paneer]
     baseNames: [saag]
+    bareNameReading: either
     ingredients:
       400 g paneer, 500 g spinach, 1 onion, 3 cloves garlic, 20 g ginger, 2 tsp garam masala, 80 ml double cream,
       30 g ghee
@@ -121,6 +130,7 @@ dishes:
   - name: Chana masala
     isEveryday: true
     aliases: [chickpea curry, chole]
+    bareNameReading: either
     ingredients: 2 cans chickpeas, 1 onion, 3 cloves garlic, 20 g ginger, 1 tbsp garam masala, 1 can chopped tomatoes,
       300 g basmati rice, 2 tbsp vegetable oil
     steps:
@@ -141,6 +151,7 @@ dishes:
 
   - name: Dal makhani
     aliases: [black dal]
+    bareNameReading: either
     ingredients:
       300 g lentils, 1 can kidney beans, 1 onion, 20 g ginger, 300 g passata, 2 tsp garam masala, 60 g butter,
       100 ml double cream
@@ -167,6 +178,7 @@ dishes:
       - Add the potatoes, cauliflower, tomatoes and a splash of water, cover and cook for 20 minutes.
 
   - name: Saag aloo
+    bareNameReading: either
     mealTypes: [side]
     ingredients: 600 g potatoes, 300 g spinach, 1 onion, 2 cloves garlic, 1 tsp turmeric, 2 tsp ground cumin,
       2 tbsp vegetable oil
@@ -176,6 +188,7 @@ dishes:
 
   - name: Bombay potatoes
     aliases: [bombay aloo]
+    bareNameReading: either
     mealTypes: [side]
     ingredients: 800 g potatoes, 1 onion, 2 tomatoes, 1 tbsp curry powder, 3 tbsp vegetable oil
     steps:
@@ -185,6 +198,7 @@ dishes:
   - name: Vegetable curry
     isEveryday: true
     aliases: [veggie curry, veg curry, vegetarian curry, vegan curry]
+    bareNameReading: either
     ingredients: 1 cauliflower, 400 g sweet potatoes, 1 can chickpeas, 150 g spinach, 1 onion, 2 tbsp curry powder,
       1 can chopped tomatoes, 1 can coconut milk, 300 g basmati rice
     steps:
@@ -218,3 +232,12 @@ dishes:
     steps:
       - Mix the flour and spices with water to a thick batter and stir in the sliced onions.
       - Fry spoonfuls in the hot oil for 4 minutes.
+
+  - name: Chicken dhansak
+    aliases: [dhansak]
+    bareNameReading: either
+    ingredients: 600 g chicken thighs, 150 g red lentils, 1 can chopped tomatoes, 2 onions, 3 cloves garlic, 2 tbsp curry powder, 1 lemon, 300 g basmati rice
+    steps:
+      - Fry the onions, garlic, curry powder and chicken.
+      - Add the lentils, tomatoes and 400 ml water and simmer for 35 minutes.
+      - Finish with lemon and serve with the rice.

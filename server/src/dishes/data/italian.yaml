@@ -116,6 +116,7 @@ dishes:
   - name: Fettuccine alfredo
     isEveryday: true
     aliases: [alfredo, pasta alfredo, alfredo pasta, fettuccini alfredo]
+    bareNameReading: either
     ingredients: 400 g fettuccine, 60 g butter, 300 ml double cream, 100 g parmesan, 2 cloves garlic
     steps:
       - Warm the butter, garlic and cream, then melt in the parmesan.
@@ -124,6 +125,7 @@ dishes:
   - name: Pesto pasta
     isEveryday: true
     aliases: [pasta pesto, pasta with pesto, pasta and pesto]
+    bareNameReading: either
     ingredients: 400 g pasta, 150 g pesto, 250 g cherry tomatoes, 40 g parmesan
     steps:
       - Boil the pasta and keep a little of the water.
@@ -245,6 +247,7 @@ dishes:
   - name: Mushroom risotto
     isEveryday: true
     baseNames: [risotto]
+    bareNameReading: either
     ingredients:
       400 g mushrooms, 320 g arborio rice, 1 onion, 2 cloves garlic, 125 ml white wine, 1.2 l vegetable stock,
       50 g butter, 60 g parmesan
@@ -417,3 +420,10 @@ dishes:
     steps:
       - Wilt the spinach and mix with the ricotta, egg and parmesan.
       - Layer with the passata and lasagne sheets, top with mozzarella and bake at 180°C for 45 minutes.
+
+  - name: Aubergine rollatini
+    aliases: [eggplant rollatini, eggplant involtini]
+    ingredients: 2 aubergines, 400 g ricotta, 1 egg, 500 g passata, 150 g mozzarella, 50 g parmesan
+    steps:
+      - Roast slices of aubergine and roll them around the ricotta, egg and parmesan.
+      - Cover with the passata and mozzarella and bake at 190°C for 25 minutes.

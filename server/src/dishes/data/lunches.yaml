@@ -211,3 +211,25 @@ dishes:
     steps:
       - Melt the cheese with the evaporated milk and grated onion and spread on the bread.
       - Roll up, grill and butter.
+
+  - name: Spam musubi
+    aliases: [musubi]
+    ingredients: 1 can luncheon meat, 300 g sushi rice, 4 sheets nori, 3 tbsp soy sauce, 2 tbsp sugar
+    steps:
+      - Cook the rice, and fry slices of the luncheon meat with the soy sauce and sugar.
+      - Stack on blocks of rice and wrap in the nori.
+
+  - name: Kentucky hot brown
+    aliases: [hot brown]
+    ingredients: 400 g sliced turkey, 4 slices bread, 8 slices bacon, 2 tomatoes, 400 ml milk, 80 g parmesan, 40 g butter, 30 g plain flour
+    steps:
+      - Make a sauce of the butter, flour, milk and parmesan.
+      - Pour it over the turkey and tomato on toast, grill and top with the crisp bacon.
+
+  - name: Tortilla pinwheels
+    aliases: [pinwheels]
+    bareNameReading: either
+    ingredients: 4 flour tortillas, 200 g cream cheese, 150 g ham, 100 g cheddar cheese, 2 spring onions
+    steps:
+      - Spread the tortillas with the cream cheese and top with the ham, cheese and onions.
+      - Roll up, chill and slice.

@@ -21,6 +21,7 @@ dishes:
   - name: Chicken souvlaki
     isEveryday: true
     baseNames: [souvlaki, gyros]
+    bareNameReading: either
     ingredients: 700 g chicken thighs, 1 lemon, 3 cloves garlic, 1 tbsp dried oregano, 4 pita bread, 200 g tzatziki,
       2 tomatoes, 1 red onion, 3 tbsp olive oil
     steps:
@@ -37,6 +38,7 @@ dishes:
 
   - name: Chicken shawarma
     baseNames: [shawarma, doner kebab]
+    bareNameReading: either
     ingredients:
       700 g chicken thighs, 1 tbsp ground cumin, 1 tbsp paprika, 1 lemon, 3 cloves garlic, 200 g plain yoghurt,
       4 flatbreads, 2 tomatoes, 2 tbsp olive oil

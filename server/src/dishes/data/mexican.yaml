@@ -73,6 +73,7 @@ dishes:
   - name: Beef burritos
     isEveryday: true
     baseNames: [burritos, chimichangas]
+    bareNameReading: either
     ingredients: 500 g beef mince, 4 tortillas, 150 g rice, 1 can black beans, 2 tbsp taco seasoning, 200 g salsa,
       120 g cheddar cheese
     steps:
@@ -128,7 +129,7 @@ dishes:
       - Roll tightly in the tortillas, brush with oil and bake at 220°C for 15 minutes.
 
   - name: Taco casserole
-    aliases: [taco bake, tamale pie, taco pie]
+    aliases: [taco bake, taco pie]
     servings: 6
     ingredients: 700 g beef mince, 3 tbsp taco seasoning, 1 can black beans, 400 g salsa, 200 g tortilla chips,
       250 g cheddar cheese
@@ -186,6 +187,7 @@ dishes:
 
   - name: Chicken mole
     aliases: [mole poblano]
+    bareNameReading: either
     ingredients: 900 g chicken thighs, 1 onion, 3 tbsp chipotle paste, 1 can chopped tomatoes, 50 g almonds,
       50 g dark chocolate, 1 tsp ground cinnamon, 300 g rice
     steps:
@@ -225,8 +227,15 @@ dishes:
       - Simmer in water for 90 minutes, add the beans for 30 and serve with boiled rice.
 
   - name: Arepas
+    bareNameReading: either
     mealTypes: [lunch]
     ingredients: 320 g cornmeal, 150 g mozzarella, 1 can black beans, 1 avocado, 2 tbsp vegetable oil
     steps:
       - Mix precooked cornmeal with 500 ml warm water, shape into rounds and fry in the oil for 6 minutes a side.
       - Split and fill with the mozzarella, beans and avocado.
+
+  - name: Salsa chicken
+    ingredients: 700 g chicken breast, 1 jar salsa, 2 tbsp taco seasoning, 120 g cheddar cheese
+    steps:
+      - Season the chicken and cover with the salsa.
+      - Bake at 190°C for 25 minutes, adding the cheese for the last 5.

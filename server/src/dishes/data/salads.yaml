@@ -28,7 +28,6 @@ dishes:
       - Toss with the oil and vinegar.
 
   - name: Cobb salad
-    aliases: [chef salad]
     ingredients:
       400 g chicken breast, 150 g bacon, 4 eggs, 2 avocados, 2 tomatoes, 100 g blue cheese, 1 romaine lettuce,
       4 tbsp olive oil, 2 tbsp red wine vinegar
@@ -145,6 +144,7 @@ dishes:
 
   - name: Noodle salad
     aliases: [asian noodle salad, vermicelli salad]
+    bareNameReading: either
     ingredients: 250 g rice noodles, 250 g cabbage, 2 carrots, 1 cucumber, 3 tbsp soy sauce, 1 tbsp sesame oil, 1 lime
     steps:
       - Soak the noodles and rinse them cold.
@@ -186,6 +186,7 @@ dishes:
       - Toss with everything else and chill for 2 hours.
 
   - name: Broccoli salad
+    bareNameReading: either
     mealTypes: [side]
     ingredients: 600 g broccoli, 120 g bacon, 1 red onion, 60 g raisins, 40 g sunflower seeds, 150 g mayonnaise,
       1 tbsp apple cider vinegar
@@ -290,3 +291,16 @@ dishes:
     ingredients: 1 can pineapple, 4 mandarins, 150 g marshmallows, 80 g desiccated coconut, 250 g sour cream
     steps:
       - Fold everything together and chill for 3 hours.
+
+  - name: Ham salad
+    bareNameReading: either
+    ingredients: 400 g ham, 120 g mayonnaise, 2 sticks celery, 2 tbsp relish, 1 tsp dijon mustard
+    steps:
+      - Chop the ham and celery finely.
+      - Stir in the mayonnaise, relish and mustard.
+
+  - name: Chef's salad
+    ingredients: 1 lettuce, 150 g ham, 150 g sliced turkey, 4 eggs, 120 g cheddar cheese, 2 tomatoes, 120 ml ranch dressing
+    steps:
+      - Boil the eggs for 9 minutes.
+      - Arrange everything in strips over the lettuce and add the dressing.

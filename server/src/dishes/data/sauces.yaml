@@ -140,7 +140,7 @@ dishes:
       - Shake everything in a jar until thick.
 
   - name: Spinach and artichoke dip
-    aliases: [spinach artichoke dip, artichoke dip, spinach dip]
+    aliases: [spinach artichoke dip, artichoke dip]
     bareNameReading: either
     servings: 8
     ingredients: 300 g spinach, 1 can artichokes, 250 g cream cheese, 120 g sour cream, 120 g mozzarella, 50 g parmesan
@@ -149,6 +149,7 @@ dishes:
       - Bake at 190°C for 22 minutes.
 
   - name: Buffalo chicken dip
+    bareNameReading: either
     servings: 8
     ingredients: 450 g chicken breast, 250 g cream cheese, 120 ml hot sauce, 120 ml ranch dressing, 150 g cheddar cheese
     steps:
@@ -157,6 +158,7 @@ dishes:
 
   - name: Seven-layer dip
     aliases: [7 layer dip, taco dip, bean dip]
+    bareNameReading: either
     servings: 8
     ingredients: 1 can refried beans, 3 avocados, 300 g sour cream, 300 g salsa, 150 g cheddar cheese, 60 g olives,
       300 g tortilla chips
@@ -290,3 +292,77 @@ dishes:
     ingredients: 220 g butter, 450 g icing sugar, 2 tsp vanilla extract, 2 tbsp milk
     steps:
       - Beat the butter until pale, then beat in everything else.
+
+  - name: Cob loaf dip
+    aliases: [spinach cob loaf, spinach dip]
+    bareNameReading: either
+    servings: 8
+    ingredients: 1 cob loaf, 250 g frozen spinach, 250 g cream cheese, 300 ml sour cream, 1 pack french onion soup mix
+    steps:
+      - Hollow out the loaf and fill with the spinach, cream cheese, sour cream and soup mix.
+      - Bake at 180°C for 20 minutes with the torn bread beside it.
+
+  - name: Meat sauce
+    bareNameReading: product
+    ingredients: 500 g beef mince, 2 cans chopped tomatoes, 1 onion, 3 cloves garlic, 2 tbsp tomato paste, 2 tsp dried oregano
+    steps:
+      - Brown the mince with the onion and garlic.
+      - Simmer with the tomatoes, tomato paste and oregano for 40 minutes.
+
+  - name: Cream cheese frosting
+    aliases: [cream cheese icing]
+    bareNameReading: product
+    servings: 12
+    ingredients: 250 g cream cheese, 110 g butter, 450 g icing sugar, 1 tsp vanilla extract
+    steps:
+      - Beat the cream cheese and butter, then the sugar and vanilla, until smooth.
+
+  - name: Whipped cream
+    aliases: [chantilly cream]
+    bareNameReading: product
+    servings: 6
+    ingredients: 300 ml double cream, 2 tbsp icing sugar, 1 tsp vanilla extract
+    steps:
+      - Whip the cream with the sugar and vanilla to soft peaks.
+
+  - name: Chocolate ganache
+    aliases: [ganache]
+    bareNameReading: product
+    servings: 12
+    ingredients: 250 g dark chocolate, 250 ml double cream
+    steps:
+      - Pour the hot cream over the chopped chocolate and stir until smooth.
+
+  - name: Apple butter
+    bareNameReading: product
+    servings: 16
+    ingredients: 2 kg apples, 300 g brown sugar, 1 tbsp ground cinnamon
+    steps:
+      - Cook the apples with the sugar and cinnamon over low heat for 4 hours.
+      - Blend until smooth.
+
+  - name: Dill pickles
+    aliases: [refrigerator pickles]
+    bareNameReading: product
+    servings: 8
+    ingredients: 4 cucumbers, 350 ml white vinegar, 1 bunch dill, 4 cloves garlic, 1 tbsp sugar, salt
+    steps:
+      - Pack the cucumbers, dill and garlic into jars.
+      - Cover with the vinegar boiled with the sugar, salt and as much water, and chill for 2 days.
+
+  - name: Pickled onions
+    aliases: [pickled red onions]
+    bareNameReading: product
+    servings: 8
+    ingredients: 2 red onions, 250 ml apple cider vinegar, 2 tbsp sugar, salt
+    steps:
+      - Cover the sliced onions with the hot vinegar, sugar and salt.
+      - Leave for 1 hour.
+
+  - name: Honey mustard
+    aliases: [honey mustard dressing, honey mustard sauce]
+    bareNameReading: product
+    servings: 8
+    ingredients: 4 tbsp honey, 4 tbsp dijon mustard, 60 g mayonnaise, 1 tbsp lemon juice
+    steps:
+      - Whisk the honey, mustard, mayonnaise and lemon juice together.

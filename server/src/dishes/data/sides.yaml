@@ -42,6 +42,7 @@ dishes:
         au gratin potatoes,
         potatoes au gratin,
       ]
+    bareNameReading: either
     servings: 6
     baseNames: [gratin, bake]
     ingredients: 1.2 kg potatoes, 400 ml double cream, 200 ml milk, 2 cloves garlic, 150 g cheddar cheese
@@ -73,7 +74,6 @@ dishes:
       - Fry spoonfuls in the oil until crisp.
 
   - name: Colcannon
-    aliases: [bubble and squeak]
     ingredients: 900 g potatoes, 350 g cabbage, 4 spring onions, 70 g butter, 120 ml milk
     steps:
       - Boil the potatoes and mash with the milk.
@@ -153,6 +153,7 @@ dishes:
       - Simmer with the cream until thick and add the parmesan.
 
   - name: Braised red cabbage
+    bareNameReading: either
     servings: 6
     ingredients: 900 g red cabbage, 2 apples, 1 onion, 4 tbsp red wine vinegar, 3 tbsp brown sugar, 30 g butter
     steps:
@@ -240,6 +241,7 @@ dishes:
 
   - name: Devilled eggs
     aliases: [deviled eggs]
+    bareNameReading: either
     mealTypes: [snack]
     ingredients: 6 eggs, 3 tbsp mayonnaise, 1 tsp dijon mustard, 0.5 tsp paprika
     steps:
@@ -247,6 +249,7 @@ dishes:
       - Mash the yolks with the mayonnaise and mustard, refill and dust with paprika.
 
   - name: Stuffed mushrooms
+    bareNameReading: either
     mealTypes: [snack]
     ingredients: 500 g mushrooms, 150 g cream cheese, 40 g breadcrumbs, 40 g parmesan, 2 cloves garlic
     steps:
@@ -294,6 +297,7 @@ dishes:
       - Add the sweetcorn and beans and cook for 8 minutes.
 
   - name: Hush puppies
+    bareNameReading: either
     servings: 6
     ingredients: 220 g cornmeal, 90 g self-raising flour, 1 egg, 240 ml buttermilk, 1 onion, 600 ml vegetable oil
     steps:
@@ -307,6 +311,7 @@ dishes:
       - Fry in the oil for 3 minutes a side.
 
   - name: Fried okra
+    bareNameReading: either
     ingredients: 450 g okra, 150 g cornmeal, 150 ml buttermilk, 300 ml vegetable oil
     steps:
       - Dip the sliced okra in buttermilk, then cornmeal.
@@ -351,7 +356,7 @@ dishes:
       - Top with crushed crackers and bake at 180°C for 30 minutes.
 
   - name: Cheese grits
-    aliases: [cheesy grits, creamy polenta]
+    aliases: [cheesy grits]
     ingredients: 180 g grits, 150 g cheddar cheese, 400 ml milk, 40 g butter
     steps:
       - Simmer the grits in the milk and 500 ml water until thick.
@@ -456,3 +461,57 @@ dishes:
     steps:
       - Fry the shallots, thyme and livers in a little of the butter until cooked through and boil off the brandy.
       - Blend with the remaining butter and chill.
+
+  - name: Buttered corn on the cob
+    aliases: [corn on the cob]
+    bareNameReading: product
+    ingredients: 4 corn on the cob, 50 g butter, salt
+    steps:
+      - Boil the corn for 6 minutes.
+      - Serve with the butter and salt.
+
+  - name: Spoon bread
+    aliases: [spoonbread]
+    servings: 6
+    ingredients: 150 g cornmeal, 700 ml milk, 3 eggs, 50 g butter, 2 tsp baking powder
+    steps:
+      - Cook the cornmeal in the milk until thick and beat in the butter, eggs and baking powder.
+      - Bake at 190°C for 35 minutes.
+
+  - name: Southern black-eyed peas
+    aliases: [black eyed peas]
+    bareNameReading: product
+    servings: 6
+    ingredients: 450 g black eyed beans, 4 slices bacon, 1 onion, 2 cloves garlic, 1 l chicken stock
+    steps:
+      - Fry the bacon, onion and garlic.
+      - Add the soaked beans and the stock and simmer for 1 hour.
+
+  - name: Cauliflower rice
+    bareNameReading: product
+    ingredients: 1 cauliflower, 1 tbsp olive oil, 1 clove garlic, salt
+    steps:
+      - Grate the cauliflower.
+      - Fry it with the garlic in the oil for 5 minutes.
+
+  - name: Caponata
+    bareNameReading: either
+    ingredients: 2 aubergines, 1 can chopped tomatoes, 1 onion, 2 sticks celery, 80 g green olives, 2 tbsp capers, 3 tbsp red wine vinegar, 4 tbsp olive oil
+    steps:
+      - Fry the aubergines, onion and celery in the oil.
+      - Simmer with the tomatoes, olives, capers and vinegar for 20 minutes.
+
+  - name: Creamy polenta
+    aliases: [polenta]
+    bareNameReading: product
+    ingredients: 200 g polenta, 500 ml milk, 50 g butter, 50 g parmesan
+    steps:
+      - Whisk the polenta into the simmering milk and 500 ml water and cook for 25 minutes.
+      - Stir in the butter and parmesan.
+
+  - name: Bubble and squeak
+    bareNameReading: either
+    ingredients: 700 g potatoes, 300 g cabbage, 1 onion, 40 g butter
+    steps:
+      - Boil and crush the potatoes and mix with the cooked cabbage and onion.
+      - Fry in the butter until crisp on both sides.

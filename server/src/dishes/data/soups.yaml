@@ -248,6 +248,7 @@ dishes:
       - Whisk in the miso off the heat and add the spring onions.
 
   - name: Egg drop soup
+    bareNameReading: either
     mealTypes: [side]
     ingredients: 3 eggs, 1 l chicken stock, 2 tbsp cornflour, 3 spring onions, 1 tsp sesame oil
     steps:
@@ -370,6 +371,7 @@ dishes:
       - Add the shelled clams for 5 minutes.
 
   - name: Matzo ball soup
+    bareNameReading: either
     servings: 6
     ingredients: 700 g chicken thighs, 120 g matzo, 4 eggs, 3 carrots, 2 sticks celery, 2 l chicken stock,
       4 tbsp vegetable oil
@@ -405,3 +407,31 @@ dishes:
     steps:
       - Simmer the chicken and leeks in the stock for 30 minutes.
       - Add the rice and prunes for 15 and shred the chicken.
+
+  - name: She-crab soup
+    aliases: [cream of crab soup]
+    ingredients: 300 g crab, 500 ml milk, 200 ml double cream, 1 onion, 40 g butter, 30 g plain flour, 3 tbsp sherry
+    steps:
+      - Soften the onion in the butter, stir in the flour and whisk in the milk and cream.
+      - Add the crab and sherry and simmer for 10 minutes.
+
+  - name: Oyster stew
+    ingredients: 24 oysters, 600 ml milk, 200 ml double cream, 1 onion, 2 sticks celery, 50 g butter
+    steps:
+      - Soften the onion and celery in the butter and add the milk and cream.
+      - Add the oysters and heat until their edges curl.
+
+  - name: Beer cheese soup
+    aliases: [beer and cheese soup]
+    ingredients: 300 g cheddar cheese, 330 ml beer, 500 ml chicken stock, 250 ml milk, 1 onion, 2 carrots, 50 g butter, 40 g plain flour
+    steps:
+      - Soften the onion and carrots in the butter and stir in the flour, beer, stock and milk.
+      - Simmer for 15 minutes and melt in the cheese.
+
+  - name: Menudo
+    bareNameReading: either
+    servings: 6
+    ingredients: 1 kg tripe, 2 cans hominy, 4 dried chillies, 1 onion, 4 cloves garlic, 2 tsp dried oregano
+    steps:
+      - Simmer the tripe with the onion and garlic for 3 hours.
+      - Add the soaked and blended chillies, the hominy and the oregano for 30 minutes more.

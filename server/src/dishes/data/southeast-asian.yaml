@@ -5,6 +5,7 @@ dishes:
     isEveryday: true
     aliases: [thai green chicken curry]
     baseNames: [green curry, thai curry]
+    bareNameReading: either
     ingredients:
       600 g chicken thighs, 4 tbsp green curry paste, 1 can coconut milk, 200 g green beans, 1 tbsp fish sauce,
       1 lime, 1 bunch basil, 300 g jasmine rice
@@ -17,6 +18,7 @@ dishes:
     isEveryday: true
     aliases: [thai red chicken curry]
     baseNames: [red curry, panang curry, panang, yellow curry]
+    bareNameReading: either
     ingredients: 600 g chicken thighs, 4 tbsp red curry paste, 1 can coconut milk, 1 red pepper, 150 g green beans,
       1 tbsp fish sauce, 1 lime, 300 g jasmine rice
     steps:
@@ -26,6 +28,7 @@ dishes:
 
   - name: Beef massaman curry
     baseNames: [massaman curry, massaman]
+    bareNameReading: either
     ingredients:
       800 g stewing beef, 4 tbsp massaman curry paste, 1 can coconut milk, 500 g potatoes, 1 onion, 50 g peanuts,
       300 g jasmine rice
@@ -45,7 +48,6 @@ dishes:
       - Toss with the noodles, fish sauce, tamarind, sugar and bean sprouts and top with peanuts and lime.
 
   - name: Pad see ew
-    aliases: [drunken noodles, pad kee mao]
     ingredients: 350 g rice noodles, 400 g chicken thighs, 300 g broccoli, 2 eggs, 3 cloves garlic, 3 tbsp soy sauce,
       2 tbsp oyster sauce, 2 tbsp vegetable oil
     steps:
@@ -72,6 +74,7 @@ dishes:
   - name: Chicken satay
     isEveryday: true
     baseNames: [satay]
+    bareNameReading: either
     ingredients: 700 g chicken thighs, 120 g peanut butter, 200 ml coconut milk, 3 tbsp soy sauce, 1 tbsp curry powder,
       1 lime, 300 g jasmine rice
     steps:
@@ -89,6 +92,7 @@ dishes:
 
   - name: Beef rendang
     baseNames: [rendang]
+    bareNameReading: either
     ingredients: 900 g stewing beef, 1 can coconut milk, 2 lemongrass, 4 shallots, 4 red chillies, 30 g ginger,
       40 g desiccated coconut, 300 g jasmine rice
     steps:
@@ -215,3 +219,10 @@ dishes:
     steps:
       - Boil the potatoes, eggs and beans and fry the tofu.
       - Serve with the bean sprouts and a sauce of the peanut butter, kecap manis, lime juice and hot water.
+
+  - name: Drunken noodles
+    aliases: [pad kee mao]
+    ingredients: 300 g rice noodles, 500 g chicken thighs, 1 bunch thai basil, 3 red chillies, 4 cloves garlic, 3 tbsp oyster sauce, 2 tbsp soy sauce, 1 tbsp fish sauce
+    steps:
+      - Soak the noodles, and stir-fry the garlic, chillies and chicken.
+      - Toss with the noodles and sauces and finish with the basil.

@@ -34,7 +34,7 @@ const ALIASES_BY_UNIT = {
   loaf: 'loafs loave',
 };
 const CONTAINER_UNITS = createWordSet(`can pack bottle jar bag box carton tub pot tube punnet tray case crate container
-  sachet envelope pouch jug block bar loaf sack net roll slab`);
+  sachet envelope pouch jug block bar loaf sack net roll slab pottle`);
 const PORTION_UNITS = `bunch head bulb clove stalk stick sprig rib ear spear slice rasher strip sheet leaf knob pinch dash
   splash drop handful scoop wedge ball cube glass shot drizzle sprinkle dollop glug squeeze pair rack link stem chunk`;
 /** Names that start with a unit word. */

@@ -36,6 +36,8 @@ describe('parseRequestText with dishes', () => {
     ['toad in the hole for two, 2 l milk', ['2 l milk', 'dish: toad in the hole for 2']],
     ['Mon: tacos\nTue: lasagne', ['dish: tacos', 'dish: lasagne']],
     ['bake 12 blueberry muffins', ['dish: blueberry muffins for 12']],
+    ['make chicken, leek and ham pie for 4', ['dish: chicken, leek and ham pie for 4']],
+    ['a roast for six', ['dish: roast for 6']],
     ['ratatouile for 4', ['dish: ratatouille for 4']],
   ])('separates the dishes and items of "%s"', expectSummary);
 
@@ -80,6 +82,8 @@ describe('parseRequestText with meal requests', () => {
     ['four dinners, one of them vegan', ['meals: 3 dinner', 'meals: 1 vegan dinner']],
     ['4 meals for 5 including a curry', ['dish: curry for 5', 'meals: 3 dinner for 5']],
     ['dinner for six: lasagne', ['dish: lasagne for 6']],
+    ['feed three people for two nights', ['meals: 2 dinner for 3']],
+    ['lunches Tuesday to Friday for one', ['meals: 4 lunch for 1']],
     ['something for dinner', ['meals: 1 dinner']],
   ])('reads "%s"', expectSummary);
 

@@ -9,6 +9,8 @@ describe('parseRequestText with single items', () => {
     ['2 apples,3 pears', ['2 apples', '3 pears']],
     ['juice 1,5 l, juice 1.5 l', ['1.5 l juice', '1.5 l juice']],
     ['Produce\n- kale\n- 2 x leeks\n\nDairy\n- milk', ['kale', '2 leeks', 'milk']],
+    ['Costco\nrice\nfoil', ['rice', 'foil']],
+    ['Big Friday shop\n- rice', ['rice']],
     ['Market\n[ ] jam\n[x] butter', ['jam', 'butter']],
     ['1. milk\r\n2. eggs x12\r\n3. 2 lemons', ['milk', '12 eggs', '2 lemons']],
     ['1) 2 onions 2) garlic', ['2 onions', 'garlic']],
@@ -53,11 +55,15 @@ describe('parseRequestText with single items', () => {
     ['tea and jam, start over, rice', ['rice']],
     ['oranges and lemons but no lemons', ['oranges']],
     ['butter, jam, replace the butter with margarine', ['jam', 'margarine']],
+    ['two leeks and rice, change the two leeks to five', ['5 leeks', 'rice']],
+    ['cola, swap that for lemonade', ['lemonade']],
+    ['figs and dates oh we have figs', ['dates']],
     ['crisps, never mind', []],
   ])('applies the self-correction in "%s"', expectSummary);
 
   it.each([
     ['milk wait I also need eggs', ['milk', 'eggs']],
+    ['milk oh we have no bread', ['milk', 'bread']],
     ['milk and hang on bread', ['milk', 'bread']],
   ])('does not take the afterthought in "%s" for a correction', expectSummary);
 
@@ -92,6 +98,12 @@ describe('parseRequestText with single items', () => {
     ['bread, gluten free', ['gluten free bread']],
     ['cookies (peanut butter)', ['peanut butter cookies']],
   ])('moves the remark that selects a product into the name of "%s"', expectSummary);
+
+  it.each([
+    ['brownies (with walnuts)', ['brownies with walnuts']],
+    ['cookies (peanuts)', ['cookies with peanuts']],
+    ['muesli bars no nuts', ['muesli bars without nuts']],
+  ])('keeps the remark about allergens in the name of "%s"', expectSummary);
 
   it('corrects typos', () => {
     expect(summarizeRequest('bannanas, toliet paper, 3 pakets of biscits')).toEqual([

@@ -11,9 +11,11 @@ import { shareServings } from './entries/share-servings';
 import type { ParsedRequest, RequestedItem } from './request.types';
 import { dropAsides } from './spans/drop-asides';
 import { findNames, indexRecipeNames } from './spans/find-names';
+import { joinListedModifiers } from './spans/join-listed-modifiers';
 import { joinNames } from './spans/join-names';
 import { labelSpans } from './spans/label-spans';
 import { refineMarkers } from './spans/refine-markers';
+import { reorderAmountChanges } from './spans/reorder-amount-changes';
 import { splitLines } from './split-lines';
 
 const NAME_CHUNK_PATTERN = new RegExp(String.raw`\S.{0,${MAX_NAME_LENGTH - 1}}(?!\S)|\S{1,${MAX_NAME_LENGTH}}`, 'gu');
@@ -46,7 +48,8 @@ export function parseRequestText(text: string, householdRecipes: readonly Househ
   const entriesByLine = lines.map(line => {
     const tokens = correctTypos(tokenize(line), recipeWords);
     const spans = labelSpans(tokens, findNames(tokens, recipeNames));
-    return groupEntries(refineMarkers(dropAsides(joinNames(spans, lines.length > 1))));
+    const namedSpans = joinListedModifiers(joinNames(spans, lines.length > 1));
+    return groupEntries(reorderAmountChanges(refineMarkers(dropAsides(namedSpans))));
   });
   const entries = shareServings(attachFragments(entriesByLine.flatMap(applyCorrections)));
   const request = classifyEntries(entries, householdRecipes);

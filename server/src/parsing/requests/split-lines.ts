@@ -1,3 +1,6 @@
+import { findDishMentions } from '../../dishes/dish-library';
+import { findFoodMentions } from '../../foods/lexicon';
+import { tokenizeWords } from '../../foods/text';
 import { createWordSet } from '../phrases';
 import { tokenize } from '../tokens';
 import { replaceEmoji } from './replace-emoji';
@@ -9,16 +12,18 @@ const INLINE_NUMBERING_PATTERN = /\s\d{1,3}[.)]\s/g;
 const CHAT_PREFIX_PATTERN = /^\[[\d/.,: apm]{4,30}\] [^:]{1,30}:/i;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6}\s*\p{L}/u;
 const EMPHASIS_PATTERN = /^(?:\*\*|__|==|--).*(?:\*\*|__|==|--)$/;
+const MAX_TITLE_WORD_COUNT = 5;
 
-/** Aisle names that nobody buys, and those that can also be an item. */
+/** Aisle and store names that nobody buys, and those that can also be an item. */
 const AISLE_WORDS =
   createWordSet(`produce dairy bakery deli pantry freezer fridge frozen chilled household toiletries cleaning
   groceries grocery shopping list misc miscellaneous other others staples essentials aisle section supplies goods ingredients
-  butcher greengrocer cupboard extras todo and`);
+  butcher greengrocer cupboard extras todo and run trip aldi asda coles costco countdown foodland iga kmart kroger lidl morrisons
+  ocado paknsave publix safeway sainsburys target tesco waitrose walmart wegmans woolies woolworths chemist pharmacy`);
 const CATEGORY_WORDS =
   createWordSet(`fruit fruits veg veggies vegetables meat meats fish seafood poultry drinks beverages snacks
   baking condiments spices herbs canned tinned tins dry fresh baby pet pets health beauty eggs bread breakfast lunch dinner
-  meals dinners food foods items stuff store shop market supermarket weekly my`);
+  meals dinners food foods items stuff store shop market supermarket weekly my bbq barbecue party picnic camping trader christmas week weekend saturday sunday`);
 
 interface Line {
   text: string;
@@ -44,6 +49,14 @@ function isCategoryName(words: readonly string[]): boolean {
   return words.every(word => AISLE_WORDS.has(word) || CATEGORY_WORDS.has(word));
 }
 
+/** A few words about shopping, without a food, above a bulleted list: "Big Friday shop". */
+function isTitle(line: Line, nextLine: Line): boolean {
+  const words = tokenizeWords(line.text);
+  const namesFood = findFoodMentions(words).length > 0 || findDishMentions(words).length > 0;
+  const hasTitleWord = listWords(line.text).some(word => word !== 'and' && isCategoryName([word]));
+  return nextLine.hasMarker && words.length <= MAX_TITLE_WORD_COUNT && hasTitleWord && !namesFood;
+}
+
 function isHeading(line: Line, nextLine: Line | undefined): boolean {
   if (!nextLine) return false;
   if (MARKDOWN_HEADING_PATTERN.test(line.text) || /^[^\d,]{1,40}:[*_]*$/.test(line.text))
@@ -51,10 +64,9 @@ function isHeading(line: Line, nextLine: Line | undefined): boolean {
   const words = listWords(line.text);
   const isUpperCase = (text: string) => text === text.toUpperCase();
   const isSetApart = line.isEmphasized || nextLine.hasMarker || (isUpperCase(line.text) && !isUpperCase(nextLine.text));
-  return (
-    !line.hasMarker &&
-    (words.every(word => AISLE_WORDS.has(word)) || (isSetApart && (isCategoryName(words) || words.at(-1) === 'list')))
-  );
+  if (line.hasMarker) return false;
+  const isListName = isSetApart && (isCategoryName(words) || words.at(-1) === 'list');
+  return isListName || words.every(word => AISLE_WORDS.has(word)) || isTitle(line, nextLine);
 }
 
 /** Removes the label of "Dairy: milk, cheese". In "eggs: 12" the word before the colon is the item. */

@@ -32,6 +32,7 @@ interface DishHeaderProps {
 export function DishHeader({ reviewDish, proposedNames, onUpdate }: DishHeaderProps) {
   const { key, dish, servings } = reviewDish;
   const { mealRequest } = dish;
+  const caption = dish.requestedName ? `Closest match for “${dish.requestedName}”` : SOURCE_LABELS[dish.source];
   const replacement = useReplaceDish();
 
   function requestReplacement(request: MealRequestDto) {
@@ -52,9 +53,9 @@ export function DishHeader({ reviewDish, proposedNames, onUpdate }: DishHeaderPr
           <AppText variant="heading" role="heading">
             {capitalize(dish.name)}
           </AppText>
-          {SOURCE_LABELS[dish.source] && (
+          {caption && (
             <AppText variant="caption" color="textSecondary">
-              {SOURCE_LABELS[dish.source]}
+              {caption}
             </AppText>
           )}
         </View>

@@ -9,6 +9,7 @@ import type { Entry } from './entry.types';
 
 /** A correction refers to something recent, and the bound keeps the stage linear. */
 const MAX_LOOKBACK_COUNT = 30;
+const FREE_FROM_TERM_PATTERN = /^((tree |pea)?nuts|gluten|dairy|sesame|soya?)$/i;
 
 function isSameName(left: NameSpan, right: NameSpan): boolean {
   return left.food === right.food && getMergeKey(joinTokens(left.tokens)) === getMergeKey(joinTokens(right.tokens));
@@ -64,14 +65,20 @@ function isDishEntry({ name, servings, cue }: Entry): boolean {
   return name !== undefined && (servings !== undefined || cue === 'cook' || (name.isDish && !name.food));
 }
 
-/** Applies "no onions" to a dish or a meal request. Returns null when `target` is neither. */
+/** "Muesli bars, no nuts" restricts the bars, whereas "muesli bars, no, apples" replaces them. */
+function isFreeFromRequest(target: NameSpan, foodText: string): boolean {
+  return FREE_FROM_TERM_PATTERN.test(foodText) && !isKindOf(target.food?.id ?? '', 'nuts');
+}
+
+/** Applies "no onions" to a dish or a meal request, and "no nuts" to an item too. Otherwise returns null. */
 function omitFood(target: Entry, { name, amount, servings }: Entry): Entry | null {
   if (!name || amount) return null;
   const foodText = joinTokens(name.tokens);
   const entry = { ...target, servings: servings ?? target.servings };
   if (target.meals)
     return { ...entry, meals: { ...target.meals, excludedFoods: [...target.meals.excludedFoods, foodText] } };
-  if (!target.name || !isDishEntry(entry) || (name.isDish && (!name.food || servings))) return null;
+  if (!target.name || (name.isDish && (!name.food || servings))) return null;
+  if (!isDishEntry(entry) && !isFreeFromRequest(target.name, foodText)) return null;
   return {
     ...entry,
     name: { ...target.name, tokens: tokenize(`${joinTokens(target.name.tokens)} without ${foodText}`) },

@@ -68,7 +68,7 @@ function isBrandOf(brand: NameSpan, product: NameSpan): boolean {
   return !isUnbranded && /['’]s$/.test(joinTokens(brand.tokens));
 }
 
-function isDishModifier(name: NameSpan): boolean {
+export function isDishModifier(name: NameSpan): boolean {
   return DISH_MODIFIER_AISLES.includes(name.food?.aisle ?? '') || isFlavour(getKey(name));
 }
 
@@ -110,8 +110,9 @@ function takesSuffix(left: NameSpan, suffix: readonly NameSpan[], { isDelimited 
 /** Decides for two known names with `next` between them: "lemon flavoured water", but not "milk frozen peas". */
 function isLinkedCompound(left: NameSpan, next: NameSpan, { isCooked, isDelimited }: NameContext): boolean {
   if (LINKING_ADJECTIVES.has(getKey(next))) return true;
-  if (endsInPlural(left) || EVERYDAY_NAMES.has(getKey(left))) return false;
-  return (isDelimited && !isAdjectiveSpan(next)) || (isCooked && isDishModifier(left));
+  if (endsInPlural(left)) return false;
+  if (isCooked && isDishModifier(left)) return true;
+  return isDelimited && !isAdjectiveSpan(next) && !EVERYDAY_NAMES.has(getKey(left));
 }
 
 /** Tells whether `left` belongs to the name `rest` that directly follows it. */
@@ -155,7 +156,8 @@ export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[],
     if (FLAVOUR_PAIRS.has(`${leftKey} ${secondKey}`)) return true;
     if (endsInPlural(left)) return false;
     if (SINGLE_FLAVOUR_PRODUCTS.has(productKey)) return false;
-    if (isCooked) return isDishModifier(left) && isFlavour(secondKey) && rest.some(({ isDish }) => isDish);
+    const isSecondModifier = isFlavour(secondKey) || (next !== undefined && rest.length > 1 && isDishModifier(next));
+    if (isCooked) return isDishModifier(left) && isSecondModifier && rest.some(({ isDish }) => isDish);
     if (isSingularOfCountNoun(left) && isFlavourOf(leftKey, productKey))
       return isFlavour(secondKey) || (rest.length > 1 && !isAdjective(secondKey));
     // "Spinach and tomato sauce" is two items because tomato sauce is a product by itself.

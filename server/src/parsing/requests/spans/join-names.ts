@@ -18,7 +18,7 @@ function isConnector(spans: readonly Span[], index: number): boolean {
   return CONNECTOR_KINDS.includes(span.kind) || (span.tokens[0]?.word === 'the' && !isKnownName(previousSpan));
 }
 
-function mergeSpans(spans: readonly Span[]): NameSpan {
+export function mergeSpans(spans: readonly Span[]): NameSpan {
   const names = spans.filter(isName);
   return {
     kind: 'name',

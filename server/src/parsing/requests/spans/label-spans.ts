@@ -4,6 +4,7 @@ import type { NameIndex } from './find-names';
 import type { LineState } from './line-state';
 import { readAmountSpan } from './read-amount-span';
 import { readDestination } from './read-destination';
+import { readImpliedDinners } from './read-implied-dinners';
 import { readMarker, selectLongest } from './read-marker';
 import { readMeals } from './read-meals';
 import { readName } from './read-name';
@@ -31,6 +32,7 @@ function readSpan(line: LineState, index: number): Span {
   const readingsByPriority = [
     readServings(tokens, index),
     followsAdjective(line) ? null : readMeals(tokens, index),
+    readImpliedDinners(line, index),
     readDestination(tokens, index),
     name && !yieldsToMarker(name, line, index) ? name : null,
     readAmountSpan(line, index),

@@ -6,7 +6,7 @@ const PREPOSITIONS = createWordSet('to on onto in into');
 const DETERMINERS = createWordSet('my the our your this that');
 const LIST_NOUNS = createWordSet('list lists cart basket trolley');
 /** These also name products, so they need a possessive: "to my shopping bag". */
-const CONTAINER_NOUNS = createWordSet('bag order shop notes');
+const CONTAINER_NOUNS = createWordSet('bag order shop notes groceries');
 const BOUNDARY_WORDS = createWordSet('and on onto in into my the our is if add buy get put');
 const MAX_LIST_NAME_LENGTH = 3;
 
@@ -20,7 +20,7 @@ export function readDestination(tokens: readonly Token[], index: number): Span |
   for (let nounIndex = nameStart; nounIndex <= nameStart + MAX_LIST_NAME_LENGTH; nounIndex++) {
     const word = getWord(tokens, nounIndex);
     if (LIST_NOUNS.has(word) || (CONTAINER_NOUNS.has(word) && ['my', 'our'].includes(determiner))) {
-      const isNamed = ['called', 'named'].includes(getWord(tokens, nounIndex + 1)) && determinerIndex > index;
+      const isNamed = ['called', 'named', 'number'].includes(getWord(tokens, nounIndex + 1)) && determinerIndex > index;
       return { kind: 'destination', tokens: tokens.slice(index, nounIndex + (isNamed ? 3 : 1)) };
     }
     const isToBuyList = word === 'buy' && nameStart > determinerIndex;

@@ -1,9 +1,11 @@
 import type { Diet } from '../../../avoidance/avoidance.types';
+import { isDishTrait } from '../../../dishes/dish-traits';
 import type { MealType } from '../../../dishes/dish.types';
 import { readNumber, type NumberMatch } from '../../amounts/numbers';
 import { MAX_DISH_COUNT } from '../../limits';
 import { createWordSet, hasPhraseAt, indexPhrases, skipPhrase } from '../../phrases';
 import { getWord, type Token } from '../../tokens';
+import { DAY_PHRASES, readPeriod } from './read-period';
 import { readServings } from './read-servings';
 import type { MealsSpan } from './span.types';
 
@@ -28,10 +30,6 @@ const COUNTS_BY_PHRASES = [
   [indexPhrases('(a|one|the|this|next|) (whole|full|) (week|weeks) (worth|) of, (this|next) weeks, weekly'), 7],
   [indexPhrases('a few, some, several'), DEFAULT_MEAL_COUNT],
 ] as const;
-const WEEK_PHRASES = indexPhrases(
-  'for (a|one|the|this|next) (whole|) week, (for|) (every|each) (night|day) (this week|of the week|)',
-);
-const DAY_PHRASES = indexPhrases('(days|nights|weeknights|evenings) (worth|) (of|)');
 const NOUN_SUFFIX_PHRASES = indexPhrases('ideas, idea, recipes, meals, options, plan, suggestions, prep');
 const OPEN_REQUEST_PHRASES = indexPhrases(
   '(something|anything|ideas|an idea|whats|what to make|what to cook) (nice|easy|quick|) for, what (should|can|shall) (we|i) (have|make|cook|eat) for',
@@ -71,12 +69,9 @@ function readLeadingCount(tokens: readonly Token[], index: number): NumberMatch 
   );
 }
 
-/** Reads "for the week" or "for five nights". */
-function readPeriod(tokens: readonly Token[], index: number): NumberMatch | null {
-  if (hasPhraseAt(tokens, index, WEEK_PHRASES)) return { value: 7, end: skipPhrase(tokens, index, WEEK_PHRASES) };
-  const numberIndex = getWord(tokens, index + 2) === 'next' ? index + 3 : index + 1;
-  const number = getWord(tokens, index) === 'for' ? readNumber(tokens, numberIndex) : null;
-  return number && hasPhraseAt(tokens, number.end, DAY_PHRASES) ? { ...number, end: number.end + 1 } : null;
+/** An article or an open request ("something for") is no count. */
+function isStatedCount(tokens: readonly Token[], index: number): boolean {
+  return ['one', '1'].includes(getWord(tokens, index)) || (readLeadingCount(tokens, index)?.value ?? 0) > 1;
 }
 
 /** Returns the index of the meal noun after words that describe it, or null. Only a counted request may have any words. */
@@ -100,7 +95,7 @@ function findNounIndex(tokens: readonly Token[], start: number, isCounted: boole
 export function readMeals(tokens: readonly Token[], index: number): MealsSpan | null {
   const leadingCount = readLeadingCount(tokens, index);
   const descriptionStart = leadingCount?.end ?? index;
-  const nounIndex = findNounIndex(tokens, descriptionStart, (leadingCount?.value ?? 0) > 1);
+  const nounIndex = findNounIndex(tokens, descriptionStart, isStatedCount(tokens, index));
   const mealType = nounIndex === null ? undefined : findMealType(getWord(tokens, nounIndex));
   if (nounIndex === null || !mealType) return null;
 
@@ -123,7 +118,7 @@ export function readMeals(tokens: readonly Token[], index: number): MealsSpan | 
   const description = tokens.slice(descriptionStart, nounIndex);
   const keywords = description
     .map(({ word }) => word)
-    .filter(word => /^\p{L}/u.test(word) && !DESCRIPTION_WORDS.has(word));
+    .filter(word => /^\p{L}/u.test(word) && word !== 'and' && (isDishTrait(word) || !DESCRIPTION_WORDS.has(word)));
   return {
     kind: 'meals',
     tokens: tokens.slice(index, period?.end ?? nounEnd),

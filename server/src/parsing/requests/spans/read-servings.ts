@@ -20,6 +20,7 @@ const SELF_PHRASES = indexPhrases('me, myself, i, just me');
 const PARTNER_PHRASES = indexPhrases(
   '(my|the|a) (wife|husband|partner|girlfriend|boyfriend|son|daughter|mum|mom|dad|flatmate|roommate)',
 );
+const DETERMINER_PHRASES = indexPhrases('the, my, our');
 const PAIR_PHRASES = indexPhrases('(the|) both of us, us both, both');
 const GROUP_SEPARATOR_PHRASES = indexPhrases('and, &, plus, +');
 const MAX_GROUP_COUNT = 5;
@@ -33,7 +34,7 @@ function readPeople(tokens: readonly Token[], index: number): NumberMatch | null
   ] as const) {
     if (hasPhraseAt(tokens, index, phrases)) return { value, end: skipPhrase(tokens, index, phrases) };
   }
-  return readCountOf(tokens, index, PERSON_PHRASES);
+  return readCountOf(tokens, skipPhrase(tokens, index, DETERMINER_PHRASES), PERSON_PHRASES);
 }
 
 function readCountOf(tokens: readonly Token[], index: number, nouns: typeof PERSON_PHRASES): NumberMatch | null {

@@ -10,7 +10,7 @@ export const SHOPPING_VERB_PHRASES =
   indexPhrases(`add, ad, adds, added, adding, put, puts, putting, get, gets, getting, buy, buying,
   need, needs, needed, needing, grab, grabbing, purchase, purchasing, include, included, insert, append, want, wants, wanted,
   pick up, pickup, fetch, bring, order, ordering, reorder, restock, replenish, require, requires, stock up, top up, jot, write,
-  re-add, scribble, tack, toss, throw, place, placed, enter, out of, outta, low on, short (on|of), run out,
+  re-add, refill (on|of|my|our|the), scribble, tack, toss, throw, place, placed, enter, out of, outta, low on, short (on|of), run out,
   (have|has|got|theres|there is|there are|is|are) (no|zero), no more, (no longer|dont|do not) have, missing, lacking, (in|a) need (of|for)`);
 
 /** Verbs that also name a product: "pop milk on the list", but "add pop". */

@@ -34,15 +34,15 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
   [
     'replace',
     indexPhrases(`no, nope, nah, wait, sorry, oops, whoops, actually, i mean, i meant, (or|) rather, correction, hang on, hold on,
-    make (that|it|those), (change|switch) (that|it|those) to, make the, on second (thought|thoughts), or (maybe|even) make (it|that)`),
+    make (that|it|those), (${CORRECTION_LEADS}|) (change|switch|swap|replace) (that|it|those|them) (to|for|with), make the, on second (thought|thoughts), or (maybe|even) make (it|that)`),
   ],
   [
     'remove',
-    indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross off, hold the, lose the, take the, (were|im|we are|i am) (good|fine|ok|okay|set) (on|for),
+    indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross (off|out), strike the, leave the, hold the, lose the, take the, (were|im|we are|i am) (good|fine|ok|okay|set) (on|for),
     leave (out|off), get rid of, (dont|do not|no longer|wont) (need|want), (dont|do not) (get|buy|add), (dont|do not) bother with,
     no need (for|to get|to buy), (we|i) (already|still) (have|got), (weve|ive) (already|still) got, already (have|got|bought),
-    (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (${CORRECTION_LEADS}) (we|i) (do|) (have|got),
-    (${CORRECTION_LEADS}) (weve|ive) got, (change|swap|replace|switch) the, (${CORRECTION_LEADS}) not, actually no more`),
+    (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (${CORRECTION_LEADS}|oh) (we|i) (do|) (have|got),
+    (${CORRECTION_LEADS}|oh) (weve|ive) got, (change|swap|replace|switch) the, (${CORRECTION_LEADS}) (change|swap|replace|switch) (the|), (${CORRECTION_LEADS}) not, actually no more`),
   ],
   ['contrast', indexPhrases('not, instead of, rather than, in place of, but (not|no), minus')],
   [
@@ -64,5 +64,7 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     one (should be|being|is|night|with), make one (of them|)`),
   ],
   ['shop', SHOPPING_VERB_PHRASES],
+  // These start like "wait, we have", but ask for what follows.
+  ['separator', indexPhrases(`(${CORRECTION_LEADS}|oh) (we have|i have|weve got|ive got) (no|to|run out|ran out|hardly any)`)],
   ['filler', FILLER_PHRASES],
 ];
