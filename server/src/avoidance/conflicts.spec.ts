@@ -51,6 +51,10 @@ describe('findTextConflicts', () => {
     expect(listTextValues(text)).toEqual([]);
   });
 
+  it('checks the ingredients of a dish that only the dish library knows', () => {
+    expect(listTextValues('Mexican wedding cookies')).toContain('tree-nuts');
+  });
+
   it.each([
     ['walnut wotnots', 'tree-nuts'],
     ['peanutty bites', 'peanuts'],

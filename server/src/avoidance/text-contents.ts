@@ -5,6 +5,7 @@ import { tokenizeWords } from '../foods/text';
 import type { Contents, FoodProperty } from './avoidance.types';
 import { findClaims } from './claims';
 import type { Claim, ClaimedText } from './claims';
+import { findDishFoods } from './dish-foods';
 import { getFoodProperties, getMentionProperties } from './food-properties';
 import { NUT_ALLERGENS, PROPERTIES_BY_STEM } from './property-terms';
 
@@ -66,7 +67,7 @@ export function getNameContents({ words, claims }: ClaimedText, classifiedFood: 
   const isEdibleName = namesConsumable(classifiedFood ?? findHeadMention(words)?.food, allMentions);
   const mentions = allMentions.filter(({ food }) => isEdibleName || !TEXTURE_FOOD_IDS.has(food.id));
   const namedFoods = mentions.map(({ food }) => food);
-  const unnamedFoods = classifiedFood && !namedFoods.includes(classifiedFood) ? [classifiedFood] : [];
+  const unnamedFoods = [classifiedFood ?? [], findDishFoods(words)].flat().filter(food => !namedFoods.includes(food));
   const foods = [...namedFoods, ...unnamedFoods];
 
   const absentProperties = new Set(claims.flatMap(claim => claim.absentProperties));

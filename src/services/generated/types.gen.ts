@@ -23,6 +23,14 @@ export type Diet = 'vegetarian' | 'vegan' | 'pescatarian' | 'gluten-free' | 'dai
 export type MealRequestDto = {
     mealType: MealType;
     diet: Diet | null;
+    /**
+     * The words that describe the meals: "italian", "quick".
+     */
+    keywords: Array<string>;
+    /**
+     * The foods of "no fish".
+     */
+    excludedFoods: Array<string>;
 };
 
 export type ConflictKind = 'allergy' | 'diet' | 'dislike';
@@ -111,6 +119,10 @@ export type ParsedDishDto = {
     source: DishSource;
     name: string;
     /**
+     * The person's words when some of them were not understood, so that this dish is only the closest one.
+     */
+    requestedName: string | null;
+    /**
      * The servings that the amounts in `items` and `omittedItems` are for.
      */
     servings: number;
@@ -188,6 +200,8 @@ export type ParseResultDto = {
 export type ReplaceDishDto = {
     mealType: MealType;
     diet?: Diet | null;
+    keywords?: Array<string>;
+    excludedFoods?: Array<string>;
     servings: number;
     /**
      * The names of the dishes that are shown or were already replaced.
