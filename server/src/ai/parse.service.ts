@@ -62,7 +62,14 @@ export class ParseService {
     user: AuthenticatedUser,
     { mealType, diet, keywords, excludedFoods, servings, excludedNames }: ReplaceDishDto,
   ): Promise<ParsedDishDto> {
-    const meals = { count: 1, mealType, diet: diet ?? null, keywords: keywords ?? [], excludedFoods: excludedFoods ?? [], servings };
+    const meals = {
+      count: 1,
+      mealType,
+      diet: diet ?? null,
+      keywords: keywords ?? [],
+      excludedFoods: excludedFoods ?? [],
+      servings,
+    };
     const [dish] = proposeMeals(meals, excludedNames, await this.loadContext(user));
     if (!dish) throw createNotFoundException("We're out of other ideas that suit your household.");
     return dish;

@@ -89,7 +89,10 @@ export const PROPERTIES_BY_TERM: ReadonlyMap<string, readonly FoodProperty[]> = 
 /** What a word that names no food implies through its stem: "peanutty", "wolffish", "cheesy". */
 export const PROPERTIES_BY_STEM: readonly [RegExp, readonly FoodProperty[]][] = [
   [/peanut|groundnut|arachi/, ['peanuts']],
-  [/almond|amande|hazelnut|noisette|walnut|cashew|cashu|pistach|pecan|macadamia|pralin|marzipan|treenut/, ['tree-nuts']],
+  [
+    /almond|amande|hazelnut|noisette|walnut|cashew|cashu|pistach|pecan|macadamia|pralin|marzipan|treenut/,
+    ['tree-nuts'],
+  ],
   [/^nutt(y|ie|er)|^(?!cronut|wingnut).+nut$/, NUT_ALLERGENS],
   [/^(?!selfish).+fish$|^fishy$/, ['fish', 'seafood']],
   [/^crustace|prawn|shrimp/, ['crustaceans', 'seafood']],

@@ -20,7 +20,14 @@ function isCheap({ ingredients }: Dish): boolean {
 }
 
 const PREDICATES_BY_TRAIT = new Map(
-  Object.entries({ quick: isQuick, fast: isQuick, speedy: isQuick, cheap: isCheap, budget: isCheap, affordable: isCheap }),
+  Object.entries({
+    quick: isQuick,
+    fast: isQuick,
+    speedy: isQuick,
+    cheap: isCheap,
+    budget: isCheap,
+    affordable: isCheap,
+  }),
 );
 
 /** The library files these cuisines under their region. */

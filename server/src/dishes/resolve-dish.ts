@@ -69,7 +69,8 @@ function selectDish(phrase: DishPhrase, foods: readonly string[], recipes: reado
     return hasProtein ? selectBaseDish(DEFAULT_BASE_NAME, foods) : null;
   }
   if (head.isBaseName) {
-    if (headText === 'roast' && foods.length === 0) return resolveDish(DEFAULT_ROAST_NAME, { householdRecipes: recipes });
+    if (headText === 'roast' && foods.length === 0)
+      return resolveDish(DEFAULT_ROAST_NAME, { householdRecipes: recipes });
     const isIncomplete = foods.length === 0 && (isCookingMethod(head) || phrase.hasUnknownHead);
     return isIncomplete ? null : selectBaseDish(headText, foods);
   }
@@ -109,7 +110,8 @@ export function resolveDish(text: string, options: ResolveDishOptions = {}): Dis
   const bareNameReading = getBareNameReading(text, dish, phrase, foods);
   const isApproximate = phrase.hasUnknownWords;
   const isUnchanged = isDeepStrictEqual(varied.ingredients, dish.ingredients);
-  if (isUnchanged && (foods.length === 0 || !phrase.head?.isBaseName)) return { ...dish, bareNameReading, isApproximate };
+  if (isUnchanged && (foods.length === 0 || !phrase.head?.isBaseName))
+    return { ...dish, bareNameReading, isApproximate };
   const nameWords = phrase.head ? phrase.displayWords : [DEFAULT_BASE_NAME, ...phrase.displayWords];
   const name = capitalize(nameWords.join(' ').replace(/^and | and$/g, ''));
   return { ...createDish({ ...varied, name }, { ...dish, bareNameReading, recipeId: null }), isApproximate };

@@ -91,6 +91,10 @@ describe('parseRequestText with meal requests', () => {
     expect(parseRequestText('4 dinners for 2, no fish').meals).toMatchObject([{ count: 4, excludedFoods: ['fish'] }]);
   });
 
+  it.each(['two cheap dinners', 'two dinners for four, cheap and easy'])('reads the trait in "%s"', text => {
+    expect(parseRequestText(text)).toMatchObject({ items: [], meals: [{ count: 2, keywords: ['cheap'] }] });
+  });
+
   it('does not take a product for a meal request', () => {
     expect(summarizeRequest('2 dinner rolls and 3 ready meals')).toEqual(['2 dinner rolls', '3 ready meals']);
   });

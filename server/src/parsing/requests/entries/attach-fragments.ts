@@ -1,10 +1,11 @@
+import { isDishTrait } from '../../../dishes/dish-traits';
 import { findAttributeMentions } from '../../../foods/attributes';
 import { tokenizeWords } from '../../../foods/text';
 import { isAdjective } from '../../adjectives';
 import { combineAmounts } from '../../amounts/split-amount';
 import { skipPreparation } from '../../ingredients/preparation-words';
 import { joinTokens } from '../../tokens';
-import { findDiet } from '../spans/read-meals';
+import { findDiet, isMealDescription } from '../spans/read-meals';
 import { createWordSpan } from '../spans/read-name';
 import type { NameSpan } from '../spans/span.types';
 import type { Entry } from './entry.types';
@@ -45,12 +46,21 @@ function applyDiet(mealsEntry: Entry, { name, includedCount, amount }: Entry): E
   ].map(part => ({ ...mealsEntry, meals: part }));
 }
 
+/** Applies "quick and cheap" to the meal request before it. */
+function applyTraits(mealsEntry: Entry, entry: Entry): Entry[] | null {
+  const { meals } = mealsEntry;
+  const words = (entry.name?.tokens ?? []).map(({ word }) => word).filter(word => word !== 'and');
+  if (!meals || !words.every(isMealDescription)) return null;
+  const keywords = [...meals.keywords, ...words.filter(isDishTrait)];
+  return [mergeFragment({ ...mealsEntry, meals: { ...meals, keywords } }, entry)];
+}
+
 /** Returns what replaces `previousEntry` when `entry` only adds to it, else null. */
 function attachEntry(previousEntry: Entry, entry: Entry): Entry[] | null {
   const { name, meals, amount, isAlternative } = entry;
   if (meals || (!previousEntry.name && !previousEntry.meals)) return null;
   if (!name) return [mergeFragment(previousEntry, entry)];
-  if (previousEntry.meals) return applyDiet(previousEntry, entry);
+  if (previousEntry.meals) return applyDiet(previousEntry, entry) ?? applyTraits(previousEntry, entry);
   if (isAlternative && !amount) return [mergeFragment(addNote(previousEntry, `or ${joinTokens(name.tokens)}`), entry)];
   return isDescription(name) && !amount?.unit
     ? [mergeFragment(addNote(previousEntry, joinTokens(name.tokens)), entry)]

@@ -12,8 +12,9 @@ function includeDishes(entries: readonly Entry[]): Entry[] {
   for (const entry of entries) {
     const mealsEntry = result[mealsIndex];
     const meals = mealsEntry?.meals;
+    const isSingle = !entry.amount || (entry.amount.quantity === 1 && !entry.amount.unit);
     const isImplied =
-      entry.name?.isDish && !entry.servings && !entry.amount && (!entry.name.food || result.at(-1)?.includedCount);
+      entry.name?.isDish && !entry.servings && isSingle && (!entry.name.food || result.at(-1)?.includedCount);
     if (mealsEntry && meals?.count && entry.name && (entry.includedCount || isImplied)) {
       result[mealsIndex] = { ...mealsEntry, meals: { ...meals, count: meals.count - 1 } };
       result.push({ ...entry, includedCount: 1, cue: 'cook', servings: entry.servings ?? mealsEntry.servings });

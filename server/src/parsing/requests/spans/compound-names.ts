@@ -131,11 +131,17 @@ export function isCompound(left: NameSpan, rest: readonly NameSpan[], context: N
     : isLinkedCompound(left, next, context);
 }
 
+function isMinorFlavour(name: NameSpan): boolean {
+  const key = getKey(name);
+  return isFlavour(key) && !endsInPlural(name) && !EVERYDAY_NAMES.has(key);
+}
+
 /** Tells whether "`first` and `second`" is the flavour of `product`, as in "salt and pepper squid". */
 export function isFlavourPairOf(first: NameSpan, second: NameSpan, product: NameSpan): boolean {
   const productKey = getKey(product);
   const isFlavoured = isFlavouredProduct(productKey);
   if (isFlavoured && isSingularOfCountNoun(first) && !endsInPlural(second)) return true;
+  if (isFlavoured && !SINGLE_FLAVOUR_PRODUCTS.has(productKey) && [first, second].every(isMinorFlavour)) return true;
   const isSeasonedMeat = product.food?.aisle === 'meat-fish' && second.food?.aisle !== 'dairy-eggs';
   const isOtherProduct = product.tokens.length === 1 && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey);
   const isPlausible = isFlavoured || isOtherProduct || isSeasonedMeat;

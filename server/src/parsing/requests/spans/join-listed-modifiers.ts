@@ -16,7 +16,7 @@ function startsModifierList(spans: readonly Span[], index: number): boolean {
 /** Merges a dish's name with the food that a comma sets before it. */
 export function joinListedModifiers(spans: readonly Span[]): Span[] {
   const result: Span[] = [];
-  for (let index = 0; index < spans.length; ) {
+  for (let index = 0; index < spans.length;) {
     const group = spans.slice(index, startsModifierList(spans, index) ? index + 3 : index + 1);
     result.push(...(group.length > 1 ? [mergeSpans(group)] : group));
     index += group.length;

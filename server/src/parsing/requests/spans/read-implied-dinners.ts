@@ -7,8 +7,10 @@ import { readPeriod } from './read-period';
 import { readServings } from './read-servings';
 import type { MealsSpan } from './span.types';
 
-const EATING_PHRASES = indexPhrases('(to|) eat, food, cook, cooking, feed (us|me|everyone|the family|my family|the kids)');
-const DISH_PHRASES = indexPhrases('(different|) (things|dishes) to (cook|make|eat)');
+const EATING_PHRASES = indexPhrases(
+  '(to|) eat, food, cook, cooking, feed (us|me|everyone|the family|my family|the kids)',
+);
+const DISH_PHRASES = indexPhrases('(different|) (things|dishes) to (cook|make|eat), times (this|a|next) week');
 
 /** Reads "three things to cook". */
 function readDishCount(tokens: readonly Token[], index: number): NumberMatch | null {

@@ -30,6 +30,7 @@ const COUNTS_BY_PHRASES = [
   [indexPhrases('(a|one|the|this|next|) (whole|full|) (week|weeks) (worth|) of, (this|next) weeks, weekly'), 7],
   [indexPhrases('a few, some, several'), DEFAULT_MEAL_COUNT],
 ] as const;
+const THIS_WEEK_PHRASES = indexPhrases('(this|next|all) week');
 const NOUN_SUFFIX_PHRASES = indexPhrases('ideas, idea, recipes, meals, options, plan, suggestions, prep');
 const OPEN_REQUEST_PHRASES = indexPhrases(
   '(something|anything|ideas|an idea|whats|what to make|what to cook) (nice|easy|quick|) for, what (should|can|shall) (we|i) (have|make|cook|eat) for',
@@ -49,6 +50,11 @@ const COOK_VERBS = createWordSet('make cook plan');
 export function findDiet(tokens: readonly Token[]): Diet | null {
   const text = tokens.map(({ word }) => word.replaceAll('-', ' ')).join(' ');
   return DIET_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+}
+
+/** "Meat" and "dairy" describe meals only before "free", and are otherwise items. */
+export function isMealDescription(word: string): boolean {
+  return isDishTrait(word) || (DESCRIPTION_WORDS.has(word) && !['meat', 'dairy'].includes(word));
 }
 
 function findMealType(word: string): MealType | undefined {
@@ -111,7 +117,8 @@ export function readMeals(tokens: readonly Token[], index: number): MealsSpan | 
     servings ||
     period ||
     (leadingCount?.value === 1 && !/^\p{L}{4}/u.test(getWord(tokens, nounEnd)));
-  const count = leadingCount?.value ?? period?.value ?? (isPlural ? DEFAULT_MEAL_COUNT : 1);
+  const pluralCount = hasPhraseAt(tokens, nounEnd, THIS_WEEK_PHRASES) ? 7 : DEFAULT_MEAL_COUNT;
+  const count = leadingCount?.value ?? period?.value ?? (isPlural ? pluralCount : 1);
   if ((isOccasion && !period) || !isComplete || !Number.isInteger(count) || count < 1 || count > MAX_DISH_COUNT)
     return null;
 

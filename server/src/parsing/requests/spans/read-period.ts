@@ -9,7 +9,7 @@ const WEEK_PHRASES = indexPhrases(
 );
 const LEAD_PHRASES = indexPhrases('for (the next|), over (the next|), to last, from');
 const RANGE_PHRASES = indexPhrases('to, through, thru, till, until, -');
-export const DAY_PHRASES = indexPhrases('(days|nights|weeknights|evenings) (worth|) (of|)');
+export const DAY_PHRASES = indexPhrases("(days|nights|weeknights|evenings) ('|) (worth|) (of|)");
 
 function findWeekdayIndex(word: string): number {
   return WEEKDAY_PATTERN.test(word) ? WEEKDAYS.indexOf(word.slice(0, 3)) : -1;

@@ -16,7 +16,7 @@ function readAmountChange(spans: readonly Span[], index: number): { spans: Span[
 /** Puts the new amount of a correction before the name that it belongs to, as in any other entry. */
 export function reorderAmountChanges(spans: readonly Span[]): Span[] {
   const result: Span[] = [];
-  for (let index = 0; index < spans.length; ) {
+  for (let index = 0; index < spans.length;) {
     const change = readAmountChange(spans, index);
     result.push(...(change?.spans ?? spans.slice(index, index + 1)));
     index += change?.spanCount ?? 1;

@@ -12,7 +12,8 @@ function createNameSet(names: string): ReadonlySet<string> {
 
 const FRUITS = `apple, apricot, banana, berry, blackberry, blackcurrant, blueberry, cherry, coconut, cranberry, date, elderflower, fig,
   fruit, ginger, grape, grapefruit, guava, lemon, lime, mandarin, mango, melon, orange, passion fruit, passionfruit, peach, pear,
-  pineapple, plum, pomegranate, raisin, raspberry, rhubarb, strawberry, sultana, watermelon, mint, peppermint`;
+  pineapple, plum, pomegranate, raisin, raspberry, rhubarb, strawberry, sultana, watermelon, mint, peppermint,
+  lemongrass, elderberry, gooseberry, kiwi, lychee, feijoa, boysenberry, chamomile, hibiscus, turmeric, cucumber`;
 const SWEET_FLAVOURS = `${FRUITS}, almond, caramel, salted caramel, chocolate, chocolate chip, dark chocolate, milk chocolate,
   white chocolate, cinnamon, hazelnut, macadamia, maple, nut, oat, peanut, pecan, pistachio, toffee, vanilla, walnut, brown sugar, sea salt, pumpkin spice, butterscotch, marshmallow`;
 const MEATS =
@@ -46,7 +47,8 @@ export const COMPOUND_RULES: readonly CompoundRule[] = [
   {
     products:
       createNameSet(`soup, sauce, pasta sauce, dip, salsa, hummus, pesto, relish, chutney, dressing, seasoning, stuffing, crisps, chip,
-      cracker, pringles, focaccia, naan, bread, bagel, pizza, quiche, pie, ravioli, tortellini, curry, risotto, salad, oil, salt, butter, cream cheese, burger, fritter, wrap`),
+      cracker, pringles, focaccia, naan, bread, bagel, pizza, quiche, pie, ravioli, tortellini, curry, risotto, salad, oil, salt, butter, cream cheese, burger, fritter, wrap,
+      pastry, pasty, tart, couscous, marinade, rub, noodle soup, pot noodle`),
     modifiers: createNameSet(VEGETABLES),
   },
   {
@@ -57,7 +59,9 @@ export const COMPOUND_RULES: readonly CompoundRule[] = [
     products:
       createNameSet(`shampoo, conditioner, soap, hand soap, hand wash, body wash, shower gel, lotion, candle, air freshener,
       washing up liquid, dish soap, toothpaste, lip balm`),
-    modifiers: createNameSet('lemon, lime, coconut, lavender, mint, vanilla, aloe vera, eucalyptus, tea tree'),
+    modifiers: createNameSet(
+      'lemon, lime, coconut, lavender, mint, honey, shea butter, rosemary, vanilla, aloe vera, eucalyptus, tea tree',
+    ),
   },
 ];
 
@@ -75,7 +79,7 @@ export const FLAVOUR_PAIRS =
   chicken vegetable, pork apple, pork leek, pork fennel, lamb mint, lamb rosemary, honey mustard, honey soy, honey garlic, honey oat,
   honey almond, honey lemon, garlic herb, garlic parsley, spinach ricotta, spinach feta, fruit nut, cookies cream, beef black bean, rosemary sea salt, rum raisin,
   ginger lemon, mint chocolate, oat honey, sage onion, broccoli stilton, coffee walnut, macaroni cheese, peach cream, strawberry cream, beef onion, beef tomato, tuna sweetcorn, egg cress, cheese pickle,
-  rhubarb custard, oil vinegar, soy linseed, beef guinness, steak guinness, steak onion, steak mushroom, beef mushroom, chicken ham, chicken chorizo,
+  rhubarb custard, broccoli cheese, broccoli cheddar, coconut lime, chilli lime, tea tree mint, cranberry orange, feta spinach, oil vinegar, soy linseed, beef guinness, steak guinness, steak onion, steak mushroom, beef mushroom, chicken ham, chicken chorizo,
   chicken herb, chicken stuffing, salmon dill, pork sage, pork chive, pork cabbage, bacon brie, tuna mayo,
   cheese herb, lemon lime, lemon honey, honey nut, honey sesame,
   raspberry cream, berry cream, cinnamon sugar, maple brown sugar, nut seed, fruit seed, sugar spice, salt caramel, chocolate peanut butter, peanut butter chocolate,

@@ -38,7 +38,7 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
   ],
   [
     'remove',
-    indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross (off|out), strike the, leave the, hold the, lose the, take the, (were|im|we are|i am) (good|fine|ok|okay|set) (on|for),
+    indexPhrases(`forget (about|), never mind the, scratch, cancel, remove, delete, skip, scrap, drop the, take (off|out) the, cross (off|out), ignore the, (dont|do not) worry about, strike the, leave the, hold the, lose the, take the, (were|im|we are|i am) (good|fine|ok|okay|set) (on|for),
     leave (out|off), get rid of, (dont|do not|no longer|wont) (need|want), (dont|do not) (get|buy|add), (dont|do not) bother with,
     no need (for|to get|to buy), (we|i) (already|still) (have|got), (weve|ive) (already|still) got, already (have|got|bought),
     (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (${CORRECTION_LEADS}|oh) (we|i) (do|) (have|got),
@@ -65,6 +65,9 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
   ],
   ['shop', SHOPPING_VERB_PHRASES],
   // These start like "wait, we have", but ask for what follows.
-  ['separator', indexPhrases(`(${CORRECTION_LEADS}|oh) (we have|i have|weve got|ive got) (no|to|run out|ran out|hardly any)`)],
+  [
+    'separator',
+    indexPhrases(`(${CORRECTION_LEADS}|oh) (we have|i have|weve got|ive got) (no|to|run out|ran out|hardly any)`),
+  ],
   ['filler', FILLER_PHRASES],
 ];

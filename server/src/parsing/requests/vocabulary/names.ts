@@ -13,7 +13,7 @@ export const NAME_PHRASES = indexPhrases(`
   no (added|) (sugar|salt|fat|pulp|bits|alcohol|caffeine) (added|), no (bake|cook|rinse|name|frills|tears),
   (2|two|3|three|4|four|5|five|all) (-|) in (-|) (1|one), (one|two|1|2) (percent|per cent), all (purpose|natural|butter|bran|beef),
   (sheeps|goats|cows|ewes) (milk|cheese|yoghurt|yogurt), (honey|maple|oak|beer) (roasted|roast|smoked|cured|baked|battered),
-  i cant believe its not butter, wash (and|&) go, (30|60|90) second, (wheat|gluten|dairy|egg|nut) (and|&) (wheat|gluten|dairy|egg|nut) free, make up, take away, post it, ready to (eat|drink|cook|roll|bake), (to|on the) go (cups|mugs|containers), thank you (card|cards|notes),
+  (one|1) a day, (biscuits|beans|franks) (and|&|n) (gravy mix|franks|weiners), i cant believe its not butter, wash (and|&) go, (30|60|90) second, (wheat|gluten|dairy|egg|nut) (and|&) (wheat|gluten|dairy|egg|nut) free, make up, take away, post it, ready to (eat|drink|cook|roll|bake), (to|on the) go (cups|mugs|containers), thank you (card|cards|notes),
   get well (soon|), roll on, leave in, pull ups, (bone|skin) (in|on|off), on the (vine|bone|cob), boil in (the|) bag, free from,
   (shopping|grocery) (bag|bags), washing up, wake up, plug in, stick on, night (cream|light|time), (can|tin|bottle) opener`);
 
