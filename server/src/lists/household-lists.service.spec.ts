@@ -97,6 +97,19 @@ describe("after the owner's account is deleted", () => {
     expect(await list.forUser(member).getDelta()).toMatchObject({ ownerId: member.id, items: [{ addedBy: null }] });
   });
 
+  it('a successor without default branches takes theirs', async () => {
+    const { owner, member } = await server.createHousehold();
+    await owner.api
+      .put('/store-set')
+      .send({ branchIds: ['a-north'] })
+      .expect(200);
+    const list = await ListClient.create(owner);
+
+    await owner.api.delete('/me').query({ successorId: member.id }).expect(204);
+
+    expect((await list.forUser(member).getDelta()).branches).toMatchObject([{ id: 'a-north' }]);
+  });
+
   it('their private list is gone', async () => {
     const { owner, member } = await server.createHousehold();
     const list = await ListClient.create(owner, { isPrivate: true });

@@ -65,6 +65,10 @@ export class HouseholdListsService {
     await publishNotification(manager, { type: 'accessChanged', userId });
     if (successorId === null) return;
     await this.transferSharedLists(manager, householdId, userId, successorId);
+    // Without defaults of their own, the successor's lists would lose their branches.
+    if (!(await manager.existsBy(StoreSet, { userId: successorId }))) {
+      await manager.update(StoreSet, { userId }, { userId: successorId });
+    }
     await this.applyDefaultBranches(manager, householdId);
   }
 
