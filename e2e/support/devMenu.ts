@@ -1,0 +1,14 @@
+import { pressButton } from './household';
+
+/** `buttonLabel` chooses between Siri's queue and Android's link. */
+export async function sendShortcut(page, text, buttonLabel = 'Send as Siri does') {
+  await pressButton(page, 'Dev menu');
+  await page.getByLabel('What the assistant heard').fill(text);
+  await pressButton(page, buttonLabel);
+}
+
+/** Opens the dev menu and returns its drawing of the widget. */
+export async function openWidget(page) {
+  await pressButton(page, 'Dev menu');
+  return page.getByRole('button', { name: 'Widget', exact: true });
+}
