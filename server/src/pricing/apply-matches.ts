@@ -1,10 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Conflict, PersonRestrictions } from '../avoidance/avoidance.types';
+import { findProductConflicts } from '../avoidance/conflicts';
 import type { ListItem } from '../lists/entities/list-item.entity';
 import type { List, ListBranch } from '../lists/entities/list.entity';
 import type { ListState } from '../lists/list-queries';
 import { deriveItems } from '../lists/list-writer';
 import { isFirstItem, type FirstItem } from '../lists/rows/group-rows';
 import type { RowRequest, StoredMatch } from '../lists/rows/row.types';
+import type { ProductMatchDto } from '../matching/dto/product-match.dto';
 import { compareBranches } from './compare-branches';
 
 export interface MatchResult {
@@ -40,14 +43,20 @@ function storeResults(items: ListItem[], results: MatchResult[]): ListItem[] {
   });
 }
 
+/** `product.conflicts` omits the conflicts that `item` has accepted, which the row still shows as marks. */
+function getSelectedProductConflicts(item: ListItem, product: ProductMatchDto, people: PersonRestrictions[]): Conflict[] {
+  const conflicts = findProductConflicts({ ...product, foodId: null }, people);
+  return [...product.conflicts, ...conflicts.filter(({ value }) => item.acceptedConflicts.includes(value))];
+}
+
 /** Gives each item the conflicts of the products that were selected on it, which make it pending until accepted. */
-function storeProductConflicts(items: ListItem[]): ListItem[] {
+function storeProductConflicts(items: ListItem[], people: PersonRestrictions[]): ListItem[] {
   const matchesByRowId = new Map(items.filter(isFirstItem).map(item => [item.id, item.rowState.matches]));
   return items.map(item => {
     const matches = (matchesByRowId.get(item.rowId) ?? []).filter(({ branchId }) => item.selectedProductIds[branchId]);
     if (matches.some(match => match.catalogVersion === null)) return item;
     const productConflicts = matches.flatMap(({ branchId, product }) =>
-      product?.productId === item.selectedProductIds[branchId] ? (product?.conflicts ?? []) : [],
+      product && product.productId === item.selectedProductIds[branchId] ? getSelectedProductConflicts(item, product, people) : [],
     );
     return { ...item, productConflicts };
   });
@@ -73,8 +82,8 @@ function summarizePrices(list: List, items: ListItem[]): List {
   };
 }
 
-export function applyMatches({ list, items }: ListState, results: MatchResult[]): ListState {
-  const matchedItems = deriveItems({ list, items: storeProductConflicts(storeResults(items, results)) });
+export function applyMatches({ list, items }: ListState, results: MatchResult[], people: PersonRestrictions[]): ListState {
+  const matchedItems = deriveItems({ list, items: storeProductConflicts(storeResults(items, results), people) });
   return { list: summarizePrices(list, matchedItems), items: matchedItems };
 }
 

@@ -202,6 +202,17 @@ describe('a selected product', () => {
     expect(await list.waitForMatches()).toMatchObject([{ status: 'pending', conflicts: [{ value: 'peanuts' }] }]);
   });
 
+  it('keeps an accepted conflict on the item', async () => {
+    const { user, list } = await createList();
+    await user.api.post('/people').send(PEANUT_ALLERGY).expect(201);
+    const selectedProduct = { branchId: 'a-north', productId: 'chocolate-traces' };
+
+    await list.addItems({ text: 'dark chocolate', selectedProduct, acceptedConflicts: ['peanuts'] });
+    await list.price();
+
+    expect(await list.getItems()).toMatchObject([{ avoidFlag: 'keptAnyway', conflicts: [{ value: 'peanuts' }] }]);
+  });
+
   it('counts once its conflict is accepted', async () => {
     const { user, list } = await createList();
     await user.api.post('/people').send(PEANUT_ALLERGY).expect(201);

@@ -61,7 +61,7 @@ export class ListMatchingService implements OnModuleDestroy {
       };
       const people = await this.peopleService.getRestrictions(list.householdId, manager);
       const validResults = isDeepStrictEqual(people, snapshot.people) ? results.flat() : [];
-      return this.listWriter.saveState(manager, current, applyMatches(current, validResults));
+      return this.listWriter.saveState(manager, current, applyMatches(current, validResults, people));
     });
   }
 
