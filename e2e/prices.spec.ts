@@ -68,6 +68,18 @@ test('prices a list with its own branches at those only', async ({ openApp }) =>
   await expect(page.getByRole('radio', { name: /^(Tally Mart Port Ellis|Fernfield Sandy Bay)/ })).toHaveCount(2);
 });
 
+test('compares the stores once the phone is back online', async ({ openApp }) => {
+  const { page } = await openNewList(openApp, ['milk']);
+  await getListRow(page, 'milk').waitFor();
+  await page.context().setOffline(true);
+  await openCompare(page);
+  await page.getByText('Last known totals').waitFor();
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByRole('radio')).toHaveCount(3);
+});
+
 test('compares a list at the stores that are chosen for it from Compare', async ({ openApp }) => {
   const { page } = await openNewList(openApp, ['milk']);
   await openCompare(page);

@@ -44,7 +44,11 @@ function storeResults(items: ListItem[], results: MatchResult[]): ListItem[] {
 }
 
 /** `product.conflicts` omits the conflicts that `item` has accepted, which the row still shows as marks. */
-function getSelectedProductConflicts(item: ListItem, product: ProductMatchDto, people: PersonRestrictions[]): Conflict[] {
+function getSelectedProductConflicts(
+  item: ListItem,
+  product: ProductMatchDto,
+  people: PersonRestrictions[],
+): Conflict[] {
   const conflicts = findProductConflicts({ ...product, foodId: null }, people);
   return [...product.conflicts, ...conflicts.filter(({ value }) => item.acceptedConflicts.includes(value))];
 }
@@ -56,7 +60,9 @@ function storeProductConflicts(items: ListItem[], people: PersonRestrictions[]):
     const matches = (matchesByRowId.get(item.rowId) ?? []).filter(({ branchId }) => item.selectedProductIds[branchId]);
     if (matches.some(match => match.catalogVersion === null)) return item;
     const productConflicts = matches.flatMap(({ branchId, product }) =>
-      product && product.productId === item.selectedProductIds[branchId] ? getSelectedProductConflicts(item, product, people) : [],
+      product && product.productId === item.selectedProductIds[branchId]
+        ? getSelectedProductConflicts(item, product, people)
+        : [],
     );
     return { ...item, productConflicts };
   });
@@ -82,7 +88,11 @@ function summarizePrices(list: List, items: ListItem[]): List {
   };
 }
 
-export function applyMatches({ list, items }: ListState, results: MatchResult[], people: PersonRestrictions[]): ListState {
+export function applyMatches(
+  { list, items }: ListState,
+  results: MatchResult[],
+  people: PersonRestrictions[],
+): ListState {
   const matchedItems = deriveItems({ list, items: storeProductConflicts(storeResults(items, results), people) });
   return { list: summarizePrices(list, matchedItems), items: matchedItems };
 }

@@ -18,6 +18,7 @@ async function openStores({
   server.stores.storeSet = { branches, isInherited };
   await renderApp({ server, account });
   await pressControl('Stores');
+  await flushNetwork();
   return server;
 }
 
