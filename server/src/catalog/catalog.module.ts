@@ -1,4 +1,4 @@
-import { Module } from '@nestjs/common';
+import { Module, type OnApplicationBootstrap } from '@nestjs/common';
 import { CatalogImportService } from './catalog-import.service';
 import { DatabaseProductCatalog } from './database-product-catalog';
 import { ProductCatalog } from './product-catalog';
@@ -8,8 +8,19 @@ import { ReclassificationService } from './reclassification.service';
   providers: [
     CatalogImportService,
     ReclassificationService,
-    { provide: ProductCatalog, useClass: DatabaseProductCatalog },
+    DatabaseProductCatalog,
+    { provide: ProductCatalog, useExisting: DatabaseProductCatalog },
   ],
   exports: [ProductCatalog],
 })
-export class CatalogModule {}
+export class CatalogModule implements OnApplicationBootstrap {
+  constructor(
+    private readonly reclassificationService: ReclassificationService,
+    private readonly productCatalog: DatabaseProductCatalog,
+  ) {}
+
+  async onApplicationBootstrap(): Promise<void> {
+    await this.reclassificationService.reclassifyOutdatedProducts();
+    await this.productCatalog.preloadChains();
+  }
+}

@@ -39,6 +39,12 @@ export class DatabaseProductCatalog extends ProductCatalog {
     return branch ? this.catalogs.forceFetch(`${branch.catalogVersion}:${branchId}`, { context: branch }) : null;
   }
 
+  /** Loads one branch of each chain, and with it most of the chain's products. */
+  async preloadChains(): Promise<void> {
+    const branches = await this.dataSource.query<{ id: string }[]>('SELECT DISTINCT ON (chain) id FROM branches');
+    for (const { id } of branches) await this.getBranchCatalog(id);
+  }
+
   async findBrands(brandKeys: readonly string[]): Promise<KnownBrand[]> {
     if (brandKeys.length === 0) return [];
     return this.dataSource.query<KnownBrand[]>(

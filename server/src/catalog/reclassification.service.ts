@@ -1,4 +1,4 @@
-import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { DataSource, Not, type EntityManager } from 'typeorm';
 import { CHAINS, type Chain } from '../stores/chains';
 import { splitIntoBatches } from './batches';
@@ -7,12 +7,8 @@ import { CLASSIFIER_VERSION, classifyProducts } from './classification/classifie
 import { Product } from './entities/product.entity';
 
 @Injectable()
-export class ReclassificationService implements OnApplicationBootstrap {
+export class ReclassificationService {
   constructor(private readonly dataSource: DataSource) {}
-
-  onApplicationBootstrap(): Promise<void> {
-    return this.reclassifyOutdatedProducts();
-  }
 
   /** Classifies again every product that another classifier or lexicon version classified. */
   async reclassifyOutdatedProducts(): Promise<void> {

@@ -48,6 +48,7 @@ describe('ItemMatcher', () => {
       ['organic milk', 'Milk 2L'],
       ['jasmine rice', 'Rice 1kg'],
       ['fruit', 'Limes 500g'],
+      ['butter', 'Garlic Butter 100g'],
       ['raspberries', { name: 'Raspberries 500g', category: 'Frozen' }],
       ['salmon', 'Salmon With Garlic 200g'],
     ])('has low confidence when %j finds only %j', (text, product) => {

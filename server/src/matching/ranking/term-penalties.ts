@@ -93,7 +93,7 @@ function getExtraGoodsPenalty(term: string, food: Food | null): number {
 
 function getFlavourPenalty(food: Food): number {
   if (FLAVOURED_AISLES.includes(food.aisle) || getHeadScore(food) >= MIN_FLAVOURED_HEAD_SCORE) return 0.12;
-  return UNPROCESSED_AISLES.includes(food.aisle) ? 0.4 : 0.22;
+  return UNPROCESSED_AISLES.includes(food.aisle) ? 0.4 : 0.26;
 }
 
 /** "Cookie" beside "chocolate chips" may be what the product is; "mint" is only a flavour. */
