@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { useStore } from 'zustand';
+import logoUrl from '../../assets/icon/logo.png';
 import { AppText } from '../../src/components/AppText';
 import { SectionTitle } from '../../src/components/SectionTitle';
 import { Tappable } from '../../src/components/Tappable';
@@ -17,17 +18,23 @@ function WidgetPreview({ content, onPress }: { content: WidgetContent; onPress: 
   return (
     <View className="self-center rounded-card" style={FLOATING_SHADOW}>
       <Tappable label="Widget" onPress={onPress} className="h-[196px] w-[196px] rounded-card bg-surface p-3.5">
-        <AppText variant="label" color="textSecondary" numberOfLines={1}>
-          {title}
-        </AppText>
+        <View className="flex-row">
+          <AppText variant="label" color="textSecondary" numberOfLines={1} className="flex-1">
+            {title}
+          </AppText>
+          <Image aria-hidden source={{ uri: logoUrl }} style={{ width: 20, height: 20 }} />
+        </View>
         <AppText variant="title" color="primary" numberOfLines={1}>
           {headline}
         </AppText>
         <View className="my-[3px] gap-px">
           {itemLabels.map((label, index) => (
-            <AppText key={index} variant="captionStrong" numberOfLines={1}>
-              {label}
-            </AppText>
+            <View key={index} className="flex-row items-center gap-[7px]">
+              <View className="h-[5px] w-[5px] rounded-full bg-primary" />
+              <AppText variant="captionStrong" numberOfLines={1} className="flex-1">
+                {label}
+              </AppText>
+            </View>
           ))}
         </View>
         <AppText variant="footnote" color="textSecondary">

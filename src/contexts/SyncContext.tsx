@@ -11,7 +11,7 @@ import { createSyncEngine, type SyncActions, type SyncEngine } from '../sync/syn
 import type { SyncState } from '../sync/types';
 import { estimateItem } from '../utils/foodLookup';
 import { createRequiredContext } from './createRequiredContext';
-import { useAppConfig } from './PlatformContext';
+import { useAppConfig, usePlatform } from './PlatformContext';
 import { useSession } from './SessionContext';
 
 const [SyncContext, useSyncEngine] = createRequiredContext<SyncEngine>('SyncContext');
@@ -30,6 +30,7 @@ export function useSyncState<Value>(selector: (state: SyncState) => Value): Valu
 export function SyncProvider({ children }: { children: ReactNode }) {
   const { token, account, storage } = useSession();
   const { serverUrl } = useAppConfig();
+  const { launchScreen } = usePlatform();
   const queryClient = useQueryClient();
   const [loadedEngine, setLoadedEngine] = useState<SyncEngine | null>(null);
   const [loadError, setLoadError] = useState<unknown>(null);
@@ -53,6 +54,11 @@ export function SyncProvider({ children }: { children: ReactNode }) {
   }, [account.id, loadError, queryClient, serverUrl, storage, token]);
 
   useEffect(() => (loadedEngine ? subscribeToDeviceEvents(loadedEngine) : undefined), [loadedEngine]);
+
+  // The navigator normally hides the launch screen, which would otherwise cover the error.
+  useEffect(() => {
+    if (loadError) void launchScreen.hide();
+  }, [launchScreen, loadError]);
 
   if (loadError) {
     return (

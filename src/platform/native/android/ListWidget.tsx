@@ -1,4 +1,4 @@
-import { FlexWidget, TextWidget, type HexColor } from 'react-native-android-widget';
+import { FlexWidget, ImageWidget, TextWidget, type HexColor } from 'react-native-android-widget';
 import { darkColors, lightColors, type ThemeColors } from '../../../theme/colors';
 import { TEXT_STYLES, type TextVariant } from '../../../theme/typography';
 import type { WidgetContent } from '../../homeScreen';
@@ -32,11 +32,19 @@ function ListWidget({ content, colors }: { content: WidgetContent; colors: Theme
         backgroundColor: colors.surface as HexColor,
       }}
     >
-      <WidgetText text={title} variant="label" color={colors.textSecondary} />
+      <FlexWidget style={{ width: 'match_parent', flexDirection: 'row' }}>
+        <FlexWidget style={{ flex: 1 }}>
+          <WidgetText text={title} variant="label" color={colors.textSecondary} />
+        </FlexWidget>
+        <ImageWidget image={require('../../../../assets/icon/logo.png')} imageWidth={20} imageHeight={20} />
+      </FlexWidget>
       <WidgetText text={headline} variant="title" color={colors.primary} />
       <FlexWidget style={{ flexGap: 1, marginVertical: 3 }}>
         {itemLabels.map((label, index) => (
-          <WidgetText key={index} text={label} variant="captionStrong" color={colors.textPrimary} />
+          <FlexWidget key={index} style={{ flexDirection: 'row', alignItems: 'center', flexGap: 7 }}>
+            <FlexWidget style={{ width: 5, height: 5, borderRadius: 3, backgroundColor: colors.primary as HexColor }} />
+            <WidgetText text={label} variant="captionStrong" color={colors.textPrimary} />
+          </FlexWidget>
         ))}
       </FlexWidget>
       {message !== null && <WidgetText text={message} variant="footnote" color={colors.textSecondary} maxLines={3} />}

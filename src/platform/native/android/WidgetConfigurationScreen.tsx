@@ -5,6 +5,8 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { RowCard } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+// This screen is a root of its own, so App.tsx may not have loaded the styles.
+import '../../../theme/global.css';
 import { useIsDarkTheme, useThemeColors } from '../../../theme/useThemeColors';
 import type { WidgetList } from '../../homeScreen';
 import { loadListWidget, readWidgetSnapshot, saveWidgetListId } from './widgetPublisher';
