@@ -38,6 +38,17 @@ for (const site of Object.values(SITES)) {
   });
 }
 
+test('a quantity that the site lowered before the sign-in expired is reported, not asked about', async ({ openApp }) => {
+  const behavior = { products: { mince: { maxQuantity: 1 } }, writeCountBeforeExpiry: 5 };
+  const cart = await CartTest.create(openApp, { behavior });
+  await cart.startFill();
+  await cart.page.getByText('signed you out').waitFor();
+
+  await cart.signIn();
+
+  await expect(cart.getRow('Beef mince')).toContainText('Quantity changed');
+});
+
 test('an out-of-stock item is skipped, noted and stays on the list', async ({ openApp }) => {
   const behavior = { products: { milk: { isOutOfStock: true } } };
   const cart = await CartTest.create(openApp, { site: SITES.harbour, items: ['milk', 'bread'], behavior });

@@ -15,11 +15,11 @@ async function captureSignIn(cart, name) {
 }
 
 test('unsure items, sign-in, matched and checkout', async ({ openApp }) => {
-  const cart = await CartTest.create(openApp, { items: [...GROCERIES, 'black rice', 'purple carrots'] });
+  const cart = await CartTest.create(openApp, { items: [...GROCERIES, 'black rice', 'smoked garlic'] });
   await cart.openCartFill();
   await captureAtHeading(cart, /^Check \d/, 'cart-unsure');
   await pressButton(cart.page, 'Keep black rice');
-  await pressButton(cart.page, 'Skip purple carrots');
+  await pressButton(cart.page, 'Skip smoked garlic');
   await captureScene(cart.page, 'cart-unsure-decided');
   await pressButton(cart.page, 'Continue to Tally Mart');
   await captureSignIn(cart, 'cart-sign-in');

@@ -112,8 +112,10 @@ export class CartFill {
   }
 
   private async requestConfirmation({ lines }: CartRunDto, cart: SiteCart, isStoreChanging: boolean): Promise<void> {
-    const { decisions } = this.store.getState();
-    const conflicts = findQuantityConflicts(lines, cart).filter(({ line }) => !decisions[line.product.productId]);
+    const { decisions, lineStatuses } = this.store.getState();
+    // After a resume, a line that this fill added differs only because the site changed its quantity.
+    const needsDecision = (productId: string) => !decisions[productId] && lineStatuses[productId] !== 'added';
+    const conflicts = findQuantityConflicts(lines, cart).filter(({ line }) => needsDecision(line.product.productId));
     if (conflicts.length === 0 && !isStoreChanging) return;
     this.setStep({ name: 'confirming', conflicts, otherLines: findOtherLines(lines, cart), isStoreChanging });
     await waitForState(this.store, ({ step }) => (step.name === 'confirming' ? undefined : step), {

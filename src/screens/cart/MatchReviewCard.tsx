@@ -10,6 +10,7 @@ import { ProductPhotoButton } from '../../components/products/ProductPhotoButton
 import type { ListRow, ListView } from '../../sync/types';
 import { formatItemLabel } from '../../utils/amounts';
 import { formatPurchase } from '../../utils/products';
+import { capitalize } from '../../utils/text';
 import { useProductActions } from '../itemDetail/useProductActions';
 
 export type ReviewStatus = 'undecided' | 'selected' | 'skipped';
@@ -42,7 +43,7 @@ export function MatchReviewCard({ list, row, branchId, status, onSkip, onUndoSki
       <View className="flex-row items-center gap-3">
         <ProductPhotoButton product={product} illustration={row.illustration} aisle={row.aisle} />
         <View className="flex-1 gap-0.5">
-          <AppText variant="item">{formatItemLabel(row.name, row.amounts)}</AppText>
+          <AppText variant="item">{capitalize(formatItemLabel(row.name, row.amounts))}</AppText>
           <AppText variant="caption" color="textSecondary">
             {product ? formatPurchase(product) : 'Updating…'}
           </AppText>

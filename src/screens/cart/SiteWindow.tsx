@@ -17,17 +17,16 @@ export function SiteWindow({ action, onLoadStart, onLoadEnd, ...browserProps }: 
   const { SiteBrowser } = usePlatform();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  const [url, setUrl] = useState(browserProps.initialUrl);
-  const [isLoading, setIsLoading] = useState(true);
+  // Null during a load, so that one site's page never shows under another's host name.
+  const [url, setUrl] = useState<string | null>(null);
 
   function handleLoadStart() {
-    setIsLoading(true);
+    setUrl(null);
     onLoadStart?.();
   }
 
   function handleLoadEnd(loadedUrl: string) {
     setUrl(loadedUrl);
-    setIsLoading(false);
     onLoadEnd?.(loadedUrl);
   }
 
@@ -38,8 +37,7 @@ export function SiteWindow({ action, onLoadStart, onLoadEnd, ...browserProps }: 
     >
       <View className="min-h-11 flex-row items-center gap-2 border-b border-border pl-4">
         <View className="flex-1 flex-row items-center gap-2">
-          <SiteAddress url={url} />
-          {isLoading && <ActivityIndicator size="small" color={colors.textSecondary} aria-label="Loading the page" />}
+          {url ? <SiteAddress url={url} /> : <ActivityIndicator color={colors.textSecondary} aria-label="Loading the page" />}
         </View>
         {action}
       </View>
