@@ -1,6 +1,6 @@
 import { createRef } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 import type { SiteBrowserHandle, SiteMessage } from '../platform/siteBrowser';
 import type { CartProfileDto } from '../services/generated';

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { CartError } from '../CartError';
+import type { ResponseSchema } from '../siteClient';
 import type { CartAdapterFactory } from './types';
 import { idSchema, quantitySchema } from './valueSchemas';
 
@@ -51,7 +52,7 @@ export const createBearerGraphqlAdapter: CartAdapterFactory = (client, { apiPath
     path: string,
     operationName: keyof typeof QUERIES,
     variables: object,
-    dataSchema: z.ZodType<Data>,
+    dataSchema: ResponseSchema<Data>,
   ): Promise<Data> {
     const responseSchema = z.object({ data: dataSchema.nullish(), errors: errorsSchema.optional() });
     const body = { operationName, query: QUERIES[operationName], variables };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { CartError } from '../CartError';
 import type { CartAdapterFactory } from './types';
 import { idSchema, priceTextSchema, quantitySchema } from './valueSchemas';

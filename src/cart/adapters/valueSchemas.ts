@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const idSchema = z.union([z.string(), z.number()]).transform(String);
 
