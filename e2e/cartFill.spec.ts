@@ -38,7 +38,9 @@ for (const site of Object.values(SITES)) {
   });
 }
 
-test('a quantity that the site lowered before the sign-in expired is reported, not asked about', async ({ openApp }) => {
+test('a quantity that the site lowered before the sign-in expired is reported, not asked about', async ({
+  openApp,
+}) => {
   const behavior = { products: { mince: { maxQuantity: 1 } }, writeCountBeforeExpiry: 5 };
   const cart = await CartTest.create(openApp, { behavior });
   await cart.startFill();

@@ -5,7 +5,12 @@ import { createRequestScript } from './requestScript';
 const REQUEST = { method: 'GET', path: '/cart', responseFields: ['lines', 'name'] };
 
 /** Runs the script in a stand-in for the site's page. Returns that page's `fetch` and the messages that it posted. */
-async function runScript({ url = CART_PROFILE.cartUrl, request = {}, profile = {}, respond = () => Response.json({}) }) {
+async function runScript({
+  url = CART_PROFILE.cartUrl,
+  request = {},
+  profile = {},
+  respond = () => Response.json({}),
+}) {
   const messages = [];
   const page = {
     location: new URL(url),
@@ -33,7 +38,10 @@ describe('the request script', () => {
 
     const { fetch } = await runScript({ profile: { credential } });
 
-    expect(fetch.mock.calls[0][1]).toMatchObject({ headers: { 'X-XSRF-TOKEN': 'csrf=secret' }, credentials: 'include' });
+    expect(fetch.mock.calls[0][1]).toMatchObject({
+      headers: { 'X-XSRF-TOKEN': 'csrf=secret' },
+      credentials: 'include',
+    });
   });
 
   it('posts only the requested fields', async () => {

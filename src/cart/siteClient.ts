@@ -25,7 +25,10 @@ export interface SiteClient {
 
 function listFieldNames(schema: z.ZodTypeAny): string[] {
   if (schema instanceof z.ZodObject) {
-    return Object.entries<z.ZodTypeAny>(schema.shape).flatMap(([name, fieldSchema]) => [name, ...listFieldNames(fieldSchema)]);
+    return Object.entries<z.ZodTypeAny>(schema.shape).flatMap(([name, fieldSchema]) => [
+      name,
+      ...listFieldNames(fieldSchema),
+    ]);
   }
   if (schema instanceof z.ZodArray) return listFieldNames(schema.element);
   if (schema instanceof z.ZodOptional || schema instanceof z.ZodNullable) return listFieldNames(schema.unwrap());

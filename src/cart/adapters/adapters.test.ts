@@ -4,7 +4,12 @@ import { ADAPTER_FACTORIES } from './adapterFactories';
 import { priceTextSchema } from './valueSchemas';
 
 const BANANAS = { productId: 'bananas', purchaseQuantity: 0.35, pricingUnit: 'kg' };
-const BANANAS_LINE = buildSiteLine('bananas', { pricingUnit: 'kg', quantity: 0.35, totalCents: 115, isOnPromotion: true });
+const BANANAS_LINE = buildSiteLine('bananas', {
+  pricingUnit: 'kg',
+  quantity: 0.35,
+  totalCents: 115,
+  isOnPromotion: true,
+});
 
 /** The site answers with `bodies` in order, each reduced to the requested fields as the page's script does. */
 function createAdapter(name, bodies, status = 200) {
@@ -45,7 +50,11 @@ describe('the cookie REST adapter', () => {
 
   it('reads the lines of every aisle', async () => {
     const aisles = [
-      { products: [{ sku: 'bananas', name: 'bananas', quantity: 0.35, pricingUnit: 'Kg', total: '$1.15', isSpecial: true }] },
+      {
+        products: [
+          { sku: 'bananas', name: 'bananas', quantity: 0.35, pricingUnit: 'Kg', total: '$1.15', isSpecial: true },
+        ],
+      },
       { products: [{ sku: 7041, name: '7041', quantity: 2, pricingUnit: 'Each', total: '$8.00' }] },
     ];
     const { adapter } = createAdapter('cookieRest', [{ aisles, totals: { fees: '$1.50' } }]);
@@ -114,7 +123,10 @@ describe('the GraphQL adapter', () => {
 
     await adapter.setQuantities([BANANAS]);
 
-    expect(requestBodies[1].variables).toEqual({ orderId: 'order-2', items: [{ productId: 'bananas', quantity: 0.35 }] });
+    expect(requestBodies[1].variables).toEqual({
+      orderId: 'order-2',
+      items: [{ productId: 'bananas', quantity: 0.35 }],
+    });
   });
 
   it('reports only stock conflicts as out of stock', async () => {

@@ -37,7 +37,11 @@ export function SiteWindow({ action, onLoadStart, onLoadEnd, ...browserProps }: 
     >
       <View className="min-h-11 flex-row items-center gap-2 border-b border-border pl-4">
         <View className="flex-1 flex-row items-center gap-2">
-          {url ? <SiteAddress url={url} /> : <ActivityIndicator color={colors.textSecondary} aria-label="Loading the page" />}
+          {url ? (
+            <SiteAddress url={url} />
+          ) : (
+            <ActivityIndicator color={colors.textSecondary} aria-label="Loading the page" />
+          )}
         </View>
         {action}
       </View>
