@@ -39,6 +39,12 @@ test('branches that lack different items', async ({ openApp }) => {
   await captureScene(page, 'compare-differences');
   await pressButton(page, /^Satay sauce;/);
   await captureScene(page, 'compare-products');
+  await pressButton(page, /^About/);
+  await captureScene(page, 'product-info-over-compare');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Not found at this store/);
+  await page.getByRole('button', { name: 'Search Tally Mart' }).waitFor();
+  await captureScene(page, 'item-from-compare');
 });
 
 test('one branch', async ({ openApp }) => {

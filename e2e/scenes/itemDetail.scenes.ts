@@ -28,6 +28,10 @@ test('a matched item', async ({ openApp }) => {
   await pressButton(page, 'Close');
   await captureScene(page, 'item-fields');
   await pressButton(page, 'Edit item');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Only if it is on special');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
+  await page.getByRole('textbox', { name: 'Note' }).waitFor();
   await captureScene(page, 'item-edit');
 });
 
