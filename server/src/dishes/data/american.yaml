@@ -15,10 +15,11 @@ dishes:
     aliases: [meat loaf]
     servings: 6
     ingredients: 900 g beef mince, 1 onion, 100 g breadcrumbs, 2 eggs, 100 ml milk, 120 ml ketchup,
-      1 tbsp worcestershire sauce
+      1 tbsp worcestershire sauce, 800 g potatoes, 300 g green beans
     steps:
       - Mix the mince with the onion, breadcrumbs, eggs, milk and worcestershire sauce and shape into a loaf.
       - Spread with ketchup and bake at 180°C for 1 hour.
+      - Serve with the potatoes, boiled and mashed, and the steamed green beans.
 
   - name: Beef burgers
     isEveryday: true
@@ -88,10 +89,11 @@ dishes:
     aliases: [bean chilli, chilli sin carne, vegetarian chilli, veggie chilli, vegan chilli]
     ingredients:
       1 can black beans, 1 can kidney beans, 1 can pinto beans, 1 onion, 2 red peppers, 2 cans chopped tomatoes,
-      2 tsp chilli powder, 2 tsp ground cumin, 1 tbsp olive oil
+      2 tsp chilli powder, 2 tsp ground cumin, 1 tbsp olive oil, 300 g basmati rice
     steps:
       - Soften the onion and red peppers in the oil with the spices.
       - Add the tomatoes and all the beans and simmer for 30 minutes.
+      - Serve with boiled rice.
 
   - name: White chicken chilli
     aliases: [white chilli]
@@ -129,7 +131,6 @@ dishes:
       - Brush with barbecue sauce and grill until sticky.
 
   - name: Barbecue chicken
-    isEveryday: true
     bareNameReading: either
     ingredients: 1 kg chicken thighs, 250 ml barbecue sauce, 2 tsp smoked paprika, 1 tbsp vegetable oil
     steps:
@@ -250,7 +251,7 @@ dishes:
       - Top with the cheese and breadcrumbs and bake at 190°C for 25 minutes.
 
   - name: Tater tot casserole
-    aliases: [tater tot hotdish, hotdish]
+    aliases: [tater tot hotdish, hotdish, cowboy casserole]
     servings: 6
     ingredients: 600 g beef mince, 800 g tater tots, 1 onion, 1 can cream of mushroom soup, 250 g green beans,
       200 g cheddar cheese
@@ -259,7 +260,7 @@ dishes:
       - Top with the cheese and tater tots and bake at 190°C for 40 minutes.
 
   - name: American goulash
-    aliases: [american chop suey, chilli mac, beefaroni, hamburger casserole]
+    aliases: [american chop suey, chilli mac, beefaroni, hamburger casserole, johnny marzetti]
     ingredients: 500 g beef mince, 300 g macaroni, 1 onion, 2 cloves garlic, 2 cans chopped tomatoes, 2 tsp paprika,
       120 g cheddar cheese
     steps:
@@ -621,7 +622,7 @@ dishes:
       - Stack on boiled rice with the gravy and a fried egg.
 
   - name: Pork and sauerkraut
-    aliases: [sausage and sauerkraut, kielbasa and sauerkraut, choucroute]
+    aliases: [choucroute]
     ingredients: 800 g pork loin, 250 g kielbasa, 700 g sauerkraut, 2 apples, 1 onion
     steps:
       - Brown the pork and kielbasa and bury in the sauerkraut with the apples and onion.
@@ -783,3 +784,18 @@ dishes:
     steps:
       - Brown the mince and onion and simmer with the tomatoes, corn and seasoning.
       - Top with a batter of the cornmeal, milk, egg and cheese and bake at 200°C for 25 minutes.
+
+  - name: Chicken and biscuits
+    aliases: [chicken cobbler]
+    ingredients: 600 g chicken breast, 250 g self raising flour, 100 g butter, 400 ml milk, 400 ml chicken stock, 1 onion, 300 g frozen vegetables
+    steps:
+      - Cook the chicken and onion in some of the butter, thicken with a spoonful of the flour and simmer with the stock, vegetables and half the milk.
+      - Top with a dough of the remaining flour, butter and milk and bake at 200°C for 25 minutes.
+
+  - name: Southern tomato pie
+    aliases: [tomato pie]
+    servings: 6
+    ingredients: 5 tomatoes, 320 g shortcrust pastry, 200 g cheddar cheese, 150 g mayonnaise, 0.5 bunch basil
+    steps:
+      - Bake the pastry blind and fill with salted, drained slices of tomato and the basil.
+      - Spread with the cheese and mayonnaise and bake at 180°C for 30 minutes.

@@ -35,10 +35,11 @@ dishes:
     aliases: [beef rissoles, beef patties]
     bareNameReading: either
     ingredients: 500 g beef mince, 1 onion, 1 carrot, 60 g breadcrumbs, 1 egg, 1 tbsp worcestershire sauce,
-      1 tbsp vegetable oil
+      1 tbsp vegetable oil, 800 g potatoes, 300 g green beans
     steps:
       - Mix the mince with the grated onion and carrot, breadcrumbs, egg and worcestershire sauce.
       - Shape into patties and fry in the oil for 6 minutes a side.
+      - Serve with the potatoes, boiled and mashed, and the steamed green beans.
 
   - name: Curried sausages
     ingredients: 8 beef sausages, 1 onion, 2 carrots, 150 g frozen peas, 1 tbsp curry powder, 2 tbsp plain flour,

@@ -1000,3 +1000,26 @@ dishes:
       - Knead the flour, yeast, milk, egg and a third of the butter and let it rise for 1 hour.
       - Roll up with the cinnamon, slice and set on the remaining butter, the sugar and the pecans.
       - Bake at 180°C for 28 minutes and turn out.
+
+  - name: Cowboy cookies
+    bareNameReading: either
+    servings: 12
+    ingredients: 180 g oats, 250 g plain flour, 225 g butter, 300 g brown sugar, 2 eggs, 250 g chocolate chips, 100 g pecans, 80 g shredded coconut
+    steps:
+      - Cream the butter and sugar and beat in everything else.
+      - Bake spoonfuls at 180°C for 12 minutes.
+
+  - name: Scotcheroos
+    servings: 12
+    ingredients: 170 g rice cereal, 250 g peanut butter, 240 ml corn syrup, 200 g sugar, 170 g chocolate chips, 170 g butterscotch chips
+    steps:
+      - Boil the syrup and sugar, stir in the peanut butter and cereal and press into a tin.
+      - Spread with the melted chocolate and butterscotch chips and cool.
+
+  - name: Morning glory muffins
+    bareNameReading: either
+    servings: 12
+    ingredients: 3 carrots, 250 g plain flour, 200 g brown sugar, 3 eggs, 160 ml vegetable oil, 1 apple, 80 g raisins, 60 g walnuts, 2 tsp baking powder
+    steps:
+      - Grate the carrots and apple and stir everything together.
+      - Bake in cases at 180°C for 22 minutes.

@@ -284,3 +284,9 @@ dishes:
     steps:
       - Cut a hole in each slice of bread and fry in the butter.
       - Crack an egg into each and cook for 2 minutes a side.
+
+  - name: Steak and eggs
+    ingredients: 600 g sirloin steak, 8 eggs, 30 g butter, salt, black pepper
+    steps:
+      - Season the steak, sear it in half the butter and let it rest.
+      - Fry the eggs in the remaining butter.

@@ -71,10 +71,11 @@ dishes:
     aliases: [sausage stew]
     ingredients:
       8 pork sausages, 1 onion, 2 carrots, 1 can chopped tomatoes, 1 can cannellini beans, 250 ml chicken stock,
-      1 tsp smoked paprika
+      1 tsp smoked paprika, 1 baguette
     steps:
       - Brown the sausages, then the onion and carrots.
       - Add everything else and simmer for 30 minutes.
+      - Serve with the baguette.
 
   - name: Roast chicken
     isEveryday: true

@@ -735,3 +735,35 @@ dishes:
     steps:
       - Toss the pecans in the whisked egg white, then in the sugar and cinnamon.
       - Bake at 120°C for 1 hour, stirring often.
+
+  - name: Dirt cake
+    aliases: [dirt pudding]
+    servings: 10
+    ingredients: 450 g oreos, 250 g cream cheese, 2 packs instant pudding, 750 ml milk, 300 ml double cream
+    steps:
+      - Whisk the pudding mix with the milk and fold in the cream cheese and whipped cream.
+      - Layer with the crushed Oreos and chill for 4 hours.
+
+  - name: Oreo truffles
+    aliases: [oreo balls]
+    servings: 12
+    ingredients: 400 g oreos, 225 g cream cheese, 300 g dark chocolate
+    steps:
+      - Crush the Oreos, mix with the cream cheese and roll into balls.
+      - Chill and dip in the melted chocolate.
+
+  - name: Popcorn balls
+    bareNameReading: either
+    servings: 12
+    ingredients: 120 g popping corn, 250 g marshmallows, 60 g butter
+    steps:
+      - Pop the corn and stir it into the marshmallows melted with the butter.
+      - Shape into balls while warm.
+
+  - name: Fruit pizza
+    aliases: [dessert pizza]
+    servings: 10
+    ingredients: 300 g strawberries, 250 g plain flour, 150 g butter, 200 g sugar, 1 egg, 225 g cream cheese, 2 kiwifruit, 125 g blueberries
+    steps:
+      - Press a dough of the flour, butter, egg and most of the sugar into a round and bake at 180°C for 14 minutes.
+      - Spread with the sweetened cream cheese and arrange the fruit on top.

@@ -469,3 +469,10 @@ dishes:
     steps:
       - Cook the rice and season it with the vinegar.
       - Spread it on the nori, sprinkle with sesame, turn over and roll around the crab sticks, avocado and cucumber.
+
+  - name: Tteokbokki
+    bareNameReading: either
+    ingredients: 500 g korean rice cakes, 3 tbsp gochujang, 1 tbsp soy sauce, 1 tbsp sugar, 200 g fish cakes, 3 spring onions
+    steps:
+      - Simmer the rice cakes and fish cakes with the gochujang, soy sauce, sugar and 600 ml water for 12 minutes.
+      - Top with the spring onions.

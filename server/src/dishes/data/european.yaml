@@ -64,7 +64,7 @@ dishes:
       - Simmer in the wine, stock and lemon juice for 5 minutes.
 
   - name: Chicken schnitzel
-    isEveryday: true
+    aliases: [chicken cutlets]
     bareNameReading: either
     baseNames: [schnitzel, milanese, escalopes]
     ingredients: 600 g chicken breast, 150 g breadcrumbs, 2 eggs, 60 g plain flour, 1 lemon, 150 ml vegetable oil
@@ -92,10 +92,11 @@ dishes:
     isEveryday: true
     bareNameReading: either
     ingredients: 300 g beef mince, 300 g pork mince, 1 onion, 50 g breadcrumbs, 1 egg, 40 g butter, 2 tbsp plain flour,
-      400 ml beef stock, 150 ml double cream
+      400 ml beef stock, 150 ml double cream, 800 g potatoes, 300 g green beans
     steps:
       - Mix both minces with the onion, breadcrumbs and egg, roll into balls and brown in the butter.
       - Whisk the flour, stock and cream into the pan and simmer the meatballs for 10 minutes.
+      - Serve with the potatoes, boiled and mashed, and the steamed green beans.
 
   - name: Cabbage rolls
     aliases: [stuffed cabbage, golabki, stuffed cabbage rolls]
@@ -118,10 +119,11 @@ dishes:
     bareNameReading: either
     ingredients:
       1 aubergine, 2 courgettes, 2 red peppers, 1 onion, 3 cloves garlic, 1 can chopped tomatoes, 1 bunch basil,
-      5 tbsp olive oil
+      5 tbsp olive oil, 1 baguette
     steps:
       - Brown the aubergine, courgettes, peppers and onion in the oil, in batches.
       - Simmer with the garlic and tomatoes for 30 minutes and add the basil.
+      - Serve with the baguette.
 
   - name: Cassoulet
     servings: 6
@@ -278,3 +280,17 @@ dishes:
     steps:
       - Poach the scallops in the wine, then reduce it with the cream and the mushrooms fried in the butter.
       - Top with the cheese and breadcrumbs and grill until golden.
+
+  - name: Bratwurst and sauerkraut
+    aliases: [brats and sauerkraut, sausage and sauerkraut, kielbasa and sauerkraut]
+    ingredients: 8 bratwurst, 500 g sauerkraut, 1 onion, 1 apple, 1 tsp caraway seeds
+    steps:
+      - Brown the bratwurst with the onion.
+      - Simmer with the sauerkraut, apple and caraway for 25 minutes.
+
+  - name: Kielbasa and cabbage
+    aliases: [sausage and cabbage, cabbage and sausage]
+    ingredients: 450 g kielbasa, 1 cabbage, 1 onion, 2 cloves garlic, 30 g butter
+    steps:
+      - Brown the sliced kielbasa in the butter.
+      - Add the onion, garlic and cabbage and cook for 15 minutes.

@@ -31,7 +31,6 @@ dishes:
       - Sear in a very hot pan until cooked through and serve with lemon.
 
   - name: Crumbed fish
-    isEveryday: true
     aliases: [fish fingers, fish sticks, fried fish]
     baseNames: [crumbed, breaded]
     bareNameReading: product
@@ -52,10 +51,11 @@ dishes:
     isEveryday: true
     aliases: [chicken in mushroom sauce, chicken and mushrooms]
     ingredients: 600 g chicken breast, 300 g mushrooms, 3 cloves garlic, 250 ml double cream, 150 ml chicken stock,
-      30 g butter
+      30 g butter, 300 g basmati rice
     steps:
       - Brown the chicken, then the mushrooms and garlic, in the butter.
       - Add the stock and cream and simmer for 12 minutes.
+      - Serve with boiled rice.
 
   - name: Honey mustard chicken
     isEveryday: true
@@ -67,10 +67,11 @@ dishes:
   - name: Pork chops with apples
     isEveryday: true
     aliases: [pork chops and apples, pork and apple]
-    ingredients: 4 pork chops, 2 apples, 1 onion, 150 ml apple juice, 2 tsp dijon mustard, 30 g butter
+    ingredients: 4 pork chops, 2 apples, 1 onion, 150 ml apple juice, 2 tsp dijon mustard, 30 g butter, 800 g potatoes, 300 g green beans
     steps:
       - Brown the pork chops in the butter, then the sliced apples and onion.
       - Add the juice and mustard and simmer for 10 minutes.
+      - Serve with the potatoes, boiled and mashed, and the steamed green beans.
 
   - name: Crispy pork belly
     aliases: [roast pork belly]

@@ -113,11 +113,12 @@ dishes:
     bareNameReading: either
     ingredients:
       400 g paneer, 500 g spinach, 1 onion, 3 cloves garlic, 20 g ginger, 2 tsp garam masala, 80 ml double cream,
-      30 g ghee
+      30 g ghee, 300 g basmati rice
     steps:
       - Fry the paneer in the ghee until golden.
       - Soften the onion, garlic and ginger with the garam masala, wilt in the spinach and blend.
       - Stir in the cream and paneer.
+      - Serve with boiled rice.
 
   - name: Matar paneer
     aliases: [mutter paneer]
@@ -241,3 +242,10 @@ dishes:
       - Fry the onions, garlic, curry powder and chicken.
       - Add the lentils, tomatoes and 400 ml water and simmer for 35 minutes.
       - Finish with lemon and serve with the rice.
+
+  - name: Aloo paratha
+    bareNameReading: either
+    ingredients: 500 g potatoes, 300 g wholemeal flour, 2 green chillies, 1 tsp garam masala, 50 g ghee
+    steps:
+      - Mash the boiled potatoes with the chillies and garam masala.
+      - Wrap in a dough of the flour and water, roll flat and fry in the ghee.

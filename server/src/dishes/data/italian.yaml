@@ -297,10 +297,11 @@ dishes:
     isEveryday: true
     aliases: [cacciatore]
     ingredients: 800 g chicken thighs, 1 onion, 1 red pepper, 200 g mushrooms, 3 cloves garlic, 2 cans chopped tomatoes,
-      125 ml red wine, 80 g olives, 1 tbsp olive oil
+      125 ml red wine, 80 g olives, 1 tbsp olive oil, 1 baguette
     steps:
       - Brown the chicken in the oil, then soften the onion, red pepper, mushrooms and garlic.
       - Add the wine, tomatoes and olives and simmer for 40 minutes.
+      - Serve with the baguette.
 
   - name: Chicken piccata
     aliases: [piccata]
@@ -320,11 +321,12 @@ dishes:
     isEveryday: true
     aliases: [marry me chicken]
     ingredients: 600 g chicken breast, 100 g sun-dried tomatoes, 100 g spinach, 3 cloves garlic, 250 ml double cream,
-      50 g parmesan, 1 tbsp olive oil
+      50 g parmesan, 1 tbsp olive oil, 800 g potatoes, 1 broccoli
     steps:
       - Brown the chicken in the oil.
       - Add the garlic, tomatoes and cream and simmer for 12 minutes.
       - Stir in the spinach and parmesan.
+      - Serve with the boiled potatoes and steamed broccoli.
 
   - name: Saltimbocca
     ingredients: 500 g veal, 100 g prosciutto, 1 bunch sage, 125 ml white wine, 50 g butter, 2 tbsp plain flour

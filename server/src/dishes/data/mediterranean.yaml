@@ -91,10 +91,11 @@ dishes:
     mealTypes: [breakfast, dinner]
     ingredients:
       8 eggs, 2 cans chopped tomatoes, 2 red peppers, 1 onion, 3 cloves garlic, 2 tsp ground cumin, 2 tsp paprika,
-      2 tbsp olive oil
+      2 tbsp olive oil, 1 baguette
     steps:
       - Soften the onion, peppers and garlic in the oil with the spices and simmer with the tomatoes for 12 minutes.
       - Crack in the eggs, cover and cook until just set.
+      - Serve with the baguette.
 
   - name: Spanakopita
     aliases: [spinach and feta pie, spinach pie]
@@ -215,3 +216,10 @@ dishes:
     steps:
       - Simmer the onion, ginger, sweet potatoes, tomatoes and stock for 20 minutes.
       - Stir in the peanut butter and spinach.
+
+  - name: Kibbeh
+    bareNameReading: either
+    ingredients: 600 g lamb mince, 180 g bulgur, 2 onions, 50 g pine nuts, 2 tsp allspice, 3 tbsp olive oil
+    steps:
+      - Blend two thirds of the mince with the soaked bulgur, one onion and the allspice.
+      - Layer with the rest, fried with the other onion and the pine nuts, drizzle with the oil and bake at 190°C for 35 minutes.

@@ -138,7 +138,7 @@ dishes:
       - Layer with the tortilla chips and cheese and bake at 180°C for 25 minutes.
 
   - name: Chile verde
-    aliases: [pork chile verde]
+    aliases: [pork chile verde, green chile stew, pork green chili]
     servings: 6
     ingredients:
       1.2 kg pork shoulder, 450 g salsa verde, 1 onion, 3 green chillies, 3 cloves garlic, 2 tsp ground cumin,
@@ -239,3 +239,24 @@ dishes:
     steps:
       - Season the chicken and cover with the salsa.
       - Bake at 190°C for 25 minutes, adding the cheese for the last 5.
+
+  - name: Pupusas
+    bareNameReading: either
+    ingredients: 300 g masa harina, 200 g mozzarella, 1 can refried beans, 300 g cabbage, 4 tbsp white vinegar
+    steps:
+      - Make a dough of the masa and 400 ml water, fill with the cheese and beans and flatten.
+      - Cook on a griddle and serve with the cabbage tossed in the vinegar.
+
+  - name: Pernil
+    servings: 8
+    ingredients: 2.5 kg pork shoulder, 10 cloves garlic, 1 tbsp dried oregano, 2 oranges, 3 tbsp olive oil, salt
+    steps:
+      - Rub the pork with the garlic, oregano, orange juice, oil and salt and leave overnight.
+      - Roast at 160°C for 5 hours.
+
+  - name: Arroz con gandules
+    servings: 6
+    ingredients: 400 g rice, 1 can pigeon peas, 120 g ham, 1 onion, 1 green pepper, 3 cloves garlic, 200 g passata
+    steps:
+      - Fry the ham, onion, pepper and garlic and add the passata, peas, rice and 700 ml water.
+      - Cover and cook for 25 minutes.

@@ -366,3 +366,20 @@ dishes:
     ingredients: 4 tbsp honey, 4 tbsp dijon mustard, 60 g mayonnaise, 1 tbsp lemon juice
     steps:
       - Whisk the honey, mustard, mayonnaise and lemon juice together.
+
+  - name: Cranberry relish
+    aliases: [cranberry orange relish]
+    bareNameReading: product
+    servings: 8
+    ingredients: 350 g cranberries, 1 orange, 150 g sugar
+    steps:
+      - Chop the cranberries and the whole orange finely with the sugar.
+      - Chill for 2 hours.
+
+  - name: Clam dip
+    bareNameReading: product
+    servings: 8
+    ingredients: 250 g clams, 225 g cream cheese, 120 ml sour cream, 1 lemon, 1 tsp worcestershire sauce
+    steps:
+      - Chop the cooked clams and beat with the cream cheese, sour cream, lemon juice and sauce.
+      - Chill for 1 hour.

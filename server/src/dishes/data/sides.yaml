@@ -139,7 +139,7 @@ dishes:
       - Roast at 210°C for 40 minutes.
 
   - name: Glazed carrots
-    aliases: [honey glazed carrots, honey carrots]
+    aliases: [honey glazed carrots, honey carrots, copper pennies]
     ingredients: 700 g carrots, 30 g butter, 2 tbsp honey
     steps:
       - Simmer the carrots until almost tender and drain.
@@ -515,3 +515,39 @@ dishes:
     steps:
       - Boil and crush the potatoes and mix with the cooked cabbage and onion.
       - Fry in the butter until crisp on both sides.
+
+  - name: Oyster dressing
+    aliases: [oyster stuffing]
+    servings: 8
+    ingredients: 24 oysters, 500 g bread, 1 onion, 3 sticks celery, 100 g butter, 2 eggs, 400 ml chicken stock
+    steps:
+      - Soften the onion and celery in the butter and mix with the cubed bread, oysters, eggs and stock.
+      - Bake at 180°C for 45 minutes.
+
+  - name: Pickled beetroot
+    aliases: [pickled beets]
+    bareNameReading: product
+    servings: 8
+    ingredients: 900 g beetroot, 250 ml apple cider vinegar, 120 g sugar, salt
+    steps:
+      - Boil, peel and slice the beetroot.
+      - Cover with the hot vinegar, sugar and salt and chill overnight.
+
+  - name: Harvard beets
+    ingredients: 600 g beetroot, 80 g sugar, 80 ml white vinegar, 1 tbsp cornflour, 30 g butter
+    steps:
+      - Boil, peel and slice the beetroot.
+      - Thicken the sugar, vinegar and cornflour over the heat and stir in the beetroot and butter.
+
+  - name: Creamed peas
+    ingredients: 450 g frozen peas, 250 ml milk, 30 g butter, 20 g plain flour
+    steps:
+      - Make a sauce of the butter, flour and milk.
+      - Add the peas and simmer for 4 minutes.
+
+  - name: Fried apples
+    aliases: [cinnamon apples]
+    ingredients: 4 apples, 50 g butter, 60 g brown sugar, 1 tsp ground cinnamon
+    steps:
+      - Fry the sliced apples in the butter until tender.
+      - Add the sugar and cinnamon and cook until syrupy.

@@ -61,7 +61,7 @@ dishes:
       - Add the corn and soy sauce, stir in the beaten eggs in a stream and top with spring onions.
 
   - name: Chicken tortilla soup
-    aliases: [tortilla soup, chicken enchilada soup]
+    aliases: [tortilla soup]
     bareNameReading: either
     ingredients: 500 g chicken breast, 1 can black beans, 1 can chopped tomatoes, 200 g sweetcorn, 1 onion,
       2 tsp ground cumin, 1 l chicken stock, 100 g tortilla chips, 1 lime
@@ -156,7 +156,7 @@ dishes:
       - Shred the ham and stir it back in.
 
   - name: Ham and bean soup
-    aliases: [bean soup, navy bean soup, white bean soup]
+    aliases: [bean soup, navy bean soup, white bean soup, ham and beans]
     bareNameReading: product
     ingredients: 3 cans cannellini beans, 250 g ham, 2 carrots, 2 sticks celery, 1 onion, 1 l chicken stock
     steps:
@@ -435,3 +435,18 @@ dishes:
     steps:
       - Simmer the tripe with the onion and garlic for 3 hours.
       - Add the soaked and blended chillies, the hominy and the oregano for 30 minutes more.
+
+  - name: Chicken enchilada soup
+    aliases: [enchilada soup]
+    bareNameReading: either
+    ingredients: 500 g chicken breast, 1 jar enchilada sauce, 1 can black beans, 200 g sweetcorn, 1 onion, 750 ml chicken stock, 120 g cheddar cheese
+    steps:
+      - Simmer the chicken with the onion, sauce and stock for 20 minutes, then shred it.
+      - Add the beans and corn and stir in the cheese.
+
+  - name: Sopa de fideo
+    aliases: [fideo soup]
+    ingredients: 200 g fideo, 4 tomatoes, 1 onion, 2 cloves garlic, 1 l chicken stock, 2 tbsp vegetable oil
+    steps:
+      - Toast the fideo in the oil.
+      - Add the tomatoes blended with the onion and garlic, then the stock, and simmer for 12 minutes.

@@ -226,3 +226,10 @@ dishes:
     steps:
       - Soak the noodles, and stir-fry the garlic, chillies and chicken.
       - Toss with the noodles and sauces and finish with the basil.
+
+  - name: Sinigang
+    aliases: [pork sinigang]
+    ingredients: 800 g pork ribs, 4 tbsp tamarind paste, 2 tomatoes, 1 onion, 1 daikon, 150 g green beans, 2 tbsp fish sauce
+    steps:
+      - Simmer the pork with the onion and tomatoes in 2 l water for 1 hour.
+      - Add the tamarind, vegetables and fish sauce for 10 minutes more.

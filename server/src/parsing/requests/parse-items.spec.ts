@@ -58,6 +58,8 @@ describe('parseRequestText with single items', () => {
     ['two leeks and rice, change the two leeks to five', ['5 leeks', 'rice']],
     ['cola, swap that for lemonade', ['lemonade']],
     ['figs and dates oh we have figs', ['dates']],
+    ['figs, rice and tea, forget the figs and the tea', ['rice']],
+    ['two figs and rice, and make the figs four', ['4 figs', 'rice']],
     ['crisps, never mind', []],
   ])('applies the self-correction in "%s"', expectSummary);
 

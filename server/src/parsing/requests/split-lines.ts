@@ -51,10 +51,10 @@ function isCategoryName(words: readonly string[]): boolean {
 
 /** A few words about shopping, without a food, above a bulleted list: "Big Friday shop". */
 function isTitle(line: Line, nextLine: Line): boolean {
+  if (!nextLine.hasMarker || !listWords(line.text).some(word => word !== 'and' && isCategoryName([word]))) return false;
   const words = tokenizeWords(line.text);
   const namesFood = findFoodMentions(words).length > 0 || findDishMentions(words).length > 0;
-  const hasTitleWord = listWords(line.text).some(word => word !== 'and' && isCategoryName([word]));
-  return nextLine.hasMarker && words.length <= MAX_TITLE_WORD_COUNT && hasTitleWord && !namesFood;
+  return words.length <= MAX_TITLE_WORD_COUNT && !namesFood;
 }
 
 function isHeading(line: Line, nextLine: Line | undefined): boolean {

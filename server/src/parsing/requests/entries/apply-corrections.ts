@@ -116,10 +116,19 @@ function applyRemoval(entries: Entry[], entry: Entry): void {
   entries[entries.length - 1] = (entry.name.food && omitFood(target, entry)) ?? { ...target, notes };
 }
 
+function isRepetition(entries: readonly Entry[], { name, amount, correction }: Entry): boolean {
+  return !correction && !amount && findEntryIndex(entries, name, isSameName) !== -1;
+}
+
 /** Applies the self-corrections among the entries of one line, in the order in which they were said. */
 export function applyCorrections(lineEntries: readonly Entry[]): Entry[] {
   const entries: Entry[] = [];
-  for (const entry of lineEntries) {
+  let isRemoving = false;
+  for (const lineEntry of lineEntries) {
+    // "Forget the milk and the cheese" withdraws both.
+    const continuesRemoval: boolean = isRemoving && isRepetition(entries, lineEntry);
+    const entry: Entry = continuesRemoval ? { ...lineEntry, correction: 'remove' } : lineEntry;
+    isRemoving = entry.correction === 'remove';
     const hasSubject = entry.name !== undefined || entry.meals !== undefined;
     const restatesNumber = !hasSubject && (entry.amount !== undefined || entry.servings !== undefined);
     if (entry.correction === 'replace' || (entry.correction === 'retract' && restatesNumber))

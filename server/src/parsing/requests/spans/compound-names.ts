@@ -21,6 +21,7 @@ export interface NameContext {
   isDelimited: boolean;
 }
 
+const FLAVOURED_AISLES = ['snacks', 'pet'];
 const DISH_MODIFIER_AISLES = ['produce', 'meat-fish', 'herbs-spices', 'deli'];
 
 function getKey(...names: readonly NameSpan[]): string {
@@ -144,7 +145,8 @@ export function isFlavourPairOf(first: NameSpan, second: NameSpan, product: Name
   if (isFlavoured && !SINGLE_FLAVOUR_PRODUCTS.has(productKey) && [first, second].every(isMinorFlavour)) return true;
   const isSeasonedMeat = product.food?.aisle === 'meat-fish' && second.food?.aisle !== 'dairy-eggs';
   const isOtherProduct = product.tokens.length === 1 && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey);
-  const isPlausible = isFlavoured || isOtherProduct || isSeasonedMeat;
+  const isPlausible =
+    isFlavoured || FLAVOURED_AISLES.includes(product.food?.aisle ?? '') || isOtherProduct || isSeasonedMeat;
   return isPlausible && FLAVOUR_PAIRS.has(getKey(first, second));
 }
 

@@ -12,7 +12,8 @@ function refineKind(span: Span, previousSpan: Span | undefined, nextSpan: Span |
   if (kind === 'amount' && /^(an?|another)$/.test(getText(span)) && nextSpan?.kind !== 'name')
     return { kind: 'filler', tokens };
   // A pause for thought: "milk and, hang on, bread".
-  if (kind === 'replace' && previousKind === 'and' && getText(span) !== 'no') return { kind: 'filler', tokens };
+  if (kind === 'replace' && previousKind === 'and' && !/^(no$|make|change)/.test(getText(span)))
+    return { kind: 'filler', tokens };
   // A negation that is not inside a name: "tacos for four without onions".
   if (kind === 'link' && /^(without|with no)$/.test(getText(span))) return { kind: 'contrast', tokens };
   // The dishes of a meal request: "dinner for six: lasagne".

@@ -79,7 +79,7 @@ export const FLAVOUR_PAIRS =
   chicken vegetable, pork apple, pork leek, pork fennel, lamb mint, lamb rosemary, honey mustard, honey soy, honey garlic, honey oat,
   honey almond, honey lemon, garlic herb, garlic parsley, spinach ricotta, spinach feta, fruit nut, cookies cream, beef black bean, rosemary sea salt, rum raisin,
   ginger lemon, mint chocolate, oat honey, sage onion, broccoli stilton, coffee walnut, macaroni cheese, peach cream, strawberry cream, beef onion, beef tomato, tuna sweetcorn, egg cress, cheese pickle,
-  rhubarb custard, broccoli cheese, broccoli cheddar, coconut lime, chilli lime, tea tree mint, cranberry orange, feta spinach, oil vinegar, soy linseed, beef guinness, steak guinness, steak onion, steak mushroom, beef mushroom, chicken ham, chicken chorizo,
+  rhubarb custard, herb garlic, ginger garlic, almond coconut, bacon cheddar, sun dried tomato basil, tomato basil, broccoli cheese, broccoli cheddar, coconut lime, chilli lime, tea tree mint, cranberry orange, feta spinach, oil vinegar, soy linseed, beef guinness, steak guinness, steak onion, steak mushroom, beef mushroom, chicken ham, chicken chorizo,
   chicken herb, chicken stuffing, salmon dill, pork sage, pork chive, pork cabbage, bacon brie, tuna mayo,
   cheese herb, lemon lime, lemon honey, honey nut, honey sesame,
   raspberry cream, berry cream, cinnamon sugar, maple brown sugar, nut seed, fruit seed, sugar spice, salt caramel, chocolate peanut butter, peanut butter chocolate,

@@ -29,7 +29,7 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     indexPhrases(`never mind (that|), nevermind, nvm, (scratch|cancel|forget|delete|remove|scrap|strike|ignore|undo|skip|drop)
     (that|it|those|them|that one|the last one|that last one), (dont|do not) (bother|worry), (dont|do not) (need|want) (that|it|those|them),
     (${CORRECTION_LEADS}) (we|i) (already|still|) (have|got) (that|it|those|them), (weve|ive) (already|) got (that|it|those|them),
-    (we|i) (already|still) (have|got) (that|it|those|them), take (that|it) (back|off),  (no|actually) not (that|those)`),
+    (we|i) (already|still) (have|got) (that|it|those|them), take (that|it) (back|off), (we|i) have (plenty|enough) (already|at home),  (no|actually) not (that|those)`),
   ],
   [
     'replace',
