@@ -153,6 +153,20 @@ for (const [action, expectedLineCount] of [
   });
 }
 
+test('Swap on an unsure item puts the chosen product in the cart', async ({ openApp }) => {
+  const cart = await CartTest.create(openApp, { items: ['black rice'] });
+  await cart.openCartFill();
+
+  await pressButton(cart.page, 'Swap black rice');
+  await cart.page.getByRole('textbox', { name: 'Search Tally Mart' }).fill('quinoa');
+  await pressButton(cart.page, /^Swap to .*quinoa/i);
+  await pressButton(cart.page, 'Continue to Tally Mart');
+
+  await cart.signIn();
+  await cart.waitForResult();
+  expect(Object.keys((await cart.getCart()).quantities)).toEqual([expect.stringContaining('quinoa')]);
+});
+
 test('Open checkout shows the filled cart on the supermarket’s site', async ({ openApp }) => {
   const cart = await CartTest.create(openApp, { items: ['milk'] });
   await cart.fillCart();

@@ -23,8 +23,9 @@ const STYLE = `
   .note button { margin-top: 10px; border: 1px solid; background: #fff; color: var(--color); }
   .error { color: #b3261e; font-weight: 600; }
   .line { display: flex; justify-content: space-between; gap: 16px; padding: 11px 0; border-bottom: 1px solid #e4e7eb; }
+  .line > :last-child { text-align: right; }
   .line small { display: block; color: #555b63; }
-  .line small.special { color: var(--color); font-weight: 700; text-align: right; }
+  .line small.special { color: var(--color); font-weight: 700; }
   .total { border: 0; font-size: 18px; font-weight: 700; }
 `;
 

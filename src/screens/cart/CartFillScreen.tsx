@@ -50,7 +50,7 @@ function CartFillFrame({ list, branchId }: { list: ListView; branchId: string })
   const [branch] = useState(() => list.branches.find(({ id }) => id === branchId));
   return (
     <Screen>
-      <ScreenHeader title="Fill cart" subtitle={branch ? `${list.name} · ${formatBranchName(branch)}` : list.name} />
+      <ScreenHeader title="Fill cart" subtitle={branch && formatBranchName(branch)} />
       <View className="flex-1">
         {branch ? (
           <CartFillContent list={list} branch={branch} />

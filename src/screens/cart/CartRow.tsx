@@ -24,6 +24,11 @@ export interface CartRowProps {
 
 const PROGRESS_LABELS: Record<Progress, string> = { waiting: 'Not added yet', adding: 'Adding', added: 'Added' };
 
+/** Joins a final unit to its number, so that the "g" of "500 g" never has a line of its own. */
+function preventUnitWrap(text: string): string {
+  return text.replace(/(\d) (?=\w{1,2}$)/, '$1\u00a0');
+}
+
 function ProgressMark({ progress }: { progress: Progress }) {
   const colors = useThemeColors();
   return (
@@ -44,9 +49,9 @@ export function CartRow({ title, subtitle, thumbnail, badges = [], explanation, 
     <View role="group" aria-label={title} className="min-h-16 flex-row items-center gap-3 py-2.5 pl-3.5 pr-4">
       <ProductPhotoButton {...thumbnail} />
       <View className="flex-1">
-        <AppText variant="item">{title}</AppText>
+        <AppText variant="item">{preventUnitWrap(title)}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {subtitle}
+          {preventUnitWrap(subtitle)}
         </AppText>
         <BadgeList badges={badges} className="mt-1" />
         {explanation ? (

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import type { SiteConnection } from '../../cart/SiteConnection';
 import type { FillStep } from '../../cart/types';
@@ -20,6 +21,7 @@ interface FillBrowserProps {
 /** Visible while the person signs in. Otherwise it is transparent: `display: none` would unmount the native view. */
 export function FillBrowser({ connection, profile, chainName, step }: FillBrowserProps) {
   const page = useStore(connection.store, state => state.requestedPage);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const isVisible = step.name === 'signingIn';
 
   useEffect(() => {
@@ -33,7 +35,7 @@ export function FillBrowser({ connection, profile, chainName, step }: FillBrowse
       collapsable={false}
       style={[StyleSheet.absoluteFill, !isVisible && { opacity: 0, pointerEvents: 'none' }]}
     >
-      {isVisible && (
+      {isVisible && !isKeyboardVisible && (
         <Banner
           tone={step.hasExpired ? 'warning' : 'primary'}
           icon={step.hasExpired ? Clock : ShieldCheck}

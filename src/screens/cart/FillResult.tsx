@@ -18,23 +18,23 @@ import { CartRowList } from './CartRowList';
 import { OutcomeCard, type Outcome } from './OutcomeCard';
 import { findUncountedLines, getResultSections } from './resultSections';
 
-function describeResult(run: CartRunDto, omittedCount: number, chainName: string, formatPrice: FormatPrice): Outcome {
+function describeResult(run: CartRunDto, omittedCount: number, formatPrice: FormatPrice): Outcome {
   const { state, differences, lines, skippedLines, expectedCents, cartCents } = run;
-  const omissionNote = omittedCount > 0 ? ` ${pluralize('item', omittedCount, true)} not added.` : '';
+  const omissionNote = omittedCount > 0 ? `\n${pluralize('item', omittedCount, true)} not added.` : '';
   if (skippedLines.length === lines.length) {
-    return { title: 'Nothing added', message: 'Your cart is as it was.', tone: 'info', icon: Info };
+    return { title: 'Nothing added', message: 'None of your items went into the cart.', tone: 'info', icon: Info };
   }
   if (state === 'matched') {
     const message =
       differences.length > 0
         ? `The total is right, but ${pluralize('item', differences.length, true)} changed along the way.`
-        : `Your ${chainName} cart is right to the cent.`;
+        : `Your cart is right to the cent.`;
     return { title: 'Matched', message: message + omissionNote, tone: 'primary', icon: Check };
   }
   const differenceCents = (cartCents ?? 0) - expectedCents;
   return {
     title: `${formatPrice(Math.abs(differenceCents))} ${differenceCents > 0 ? 'more' : 'less'} than expected`,
-    message: `${pluralize('item', differences.length, true)} ${differences.length === 1 ? 'is' : 'are'} different at ${chainName}.${omissionNote}`,
+    message: `${pluralize('item', differences.length, true)} ${differences.length === 1 ? 'is' : 'are'} different.${omissionNote}`,
     tone: 'warning',
     icon: EqualNot,
   };
@@ -86,12 +86,11 @@ interface FillResultProps {
   cart: SiteCart;
   /** The list's rows that await "Keep anyway", which no run includes. */
   pendingRows: ListRow[];
-  chainName: string;
   onRetry: () => void;
   onOpenCheckout: () => void;
 }
 
-export function FillResult({ run, cart, pendingRows, chainName, onRetry, onOpenCheckout }: FillResultProps) {
+export function FillResult({ run, cart, pendingRows, onRetry, onOpenCheckout }: FillResultProps) {
   const formatPrice = useFormatPrice();
   const outOfStockCount = run.skippedLines.filter(line => line.reason === 'outOfStock').length;
   const omittedCount = outOfStockCount + run.omittedRows.length + pendingRows.length;
@@ -100,7 +99,7 @@ export function FillResult({ run, cart, pendingRows, chainName, onRetry, onOpenC
     <>
       <CartRowList
         header={
-          <OutcomeCard outcome={describeResult(run, omittedCount, chainName, formatPrice)}>
+          <OutcomeCard outcome={describeResult(run, omittedCount, formatPrice)}>
             {run.skippedLines.length < run.lines.length && <Totals run={run} cart={cart} />}
           </OutcomeCard>
         }

@@ -41,7 +41,6 @@ export function FillSession({ list, branch, profile }: FillSessionProps) {
           run={run}
           cart={step.cart}
           pendingRows={list.rows.filter(row => row.isPending && !row.checked)}
-          chainName={chainName}
           onRetry={restart}
           onOpenCheckout={() => openSite(profile.checkoutUrl)}
         />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon, type IconComponent } from '../../components/Icon';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { TONES, type Tone } from '../../theme/tones';
 
 export interface Outcome {
@@ -16,12 +17,15 @@ export interface Outcome {
 /** How a fill ended, above its details. */
 export function OutcomeCard({ outcome, children }: { outcome: Outcome; children?: ReactNode }) {
   const { className, color } = TONES[outcome.tone];
+  const isShortWindow = useIsShortWindow();
   return (
     <Card>
-      <View role="alert" className={clsx('items-center gap-1 px-5 pb-5 pt-5', className)}>
-        <View className="mb-1 h-14 w-14 items-center justify-center rounded-full bg-surface">
-          <Icon icon={outcome.icon} color={color} size={28} strokeWidth={2.4} />
-        </View>
+      <View role="alert" className={clsx('items-center gap-1 p-5', className)}>
+        {!isShortWindow && (
+          <View className="mb-1 h-14 w-14 items-center justify-center rounded-full bg-surface">
+            <Icon icon={outcome.icon} color={color} size={28} strokeWidth={2.4} />
+          </View>
+        )}
         <AppText variant="title" role="heading" color={color} className="text-center">
           {outcome.title}
         </AppText>

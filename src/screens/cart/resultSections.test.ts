@@ -13,7 +13,7 @@ describe('getResultSections', () => {
   it.each([
     [['price'], 2, 830, 'Price changed', 'Expected $8.00, now $8.30'],
     [['promotion'], 2, 700, 'Special changed', 'Expected $8.00, now $7.00'],
-    [['quantity'], 1, 400, 'Quantity changed', 'Expected 2 for $8.00, now 1 for $4.00'],
+    [['quantity'], 1, 400, 'Quantity changed', 'Expected 2 for $8.00,\nnow 1 for $4.00'],
     [['quantity'], 0, 0, 'Couldn’t add', 'It isn’t in your cart.'],
   ])('explains a difference in %j with %i in the cart', (reasons, cartQuantity, cartTotalCents, label, explanation) => {
     const differences = [{ productId: 'milk', reasons, cartQuantity, cartTotalCents, differenceCents: 0 }];

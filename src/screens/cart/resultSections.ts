@@ -32,7 +32,8 @@ function describeDifference({ product }: CartLineDto, difference: LineDifference
       ? `${formatCartQuantity(quantity, product.pricingUnit)} for ${formatPrice(cents)}`
       : formatPrice(cents);
   const expectedTotal = formatTotal(product.purchaseQuantity, product.lineTotalCents);
-  return `Expected ${expectedTotal}, now ${formatTotal(cartQuantity, cartTotalCents)}`;
+  const separator = reasons.includes('quantity') ? ',\n' : ', ';
+  return `Expected ${expectedTotal}${separator}now ${formatTotal(cartQuantity, cartTotalCents)}`;
 }
 
 function toDifferenceRow(line: CartLineDto, difference: LineDifferenceDto, formatPrice: FormatPrice): CartRowProps {
