@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import type { DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -7,6 +8,7 @@ import { AppModule } from './app.module';
 import type { ExternalServices } from './config/external-services';
 import type { ServerConfig } from './config/server-config';
 import { applyRouteBodyLimit, DEFAULT_BODY_LIMIT_BYTES } from './http/body-limit';
+import { COMPRESSION_OPTIONS } from './http/compression-options';
 import { logResponse } from './logging/log-response';
 
 /** Builds the server without listening. `extraModules` lets an entry point add routes of its own. */
@@ -27,6 +29,7 @@ export async function createApp(
     logger: false,
     abortOnError: false,
   });
+  await app.register(compress, COMPRESSION_OPTIONS);
   app.useLogger(app.get(Logger));
   app.useWebSocketAdapter(new WsAdapter(app));
   return app;

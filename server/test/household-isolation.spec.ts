@@ -1,19 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { createOperation } from '../dev/lists/create-operation';
-import openApi from '../openapi.json';
-import { CART_ENVIRONMENT, createCartRun } from './cart-builders';
+import { CART_ENVIRONMENT } from './cart-builders';
+import { buildPerson, createInviteToken } from './household-builders';
+import { createHouseholdRecords } from './household-records';
 import { ListClient } from './list-client';
 import { LiveClient } from './live-client';
+import { ROUTES } from './openapi-routes';
+import { buildRecipeContent } from './recipe-builders';
 import { importBranch } from './small-catalog';
 import { useTestServer } from './test-server';
 
-const PERSON = { displayLabel: 'Robin', allergies: [], diets: [], dislikes: [] };
-const RECIPE = {
-  name: 'Dal',
-  servings: 2,
-  ingredients: [{ quantity: 1, unit: 'cup', name: 'lentils', note: null }],
-  steps: [],
-};
+const RECIPE = buildRecipeContent();
 
 /** By operation id: a request that names a household's records. It must succeed for that household only. */
 const REQUESTS_WITH_IDS = {
@@ -37,7 +33,7 @@ const REQUESTS_WITH_IDS = {
   setCartRunState: (api, { runId }) => api.put(`/cart-runs/${runId}/state`).send({ state: 'signingIn' }),
   setRecipeSharing: (api, { recipeId }) => api.put(`/recipes/${recipeId}/sharing`).send({ isPrivate: true }),
   updateList: (api, { listId }) => api.patch(`/lists/${listId}`).send({ name: 'Renamed' }),
-  updatePerson: (api, { personId }) => api.put(`/people/${personId}`).send(PERSON),
+  updatePerson: (api, { personId }) => api.put(`/people/${personId}`).send(buildPerson()),
   updateRecipe: (api, { recipeId }) => api.put(`/recipes/${recipeId}`).send({ ...RECIPE, servings: 6, baseVersion: 2 }),
   verifyCartRun: (api, { runId }) =>
     api.put(`/cart-runs/${runId}/verification`).send({ siteLines: [], skippedLines: [] }),
@@ -56,36 +52,12 @@ const OPERATIONS_WITHOUT_IDS = `
   setAiConsent signOut submitReceipt updateAccount updateHousehold verifySignInCode
 `.match(/\w+/g);
 
-const ROUTES = Object.entries(openApi.paths).flatMap(([path, operations]) =>
-  Object.entries(operations).map(([method, { operationId }]) => ({ path, method, operationId })),
-);
-
 const server = useTestServer(() => ({ environment: CART_ENVIRONMENT }));
 beforeAll(() => importBranch(server, 'a-north', 'A'));
 
-/** Returns a household with one record of each kind, and the owner of another household. */
 async function createHouseholds() {
-  const { owner, member } = await server.createHousehold();
   const { owner: outsider } = await server.createHousehold();
-  await owner.api
-    .put('/store-set')
-    .send({ branchIds: ['a-north'] })
-    .expect(200);
-  const { body: person } = await owner.api.post('/people').send(PERSON).expect(201);
-  const list = await ListClient.create(owner);
-  const [itemId] = await list.addItems('milk');
-  const recipeId = randomUUID();
-  await owner.api
-    .post('/recipes')
-    .send({ ...RECIPE, servings: 4, id: recipeId, sourceType: 'text' })
-    .expect(201);
-  await owner.api
-    .put(`/recipes/${recipeId}`)
-    .send({ ...RECIPE, baseVersion: 1 })
-    .expect(200);
-  const { id: runId } = await createCartRun(owner, list.id, 'verifying');
-  const ids = { ownerId: owner.id, memberId: member.id, personId: person.id, listId: list.id, itemId, recipeId, runId };
-  return { owner, outsider, list, ids };
+  return { ...(await createHouseholdRecords(server)), outsider };
 }
 
 it('classifies every route', () => {
@@ -129,10 +101,10 @@ describe("another household's ids", () => {
 
   it('bring no person along in joinHousehold', async () => {
     const { outsider, ids } = await createHouseholds();
-    const { body: invite } = await outsider.api.post('/invites').expect(201);
+    const token = await createInviteToken(outsider);
     const joiner = await server.createUser();
 
-    await joiner.api.post(`/invites/${invite.url.split('/').at(-1)}/join`).send({ personIds: [ids.personId] });
+    await joiner.api.post(`/invites/${token}/join`).send({ personIds: [ids.personId] });
 
     expect((await outsider.api.get('/people')).body).toEqual([]);
   });

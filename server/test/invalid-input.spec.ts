@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { FakeBillingStore } from '../dev/subscriptions/fake-billing-store';
 import { CART_ENVIRONMENT } from './cart-builders';
+import { createInviteToken } from './household-builders';
 import { createHouseholdRecords } from './household-records';
 import { buildSample, ROUTES } from './openapi-routes';
 import { importBranch } from './small-catalog';
 import { useTestServer } from './test-server';
-import { FakeBillingStore } from '../dev/subscriptions/fake-billing-store';
-import { createInviteToken } from './household-builders';
 
 /** JSON source text, because `JSON.stringify` cannot write every one of them. */
 const INVALID_JSON_VALUES = {
@@ -124,7 +124,6 @@ describe.each(ROUTES_WITH_INPUT)('$operationId', route => {
     const failures = [];
     for (const request of listInvalidRequests(route, values)) {
       const response = await sendRequest(owner, route, request);
-      if (response.statusCode >= 400) require('fs').appendFileSync('/tmp/faults/messages.txt', `${response.statusCode} ${response.json().code} ${response.json().message?.slice(0,120)}\n`);
       if (response.statusCode >= 500) failures.push(request.label);
     }
 

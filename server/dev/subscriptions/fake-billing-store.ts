@@ -11,15 +11,20 @@ const receiptSchema = z.object({
 
 const REMAINING_DAYS = { trial: 14, lapsed: -1, monthly: 30, yearly: 365 };
 
+function parseReceipt(token: string): z.infer<typeof receiptSchema> {
+  try {
+    return receiptSchema.parse(JSON.parse(token));
+  } catch (error) {
+    throw new InvalidReceiptError('The token is not a fake receipt.', { cause: error });
+  }
+}
+
 /** Believes the JSON receipts of the app's `FakeBilling`. It forgets purchases when the server restarts. */
 export class FakeBillingStore implements BillingStore {
   private readonly purchases = new Map<string, StorePurchase>();
 
   async verifyReceipt(token: string): Promise<StorePurchase> {
-    const { data: receipt } = receiptSchema.safeParse(JSON.parse(token));
-    if (!receipt) {
-      throw new InvalidReceiptError('The token is not a fake receipt.');
-    }
+    const receipt = parseReceipt(token);
     const remainingDays = REMAINING_DAYS[receipt.status === 'active' ? receipt.plan : receipt.status];
     const purchase = {
       ...receipt,

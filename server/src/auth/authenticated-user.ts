@@ -17,3 +17,7 @@ export interface AuthenticatedUser {
 }
 
 export type AuthenticatedRequest = FastifyRequest & { user?: AuthenticatedUser };
+
+export function canEditSharedRecords(user: AuthenticatedUser): boolean {
+  return user.role === 'owner' || user.isSharingActive;
+}

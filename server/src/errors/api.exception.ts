@@ -15,3 +15,8 @@ export class ApiException extends HttpException {
 export function createNotFoundException(message = "We couldn't find that."): ApiException {
   return new ApiException(HttpStatus.NOT_FOUND, 'notFound', message);
 }
+
+export function createRequestTooLargeException(): ApiException {
+  const message = "That's too much to send at once. Try a smaller part.";
+  return new ApiException(HttpStatus.PAYLOAD_TOO_LARGE, 'requestTooLarge', message);
+}

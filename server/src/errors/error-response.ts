@@ -1,6 +1,6 @@
 import { HttpException, HttpStatus } from '@nestjs/common';
 import { EntityNotFoundError, QueryFailedError } from 'typeorm';
-import { ApiException, createNotFoundException } from './api.exception';
+import { ApiException, createNotFoundException, createRequestTooLargeException } from './api.exception';
 
 export interface ErrorResponse {
   statusCode: number;
@@ -26,6 +26,9 @@ function isTransientError(error: unknown): boolean {
 export function toErrorResponse(error: unknown): ErrorResponse {
   if (error instanceof ApiException) {
     return { statusCode: error.getStatus(), code: error.code, message: error.message };
+  }
+  if (error instanceof HttpException && error.getStatus() === HttpStatus.PAYLOAD_TOO_LARGE) {
+    return toErrorResponse(createRequestTooLargeException());
   }
   if (error instanceof HttpException) {
     return { statusCode: error.getStatus(), message: error.message };

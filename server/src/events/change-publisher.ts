@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 
 export const RESOURCE_CHANGE_CHANNEL = 'resource_changes';
 
-const RESOURCES = ['account', 'household', 'people', 'recipes', 'stores', 'lists'] as const;
+export const RESOURCES = ['account', 'household', 'people', 'recipes', 'stores', 'lists'] as const;
 
 export type Resource = (typeof RESOURCES)[number];
 export type Audience = { householdId: string } | { userIds: string[] };

@@ -8,6 +8,11 @@ export interface HouseholdEvent {
   householdId: string;
 }
 
+export interface PeopleChangedEvent extends HouseholdEvent {
+  /** The allergies, diets and dislikes that a person has now and did not have before. */
+  addedRestrictions: string[];
+}
+
 /** The user is already in `householdId`. Their one-member `previousHouseholdId` is deleted after the listeners ran. */
 export interface MemberJoinedEvent extends HouseholdEvent {
   userId: string;
@@ -36,7 +41,7 @@ export interface SessionRevokedEvent {
 interface DomainEventPayloads {
   memberJoined: MemberJoinedEvent;
   memberLeft: MemberLeftEvent;
-  peopleChanged: HouseholdEvent;
+  peopleChanged: PeopleChangedEvent;
   subscriptionChanged: HouseholdEvent;
   sessionRevoked: SessionRevokedEvent;
   accountDeleting: AccountDeletingEvent;

@@ -6,6 +6,7 @@ import { ChangePublisher } from '../events/change-publisher';
 import { DomainEvents } from '../events/domain-events';
 import type { PersonDto, SavePersonDto } from './dto/person.dto';
 import { Person } from './entities/person.entity';
+import { findAddedRestrictions } from './find-added-restrictions';
 import { lockHousehold } from './lock-household';
 
 const MAX_PERSON_COUNT = 20;
@@ -90,6 +91,7 @@ export class PeopleService {
     if (sourcePeople.length === 0) {
       return;
     }
+    const previousPeople = await this.getPeople(householdId, manager);
     const people = await manager.findBy(Person, { householdId });
     for (const source of sourcePeople) {
       const namesake = people.find(person => person.displayLabel.toLowerCase() === source.displayLabel.toLowerCase());
@@ -100,11 +102,12 @@ export class PeopleService {
       }
     }
     await manager.save(people);
-    await this.publishPeopleChange(manager, householdId);
+    await this.publishPeopleChange(manager, householdId, previousPeople);
   }
 
-  private async publishPeopleChange(manager: EntityManager, householdId: string): Promise<void> {
-    await this.domainEvents.emit('peopleChanged', { manager, householdId });
+  private async publishPeopleChange(manager: EntityManager, householdId: string, previousPeople: PersonDto[]): Promise<void> {
+    const addedRestrictions = findAddedRestrictions(previousPeople, await this.getPeople(householdId, manager));
+    await this.domainEvents.emit('peopleChanged', { manager, householdId, addedRestrictions });
     await this.changePublisher.publish(manager, { householdId }, 'people');
   }
 
@@ -114,8 +117,9 @@ export class PeopleService {
   ): Promise<Result> {
     return this.dataSource.transaction(async manager => {
       await lockHousehold(manager, householdId);
+      const previousPeople = await this.getPeople(householdId, manager);
       const result = await applyChange(manager);
-      await this.publishPeopleChange(manager, householdId);
+      await this.publishPeopleChange(manager, householdId, previousPeople);
       return result;
     });
   }

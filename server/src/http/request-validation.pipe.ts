@@ -1,14 +1,7 @@
 import { type ArgumentMetadata, HttpStatus, Injectable, type ValidationError, ValidationPipe } from '@nestjs/common';
-import { ApiException } from '../errors/api.exception';
-
-const MAX_NESTING_DEPTH = 20;
-
-function exceedsDepth(value: unknown, remainingDepth: number): boolean {
-  if (typeof value !== 'object' || value === null) {
-    return false;
-  }
-  return remainingDepth === 0 || Object.values(value).some(child => exceedsDepth(child, remainingDepth - 1));
-}
+import { isObject } from 'class-validator';
+import { ApiException, createRequestTooLargeException } from '../errors/api.exception';
+import { isTooComplex } from './body-complexity';
 
 function getFirstMessage([error]: ValidationError[]): string {
   if (!error) {
@@ -34,13 +27,9 @@ export class RequestValidationPipe extends ValidationPipe {
 
   override async transform(value: unknown, metadata: ArgumentMetadata): Promise<unknown> {
     if (metadata.type === 'body' && metadata.data === undefined && value !== undefined) {
-      // class-validator accepts an array in place of a DTO, and class-transformer recurses without a limit.
-      if (typeof value !== 'object' || value === null || Array.isArray(value)) {
-        throw createValidationException('The request body must be a JSON object.');
-      }
-      if (exceedsDepth(value, MAX_NESTING_DEPTH)) {
-        throw createValidationException(`The request body is nested deeper than ${MAX_NESTING_DEPTH} levels.`);
-      }
+      // class-validator accepts an array in place of a DTO.
+      if (!isObject(value)) throw createValidationException('The request body must be a JSON object.');
+      if (isTooComplex(value)) throw createRequestTooLargeException();
     }
     return super.transform(value, metadata);
   }

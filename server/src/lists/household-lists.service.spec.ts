@@ -1,8 +1,7 @@
+import { createInviteToken, createPerson, saveStoreSet } from '../../test/household-builders';
 import { ListClient } from '../../test/list-client';
 import { importSmallCatalog } from '../../test/small-catalog';
 import { useTestServer } from '../../test/test-server';
-
-const PEANUT_ALLERGY = { displayLabel: 'Robin', allergies: ['peanuts'], diets: [], dislikes: [] };
 
 const server = useTestServer();
 beforeAll(() => importSmallCatalog(server));
@@ -10,16 +9,13 @@ beforeAll(() => importSmallCatalog(server));
 describe("a joiner's list", () => {
   async function joinWithList() {
     const { owner } = await server.createHousehold();
-    await owner.api.post('/people').send(PEANUT_ALLERGY).expect(201);
-    await owner.api
-      .put('/store-set')
-      .send({ branchIds: ['b-north'] })
-      .expect(200);
+    await createPerson(owner, { displayLabel: 'Robin', allergies: ['peanuts'] });
+    await saveStoreSet(owner, 'b-north');
     const joiner = await server.createUser();
+    await createPerson(joiner, { displayLabel: 'Kim', dislikes: ['peanuts'] });
     const list = await ListClient.create(joiner);
-    await list.addItems('peanut butter');
-    const { body: invite } = await owner.api.post('/invites').expect(201);
-    await joiner.api.post(`/invites/${invite.url.split('/').at(-1)}/join`).send({});
+    await list.addItems({ text: 'peanut butter', acceptedConflicts: ['peanuts'] });
+    await joiner.api.post(`/invites/${await createInviteToken(owner)}/join`).send({});
     return { owner, joiner, list };
   }
 
@@ -37,7 +33,7 @@ describe("a joiner's list", () => {
     expect(await list.forUser(owner).getRowLabels()).toEqual(['peanut butter']);
   });
 
-  it("is checked against the new household's people", async () => {
+  it("is checked against the new household's people, whatever was accepted before", async () => {
     const { list } = await joinWithList();
 
     expect(await list.getItems()).toMatchObject([{ status: 'pending' }]);
@@ -53,14 +49,8 @@ describe("a joiner's list", () => {
 describe('after a member leaves', () => {
   async function leaveWithList(isPrivate) {
     const { owner, member } = await server.createHousehold();
-    await owner.api
-      .put('/store-set')
-      .send({ branchIds: ['a-north'] })
-      .expect(200);
-    await member.api
-      .put('/store-set')
-      .send({ branchIds: ['b-north'] })
-      .expect(200);
+    await saveStoreSet(owner, 'a-north');
+    await saveStoreSet(member, 'b-north');
     const list = await ListClient.create(member, { isPrivate });
     await list.addItems('milk');
     await member.api.post('/household/leave');
@@ -117,5 +107,29 @@ describe("after the owner's account is deleted", () => {
     await owner.api.delete('/me').query({ successorId: member.id }).expect(204);
 
     expect(await server.dataSource.query('SELECT id FROM lists WHERE id = $1', [list.id])).toEqual([]);
+  });
+});
+
+describe('a list that is left without default branches keeps those it had', () => {
+  const KEPT_BRANCHES = { branches: [{ id: 'a-north' }], hasOwnBranches: true };
+
+  it('when its creator leaves it to an owner who has none', async () => {
+    const { owner, member } = await server.createHousehold();
+    await saveStoreSet(member, 'a-north');
+    const list = await ListClient.create(member);
+
+    await member.api.post('/household/leave').expect(204);
+
+    expect(await list.forUser(owner).getDelta()).toMatchObject(KEPT_BRANCHES);
+  });
+
+  it('when it goes with a removed member who has none', async () => {
+    const { owner, member } = await server.createHousehold();
+    await saveStoreSet(owner, 'a-north');
+    const list = await ListClient.create(member, { isPrivate: true });
+
+    await owner.api.delete(`/household/members/${member.id}`).expect(204);
+
+    expect(await list.getDelta()).toMatchObject(KEPT_BRANCHES);
   });
 });

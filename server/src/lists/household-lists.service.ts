@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import { In, type EntityManager } from 'typeorm';
 import { OnDomainEvent } from '../events/domain-events';
-import type { AccountDeletingEvent, HouseholdEvent, MemberJoinedEvent, MemberLeftEvent } from '../events/domain-events';
+import type { AccountDeletingEvent, HouseholdEvent, MemberJoinedEvent, MemberLeftEvent, PeopleChangedEvent } from '../events/domain-events';
 import { Household } from '../households/entities/household.entity';
 import { PeopleService } from '../households/people.service';
 import { StoreSet } from '../store-sets/entities/store-set.entity';
@@ -19,22 +20,28 @@ export class HouseholdListsService {
     private readonly listWriter: ListWriter,
   ) {}
 
-  /** Gives each list without branches of its own its owner's defaults, else the household owner's. */
-  async applyDefaultBranches(manager: EntityManager, householdId: string): Promise<void> {
+  /**
+   * Gives each list without branches of its own its owner's defaults, else the household owner's. Where there are
+   * none, `keepsBranches` makes the list's current branches its own instead of clearing them.
+   */
+  async applyDefaultBranches(manager: EntityManager, householdId: string, { keepsBranches = false } = {}): Promise<void> {
     const { ownerId } = await manager.findOneByOrFail(Household, { id: householdId });
     const lists = (await lockHouseholdLists(manager, householdId)).filter(list => !list.hasOwnBranches);
     const storeSets = await manager.findBy(StoreSet, { userId: In([ownerId, ...lists.map(list => list.ownerId)]) });
     const branchIdsByUserId = new Map(storeSets.map(({ userId, branchIds }) => [userId, branchIds]));
     for (const list of lists) {
       const branchIds = branchIdsByUserId.get(list.ownerId) ?? branchIdsByUserId.get(ownerId) ?? [];
+      if (isDeepStrictEqual(branchIds, list.branchIds)) continue;
+      const changes = branchIds.length === 0 && keepsBranches ? { hasOwnBranches: true } : { branchIds };
       const items = await findUnremovedItems(manager, list.id);
-      await this.listWriter.saveEdit(manager, { list, items }, { list: { ...list, branchIds }, items });
+      await this.listWriter.saveEdit(manager, { list, items }, { list: { ...list, ...changes }, items });
     }
   }
 
   @OnDomainEvent('peopleChanged')
-  async recheckLists({ manager, householdId }: HouseholdEvent): Promise<void> {
-    await this.recheckItems(manager, householdId, await lockHouseholdLists(manager, householdId));
+  async recheckLists({ manager, householdId, addedRestrictions }: PeopleChangedEvent): Promise<void> {
+    const lists = await lockHouseholdLists(manager, householdId);
+    await this.recheckItems(manager, householdId, lists, value => !addedRestrictions.includes(value));
   }
 
   /** Raises the version of each shared list, because its delta carries `isReadOnly`. */
@@ -54,7 +61,7 @@ export class HouseholdListsService {
   async divideListsOfLeaver({ manager, householdId, userId, ownerId, newHouseholdId }: MemberLeftEvent): Promise<void> {
     const sharedLists = await this.transferSharedLists(manager, householdId, userId, ownerId);
     await this.moveOwnLists(manager, userId, householdId, newHouseholdId);
-    await this.applyDefaultBranches(manager, householdId);
+    await this.applyDefaultBranches(manager, householdId, { keepsBranches: true });
     for (const { id: listId } of sharedLists) {
       await publishNotification(manager, { type: 'listRemoved', listId, householdId, userId });
     }
@@ -69,7 +76,7 @@ export class HouseholdListsService {
     if (!(await manager.existsBy(StoreSet, { userId: successorId }))) {
       await manager.update(StoreSet, { userId }, { userId: successorId });
     }
-    await this.applyDefaultBranches(manager, householdId);
+    await this.applyDefaultBranches(manager, householdId, { keepsBranches: true });
   }
 
   /** Returns all of the household's shared lists. */
@@ -101,16 +108,20 @@ export class HouseholdListsService {
     const movedLists: List[] = [];
     for (const list of lists) movedLists.push(await this.listWriter.saveNextVersion(manager, { ...list, ...changes }));
     await manager.update(List, { ownerId: userId, isDeleted: true }, changes);
-    await this.recheckItems(manager, householdId, movedLists);
-    await this.applyDefaultBranches(manager, householdId);
+    await this.recheckItems(manager, householdId, movedLists, () => false);
+    await this.applyDefaultBranches(manager, householdId, { keepsBranches: true });
   }
 
-  /** Checks every item against the household's people, and drops the matches, which were chosen for other people. */
-  private async recheckItems(manager: EntityManager, householdId: string, lists: List[]): Promise<void> {
+  /**
+   * Checks every item against the household's people, and drops the matches, which were chosen for other people. An
+   * acceptance covers only the people whose conflict was shown, so it stays only if `isAcceptanceValid`.
+   */
+  private async recheckItems(manager: EntityManager, householdId: string, lists: List[], isAcceptanceValid: (value: string) => boolean): Promise<void> {
     const people = await this.peopleService.getRestrictions(householdId, manager);
     for (const list of lists) {
       const items = await findUnremovedItems(manager, list.id);
-      const checkedItems = items.map(item => ({ ...checkConflicts(item, people), rowState: null }));
+      const checkedItems = items.map(item =>
+ checkConflicts({ ...item, acceptedConflicts: item.acceptedConflicts.filter(isAcceptanceValid), rowState: null }, people));
       await this.listWriter.saveEdit(manager, { list, items }, { list, items: checkedItems });
     }
   }

@@ -1,17 +1,15 @@
+import { buildPerson, createPerson } from '../../test/household-builders';
 import { ListClient } from '../../test/list-client';
 import { useTestServer } from '../../test/test-server';
 
 const server = useTestServer();
 
-function createPerson(allergies) {
-  return { displayLabel: 'Robin', allergies, diets: [], dislikes: [] };
-}
-
 async function createList(allergies = ['peanuts']) {
   const user = await server.createUser();
-  const { body: person } = await user.api.post('/people').send(createPerson(allergies)).expect(201);
-  const setAllergies = values => user.api.put(`/people/${person.id}`).send(createPerson(values)).expect(200);
-  return { list: await ListClient.create(user), setAllergies };
+  const person = await createPerson(user, { allergies });
+  const updatePerson = details => user.api.put(`/people/${person.id}`).send(buildPerson(details)).expect(200);
+  const setAllergies = values => updatePerson({ allergies: values });
+  return { user, list: await ListClient.create(user), updatePerson, setAllergies };
 }
 
 const PENDING = { status: 'pending', avoidFlag: 'asked' };
@@ -33,6 +31,16 @@ describe('a conflicting item', () => {
     expect(await list.getItems()).toMatchObject([
       { ...PENDING, conflicts: [{ kind: 'allergy', value: 'peanuts', personLabels: ['Robin'] }] },
     ]);
+  });
+
+  it("shows one person's allergy beside another's dislike of the same food", async () => {
+    const { user, list, updatePerson } = await createList([]);
+    await updatePerson({ dislikes: ['peanuts'] });
+    await createPerson(user, { displayLabel: 'Kim', allergies: ['peanuts'] });
+
+    await list.addItems('peanut butter');
+
+    expect(await list.getItems()).toMatchObject([{ conflicts: [{ kind: 'dislike' }, { kind: 'allergy' }] }]);
   });
 
   it('is confirmed once its conflict is accepted', async () => {
@@ -104,6 +112,34 @@ describe('a change to the people', () => {
     await setAllergies(['milk', 'tree-nuts']);
 
     expect(await list.getItems()).toMatchObject([PENDING]);
+  });
+
+  it('asks again about a kept item when another person has the same allergy', async () => {
+    const { user, list } = await createList();
+    await list.addItems({ text: 'peanut butter', acceptedConflicts: ['peanuts'] });
+
+    await createPerson(user, { displayLabel: 'Kim', allergies: ['peanuts'] });
+
+    expect(await list.getItems()).toMatchObject([PENDING]);
+  });
+
+  it('asks again about a kept item when a dislike becomes an allergy', async () => {
+    const { list, updatePerson } = await createList([]);
+    await updatePerson({ dislikes: ['peanuts'] });
+    await list.addItems({ text: 'peanut butter', acceptedConflicts: ['peanuts'] });
+
+    await updatePerson({ allergies: ['peanuts'] });
+
+    expect(await list.getItems()).toMatchObject([PENDING]);
+  });
+
+  it('keeps an acceptance when the person is only renamed', async () => {
+    const { list, updatePerson } = await createList();
+    await list.addItems({ text: 'peanut butter', acceptedConflicts: ['peanuts'] });
+
+    await updatePerson({ displayLabel: 'Robbie', allergies: ['peanuts'] });
+
+    expect(await list.getItems()).toMatchObject([KEPT]);
   });
 
   it('clears the flags of a removed allergy', async () => {

@@ -7,7 +7,8 @@ type ConflictFields = Pick<ListItem, 'textConflicts' | 'productConflicts' | 'acc
 
 export function getItemConflicts({ textConflicts, productConflicts }: ConflictFields): Conflict[] {
   return [...textConflicts, ...productConflicts].filter(
-    (conflict, index, conflicts) => conflicts.findIndex(({ value }) => value === conflict.value) === index,
+    (conflict, index, conflicts) =>
+      conflicts.findIndex(({ kind, value }) => kind === conflict.kind && value === conflict.value) === index,
   );
 }
 

@@ -1,5 +1,5 @@
 import { HttpStatus } from '@nestjs/common';
-import type { AuthenticatedUser } from '../auth/authenticated-user';
+import { type AuthenticatedUser, canEditSharedRecords } from '../auth/authenticated-user';
 import { ApiException, createNotFoundException } from '../errors/api.exception';
 import type { List } from './entities/list.entity';
 
@@ -9,12 +9,8 @@ export function canReadList(user: Pick<AuthenticatedUser, 'id' | 'householdId'>,
   return !list.isDeleted && list.householdId === user.householdId && (!list.isPrivate || list.ownerId === user.id);
 }
 
-export function canEditSharedLists(user: AuthenticatedUser): boolean {
-  return user.role === 'owner' || user.isSharingActive;
-}
-
 export function isListReadOnly(user: AuthenticatedUser, list: List): boolean {
-  return !list.isPrivate && !canEditSharedLists(user);
+  return !list.isPrivate && !canEditSharedRecords(user);
 }
 
 /** Returns the time, in milliseconds since the epoch, from which edits by `user` to `list` are refused. */

@@ -1,4 +1,5 @@
 export const MAX_ITEM_COUNT = 1000;
+export const LIST_FULL_MESSAGE = `A list holds up to ${MAX_ITEM_COUNT.toLocaleString('en')} items.`;
 export const MAX_OPERATION_COUNT = 500;
 export const MAX_LIST_NAME_LENGTH = 100;
 export const MAX_UNIT_LENGTH = 30;

@@ -1,7 +1,7 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
 import { DataSource, type EntityManager } from 'typeorm';
-import type { AuthenticatedUser } from '../auth/authenticated-user';
+import { type AuthenticatedUser, canEditSharedRecords } from '../auth/authenticated-user';
 import { ApiException } from '../errors/api.exception';
 import { lockHousehold } from '../households/lock-household';
 import { assertValidBranchIds, findDefaultStoreSet } from '../store-sets/branch-selection';
@@ -11,7 +11,6 @@ import { ListItem } from './entities/list-item.entity';
 import { List } from './entities/list.entity';
 import {
   assertEditableList,
-  canEditSharedLists,
   canReadList,
   createListNotFoundException,
   requireReadableList,
@@ -61,7 +60,7 @@ export class ListsService {
         householdId: household.id,
         ownerId: user.id,
         // After a lapse, a member could not edit a new shared list.
-        isPrivate: isPrivate || !canEditSharedLists(user),
+        isPrivate: isPrivate || !canEditSharedRecords(user),
         branchIds: storeSet?.branchIds ?? [],
         hasOwnBranches: false,
         matchedCatalogVersions: {},

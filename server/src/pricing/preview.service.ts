@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user';
 import type { PersonRestrictions } from '../avoidance/avoidance.types';
+import { mapWithoutBlocking } from '../concurrency/map-without-blocking';
 import { PeopleService } from '../households/people.service';
 import type { ListItem } from '../lists/entities/list-item.entity';
 import type { List } from '../lists/entities/list.entity';
@@ -23,8 +24,9 @@ function createProposedRow(list: List, fields: ProposedItemDto, people: PersonRe
 }
 
 function findExistingRow(items: ListItem[], proposedItem: ListItem): ExistingRowDto | null {
+  const sameFoodItems = items.filter(item => item.mergeKey === proposedItem.mergeKey);
   // An item with a conflict is added only once that is accepted.
-  const row = items.filter(isFirstItem).find(item => canJoinRow(item, { ...proposedItem, status: 'confirmed' }));
+  const row = sameFoodItems.filter(isFirstItem).find(item => canJoinRow(item, { ...proposedItem, status: 'confirmed' }));
   if (!row) return null;
   const { name, quantity, unit } = row.rowState.request;
   return { rowId: row.id, name, quantity, unit };
@@ -42,7 +44,7 @@ export class PreviewService {
     const { manager } = this.dataSource;
     const list = requireReadableList(user, await findList(manager, listId));
     const people = await this.peopleService.getRestrictions(list.householdId);
-    const rows = body.items.flatMap(fields => createProposedRow(list, fields, people));
+    const rows = (await mapWithoutBlocking(body.items, fields => createProposedRow(list, fields, people))).flat();
     const mergeKeys = rows.map(row => row.mergeKey);
     const items = await findRelatedItems(manager, listId, [], mergeKeys);
     const branchId = list.branchIds.find(id => id === body.branchId) ?? list.branchIds[0];

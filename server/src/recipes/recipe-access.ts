@@ -1,12 +1,12 @@
 import { HttpStatus } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import type { AuthenticatedUser } from '../auth/authenticated-user';
+import { type AuthenticatedUser, canEditSharedRecords } from '../auth/authenticated-user';
 import { ApiException, createNotFoundException } from '../errors/api.exception';
 import { Recipe } from './entities/recipe.entity';
 import { getVisibilityConditions } from './visible-recipes';
 
 export function isReadOnly(user: AuthenticatedUser, { isPrivate }: Pick<Recipe, 'isPrivate'>): boolean {
-  return !isPrivate && user.role !== 'owner' && !user.isSharingActive;
+  return !isPrivate && !canEditSharedRecords(user);
 }
 
 export function assertEditable(user: AuthenticatedUser, recipe: Pick<Recipe, 'isPrivate'>): void {

@@ -1,6 +1,6 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import type { AuthenticatedUser } from '../auth/authenticated-user';
+import { type AuthenticatedUser, canEditSharedRecords } from '../auth/authenticated-user';
 import { ApiException, createNotFoundException } from '../errors/api.exception';
 import { ChangePublisher } from '../events/change-publisher';
 import type { RecipeContent } from '../recipe-changes/recipe-content.types';
@@ -8,7 +8,7 @@ import { chooseIllustration } from './choose-illustration';
 import type { CreateRecipeDto, UpdateRecipeDto } from './dto/recipe.dto';
 import { RecipeVersion } from './entities/recipe-version.entity';
 import { Recipe } from './entities/recipe.entity';
-import { assertEditable, isReadOnly, lockEditableRecipe } from './recipe-access';
+import { assertEditable, lockEditableRecipe } from './recipe-access';
 import { isSameContent, normalizeContent, pickContent } from './recipe-content';
 import { MAX_HOUSEHOLD_RECIPE_COUNT } from './recipe-limits';
 
@@ -29,7 +29,7 @@ export class RecipesService {
         id: body.id,
         householdId: user.householdId,
         ownerId: user.id,
-        isPrivate: Boolean(body.isPrivate) || isReadOnly(user, { isPrivate: false }),
+        isPrivate: Boolean(body.isPrivate) || !canEditSharedRecords(user),
         illustration: chooseIllustration(content),
         sourceType: body.sourceType,
         sourceUrl: body.sourceUrl ?? null,

@@ -1,6 +1,7 @@
 import { ApiProperty } from '@nestjs/swagger';
-import { IsInt, Max, Min, ValidateIf } from 'class-validator';
+import { IsInt, Max, Min } from 'class-validator';
 import { IsDisplayName } from '../../http/display-name.decorator';
+import { IsOmittable } from '../../http/validation.decorators';
 import { type Role, ROLES } from '../household.types';
 import { InviteDto } from './invite.dto';
 
@@ -26,11 +27,11 @@ export class HouseholdDto {
 }
 
 export class UpdateHouseholdDto {
-  @ValidateIf((_, value) => value !== undefined)
+  @IsOmittable()
   @IsDisplayName()
   name?: string;
 
-  @ValidateIf((_, value) => value !== undefined)
+  @IsOmittable()
   @Max(20)
   @Min(1)
   @IsInt()

@@ -1,4 +1,4 @@
-import { Type } from 'class-transformer';
+import { Transform } from 'class-transformer';
 import { IsInt, IsOptional, Max, Min } from 'class-validator';
 import { BranchDto } from '../../stores/dto/branch.dto';
 import { ListItemDto } from './list-item.dto';
@@ -55,7 +55,7 @@ export class ListDeltaDto extends ListDto {
 export class DeltaQueryDto {
   /** The list version that the client holds. */
   @IsOptional()
-  @Type(() => Number)
+  @Transform(({ value }) => (typeof value === 'string' ? Number(value) : value))
   @IsInt()
   @Min(0)
   @Max(MAX_VERSION)

@@ -26,7 +26,7 @@ import {
 } from '../list.types';
 import type { RejectionCode, WritableItemStatus } from '../list.types';
 import { DeltaQueryDto, ListDeltaDto } from './list-delta.dto';
-import { IsOmittable, IsText } from './validation-decorators';
+import { IsOmittable, IsText } from '../../http/validation.decorators';
 
 const MAX_ID_LENGTH = 200;
 const MAX_PURCHASE_QUANTITY = 999;
@@ -49,8 +49,8 @@ export class PurchaseQuantityDto {
   /** Packs, or kilograms of a product sold by weight. Null returns to the computed quantity. */
   @IsOptional()
   @IsNumber()
-  @IsPositive()
-  @Max(MAX_PURCHASE_QUANTITY)
+  @IsPositive({ message: 'A quantity must be more than 0.' })
+  @Max(MAX_PURCHASE_QUANTITY, { message: `You can buy up to ${MAX_PURCHASE_QUANTITY} of a product.` })
   quantity!: number | null;
 }
 
@@ -141,10 +141,9 @@ export class OperationDto {
 export class ApplyOperationsDto extends DeltaQueryDto {
   /** Each is validated on its own, so that an invalid one is rejected without the others. */
   @ApiProperty({ type: [OperationDto] })
+  @ArrayMaxSize(MAX_OPERATION_COUNT, { message: `Send up to ${MAX_OPERATION_COUNT} changes at a time.` })
   @IsArray()
-  @ArrayMaxSize(MAX_OPERATION_COUNT)
-  @IsObject({ each: true })
-  operations!: object[];
+  operations!: unknown[];
 }
 
 export class RejectedOperationDto {

@@ -1,7 +1,7 @@
 import type { RejectedOperationDto } from '../dto/operation.dto';
 import type { ListItem } from '../entities/list-item.entity';
 import { READ_ONLY_MESSAGE } from '../list-access';
-import { MAX_ITEM_COUNT, MAX_OPERATION_COUNT, type RejectionCode } from '../list.types';
+import { LIST_FULL_MESSAGE, MAX_ITEM_COUNT, MAX_OPERATION_COUNT, type RejectionCode } from '../list.types';
 import type { Operation } from './validate-operations';
 import { writeFields } from './write-fields';
 
@@ -20,7 +20,7 @@ export interface OperationContext {
 
 const REJECTION_MESSAGES = {
   itemNotFound: 'That item is no longer on the list.',
-  listFull: `A list holds up to ${MAX_ITEM_COUNT.toLocaleString('en')} items.`,
+  listFull: LIST_FULL_MESSAGE,
   listReadOnly: READ_ONLY_MESSAGE,
 } satisfies Partial<Record<RejectionCode, string>>;
 

@@ -150,6 +150,14 @@ describe('rejections', () => {
     });
   });
 
+  it.each([[null], ['milk'], [[]]])('rejects %j in place of an operation and applies the next one', async input => {
+    const { list } = await createSharedList();
+
+    const result = await list.sendOperations(input, createAddition({ text: 'bread' }));
+
+    expect(result).toMatchObject({ items: [{ text: 'bread' }], rejectedOperations: [{ code: 'invalidOperation' }] });
+  });
+
   it('rejects an edit to an item that the list lacks', async () => {
     const { list } = await createSharedList();
 

@@ -1,5 +1,5 @@
 import { plainToInstance } from 'class-transformer';
-import { validateSync, type ValidationError } from 'class-validator';
+import { isObject, validateSync, type ValidationError } from 'class-validator';
 import { OperationDto, type ItemFieldsDto, type RejectedOperationDto } from '../dto/operation.dto';
 
 export interface Operation {
@@ -15,14 +15,14 @@ function getMessages({ constraints = {}, children = [] }: ValidationError): stri
 }
 
 /** Separates the well-formed operations from the others, so that one of those cannot block a client's outbox. */
-export function validateOperations(inputs: object[]): {
+export function validateOperations(inputs: unknown[]): {
   operations: Operation[];
   invalidOperations: RejectedOperationDto[];
 } {
   const operations: Operation[] = [];
   const invalidOperations: RejectedOperationDto[] = [];
   for (const input of inputs) {
-    const operation = plainToInstance(OperationDto, input);
+    const operation = plainToInstance(OperationDto, isObject(input) ? input : {});
     const { id, itemId, updatedAt, fields } = operation;
     const [message] = validateSync(operation, { whitelist: true }).flatMap(getMessages);
     if (message === undefined && !Number.isNaN(Date.parse(updatedAt))) {

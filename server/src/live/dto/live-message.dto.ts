@@ -1,5 +1,5 @@
 import { ApiProperty } from '@nestjs/swagger';
-import type { Resource } from '../../events/change-publisher';
+import { type Resource, RESOURCES } from '../../events/change-publisher';
 import { ListDeltaDto } from '../../lists/dto/list-delta.dto';
 
 export class TokenDto {
@@ -50,7 +50,7 @@ export class ListRemovedMessageDto {
 }
 
 export class ChangedResourceDto {
-  @ApiProperty({ enum: ['account', 'household', 'people', 'recipes', 'stores', 'lists'] })
+  @ApiProperty({ enum: RESOURCES })
   resource!: Resource;
 }
 

@@ -2,8 +2,8 @@ import { Type } from 'class-transformer';
 import { ArrayMaxSize, IsArray, IsObject, IsOptional, ValidateNested } from 'class-validator';
 import { BranchMatchDto } from '../../lists/dto/list-item.dto';
 import { ItemAmountDto } from '../../lists/dto/operation.dto';
-import { IsText } from '../../lists/dto/validation-decorators';
-import { MAX_ITEM_COUNT } from '../../lists/list.types';
+import { IsText } from '../../http/validation.decorators';
+import { LIST_FULL_MESSAGE, MAX_ITEM_COUNT } from '../../lists/list.types';
 import { MAX_NAME_LENGTH } from '../../parsing/limits';
 
 export class ProposedItemDto extends ItemAmountDto {
@@ -17,8 +17,8 @@ export class PreviewItemsDto {
   @IsText('branchId', 1, 200)
   branchId?: string;
 
+  @ArrayMaxSize(MAX_ITEM_COUNT, { message: LIST_FULL_MESSAGE })
   @IsArray()
-  @ArrayMaxSize(MAX_ITEM_COUNT)
   @IsObject({ each: true })
   @ValidateNested({ each: true })
   @Type(() => ProposedItemDto)
