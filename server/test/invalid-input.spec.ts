@@ -24,7 +24,17 @@ const INVALID_JSON_VALUES = {
   'a huge number': '1e300',
   'an infinite number': '1e999',
 };
-const INVALID_URL_VALUES = ['%00', '%ED%A0%80', '%', '__proto__', '-1', '1.5', '1e999', '9'.repeat(30), 'a'.repeat(5000)];
+const INVALID_URL_VALUES = [
+  '%00',
+  '%ED%A0%80',
+  '%',
+  '__proto__',
+  '-1',
+  '1.5',
+  '1e999',
+  '9'.repeat(30),
+  'a'.repeat(5000),
+];
 const PLACEHOLDER = '<placeholder>';
 
 const server = useTestServer(() => ({

@@ -1,5 +1,7 @@
 import type { Aisle } from '../foods/food.types';
 
+export const MAX_PRODUCT_ID_LENGTH = 200;
+
 export const PRICING_UNITS = ['each', 'kg'] as const;
 export type PricingUnit = (typeof PRICING_UNITS)[number];
 

@@ -2,11 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { Command, CommandRunner, Option } from 'nest-commander';
 import { z } from 'zod';
 import { CHAINS } from '../stores/chains';
+import { BRANCH_ID_PATTERN } from '../stores/dto/branch-id.decorator';
 import { CatalogImportService, type ImportSummary } from './catalog-import.service';
 
 const optionsSchema = z.object({
   chain: z.enum(CHAINS, `--chain must be one of ${CHAINS.join(', ')}.`),
-  branchId: z.string().regex(/^[\w.-]{1,100}$/, '--branch-id must be 1 to 100 letters, digits, "_", "." or "-".'),
+  branchId: z.string().regex(BRANCH_ID_PATTERN, '--branch-id must be 1 to 100 letters, digits, "_", "." or "-".'),
   branchName: z
     .string()
     .trim()

@@ -105,7 +105,11 @@ export class PeopleService {
     await this.publishPeopleChange(manager, householdId, previousPeople);
   }
 
-  private async publishPeopleChange(manager: EntityManager, householdId: string, previousPeople: PersonDto[]): Promise<void> {
+  private async publishPeopleChange(
+    manager: EntityManager,
+    householdId: string,
+    previousPeople: PersonDto[],
+  ): Promise<void> {
     const addedRestrictions = findAddedRestrictions(previousPeople, await this.getPeople(householdId, manager));
     await this.domainEvents.emit('peopleChanged', { manager, householdId, addedRestrictions });
     await this.changePublisher.publish(manager, { householdId }, 'people');

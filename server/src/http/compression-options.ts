@@ -5,6 +5,6 @@ import type { FastifyCompressOptions } from '@fastify/compress';
 export const COMPRESSION_OPTIONS: FastifyCompressOptions = {
   encodings: ['gzip'],
   threshold: 32 * 1024,
-  zlibOptions: { level: constants.Z_BEST_SPEED },
+  zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 },
   globalDecompression: false,
 };

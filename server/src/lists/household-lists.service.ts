@@ -2,7 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import { In, type EntityManager } from 'typeorm';
 import { OnDomainEvent } from '../events/domain-events';
-import type { AccountDeletingEvent, HouseholdEvent, MemberJoinedEvent, MemberLeftEvent, PeopleChangedEvent } from '../events/domain-events';
+import type {
+  AccountDeletingEvent,
+  HouseholdEvent,
+  MemberJoinedEvent,
+  MemberLeftEvent,
+  PeopleChangedEvent,
+} from '../events/domain-events';
 import { Household } from '../households/entities/household.entity';
 import { PeopleService } from '../households/people.service';
 import { StoreSet } from '../store-sets/entities/store-set.entity';
@@ -24,7 +30,11 @@ export class HouseholdListsService {
    * Gives each list without branches of its own its owner's defaults, else the household owner's. Where there are
    * none, `keepsBranches` makes the list's current branches its own instead of clearing them.
    */
-  async applyDefaultBranches(manager: EntityManager, householdId: string, { keepsBranches = false } = {}): Promise<void> {
+  async applyDefaultBranches(
+    manager: EntityManager,
+    householdId: string,
+    { keepsBranches = false } = {},
+  ): Promise<void> {
     const { ownerId } = await manager.findOneByOrFail(Household, { id: householdId });
     const lists = (await lockHouseholdLists(manager, householdId)).filter(list => !list.hasOwnBranches);
     const storeSets = await manager.findBy(StoreSet, { userId: In([ownerId, ...lists.map(list => list.ownerId)]) });
@@ -116,12 +126,21 @@ export class HouseholdListsService {
    * Checks every item against the household's people, and drops the matches, which were chosen for other people. An
    * acceptance covers only the people whose conflict was shown, so it stays only if `isAcceptanceValid`.
    */
-  private async recheckItems(manager: EntityManager, householdId: string, lists: List[], isAcceptanceValid: (value: string) => boolean): Promise<void> {
+  private async recheckItems(
+    manager: EntityManager,
+    householdId: string,
+    lists: List[],
+    isAcceptanceValid: (value: string) => boolean,
+  ): Promise<void> {
     const people = await this.peopleService.getRestrictions(householdId, manager);
     for (const list of lists) {
       const items = await findUnremovedItems(manager, list.id);
       const checkedItems = items.map(item =>
- checkConflicts({ ...item, acceptedConflicts: item.acceptedConflicts.filter(isAcceptanceValid), rowState: null }, people));
+        checkConflicts(
+          { ...item, acceptedConflicts: item.acceptedConflicts.filter(isAcceptanceValid), rowState: null },
+          people,
+        ),
+      );
       await this.listWriter.saveEdit(manager, { list, items }, { list, items: checkedItems });
     }
   }

@@ -9,12 +9,7 @@ import type { ListDeltaDto } from './dto/list-delta.dto';
 import type { CreateListDto, UpdateListDto } from './dto/save-list.dto';
 import { ListItem } from './entities/list-item.entity';
 import { List } from './entities/list.entity';
-import {
-  assertEditableList,
-  canReadList,
-  createListNotFoundException,
-  requireReadableList,
-} from './list-access';
+import { assertEditableList, canReadList, createListNotFoundException, requireReadableList } from './list-access';
 import { publishNotification } from './list-notifications';
 import { hasOutdatedMatches, ListPresenter } from './list-presenter';
 import { findDelta, findUnremovedItems, lockList } from './list-queries';

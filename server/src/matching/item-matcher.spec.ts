@@ -127,6 +127,12 @@ describe('ItemMatcher', () => {
         isSubstituted: true,
       });
     });
+
+    it("does not apply a missing product's purchase quantity to its substitute", () => {
+      const match = matcher.match('milk', { selectedProductId: 'Milk 250ml', purchaseQuantity: 6 });
+
+      expect(match).toMatchObject({ name: 'Milk 2L', purchaseQuantity: 1 });
+    });
   });
 
   describe('conflicts', () => {

@@ -46,8 +46,10 @@ export class ItemMatcher {
       return [{ ...this.createMatch(entry, item, 1), isSelected: true }];
     }
     const isSelectionMissing = Boolean(productId) && !entry?.offer.available;
+    // A purchase quantity for the selected product does not suit a substitute, whose pack can have another size.
+    const unselectedItem = selectedProductId ? { ...item, request: { ...item.request, purchaseQuantity: null } } : item;
     return this.selectProducts(item, limit).map(product => ({
-      ...this.createMatch(product.entry, item, getConfidence(product.penalty)),
+      ...this.createMatch(product.entry, unselectedItem, getConfidence(product.penalty)),
       isSubstituted: product.isSubstituted || isSelectionMissing,
     }));
   }

@@ -33,6 +33,10 @@ describe('POST /match', () => {
     },
   );
 
+  it('accepts the longest unit that a list item can have', async () => {
+    expect(await postCandidates('/match', { text: 'milk', quantity: 1, unit: 'u'.repeat(30) })).toHaveLength(2);
+  });
+
   it('returns no candidate for what the branch does not sell', async () => {
     expect(await postCandidates('/match', { text: 'bread', branchId: 'c-north' })).toEqual([]);
   });

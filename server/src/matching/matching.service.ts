@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { PersonRestrictions } from '../avoidance/avoidance.types';
 import { ProductCatalog } from '../catalog/product-catalog';
+import { mapWithoutBlocking } from '../concurrency/map-without-blocking';
 import { createNotFoundException } from '../errors/api.exception';
 import type { ProductMatchDto } from './dto/product-match.dto';
 import { readItem, type Item } from './item';
@@ -19,9 +20,9 @@ export class MatchingService {
     requests: readonly MatchRequest[],
     people: readonly PersonRestrictions[],
   ): Promise<(ProductMatchDto | null)[]> {
-    const items = requests.map(readItem);
+    const items = await mapWithoutBlocking(requests, readItem);
     const matcher = await this.createMatcher(branchId, items, people);
-    return items.map(item => matcher.matchItem(item));
+    return mapWithoutBlocking(items, item => matcher.matchItem(item));
   }
 
   async findCandidates(

@@ -26,7 +26,9 @@ function createProposedRow(list: List, fields: ProposedItemDto, people: PersonRe
 function findExistingRow(items: ListItem[], proposedItem: ListItem): ExistingRowDto | null {
   const sameFoodItems = items.filter(item => item.mergeKey === proposedItem.mergeKey);
   // An item with a conflict is added only once that is accepted.
-  const row = sameFoodItems.filter(isFirstItem).find(item => canJoinRow(item, { ...proposedItem, status: 'confirmed' }));
+  const row = sameFoodItems
+    .filter(isFirstItem)
+    .find(item => canJoinRow(item, { ...proposedItem, status: 'confirmed' }));
   if (!row) return null;
   const { name, quantity, unit } = row.rowState.request;
   return { rowId: row.id, name, quantity, unit };

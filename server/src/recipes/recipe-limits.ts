@@ -1,6 +1,5 @@
 export const MAX_INGREDIENT_COUNT = 100;
-export const MAX_QUANTITY = 100_000;
-export const MAX_UNIT_LENGTH = 30;
+export const MAX_INGREDIENT_QUANTITY = 100_000;
 export const MAX_STEP_COUNT = 100;
 export const MAX_STEP_LENGTH = 5000;
 export const MAX_URL_LENGTH = 2000;

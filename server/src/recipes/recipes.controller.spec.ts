@@ -49,7 +49,7 @@ describe('creating a recipe', () => {
     [{ name: ' ' }, 'Enter a name of up to 200 characters.'],
     [{ servings: 0 }, 'Enter a number of servings from 1 to 999.'],
     [{ ingredients: [] }, 'Add at least one ingredient.'],
-    [{ ingredients: [buildIngredient('rice', 1e9)] }, 'Enter an amount above 0 and up to 100000.'],
+    [{ ingredients: [buildIngredient('rice', 1e9)] }, 'Enter an amount above 0 and up to 100,000.'],
     [{ steps: [7] }, 'Keep each step to 5000 characters.'],
     [{ sourceUrl: 'ftp://example.com' }, 'The link must start with http:// or https://.'],
   ])('refuses %j', async (overrides, message) => {

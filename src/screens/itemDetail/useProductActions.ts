@@ -35,7 +35,9 @@ export function useProductActions(listId: string, row: ListRow, branchId: string
     },
 
     setPurchaseQuantity(product: ProductMatchDto, quantity: number) {
-      updateRow(listId, row, { purchaseQuantity: { branchId, quantity } });
+      // The server applies a quantity to a substitute only once it replaces the missing selection.
+      const selection = product.isSubstituted && { selectedProduct: { branchId, productId: product.productId } };
+      updateRow(listId, row, { ...selection, purchaseQuantity: { branchId, quantity } });
       setExpectedProduct({ ...product, purchaseQuantity: quantity });
     },
 

@@ -1233,10 +1233,13 @@ export type MatchProductsDto = {
      * The item. It may include an amount, which `quantity` and `unit` override.
      */
     text: string;
+    /**
+     * Null when no amount is stated. Shares its timestamp with `unit`.
+     */
     quantity?: number | null;
     unit?: string | null;
     /**
-     * The `value` of each conflict accepted on the item.
+     * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
      */
     acceptedConflicts?: Array<string>;
 };
@@ -1254,10 +1257,13 @@ export type SearchProductsDto = {
      * The item. It may include an amount, which `quantity` and `unit` override.
      */
     text: string;
+    /**
+     * Null when no amount is stated. Shares its timestamp with `unit`.
+     */
     quantity?: number | null;
     unit?: string | null;
     /**
-     * The `value` of each conflict accepted on the item.
+     * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
      */
     acceptedConflicts?: Array<string>;
     /**

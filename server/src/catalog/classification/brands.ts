@@ -3,7 +3,7 @@ import { findPhraseMatches } from './food-phrases';
 import { getHeadScore } from './head-food';
 import { ATTRIBUTE_TERMS, DESCRIPTIVE_TERMS, NEUTRAL_TERMS, PROCESSED_TERMS } from './vocabulary';
 
-const MAX_BRAND_LENGTH = 4;
+export const MAX_BRAND_TERM_COUNT = 4;
 const MIN_PRODUCT_COUNT = 2;
 /** A prefix of ordinary words ("Red Rock", "Black and Gold") needs more products to count as a brand. */
 const MIN_PRODUCT_COUNT_FOR_ORDINARY_WORDS = 5;
@@ -26,7 +26,7 @@ function countValues<Value>(values: readonly Value[]): Map<Value, number> {
 }
 
 function listPrefixes(terms: readonly string[]): string[] {
-  return terms.slice(0, MAX_BRAND_LENGTH).map((_, index) => terms.slice(0, index + 1).join(' '));
+  return terms.slice(0, MAX_BRAND_TERM_COUNT).map((_, index) => terms.slice(0, index + 1).join(' '));
 }
 
 /** Returns a function that gives the number of leading terms of a name that are its brand, learned from `names`. */
@@ -34,7 +34,7 @@ export function createBrandDetector(names: readonly string[][]): (terms: readonl
   const prefixCounts = countValues(names.flatMap(listPrefixes));
   return terms => {
     const counts = listPrefixes(terms).map(prefix => prefixCounts.get(prefix) ?? 0);
-    const foodMatches = findPhraseMatches(terms.slice(0, MAX_BRAND_LENGTH + 2)).filter(
+    const foodMatches = findPhraseMatches(terms.slice(0, MAX_BRAND_TERM_COUNT + 2)).filter(
       match => !match.isBrand && match.layout !== 'scattered',
     );
     const isFoodTerm = (index: number) => foodMatches.some(({ indexes }) => indexes.includes(index));

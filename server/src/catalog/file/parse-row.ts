@@ -1,9 +1,14 @@
-import type { CatalogRow, OfferDetails, PricingUnit, ProductDetails } from '../catalog.types';
+import {
+  MAX_PRODUCT_ID_LENGTH,
+  type CatalogRow,
+  type OfferDetails,
+  type PricingUnit,
+  type ProductDetails,
+} from '../catalog.types';
 import { CatalogFileError } from './catalog-file.error';
 import { parsePrice, type DecimalSeparator } from './parse-price';
 import type { Column, TableRow } from './read-table';
 
-const MAX_PRODUCT_ID_LENGTH = 200;
 const MAX_CELL_LENGTH = 2000;
 const EMPTY_VALUE_PATTERN = /^(-+|–|—|n\/a|null)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;

@@ -15,8 +15,10 @@ import {
   Max,
   ValidateNested,
 } from 'class-validator';
+import { MAX_PRODUCT_ID_LENGTH } from '../../catalog/catalog.types';
 import { AISLES, type Aisle } from '../../foods/food.types';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../parsing/limits';
+import { IsBranchId } from '../../stores/dto/branch-id.decorator';
 import {
   MAX_OPERATION_COUNT,
   MAX_QUANTITY,
@@ -28,22 +30,21 @@ import type { RejectionCode, WritableItemStatus } from '../list.types';
 import { DeltaQueryDto, ListDeltaDto } from './list-delta.dto';
 import { IsOmittable, IsText } from '../../http/validation.decorators';
 
-const MAX_ID_LENGTH = 200;
 const MAX_PURCHASE_QUANTITY = 999;
 const MAX_ACCEPTED_CONFLICT_COUNT = 100;
 
 export class ProductSelectionDto {
-  @IsText('branchId', 1, MAX_ID_LENGTH)
+  @IsBranchId()
   branchId!: string;
 
   /** Null returns the row to automatic matching. */
   @IsOptional()
-  @IsText('productId', 1, MAX_ID_LENGTH)
+  @IsText('productId', 1, MAX_PRODUCT_ID_LENGTH)
   productId!: string | null;
 }
 
 export class PurchaseQuantityDto {
-  @IsText('branchId', 1, MAX_ID_LENGTH)
+  @IsBranchId()
   branchId!: string;
 
   /** Packs, or kilograms of a product sold by weight. Null returns to the computed quantity. */

@@ -1,3 +1,4 @@
+import { MAX_BRAND_TERM_COUNT } from '../../catalog/classification/brands';
 import { findPhraseMatches, selectOutermostMatches, type PhraseMatch } from '../../catalog/classification/food-phrases';
 import { refineHead } from '../../catalog/classification/head-food';
 import { removeSizes } from '../../catalog/classification/pack-size';
@@ -12,7 +13,6 @@ import {
 import type { Food } from '../../foods/food.types';
 
 const MAX_TERM_COUNT = 16;
-const MAX_BRAND_LENGTH = 4;
 
 export interface Query {
   terms: string[];
@@ -63,7 +63,9 @@ export function listPossibleBrandKeys({ food, modifiers }: Query): string[] {
   if (!food) return [];
   return modifiers
     .flatMap((_, start) =>
-      modifiers.slice(start, start + MAX_BRAND_LENGTH).map((__, index) => modifiers.slice(start, start + index + 1)),
+      modifiers
+        .slice(start, start + MAX_BRAND_TERM_COUNT)
+        .map((__, index) => modifiers.slice(start, start + index + 1)),
     )
     .filter(terms => !terms.every(isRelaxableTerm))
     .map(terms => terms.join(' '));

@@ -5,6 +5,7 @@ import { ItemAmountDto } from '../../lists/dto/operation.dto';
 import { IsText } from '../../http/validation.decorators';
 import { LIST_FULL_MESSAGE, MAX_ITEM_COUNT } from '../../lists/list.types';
 import { MAX_NAME_LENGTH } from '../../parsing/limits';
+import { IsBranchId } from '../../stores/dto/branch-id.decorator';
 
 export class ProposedItemDto extends ItemAmountDto {
   @IsText('An item', 1, MAX_NAME_LENGTH)
@@ -14,7 +15,7 @@ export class ProposedItemDto extends ItemAmountDto {
 export class PreviewItemsDto {
   /** One of the list's branches. Defaults to the first. */
   @IsOptional()
-  @IsText('branchId', 1, 200)
+  @IsBranchId()
   branchId?: string;
 
   @ArrayMaxSize(MAX_ITEM_COUNT, { message: LIST_FULL_MESSAGE })

@@ -15,14 +15,15 @@ import {
   ValidateNested,
 } from 'class-validator';
 import { NormalizeText } from '../../http/normalize-text.decorator';
+import { MAX_UNIT_LENGTH } from '../../lists/list.types';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SERVINGS } from '../../parsing/limits';
-import { MAX_INGREDIENT_COUNT, MAX_QUANTITY, MAX_STEP_COUNT, MAX_STEP_LENGTH, MAX_UNIT_LENGTH } from '../recipe-limits';
+import { MAX_INGREDIENT_COUNT, MAX_INGREDIENT_QUANTITY, MAX_STEP_COUNT, MAX_STEP_LENGTH } from '../recipe-limits';
 
-const QUANTITY_MESSAGE = `Enter an amount above 0 and up to ${MAX_QUANTITY}.`;
+const QUANTITY_MESSAGE = `Enter an amount above 0 and up to ${MAX_INGREDIENT_QUANTITY.toLocaleString('en')}.`;
 const SERVINGS_MESSAGE = `Enter a number of servings from 1 to ${MAX_SERVINGS}.`;
 
 export class IngredientDto {
-  @Max(MAX_QUANTITY, { message: QUANTITY_MESSAGE })
+  @Max(MAX_INGREDIENT_QUANTITY, { message: QUANTITY_MESSAGE })
   @IsPositive({ message: QUANTITY_MESSAGE })
   @IsNumber()
   @IsOptional()

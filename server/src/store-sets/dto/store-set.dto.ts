@@ -1,13 +1,14 @@
 import { applyDecorators } from '@nestjs/common';
-import { ArrayMaxSize, IsArray, Matches } from 'class-validator';
+import { ArrayMaxSize, IsArray } from 'class-validator';
 import { CHAINS } from '../../stores/chains';
+import { IsBranchId } from '../../stores/dto/branch-id.decorator';
 import { BranchDto } from '../../stores/dto/branch.dto';
 
 export function IsBranchIds(): PropertyDecorator {
   return applyDecorators(
     IsArray(),
     ArrayMaxSize(CHAINS.length, { message: 'Choose up to three stores.' }),
-    Matches(/^[^\p{Cc}\p{Cs}]{1,200}$/u, { each: true }),
+    IsBranchId({ each: true }),
   );
 }
 
