@@ -104,6 +104,18 @@ describe('shortcut requests', () => {
   });
 });
 
+describe('launch', () => {
+  it('hides the launch screen when the stored lists cannot be read', async () => {
+    const platform = createPlatform();
+    platform.storage.getAllKeys = () => Promise.reject(new Error('The database is corrupt.'));
+
+    await renderApp({ platform });
+
+    expect(screen.getByText('Couldn’t open your lists')).toBeOnTheScreen();
+    expect(platform.launchScreen.hide).toHaveBeenCalled();
+  });
+});
+
 describe('widget', () => {
   it('follows a change from another phone', async () => {
     const { server, platform } = await openLists({ server: createServer(['milk']) });

@@ -1,3 +1,4 @@
+import type { NewItem } from '../sync/types';
 import { MAX_ITEM_TEXT_LENGTH } from './limits';
 
 /** A line break, or a comma that is not between two digits. */
@@ -14,4 +15,8 @@ export function splitPlainItems(text: string): string[] {
     .split(SEPARATOR_PATTERN)
     .map(fragment => fragment.replace(/[\s\p{Cc}]+/gu, ' ').trim())
     .flatMap(fragment => fragment.match(CHUNK_PATTERN) ?? []);
+}
+
+export function createPlainItems(text: string): NewItem[] {
+  return splitPlainItems(text).map(itemText => ({ text: itemText, isPlain: true }));
 }

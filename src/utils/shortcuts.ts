@@ -2,7 +2,7 @@ import type { ParseResultDto } from '../services/generated';
 import type { ListView, NewItem } from '../sync/types';
 import { splitWords } from './foodLookup';
 import { toNewItem } from './parsedItems';
-import { splitPlainItems } from './plainItems';
+import { createPlainItems } from './plainItems';
 
 /** iOS identifies a list by `id`; Android's assistant passes the spoken `name`. */
 export interface ListReference {
@@ -33,5 +33,5 @@ export function findTargetList(lists: ListView[], { id, name = '' }: ListReferen
 export function getShortcutItems(text: string, result: ParseResultDto | null): NewItem[] {
   const hasOnlyItems = result && result.items.length > 0 && result.dishes.length + result.unplannedMealCount === 0;
   if (hasOnlyItems) return result.items.map(toNewItem);
-  return splitPlainItems(text).map(itemText => ({ text: itemText, isPlain: true }));
+  return createPlainItems(text);
 }

@@ -10,7 +10,7 @@ import type { ParsedItemDto, ParseResultDto } from '../../services/generated';
 import type { NewItem } from '../../sync/types';
 import { MAX_TEXT_LENGTH } from '../../utils/limits';
 import { findDirectItem, toNewItem } from '../../utils/parsedItems';
-import { splitPlainItems } from '../../utils/plainItems';
+import { createPlainItems } from '../../utils/plainItems';
 import { capitalize } from '../../utils/text';
 import { useIsOffline } from '../lists/useSyncStatus';
 import { useParseText } from './useParseText';
@@ -33,7 +33,7 @@ export function useSubmitDraft(listId: string) {
   }
 
   function addPlainItems(text: string) {
-    addToList(splitPlainItems(text).map(itemText => ({ text: itemText, isPlain: true })));
+    addToList(createPlainItems(text));
     removeFromDraft(text);
   }
 

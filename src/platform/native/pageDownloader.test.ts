@@ -10,7 +10,7 @@ class FakeXmlHttpRequest {
   isAborted = false;
   open = (_method, url) => (this.url = url);
   setRequestHeader = (name, value) => (this.headers[name] = value);
-  send = () => (request = this);
+  send = jest.fn();
   abort = () => (this.isAborted = true);
   respond = (status, responseText) => Object.assign(this, { status, responseText }).onload();
 }
@@ -19,7 +19,8 @@ const downloadPage = (url = 'https://kitchen.example/dal') => pageDownloader.dow
 
 beforeEach(() => {
   jest.useFakeTimers();
-  global.XMLHttpRequest = FakeXmlHttpRequest;
+  request = new FakeXmlHttpRequest();
+  global.XMLHttpRequest = jest.fn(() => request);
 });
 
 it('returns the page', async () => {
