@@ -57,6 +57,7 @@ describe('findTextConflicts', () => {
 
   it.each([
     ['walnut wotnots', 'tree-nuts'],
+    ['🥜', 'peanuts'],
     ['peanutty bites', 'peanuts'],
     ['penut butter', 'peanuts'],
     ['lizardfish', 'fish'],

@@ -1,5 +1,6 @@
 import type { Food, FoodMention } from '../foods/food.types';
 import { findFoodMentions, findHeadMention, getFood, isEdible, isKindOf } from '../foods/lexicon';
+import { replaceEmoji } from '../foods/replace-emoji';
 import { correctSpelling } from '../foods/spelling';
 import { tokenizeWords } from '../foods/text';
 import type { Contents, FoodProperty } from './avoidance.types';
@@ -112,7 +113,7 @@ function splitClauses({ words, claims }: ClaimedText): ClaimedText[] {
 
 /** Returns what the text of an item or an ingredient contains, allowing for typing errors and free-from claims. */
 export function getTextContents(text: string): Contents {
-  const clauses = splitClauses(findClaims(correctSpelling(text)));
+  const clauses = splitClauses(findClaims(correctSpelling(replaceEmoji(text))));
   const parts = clauses.map(clause => getNameContents(clause, null));
   // "Dog food with chicken" is one product, whereas "dog food and chicken" can be two.
   const hasEdibleProduct = parts.some((part, index) => part.isEdible && clauses[index]?.words[0] !== 'with');

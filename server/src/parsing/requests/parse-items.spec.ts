@@ -17,6 +17,7 @@ describe('parseRequestText with single items', () => {
     ['Meat: 500g mince, bacon\neggs: 12', ['500 g mince', 'bacon', '12 eggs']],
     ['🥛 milk\n🍌 x6', ['milk', '6 bananas']],
     ['milk 2l bread 1 loaf eggs 12', ['2 l milk', '1 loaf bread', '12 eggs']],
+    ['limes, 🥑 x3, rice', ['limes', '3 avocados', 'rice']],
     ['onions, 3', ['3 onions']],
     ['six rolls and ham', ['6 rolls', 'ham']],
     ['2 milk', ['2 milk']],

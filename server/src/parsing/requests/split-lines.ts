@@ -1,9 +1,9 @@
 import { findDishMentions } from '../../dishes/dish-library';
 import { findFoodMentions } from '../../foods/lexicon';
+import { replaceEmoji } from '../../foods/replace-emoji';
 import { tokenizeWords } from '../../foods/text';
 import { createWordSet } from '../phrases';
 import { tokenize } from '../tokens';
-import { replaceEmoji } from './replace-emoji';
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u2028\u2029]/;
 const BULLET_PATTERN = /^(?:[-–—*+>•·◦▪▫‣⁃●○■□☐☑☒✓✔✅⬜◻→]\uFE0F?\s*|o\s+|\[[ xX✓]?\]\s*|\( ?\)\s*)+/u;

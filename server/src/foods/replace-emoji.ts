@@ -13,11 +13,15 @@ const NAME_BY_EMOJI = new Map(
 );
 const EMOJI_PATTERN = /(?![©®™])[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]/gu;
 
-/** Beside words, an emoji is decoration and becomes a separator. Alone, a food emoji becomes its name. */
-export function replaceEmoji(line: string): string {
-  const hasWords = /\p{L}{2}/u.test(line);
-  return line.replace(EMOJI_PATTERN, emoji => {
+function replaceFragmentEmoji(fragment: string): string {
+  const hasWords = /\p{L}{2}/u.test(fragment);
+  return fragment.replace(EMOJI_PATTERN, emoji => {
     const name = hasWords ? undefined : NAME_BY_EMOJI.get(emoji);
     return name ? ` ${name} ` : ' | ';
   });
+}
+
+/** Beside words, an emoji is decoration and becomes a separator. Alone between commas, a food emoji becomes its name. */
+export function replaceEmoji(line: string): string {
+  return line.replace(/[^,;]+/g, replaceFragmentEmoji);
 }
