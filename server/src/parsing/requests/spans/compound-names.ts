@@ -73,6 +73,11 @@ export function isDishModifier(name: NameSpan): boolean {
   return DISH_MODIFIER_AISLES.includes(name.food?.aisle ?? '') || isFlavour(getKey(name));
 }
 
+/** A starch describes a dish only after another food: "sausage and rice casserole". */
+function isDishComponent(name: NameSpan): boolean {
+  return isDishModifier(name) || name.food?.aisle === 'pasta-rice';
+}
+
 /** Pairs that are two items even where punctuation separates the others: "milk bread", "lettuce cucumber". */
 function isUnlikelyCompound(left: NameSpan, right: NameSpan): boolean {
   const leftKey = getKey(left);
@@ -164,7 +169,7 @@ export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[],
     if (FLAVOUR_PAIRS.has(`${leftKey} ${secondKey}`)) return true;
     if (endsInPlural(left)) return false;
     if (SINGLE_FLAVOUR_PRODUCTS.has(productKey)) return false;
-    const isSecondModifier = isFlavour(secondKey) || (next !== undefined && rest.length > 1 && isDishModifier(next));
+    const isSecondModifier = isFlavour(secondKey) || (next !== undefined && rest.length > 1 && isDishComponent(next));
     if (isCooked) return isDishModifier(left) && isSecondModifier && rest.some(({ isDish }) => isDish);
     if (isSingularOfCountNoun(left) && isFlavourOf(leftKey, productKey))
       return isFlavour(secondKey) || (rest.length > 1 && !isAdjective(secondKey));

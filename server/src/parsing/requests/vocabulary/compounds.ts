@@ -52,7 +52,7 @@ export const COMPOUND_RULES: readonly CompoundRule[] = [
     modifiers: createNameSet(VEGETABLES),
   },
   {
-    products: createNameSet('pizza, quiche, sandwich, toastie, scone, sauce, twist, straw'),
+    products: createNameSet('pizza, quiche, sandwich, toastie, scone, sauce, twist, straw, ravioli, tortellini'),
     modifiers: createNameSet('cheese, pepperoni, cheddar, blue cheese'),
   },
   {
