@@ -14,7 +14,7 @@ const MAX_MESSAGE_LENGTH = 2_000_000;
 
 const messageSchema = z.strictObject({ id: z.string(), status: z.number().int(), json: z.string() });
 
-export interface PageResponse {
+interface PageResponse {
   status: number;
   body: unknown;
 }

@@ -1,6 +1,6 @@
 import type { CartProfileDto } from '../services/generated';
 
-export interface PageAddress {
+interface PageAddress {
   origin: string;
   host: string;
   path: string;

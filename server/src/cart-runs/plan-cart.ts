@@ -3,7 +3,7 @@ import type { ComparisonRowDto } from '../pricing/dto/comparison.dto';
 import type { OmissionReason } from './cart-run.types';
 import type { CartLineDto, OmittedRowDto } from './dto/cart-run.dto';
 
-export interface CartPlan {
+interface CartPlan {
   lines: CartLineDto[];
   omittedRows: OmittedRowDto[];
 }

@@ -5,7 +5,7 @@ import type { SiteLineDto, SkippedLineDto, VerifyCartRunDto } from './dto/cart-r
 import type { CartLineDto, LineDifferenceDto } from './dto/cart-run.dto';
 import { roundToGrams, sumLineTotals } from './plan-cart';
 
-export interface Verification {
+interface Verification {
   state: 'matched' | 'mismatch';
   expectedCents: number;
   cartCents: number;

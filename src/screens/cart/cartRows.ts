@@ -19,7 +19,7 @@ export function formatCartQuantity(quantity: number, pricingUnit: PricingUnit): 
   return pricingUnit === 'kg' ? formatWeight(quantity) : String(quantity);
 }
 
-export function formatLineTitle({ rowNames }: CartLineDto): string {
+function formatLineTitle({ rowNames }: CartLineDto): string {
   return capitalize(joinWithAnd(rowNames));
 }
 
