@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { PersonRestrictions } from '../avoidance/avoidance.types';
 import { findFoodConflicts } from '../avoidance/conflicts';
+import { mapWithoutBlocking } from '../concurrency/map-without-blocking';
 import { readDataFile } from './data-files';
 import type { FoodIndexDto } from './dto/food-index.dto';
 import { FOODS, getFood } from './lexicon';
@@ -29,8 +30,12 @@ const entries = [...new Set([...commonFoods, ...FOODS])].map(food => ({
   },
 }));
 
-export function buildFoodIndex(people: readonly PersonRestrictions[]): FoodIndexDto {
-  return { foods: entries.map(({ food, fields }) => ({ ...fields, conflicts: findFoodConflicts(food, people) })) };
+export async function buildFoodIndex(people: readonly PersonRestrictions[]): Promise<FoodIndexDto> {
+  const foods = await mapWithoutBlocking(entries, ({ food, fields }) => ({
+    ...fields,
+    conflicts: findFoodConflicts(food, people),
+  }));
+  return { foods };
 }
 
 export function getEntityTag(index: FoodIndexDto): string {

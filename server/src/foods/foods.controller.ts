@@ -17,7 +17,7 @@ export class FoodsController {
     @CurrentUser() user: AuthenticatedUser,
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<FoodIndexDto> {
-    const index = buildFoodIndex(await this.peopleService.getRestrictions(user.householdId));
+    const index = await buildFoodIndex(await this.peopleService.getRestrictions(user.householdId));
     const entityTag = getEntityTag(index);
     reply.header('ETag', entityTag);
     if (reply.request.headers['if-none-match']?.includes(entityTag)) reply.status(HttpStatus.NOT_MODIFIED);

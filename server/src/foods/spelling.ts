@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { distance } from 'fastest-levenshtein';
+import { LRUCache } from 'lru-cache';
 import { ATTRIBUTES, findAttributeMentions } from './attributes';
 import { readDataFile } from './data-files';
 import { getEditCost, getMaxEditCost } from './edit-cost';
@@ -68,10 +69,13 @@ export function isValidWord(word: string): boolean {
   return isInDictionary || knownWords.has(word) || findFoodByName(word) !== null;
 }
 
+function isCorrectable(word: string): boolean {
+  return word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH && !/\d/.test(word);
+}
+
 /** Returns the lexicon words that `word` can be a misspelling of, most likely first. */
 function listCandidates(word: string): string[] {
-  const isCorrectable = word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH && !/\d/.test(word);
-  if (!isCorrectable || isValidWord(word)) return [];
+  if (isValidWord(word)) return [];
   return (candidatesByInitial.get(word.charAt(0)) ?? [])
     .filter(candidate => Math.abs(candidate.word.length - word.length) <= MAX_EDIT_COUNT)
     .filter(candidate => distance(word, candidate.word) <= MAX_EDIT_COUNT)
@@ -80,6 +84,8 @@ function listCandidates(word: string): string[] {
     .sort((a, b) => a.cost - b.cost || b.occurrenceCount - a.occurrenceCount)
     .map(candidate => candidate.word);
 }
+
+const candidateCache = new LRUCache<string, string[]>({ max: 10_000, memoMethod: listCandidates });
 
 /** Returns true when `candidate`, between the words `before` and `after`, is part of a food name or an attribute. */
 function isPartOfName(before: string[], candidate: string, after: string[]): boolean {
@@ -98,7 +104,7 @@ export function correctSpelling(text: string): string {
   const words = originals.map(original => splitWords(original).join(''));
   // A possessive is usually a maker's name.
   const candidateLists = words.map((word, index) =>
-    POSSESSIVE.test(originals[index] ?? '') ? [] : listCandidates(word),
+    !isCorrectable(word) || POSSESSIVE.test(originals[index] ?? '') ? [] : candidateCache.memo(word),
   );
   const likelyWords = words.map((word, index) => candidateLists[index]?.[0] ?? word);
   const corrections = candidateLists.map((candidates, index) => {
