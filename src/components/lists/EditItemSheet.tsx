@@ -19,6 +19,8 @@ interface EditItemSheetProps {
 export function EditItemSheet({ initialValues, onSave, onClose }: EditItemSheetProps) {
   const confirm = useConfirm();
   const [isVisible, setIsVisible] = useState(true);
+  // A sheet that is still sliding out cannot be presented again, so "Keep editing" mounts a new one.
+  const [sheetKey, setSheetKey] = useState(0);
   const [name, setName] = useState(initialValues.name);
   const [amountFields, setAmountFields] = useState(() => toAmountFields(initialValues));
   const [note, setNote] = useState(initialValues.note ?? '');
@@ -35,12 +37,13 @@ export function EditItemSheet({ initialValues, onSave, onClose }: EditItemSheetP
       note !== (initialValues.note ?? '') ||
       amountFields.quantityText !== toAmountFields(initialValues).quantityText;
     setIsVisible(false);
-    if (!hasTypedText || (await confirm(DISCARD_CONFIRMATION))) onClose();
-    else setIsVisible(true);
+    if (!hasTypedText || (await confirm(DISCARD_CONFIRMATION))) return onClose();
+    setSheetKey(sheetKey + 1);
+    setIsVisible(true);
   }
 
   return (
-    <Sheet isVisible={isVisible} title="Edit item" onClose={handleDismiss}>
+    <Sheet key={sheetKey} isVisible={isVisible} title="Edit item" onClose={handleDismiss}>
       <View className="gap-3">
         <TextField
           label="Name"
