@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { days } from '@nestjs/throttler';
 import { DataSource, type EntityManager, LessThan } from 'typeorm';
+import { runPreparedQuery } from '../database/prepared-query';
 import { DomainEvents } from '../events/domain-events';
 import { getRole, isSharingActive, type SubscriptionStatus } from '../households/household.types';
 import type { AuthenticatedUser } from './authenticated-user';
@@ -52,14 +53,14 @@ export class SessionsService {
   /** Returns null for an unknown, revoked or expired `token`. */
   async authenticate(token: string): Promise<AuthenticatedUser | null> {
     const sql = `${LIVE_SESSIONS_QUERY} AND sessions.token_hash = $1`;
-    const [row] = await this.dataSource.query<SessionRow[]>(sql, [hashSecret(token)]);
+    const [row] = await runPreparedQuery<SessionRow[]>(this.dataSource.manager, sql, [hashSecret(token)]);
     return row ? toAuthenticatedUser(row) : null;
   }
 
   /** Omits revoked and expired sessions. */
   async findUsersBySessionIds(sessionIds: readonly string[]): Promise<AuthenticatedUser[]> {
     const sql = `${LIVE_SESSIONS_QUERY} AND sessions.id = ANY($1)`;
-    const rows = await this.dataSource.query<SessionRow[]>(sql, [sessionIds]);
+    const rows = await runPreparedQuery<SessionRow[]>(this.dataSource.manager, sql, [sessionIds]);
     return rows.map(toAuthenticatedUser);
   }
 

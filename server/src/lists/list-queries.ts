@@ -1,6 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import type { AuthenticatedUser } from '../auth/authenticated-user';
 import { getAssignmentList, getSelectList, toRecordSet } from '../database/entity-sql';
+import { runPreparedQuery } from '../database/prepared-query';
 import { ListItem } from './entities/list-item.entity';
 import { List } from './entities/list.entity';
 import { LIST_CHANNEL, type ListChangedNotification } from './list-notifications';
@@ -24,7 +25,7 @@ const IS_UNREMOVED = "status <> 'removed'";
 const IDLE_TIMEOUT_SETTING = "set_config('idle_in_transaction_session_timeout', '15s', true)";
 
 function selectLists(manager: EntityManager, clauses: string, parameters: unknown[]): Promise<List[]> {
-  return manager.query(`SELECT ${getSelectList(manager, List)} FROM lists ${clauses}`, parameters);
+  return runPreparedQuery(manager, `SELECT ${getSelectList(manager, List)} FROM lists ${clauses}`, parameters);
 }
 
 /** Locks in the order of ids, so that two such transactions cannot deadlock. */
@@ -45,7 +46,7 @@ function reviveItem(item: JsonItem): ListItem {
 }
 
 async function selectItems(manager: EntityManager, condition: string, parameters: unknown[]): Promise<ListItem[]> {
-  const [{ items }] = await manager.query<[{ items: JsonItem[] }]>(getItemsQuery(manager, condition), parameters);
+  const [{ items }] = await runPreparedQuery<[{ items: JsonItem[] }]>(manager, getItemsQuery(manager, condition), parameters);
   return items.map(reviveItem);
 }
 
@@ -76,7 +77,7 @@ export async function findDelta(
 ): Promise<ListState | undefined> {
   const [condition, parameters] =
     sinceVersion === undefined ? [IS_UNREMOVED, [listId]] : ['version > $2', [listId, sinceVersion]];
-  const [record] = await manager.query<(List & { items: JsonItem[] })[]>(
+  const [record] = await runPreparedQuery<(List & { items: JsonItem[] })[]>(manager, 
     `SELECT ${getSelectList(manager, List)}, (${getItemsQuery(manager, condition)}) AS items FROM lists WHERE id = $1`,
     parameters,
   );
@@ -106,7 +107,7 @@ export function findRelatedItems(
 }
 
 export async function getItemStatistics(manager: EntityManager, listId: string): Promise<ItemStatistics> {
-  const [statistics] = await manager.query<[ItemStatistics]>(
+  const [statistics] = await runPreparedQuery<[ItemStatistics]>(manager, 
     `SELECT count(*)::integer AS "itemCount", coalesce(max(position), 0) AS "lastPosition"
     FROM list_items WHERE list_id = $1 AND ${IS_UNREMOVED}`,
     [listId],
@@ -120,7 +121,7 @@ export async function writeList(
   { list, items }: ListState,
   notification: ListChangedNotification,
 ): Promise<void> {
-  await manager.query(
+  await runPreparedQuery(manager, 
     `WITH updated_list AS (
       UPDATE lists SET ${getAssignmentList(manager, List, 'edited')}
       FROM json_populate_recordset(NULL::lists, $2) edited WHERE lists.id = $1
