@@ -47,6 +47,8 @@ export class ListMatchingService implements OnModuleDestroy {
 
   /** Returns the list as saved, or null when it is deleted. A row that was edited meanwhile is still `matching`. */
   async matchOutdatedRows(listId: string): Promise<ListState | null> {
+    // This pass covers every edit so far, so it replaces one that is scheduled.
+    this.scheduledListIds.delete(listId);
     const snapshot = await this.readSnapshot(listId);
     if (!snapshot) return null;
     const results = await Promise.all(snapshot.list.branches.map(branch => this.matchBranch(snapshot, branch)));
@@ -71,8 +73,8 @@ export class ListMatchingService implements OnModuleDestroy {
   }
 
   private async runScheduledPass(listId: string): Promise<void> {
-    this.scheduledListIds.delete(listId);
-    const state = this.isStopping ? null : await this.matchOutdatedRows(listId);
+    if (this.isStopping || !this.scheduledListIds.has(listId)) return;
+    const state = await this.matchOutdatedRows(listId);
     if (state && isAwaitingMatches(state.items)) this.scheduleMatching(state.list);
   }
 
