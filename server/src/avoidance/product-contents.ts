@@ -23,7 +23,7 @@ function readBrand(brand: string): ClaimedText {
 
 const brandCache = new LRUCache<string, ClaimedText>({ max: 10_000, memoMethod: readBrand });
 
-export function getProductContents(product: ProductDescription): Contents {
+function readProductContents(product: ProductDescription): Contents {
   const labels = readLabels(product.labels);
   const brand = brandCache.memo(product.brand ?? '');
   const name = findClaims(product.name);
@@ -32,4 +32,15 @@ export function getProductContents(product: ProductDescription): Contents {
     findFoodById(product.foodId),
   );
   return { ...mergeContents([nameContents, labels.contents]), isEdible: nameContents.isEdible };
+}
+
+/** The same products are the best matches for many lists. */
+const contentsCache = new LRUCache<string, Contents, ProductDescription>({
+  max: 5000,
+  memoMethod: (_key, _staleContents, { context: product }) => readProductContents(product),
+});
+
+export function getProductContents(product: ProductDescription): Contents {
+  const { name, brand, labels, foodId } = product;
+  return contentsCache.memo(JSON.stringify([name, brand, labels, foodId]), { context: product });
 }

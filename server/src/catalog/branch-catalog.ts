@@ -58,18 +58,12 @@ export class BranchCatalog {
 
   /** Returns the products that have all of `terms`. */
   getProductsByTerms(terms: readonly string[]): IndexedProduct[] {
-    const [fewestProducts] = terms
-      .map(term => this.index.productsByTerm.get(term) ?? [])
-      .sort((a, b) => a.length - b.length);
-    const products = this.selectOffered(fewestProducts);
-    return terms.length === 1
-      ? products
-      : products.filter(({ classification }) => terms.every(term => classification.terms.includes(term)));
+    return this.selectOffered(this.index.findProductsByTerms(terms));
   }
 
   /** Returns the terms of the whole chain, so the branch may lack some of them. */
   getTerms(): Iterable<string> {
-    return this.index.productsByTerm.keys();
+    return this.index.positionsByTerm.keys();
   }
 
   private getOfferIndex({ position }: IndexedProduct): number {

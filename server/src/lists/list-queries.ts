@@ -46,7 +46,11 @@ function reviveItem(item: JsonItem): ListItem {
 }
 
 async function selectItems(manager: EntityManager, condition: string, parameters: unknown[]): Promise<ListItem[]> {
-  const [{ items }] = await runPreparedQuery<[{ items: JsonItem[] }]>(manager, getItemsQuery(manager, condition), parameters);
+  const [{ items }] = await runPreparedQuery<[{ items: JsonItem[] }]>(
+    manager,
+    getItemsQuery(manager, condition),
+    parameters,
+  );
   return items.map(reviveItem);
 }
 
@@ -77,7 +81,8 @@ export async function findDelta(
 ): Promise<ListState | undefined> {
   const [condition, parameters] =
     sinceVersion === undefined ? [IS_UNREMOVED, [listId]] : ['version > $2', [listId, sinceVersion]];
-  const [record] = await runPreparedQuery<(List & { items: JsonItem[] })[]>(manager, 
+  const [record] = await runPreparedQuery<(List & { items: JsonItem[] })[]>(
+    manager,
     `SELECT ${getSelectList(manager, List)}, (${getItemsQuery(manager, condition)}) AS items FROM lists WHERE id = $1`,
     parameters,
   );
@@ -107,7 +112,8 @@ export function findRelatedItems(
 }
 
 export async function getItemStatistics(manager: EntityManager, listId: string): Promise<ItemStatistics> {
-  const [statistics] = await runPreparedQuery<[ItemStatistics]>(manager, 
+  const [statistics] = await runPreparedQuery<[ItemStatistics]>(
+    manager,
     `SELECT count(*)::integer AS "itemCount", coalesce(max(position), 0) AS "lastPosition"
     FROM list_items WHERE list_id = $1 AND ${IS_UNREMOVED}`,
     [listId],
@@ -121,7 +127,8 @@ export async function writeList(
   { list, items }: ListState,
   notification: ListChangedNotification,
 ): Promise<void> {
-  await runPreparedQuery(manager, 
+  await runPreparedQuery(
+    manager,
     `WITH updated_list AS (
       UPDATE lists SET ${getAssignmentList(manager, List, 'edited')}
       FROM json_populate_recordset(NULL::lists, $2) edited WHERE lists.id = $1

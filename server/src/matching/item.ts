@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import pluralize from 'pluralize';
 import { correctSpelling } from '../foods/spelling';
 import { splitWords } from '../foods/text';
@@ -27,10 +28,17 @@ function createItemQuery(text: string, unit: string | null): Query {
   return isCannedByUnit(query.food, unit) ? createQuery(['canned', ...query.terms]) : query;
 }
 
+/** A list's items are read once for each of its branches. */
+const queriesCache = new LRUCache<string, Query[], Pick<MatchRequest, 'text' | 'unit'>>({
+  max: 2000,
+  memoMethod: (_key, _staleQueries, { context: { text, unit } }) =>
+    [...new Set([correctSpelling(text), text])].map(reading => createItemQuery(reading, unit)),
+});
+
 export function readItem(request: MatchRequest): Item {
   const { text, quantity } = request;
   const unit = request.unit ?? (quantity ? (TRAILING_PORTION_PATTERN.exec(text)?.[1]?.toLowerCase() ?? null) : null);
-  const queries = [...new Set([correctSpelling(text), text])].map(reading => createItemQuery(reading, unit));
+  const queries = queriesCache.memo(JSON.stringify([text, unit]), { context: { text, unit } });
   const amount = quantity === null && unit === null ? null : { quantity: quantity ?? 1, unit };
   return { request, queries, need: { amount, food: queries[0]?.food ?? null, isPlural: isPluralName(text) } };
 }

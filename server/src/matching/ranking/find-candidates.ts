@@ -71,16 +71,17 @@ function addTextCandidates(candidates: Candidates, query: Query, catalog: Branch
 
 /** "Greek Yoghurt Strawberry" is classified as Greek yoghurt, and is strawberry yoghurt too. */
 function addRelatedCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
-  const ownProducts = new Set(catalog.getProductsByFood(food.id));
   for (const { terms } of getFoodPhrases(food.id)) {
     const baseFoodIds = findPhraseMatches(terms)
-      .filter(match => match.end === terms.length && match.food.aisle === food.aisle)
+      .filter(match => match.end === terms.length && match.food.aisle === food.aisle && match.food !== food)
       .map(match => match.food.id);
     const relatedIds = food.parentId ? [food.parentId, ...baseFoodIds] : baseFoodIds;
-    const otherProducts = catalog.getProductsByTerms(terms).filter(product => !ownProducts.has(product));
-    addCandidates(candidates, otherProducts, ({ classification: { foodId, foodPenalty } }) =>
-      getLineageIds(foodId).some(id => relatedIds.includes(id)) ? RELATED_FOOD_PENALTY + foodPenalty : EXCLUDED,
-    );
+    if (relatedIds.length === 0) continue;
+    addCandidates(candidates, catalog.getProductsByTerms(terms), ({ classification: { foodId, foodPenalty } }) => {
+      const lineageIds = getLineageIds(foodId);
+      const isRelated = !lineageIds.includes(food.id) && lineageIds.some(id => relatedIds.includes(id));
+      return isRelated ? RELATED_FOOD_PENALTY + foodPenalty : EXCLUDED;
+    });
   }
 }
 

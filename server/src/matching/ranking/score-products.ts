@@ -85,8 +85,12 @@ function addExtraTermPenalties(products: ScoredProduct[], { terms, food }: Query
     [...terms, ...dietTerms, ...foodPhrases.flatMap(phrase => phrase.terms)].map(term => [term, 0]),
   );
   const getPenalty = (term: string) => {
-    if (!penalties.has(term)) penalties.set(term, getExtraTermPenalty(term, food, termShares.get(term) ?? 0));
-    return penalties.get(term) ?? 0;
+    let penalty = penalties.get(term);
+    if (penalty === undefined) {
+      penalty = getExtraTermPenalty(term, food, termShares.get(term) ?? 0);
+      penalties.set(term, penalty);
+    }
+    return penalty;
   };
   for (const scored of products)
     scored.penalty += sumExtraTermPenalties(scored.product.classification.nameTerms.map(getPenalty));
