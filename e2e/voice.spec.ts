@@ -54,3 +54,11 @@ test('takes a held mouse button too', async ({ openApp }) => {
 
   await expect(page.getByRole('heading', { name: 'Check your items' })).toBeVisible();
 });
+
+test('listens hands-free from the keyboard', async ({ openApp }) => {
+  const { page } = await openNewList(openApp);
+
+  await getMic(page).press('Enter');
+
+  await expect(getListeningPanel(page).getByRole('button', { name: 'Done' })).toBeVisible();
+});

@@ -2,7 +2,7 @@ import { matchAtFixedPrice } from './fixedPrices';
 import { BRANCHES, LIST_ID } from './listBuilders';
 
 /** A row's id is its `text`. */
-export function buildComparisonRow(text, overrides = {}) {
+function buildComparisonRow(text, overrides = {}) {
   return {
     rowId: text,
     name: text,

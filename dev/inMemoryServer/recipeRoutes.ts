@@ -10,7 +10,7 @@ import type {
 } from '../../src/services/generated';
 import { RouteError, type RouteHandlers, type RouteRequest } from './routeHandlers';
 
-export const FIXED_DRAFT: RecipeDraftDto = {
+const FIXED_DRAFT: RecipeDraftDto = {
   name: 'Red lentil dal',
   servings: 4,
   ingredients: [{ quantity: 250, unit: 'g', name: 'red lentils', note: null, conflicts: [] }],

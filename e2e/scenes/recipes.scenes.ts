@@ -2,6 +2,7 @@ import { createUser, signInSeededUser } from '../support/api';
 import { pressButton } from '../support/household';
 import { chooseInDevMenu, createRecipe, openRecipe, openRecipes, startImport } from '../support/recipes';
 import { captureScene, test } from '../support/scene';
+import { SERVER_URL } from '../support/urls';
 
 const CURRY = 'Weeknight chicken curry';
 
@@ -22,6 +23,23 @@ test('no recipes', async ({ openApp }) => {
   await captureWhenVisible(page, 'No recipes yet', 'recipes-empty');
   await pressButton(page, 'Add recipe');
   await captureWhenVisible(page, 'Add a recipe', 'recipes-add');
+});
+
+test('recipes offline', async ({ openApp }) => {
+  const page = await openRecipes(await openApp(await signInSeededUser()));
+  await page.getByText(CURRY).waitFor();
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, 'changing recipes needs', 'recipes-offline');
+});
+
+test('recipes loading, then failing to load', async ({ openApp }) => {
+  const page = await openApp(await createUser(), 'about:blank');
+  await page.route(`${SERVER_URL}/recipes`, () => undefined);
+  await page.goto('/');
+  await captureScene(await openRecipes(page), 'recipes-loading');
+  await page.route(`${SERVER_URL}/recipes`, route => route.abort());
+  await page.reload();
+  await captureWhenVisible(await openRecipes(page), 'Couldn’t load your recipes', 'recipes-error');
 });
 
 test('sharing a recipe from another app', async ({ openApp }) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createMember, createOwner } from './household';
 import { SERVER_URL } from './urls';
 
-export const CITY_BRANCH_IDS = ['tally-city', 'fernfield-city', 'harbour-city'];
+const CITY_BRANCH_IDS = ['tally-city', 'fernfield-city', 'harbour-city'];
 
 export async function createHousehold() {
   const owner = await createOwner();

@@ -50,7 +50,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-full px-4 py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-sheet px-4 py-2',
         isCompact ? 'min-h-11' : 'min-h-[52px]',
         variantClassName,
         isDisabled && 'opacity-40',

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -21,9 +22,11 @@ const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 px-4 py-2.5';
 
 /** A row of a `RowCard`: a setting, a menu action or a plain fact. */
 export function Row({ title, subtitle, icon, leading, trailing, isDestructive = false, onPress }: RowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} /> : leading}
+      {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+      {leading}
       <View className="flex-1">
         <AppText variant="item" color={isDestructive ? 'danger' : 'textPrimary'}>
           {title}

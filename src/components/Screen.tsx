@@ -4,6 +4,7 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemeColors } from '../theme/useThemeColors';
+import { FontScaleLimit } from './FontScaleLimit';
 
 const CONTENT_INSET = 16;
 /** A one-button `ScreenFooter`, and a field's hint or error. */
@@ -91,7 +92,7 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
       className="gap-2.5 border-t border-border bg-background px-4 pt-3"
       style={{ paddingBottom: insets.bottom + 10 }}
     >
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

@@ -4,9 +4,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 
-const MAX_HEADER_FONT_SCALE = 1.4;
+/** The character counts that one line holds on a small phone. A longer title takes the next smaller style. */
+const MAX_TITLE_LENGTH = 20;
+const MAX_DISPLAY_LENGTH = 16;
+const MAX_HEADER_FONT_SCALE = 1.15;
 
 interface HeaderProps {
   title?: string;
@@ -23,45 +27,44 @@ interface ScreenHeaderProps extends HeaderProps {
 export function ScreenHeader({ title, subtitle, trailing, isModal = false }: ScreenHeaderProps) {
   const navigation = useNavigation();
   return (
-    <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
-      <IconButton icon={isModal ? X : ChevronLeft} label={isModal ? 'Close' : 'Back'} onPress={navigation.goBack} />
-      <View className="flex-1">
-        {title ? (
-          <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {title}
-          </AppText>
-        ) : null}
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
+    <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
+      <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
+        <IconButton icon={isModal ? X : ChevronLeft} label={isModal ? 'Close' : 'Back'} onPress={navigation.goBack} />
+        <View className="flex-1">
+          {title ? (
+            <AppText variant={title.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading" numberOfLines={2}>
+              {title}
+            </AppText>
+          ) : null}
+          {subtitle ? (
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
-    </View>
+    </FontScaleLimit>
   );
 }
 
 /** The header of a tab's first screen. `subtitle` stands above the title. */
-export function TabHeader({ title, subtitle, trailing }: HeaderProps) {
+export function TabHeader({ title, subtitle, trailing }: HeaderProps & { title: string }) {
   return (
-    <View className="min-h-20 flex-row items-end gap-3 px-5 pb-3 pt-2.5">
-      <View className="flex-1">
-        {subtitle ? (
-          <AppText color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {subtitle}
+    <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
+      <View className="min-h-20 flex-row items-end gap-3 px-5 pb-3 pt-2.5">
+        <View className="flex-1">
+          {subtitle ? (
+            <AppText color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          ) : null}
+          <AppText variant={title.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'} role="heading" numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
-        <AppText variant="display" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {title}
-        </AppText>
+        </View>
+        {trailing}
       </View>
-      {trailing}
-    </View>
+    </FontScaleLimit>
   );
 }

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Tappable } from './Tappable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -15,35 +16,37 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
-    <View role="tablist" className="flex-row rounded-full bg-surfaceMuted px-1">
-      {segments.map(({ value, label, detail }) => {
-        const isSelected = value === selectedValue;
-        return (
-          <Tappable
-            key={value}
-            role="tab"
-            label={detail ? `${label}, ${detail}` : label}
-            aria-selected={isSelected}
-            onPress={() => onChange(value)}
-            className="min-h-11 flex-1 py-1"
-          >
-            <View className={clsx('grow items-center justify-center rounded-full p-1', isSelected && 'bg-surface')}>
-              <AppText
-                variant="captionStrong"
-                color={isSelected ? 'textPrimary' : 'textSecondary'}
-                className="text-center"
-              >
-                {label}
-              </AppText>
-              {detail !== undefined && (
-                <AppText variant="footnote" color="textSecondary" className="text-center">
-                  {detail}
+    <FontScaleLimit>
+      <View role="tablist" className="flex-row rounded-full bg-surfaceMuted px-1">
+        {segments.map(({ value, label, detail }) => {
+          const isSelected = value === selectedValue;
+          return (
+            <Tappable
+              key={value}
+              role="tab"
+              label={detail ? `${label}, ${detail}` : label}
+              aria-selected={isSelected}
+              onPress={() => onChange(value)}
+              className="min-h-11 flex-1 py-1"
+            >
+              <View className={clsx('grow items-center justify-center rounded-full p-1', isSelected && 'bg-surface')}>
+                <AppText
+                  variant="captionStrong"
+                  color={isSelected ? 'textPrimary' : 'textSecondary'}
+                  className="text-center"
+                >
+                  {label}
                 </AppText>
-              )}
-            </View>
-          </Tappable>
-        );
-      })}
-    </View>
+                {detail !== undefined && (
+                  <AppText variant="footnote" color="textSecondary" className="text-center">
+                    {detail}
+                  </AppText>
+                )}
+              </View>
+            </Tappable>
+          );
+        })}
+      </View>
+    </FontScaleLimit>
   );
 }

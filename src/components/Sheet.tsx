@@ -75,12 +75,7 @@ export function Sheet({ isVisible, onClose, title, isTitleHidden = false, childr
           className="px-4"
           style={{ paddingBottom: insets.bottom + 16 }}
         >
-          <Tappable
-            label="Close"
-            onPress={onClose}
-            hitSlop={8}
-            className="h-7 w-24 items-center justify-center self-center"
-          >
+          <Tappable label="Close" onPress={onClose} className="z-10 -mb-4 h-11 w-24 items-center self-center pt-3">
             <View className="h-1 w-10 rounded-full bg-borderStrong opacity-50" />
           </Tappable>
           {!isTitleHidden && (

@@ -2,9 +2,10 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import clsx from 'clsx';
 import { useContext, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { TEXT_STYLES } from '../theme/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 import { useThemeColors } from '../theme/useThemeColors';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { Icon, type IconComponent } from './Icon';
 import { IsInSheetContext } from './Sheet';
 
@@ -36,7 +37,7 @@ export function TextField({
   // A sheet follows the keyboard only for its own input component.
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const idleBorderClassName = isFocused ? 'border-primary' : 'border-borderStrong';
-  const message = error || hint;
+
   return (
     <View className={clsx('gap-1.5', className)}>
       {!isLabelHidden && <AppText variant="captionStrong">{label}</AppText>}
@@ -50,6 +51,7 @@ export function TextField({
         <Input
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
           aria-label={label}
@@ -66,9 +68,10 @@ export function TextField({
         />
         {trailing}
       </View>
-      {message ? (
-        <AppText variant="caption" color={error ? 'danger' : 'textSecondary'} role={error ? 'alert' : undefined}>
-          {message}
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
         </AppText>
       ) : null}
     </View>

@@ -1,6 +1,7 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { Notifier } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getErrorMessage } from '../services/apiErrors';
 import { FLOATING_SHADOW } from '../theme/effects';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -52,4 +53,8 @@ export function showToast(message: string, action?: ToastProps['action']): void 
     componentProps: { message, action },
     duration: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
   });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error));
 }

@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { showToast } from '../components/Toast';
+import { showErrorToast } from '../components/Toast';
 import { useAccount } from '../hooks/account/useAccount';
 import { useSetAiConsent } from '../hooks/account/useSetAiConsent';
 import { AiConsentDialog } from '../screens/input/AiConsentDialog';
-import { getErrorMessage } from '../services/apiErrors';
 import { createRequiredContext } from './createRequiredContext';
 import { useSession } from './SessionContext';
 
@@ -48,7 +47,7 @@ export function AiConsentProvider({ children }: { children: ReactNode }) {
       onSuccess: () => resolveRequest(true),
       onError(error) {
         resolveRequest(false);
-        showToast(getErrorMessage(error));
+        showErrorToast(error);
       },
     });
   }

@@ -86,7 +86,7 @@ export function createItemActions({ store, selectors, sender, clock, estimateIte
       listId,
       addedItemIds: itemIds,
       removedItemIds: replacedItemIds,
-      message: `${describeRows(addedRows)} added`,
+      message: `${describeAddition(addedRows, itemIds)} added`,
     });
   }
 
@@ -125,4 +125,13 @@ export type ItemActions = ReturnType<typeof createItemActions>;
 
 function describeRows(rows: ListRow[]): string {
   return rows.length === 1 && rows[0] ? capitalize(rows[0].name) : `${rows.length} items`;
+}
+
+/** Counts as Parse review's button does: each item, although several can share a row, and no pending one. */
+function describeAddition(addedRows: ListRow[], itemIds: string[]): string {
+  const confirmedRows = addedRows.filter(row => !row.isPending);
+  if (confirmedRows.length === 0) return describeRows(addedRows);
+  if (confirmedRows.length === 1) return describeRows(confirmedRows);
+  const confirmedItemIds = confirmedRows.flatMap(row => row.itemIds).filter(itemId => itemIds.includes(itemId));
+  return `${confirmedItemIds.length} items`;
 }

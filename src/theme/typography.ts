@@ -27,3 +27,14 @@ export const TEXT_STYLES = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+export const MAX_FONT_SCALE = 2;
+
+/** Large styles grow less than body text, as the systems' own do, so that a word still fits on a line. */
+export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.35,
+  heading: 1.6,
+  itemLarge: 1.5,
+  total: 1.6,
+};

@@ -1,4 +1,4 @@
-import { formatAmount, formatItemLabel } from './amounts';
+import { formatAmount, formatItemLabel, formatListAmount } from './amounts';
 
 it.each([
   [6, null, '6'],
@@ -17,4 +17,13 @@ it.each([
 
 it('labels an item without an amount by its name alone', () => {
   expect(formatItemLabel('milk', [])).toBe('milk');
+});
+
+it.each([
+  [166.67, 'g', '167 g'],
+  [133.33, 'ml', '133 ml'],
+  [7.5, 'g', '7.5 g'],
+  [22.5, 'kg', '22.5 kg'],
+])('formats %d %s on a list as "%s"', (quantity, unit, expected) => {
+  expect(formatListAmount({ quantity, unit })).toBe(expected);
 });

@@ -7,6 +7,7 @@ export interface Amount {
 
 const DECIMAL_UNITS = ['g', 'mg', 'kg', 'ml', 'cl', 'dl', 'l'];
 const UNIT_SYMBOLS = [...DECIMAL_UNITS, 'oz', 'fl oz', 'lb', 'tsp', 'tbsp', 'dozen'];
+const MIN_ROUNDED_QUANTITY = 20;
 const FRACTION_TOLERANCE = 0.011;
 const FRACTIONS: [value: number, glyph: string][] = [
   [1 / 8, '⅛'],
@@ -39,8 +40,14 @@ export function formatAmount(amount: Amount): string {
   return `${formatQuantity(amount)} ${formatUnit(amount)}`.trim();
 }
 
+/** An amount to buy: a scaled recipe's 166.67 g is "167 g". */
+export function formatListAmount({ quantity, unit }: Amount): string {
+  const isRounded = (unit === 'g' || unit === 'ml') && quantity >= MIN_ROUNDED_QUANTITY;
+  return formatAmount({ quantity: isRounded ? Math.round(quantity) : quantity, unit });
+}
+
 export function formatAmounts(amounts: Amount[]): string {
-  return amounts.map(formatAmount).join(' + ');
+  return amounts.map(formatListAmount).join(' + ');
 }
 
 /** Returns "750 g beef mince", as a person would write it on a list. */

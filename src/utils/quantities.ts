@@ -1,5 +1,3 @@
-export const MAX_SERVINGS = 999;
-
 const FRACTION_BY_GLYPH: Record<string, string> = {
   '⅛': '1/8',
   '¼': '1/4',

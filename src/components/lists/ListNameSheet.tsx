@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { MAX_LIST_NAME_LENGTH } from '../../utils/limits';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
-
-const MAX_LIST_NAME_LENGTH = 100;
 
 interface ListNameSheetProps {
   isVisible: boolean;

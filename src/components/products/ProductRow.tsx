@@ -5,6 +5,7 @@ import { formatBrandAndQuantity, formatPurchase, formatUnitPrice } from '../../u
 import { AppText } from '../AppText';
 import type { BadgeProps } from '../Badge';
 import { BadgeList } from '../BadgeList';
+import { SplitRow } from '../SplitRow';
 import { Tappable } from '../Tappable';
 import { getAllergenMarks } from './AllergenMarks';
 import { LinePrice } from './LinePrice';
@@ -42,19 +43,16 @@ export function ProductRow({ product, actionLabel, onPress, isDisabled = false, 
         onPress={() => onPress()}
         className="flex-1 justify-center self-stretch py-2.5 pl-3 pr-4"
       >
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
-            <AppText variant="bodyMedium" color={product.available ? 'textPrimary' : 'textSecondary'}>
-              {product.name}
+        <SplitRow trailing={<LinePrice product={product} isMuted={!product.available} />}>
+          <AppText variant="bodyMedium" color={product.available ? 'textPrimary' : 'textSecondary'}>
+            {product.name}
+          </AppText>
+          {[formatBrandAndQuantity(product), unitPrice].filter(Boolean).map(detail => (
+            <AppText key={detail} variant="caption" color="textSecondary">
+              {detail}
             </AppText>
-            {[formatBrandAndQuantity(product), unitPrice].filter(Boolean).map(detail => (
-              <AppText key={detail} variant="caption" color="textSecondary">
-                {detail}
-              </AppText>
-            ))}
-          </View>
-          <LinePrice product={product} isMuted={!product.available} />
-        </View>
+          ))}
+        </SplitRow>
         <BadgeList badges={badges} className="mt-1" />
       </Tappable>
     </View>

@@ -1,5 +1,4 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { getConfig } from '../../services/generated';
 import { PERSISTED_QUERY } from '../../services/queryClient';
 import { queryKeys } from '../../services/queryKeys';
@@ -15,14 +14,24 @@ export const storeConfigQuery = queryOptions({
 
 export type FormatPrice = (cents: number) => string;
 
+const formattersByKey = new Map<string, FormatPrice>();
+
+/** Every row shares one formatter, because constructing `Intl.NumberFormat` is slow. */
+function getPriceFormatter(locale: string | undefined, currency: string | undefined): FormatPrice {
+  const key = `${locale} ${currency}`;
+  const cachedFormatter = formattersByKey.get(key);
+  if (cachedFormatter) return cachedFormatter;
+  const format = new Intl.NumberFormat(
+    locale,
+    currency ? { style: 'currency', currency } : { minimumFractionDigits: 2 },
+  );
+  const formatPrice: FormatPrice = cents => format.format(cents / 100);
+  formattersByKey.set(key, formatPrice);
+  return formatPrice;
+}
+
 /** Returns a formatter for the server's currency and locale. Until they are known, prices have no symbol. */
 export function useFormatPrice(): FormatPrice {
   const { locale, currency } = useQuery(storeConfigQuery).data ?? {};
-  return useMemo(() => {
-    const format = new Intl.NumberFormat(
-      locale,
-      currency ? { style: 'currency', currency } : { minimumFractionDigits: 2 },
-    );
-    return cents => format.format(cents / 100);
-  }, [locale, currency]);
+  return getPriceFormatter(locale, currency);
 }

@@ -25,9 +25,7 @@ export function CodeInput({ code, onChange, hasError }: CodeInputProps) {
                 hasError ? 'border border-danger' : idleClassName,
               )}
             >
-              <AppText variant="title" maxFontSizeMultiplier={1.4}>
-                {code[index]}
-              </AppText>
+              <AppText variant="title">{code[index]}</AppText>
             </View>
           );
         })}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
@@ -43,11 +44,7 @@ export function SignInCodeScreen({ route }: SignedOutScreenProps<'SignInCode'>) 
             We sent a six-digit code to <AppText variant="bodyStrong">{email}</AppText>. It works for 10 minutes.
           </AppText>
           <CodeInput code={code} onChange={changeCode} hasError={verification.isError} />
-          {error && (
-            <AppText variant="caption" color="danger" role="alert">
-              {getErrorMessage(error)}
-            </AppText>
-          )}
+          {error && <FieldError message={getErrorMessage(error)} />}
           <Button
             label="Send a new code"
             variant="link"

@@ -48,11 +48,7 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
             <AppText variant="heading" color="primary">
               Punnet
             </AppText>
-            <AppText
-              variant={windowWidth < DISPLAY_HEADLINE_MIN_WIDTH ? 'title' : 'display'}
-              role="heading"
-              maxFontSizeMultiplier={1.3}
-            >
+            <AppText variant={windowWidth < DISPLAY_HEADLINE_MIN_WIDTH ? 'title' : 'display'} role="heading">
               {'Say what’s for dinner.\nWe’ll price the shop.'}
             </AppText>
           </View>

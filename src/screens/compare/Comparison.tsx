@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { IndicativePricesNote } from '../../components/products/IndicativePricesNote';
 import { ScreenFooter } from '../../components/Screen';
 import { useRefresh } from '../../hooks/lists/useRefresh';
@@ -50,7 +49,7 @@ export function Comparison({ comparison, isOutdated, isFetching, error, refetch,
         ))}
       </View>
       {isOffline ? (
-        <Banner tone="warning" icon={CloudOff} message="Offline. Prices update when you’re back online." />
+        <OfflineNotice detail="prices will update when you’re back" />
       ) : (
         <ErrorBanner error={error} onRetry={refetch} />
       )}

@@ -1,6 +1,6 @@
 import type { FormatPrice } from '../../hooks/stores/useStoreConfig';
 import type { BranchTotalDto, ComparisonDto, ComparisonRowDto } from '../../services/generated';
-import { formatAmount } from '../../utils/amounts';
+import { formatListAmount } from '../../utils/amounts';
 import { capitalize } from '../../utils/text';
 
 export function hasPrices({ rows }: ComparisonDto, total: BranchTotalDto): boolean {
@@ -49,5 +49,5 @@ export function describeSaving(
 
 /** Returns "Beef mince, 750 g". */
 export function formatRowTitle({ name, quantity, unit }: ComparisonRowDto): string {
-  return quantity === null ? capitalize(name) : `${capitalize(name)}, ${formatAmount({ quantity, unit })}`;
+  return quantity === null ? capitalize(name) : `${capitalize(name)}, ${formatListAmount({ quantity, unit })}`;
 }

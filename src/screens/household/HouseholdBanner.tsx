@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { Banner } from '../../components/Banner';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useOwnerName } from '../../hooks/household/useHousehold';
 import { useIsOffline } from '../../hooks/lists/useSyncStatus';
@@ -12,11 +12,7 @@ export function HouseholdBanner() {
   const ownerName = useOwnerName();
   const isOffline = useIsOffline();
 
-  if (isOffline) {
-    return (
-      <Banner tone="warning" icon={CloudOff} message="Offline – changes here need a connection" className="mb-3" />
-    );
-  }
+  if (isOffline) return <OfflineNotice detail="changes here need a connection" className="mb-3" />;
   if (subscriptionStatus !== 'lapsed') return null;
   if (role === 'member') {
     const message = `The subscription has ended, so shared lists and recipes are read-only. ${ownerName} can renew it.`;

@@ -3,11 +3,10 @@ import { Avatar } from '../../components/Avatar';
 import { RowCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
-import { showToast } from '../../components/Toast';
+import { showErrorToast } from '../../components/Toast';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useRemoveMember } from '../../hooks/household/useHousehold';
-import { getErrorMessage } from '../../services/apiErrors';
 import type { HouseholdDto, MemberDto } from '../../services/generated';
 import { getMemberName } from './names';
 
@@ -27,7 +26,7 @@ function MemberRow({ member, index }: { member: MemberDto; index: number }) {
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate(member.id, { onError: error => showToast(getErrorMessage(error)) });
+    if (isConfirmed) removal.mutate(member.id, { onError: showErrorToast });
   }
 
   return (

@@ -3,11 +3,10 @@ import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { RowCard } from '../../components/Card';
 import { Row } from '../../components/Row';
-import { showToast } from '../../components/Toast';
+import { showErrorToast, showToast } from '../../components/Toast';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useLeaveHousehold } from '../../hooks/household/useHousehold';
-import { getErrorMessage } from '../../services/apiErrors';
 import type { HouseholdDto } from '../../services/generated';
 import { PasteInviteSheet } from './join/PasteInviteSheet';
 
@@ -25,10 +24,7 @@ export function MembershipActions({ household }: { household: HouseholdDto }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await departure.mutateAsync().then(
-      () => showToast(`You left ${household.name}`),
-      error => showToast(getErrorMessage(error)),
-    );
+    await departure.mutateAsync().then(() => showToast(`You left ${household.name}`), showErrorToast);
   }
 
   if (!isMember && household.members.length > 1) return null;

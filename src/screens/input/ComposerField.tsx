@@ -1,6 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, TextInput, useWindowDimensions, View } from 'react-native';
+import { PINNED_MAX_FONT_SCALE } from '../../components/FontScaleLimit';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { TEXT_STYLES } from '../../theme/typography';
@@ -31,6 +32,7 @@ export function ComposerField({ text, onChangeText, onSubmit, isBusy, autoFocus,
           placeholder={width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH ? 'Add items' : FIELD_LABEL}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={onSubmit}

@@ -3,12 +3,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import pluralize from 'pluralize';
 import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../components/Banner';
-import { showToast } from '../../components/Toast';
+import { showErrorToast } from '../../components/Toast';
 import { useAiConsent } from '../../contexts/AiConsentContext';
 import { useSyncEngine, useSyncState } from '../../contexts/SyncContext';
 import { useParseText } from '../../hooks/input/useParseText';
 import { useIsOffline } from '../../hooks/lists/useSyncStatus';
-import { getErrorMessage } from '../../services/apiErrors';
 import { formatItemLabel } from '../../utils/amounts';
 
 /** Once AI is available, offers to take the list's plain items through Parse review. */
@@ -31,7 +30,7 @@ export function PlainItemsBanner({ listId }: { listId: string }) {
     const replacedItemIds = plainRows.flatMap(row => row.itemIds);
     parse(text).then(
       result => navigation.navigate('ParseReview', { listId, text, result, replacedItemIds }),
-      error => showToast(getErrorMessage(error)),
+      showErrorToast,
     );
   }
 

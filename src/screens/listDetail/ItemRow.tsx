@@ -9,6 +9,7 @@ import { RowFrame, RowHighlight } from '../../components/lists/RowFrame';
 import { RowTitle } from '../../components/lists/RowTitle';
 import { LinePrice } from '../../components/products/LinePrice';
 import { ProductPhotoButton } from '../../components/products/ProductPhotoButton';
+import { SplitRow } from '../../components/SplitRow';
 import { Tappable } from '../../components/Tappable';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useSyncActions } from '../../contexts/SyncContext';
@@ -77,24 +78,27 @@ export const ItemRow = memo(function ItemRowContent(props: ItemRowProps) {
             onAccessibilityAction={() => removeRows(listId, [row])}
             className="flex-1 justify-center self-stretch py-2.5 pl-3 pr-3.5"
           >
-            <View className="flex-row items-center gap-2">
-              <View className="flex-1">
-                <RowTitle row={row} isStruckOut={row.checked} />
-                {caption && (
-                  <AppText
-                    variant="caption"
-                    color={caption.isProblem ? 'danger' : 'textSecondary'}
-                    numberOfLines={caption.isProblem ? 2 : 1}
-                  >
-                    {caption.text}
-                  </AppText>
-                )}
-              </View>
-              {product && <LinePrice product={product} isMuted={row.checked || row.isPriceOutdated} />}
-              {match?.status === 'matching' && !isOffline && (
-                <ActivityIndicator color={colors.textSecondary} aria-label="Matching" />
+            <SplitRow
+              trailing={
+                <>
+                  {product && <LinePrice product={product} isMuted={row.checked || row.isPriceOutdated} />}
+                  {match?.status === 'matching' && !isOffline && (
+                    <ActivityIndicator color={colors.textSecondary} aria-label="Matching" />
+                  )}
+                </>
+              }
+            >
+              <RowTitle row={row} isStruckOut={row.checked} />
+              {caption && (
+                <AppText
+                  variant="caption"
+                  color={caption.isProblem ? 'danger' : 'textSecondary'}
+                  numberOfLines={caption.isProblem ? 2 : 1}
+                >
+                  {caption.text}
+                </AppText>
               )}
-            </View>
+            </SplitRow>
             <RowAnnotations note={row.note} source={source} badges={badges} />
           </Tappable>
         </View>

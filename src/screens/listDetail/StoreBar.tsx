@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
@@ -39,25 +40,27 @@ export function StoreBar({ list, activeBranch }: { list: ListView; activeBranch:
 
   return (
     <View className="flex-row items-center justify-between gap-3 pb-1 pl-4 pr-6">
-      <Chip
-        label={formatBranchName(activeBranch)}
-        accessibleName={`Change store, now ${formatBranchName(activeBranch)}`}
-        leading={<Icon icon={Store} size={16} />}
-        trailing={<Icon icon={ChevronDown} size={16} />}
-        onPress={() => setIsChoosing(true)}
-      />
-      {list.rows.length > 0 && (
-        <View className="items-end">
-          <AppText variant="total" testID="list-total" maxFontSizeMultiplier={1.4}>
-            {formatTotal(activeBranch.id)}
-          </AppText>
-          {unpricedLabel && (
-            <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.2}>
-              {unpricedLabel}
+      <FontScaleLimit>
+        <Chip
+          label={formatBranchName(activeBranch)}
+          accessibleName={`Change store, now ${formatBranchName(activeBranch)}`}
+          leading={<Icon icon={Store} size={16} />}
+          trailing={<Icon icon={ChevronDown} size={16} />}
+          onPress={() => setIsChoosing(true)}
+        />
+        {list.rows.length > 0 && (
+          <View className="items-end">
+            <AppText variant="total" testID="list-total">
+              {formatTotal(activeBranch.id)}
             </AppText>
-          )}
-        </View>
-      )}
+            {unpricedLabel && (
+              <AppText variant="footnote" color="textSecondary">
+                {unpricedLabel}
+              </AppText>
+            )}
+          </View>
+        )}
+      </FontScaleLimit>
       <Sheet isVisible={isChoosing} onClose={() => setIsChoosing(false)} title="Show prices at">
         <RowCard>
           {list.branches.map(branch => (

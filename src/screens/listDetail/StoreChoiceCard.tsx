@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { useSession } from '../../contexts/SessionContext';
@@ -55,11 +56,7 @@ export function StoreChoiceCard({ list }: { list: ListView }) {
           onPress={() => navigation.navigate('ListStores', { listId: list.id })}
         />
       </View>
-      {saveStoreSet.isError && (
-        <AppText variant="caption" color="danger" role="alert">
-          {getErrorMessage(saveStoreSet.error)}
-        </AppText>
-      )}
+      {saveStoreSet.isError && <FieldError message={getErrorMessage(saveStoreSet.error)} />}
     </Card>
   );
 }

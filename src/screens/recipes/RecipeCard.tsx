@@ -8,11 +8,13 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { AllergenMarks } from '../../components/products/AllergenMarks';
 import { Tappable } from '../../components/Tappable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { RecipeDto } from '../../services/generated';
 import { describeConflict } from '../../utils/conflicts';
 import { RecipePicture } from './RecipePicture';
 
 export function RecipeCard({ recipe, onPress }: { recipe: RecipeDto; onPress: () => void }) {
+  const isLargeText = useIsLargeText();
   const summary = `Serves ${recipe.servings} · ${pluralize('ingredient', recipe.ingredients.length, true)}`;
   const conflicts = recipe.ingredients.flatMap(ingredient => ingredient.conflicts);
   const label = [
@@ -24,9 +26,9 @@ export function RecipeCard({ recipe, onPress }: { recipe: RecipeDto; onPress: ()
   return (
     <Card className="mb-3">
       <Tappable label={label} onPress={onPress} className="flex-row items-center gap-3.5 p-3">
-        <RecipePicture illustration={recipe.illustration} size={68} />
+        <RecipePicture illustration={recipe.illustration} size={isLargeText ? 44 : 68} />
         <View className="flex-1 gap-0.5">
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={3}>
             {recipe.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">

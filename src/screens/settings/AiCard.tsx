@@ -2,12 +2,11 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { RowCard } from '../../components/Card';
 import { Row } from '../../components/Row';
-import { showToast } from '../../components/Toast';
+import { showErrorToast } from '../../components/Toast';
 import { Toggle } from '../../components/Toggle';
 import { useAiConsent } from '../../contexts/AiConsentContext';
 import { useAiUsage } from '../../hooks/account/useAiUsage';
 import { useSetAiConsent } from '../../hooks/account/useSetAiConsent';
-import { getErrorMessage } from '../../services/apiErrors';
 
 function describeUsage(requestCount: number): string {
   if (requestCount === 0) return 'Not used yet';
@@ -30,7 +29,7 @@ export function AiCard() {
 
   function changeConsent(isGranted: boolean) {
     if (isGranted) void requestConsent();
-    else consentUpdate.mutate(false, { onError: error => showToast(getErrorMessage(error)) });
+    else consentUpdate.mutate(false, { onError: showErrorToast });
   }
 
   return (

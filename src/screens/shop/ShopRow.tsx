@@ -63,13 +63,20 @@ export const ShopRow = memo(function ShopRowContent(props: ShopRowProps) {
           <CheckMark isChecked={row.checked} size={36} />
         </View>
         <View className="flex-1">
-          <AppText
-            variant="itemLarge"
-            color={row.checked ? 'textSecondary' : 'textPrimary'}
-            className={clsx(row.checked && 'line-through')}
-          >
-            {capitalize(row.name)}
-          </AppText>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <AppText
+              variant="itemLarge"
+              color={row.checked ? 'textSecondary' : 'textPrimary'}
+              className={clsx('shrink', row.checked && 'line-through')}
+            >
+              {capitalize(row.name)}
+            </AppText>
+            {row.amounts.length > 0 && (
+              <AppText variant="total" color="textSecondary">
+                {formatAmounts(row.amounts)}
+              </AppText>
+            )}
+          </View>
           {caption && (
             <AppText color={caption.isProblem ? 'danger' : 'textSecondary'} numberOfLines={2}>
               {caption.text}
@@ -77,11 +84,6 @@ export const ShopRow = memo(function ShopRowContent(props: ShopRowProps) {
           )}
           <RowAnnotations note={row.note} source={source} badges={badges} isLarge />
         </View>
-        {row.amounts.length > 0 && (
-          <AppText variant="total" color="textSecondary" className="max-w-[30%] text-right">
-            {formatAmounts(row.amounts)}
-          </AppText>
-        )}
       </Tappable>
     </RowFrame>
   );

@@ -1,13 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { RowFrame } from '../../components/lists/RowFrame';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { ScreenScrollView, useContentBottomPadding } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -126,11 +125,7 @@ export function BranchPicker(props: BranchPickerProps) {
     <>
       <View className="gap-2 px-4 py-1">
         <SearchField label="Search by branch or region" query={typedQuery} onChange={setTypedQuery} />
-        {isOffline ? (
-          <Banner tone="warning" icon={CloudOff} message="Offline. You can change stores when you’re back online." />
-        ) : (
-          <ErrorBanner error={saveError} />
-        )}
+        {isOffline ? <OfflineNotice detail="changing stores needs a connection" /> : <ErrorBanner error={saveError} />}
       </View>
       <FlashList
         ref={flashListRef}

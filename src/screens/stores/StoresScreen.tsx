@@ -1,8 +1,7 @@
 import { Button } from '../../components/Button';
-import { ErrorState } from '../../components/ErrorState';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { SkeletonRows } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useOwnerName } from '../../hooks/household/useHousehold';
 import { useSaveStoreSetMutation, useStoreSetQuery } from '../../hooks/stores/useStoreSet';
@@ -54,9 +53,7 @@ export function StoresScreen() {
       {storeSet ? (
         <DefaultStores storeSet={storeSet} />
       ) : (
-        <ScreenScrollView>
-          {error ? <ErrorState title="Couldn’t load your stores" error={error} onRetry={refetch} /> : <SkeletonRows />}
-        </ScreenScrollView>
+        <QueryPlaceholder errorTitle="Couldn’t load your stores" error={error} onRetry={refetch} />
       )}
     </Screen>
   );

@@ -28,7 +28,7 @@ function Pitch({ hasLapsed, isTrialEligible }: { hasLapsed: boolean; isTrialElig
   const terms = isTrialEligible ? `Free for ${TRIAL_DAY_COUNT} days. Cancel any time.` : 'Cancel any time.';
   return (
     <View className="gap-2 px-2 pb-3">
-      <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+      <AppText variant="display" role="heading">
         {hasLapsed ? 'Your plan has ended' : 'One plan for the whole household'}
       </AppText>
       <AppText color="textSecondary">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { CheckMark } from '../../components/Checkbox';
+import { SplitRow } from '../../components/SplitRow';
 import { Tappable } from '../../components/Tappable';
 import type { Plan, PlanOffer } from '../../platform/billing';
 import { CARD_SHADOW } from '../../theme/effects';
@@ -31,7 +32,7 @@ function PlanOption({ offer, savingPercent, isSelected, onPress }: PlanOptionPro
       )}
     >
       <CheckMark isChecked={isSelected} />
-      <View className="flex-1">
+      <SplitRow className="flex-1" trailing={<AppText variant="total">{offer.displayPrice}</AppText>}>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <AppText variant="item">{PLAN_NAMES[offer.plan]}</AppText>
           {isYearly && savingPercent > 0 && <Badge tone="promotion" label={`Save ${savingPercent}%`} />}
@@ -39,8 +40,7 @@ function PlanOption({ offer, savingPercent, isSelected, onPress }: PlanOptionPro
         <AppText variant="caption" color="textSecondary">
           {detail}
         </AppText>
-      </View>
-      <AppText variant="total">{offer.displayPrice}</AppText>
+      </SplitRow>
     </Tappable>
   );
 }

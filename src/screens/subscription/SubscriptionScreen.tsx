@@ -1,10 +1,9 @@
 import { isAxiosError } from 'axios';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonRows } from '../../components/Skeleton';
 import { showToast } from '../../components/Toast';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useOwnerName } from '../../hooks/household/useHousehold';
@@ -35,11 +34,7 @@ function OwnerSubscription({ onSubscribed }: { onSubscribed: () => void }) {
   const { data: subscription, error, refetch } = useSubscription();
   const purchase = usePurchasePlan(onSubscribed);
   if (!subscription) {
-    return (
-      <ScreenScrollView>
-        {error ? <ErrorState title="Couldn’t load your plan" error={error} onRetry={refetch} /> : <SkeletonRows />}
-      </ScreenScrollView>
-    );
+    return <QueryPlaceholder errorTitle="Couldn’t load your plan" error={error} onRetry={refetch} />;
   }
   // The paywall stays until a purchase has opened household setup.
   const isPurchasing = purchase.isPending || purchase.data === 'subscribed';

@@ -5,12 +5,11 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Illustration } from '../../../components/illustrations/Illustration';
-import { Stepper } from '../../../components/Stepper';
-import { showToast } from '../../../components/Toast';
+import { ServingsStepper } from '../../../components/ServingsStepper';
+import { SplitRow } from '../../../components/SplitRow';
+import { showErrorToast } from '../../../components/Toast';
 import { useReplaceDish } from '../../../hooks/input/useReviewQueries';
-import { getErrorMessage } from '../../../services/apiErrors';
 import type { MealRequestDto } from '../../../services/generated';
-import { MAX_SERVINGS } from '../../../utils/quantities';
 import { capitalize } from '../../../utils/text';
 import {
   convertDishToItem,
@@ -40,33 +39,36 @@ export function DishHeader({ reviewDish, proposedNames, onUpdate }: DishHeaderPr
       { ...request, servings, excludedNames: proposedNames },
       {
         onSuccess: nextDish => onUpdate(state => replaceReviewDish(state, key, nextDish)),
-        onError: error => showToast(getErrorMessage(error)),
+        onError: showErrorToast,
       },
     );
   }
 
   return (
     <View className="pb-2.5 pt-5">
-      <View className="flex-row items-center gap-2 pl-1">
-        <Illustration name={dish.illustration} size={28} />
-        <View className="flex-1">
-          <AppText variant="heading" role="heading">
-            {capitalize(dish.name)}
-          </AppText>
-          {caption && (
-            <AppText variant="caption" color="textSecondary">
-              {caption}
+      <SplitRow
+        trailing={
+          <ServingsStepper
+            name={`servings of ${dish.name}`}
+            servings={servings}
+            onChange={nextServings => onUpdate(state => updateDish(state, key, { servings: nextServings }))}
+          />
+        }
+      >
+        <View className="flex-row items-center gap-2 pl-1">
+          <Illustration name={dish.illustration} size={28} />
+          <View className="flex-1">
+            <AppText variant="heading" role="heading">
+              {capitalize(dish.name)}
             </AppText>
-          )}
+            {caption && (
+              <AppText variant="caption" color="textSecondary">
+                {caption}
+              </AppText>
+            )}
+          </View>
         </View>
-        <Stepper
-          name={`servings of ${dish.name}`}
-          value={servings}
-          valueText={`Serves ${servings}`}
-          max={MAX_SERVINGS}
-          onChange={nextServings => onUpdate(state => updateDish(state, key, { servings: nextServings }))}
-        />
-      </View>
+      </SplitRow>
       <View className="-ml-2 flex-row flex-wrap">
         {mealRequest && (
           <>

@@ -1,7 +1,6 @@
-import { ErrorState } from '../../../components/ErrorState';
-import { Screen, ScreenScrollView } from '../../../components/Screen';
+import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { SkeletonRows } from '../../../components/Skeleton';
 import { useDraftActions } from '../../../contexts/DraftContext';
 import { useRecipeAsDish } from '../../../hooks/input/useReviewQueries';
 import { useList } from '../../../hooks/lists/useLists';
@@ -21,11 +20,7 @@ function RecipeReview({ listId, onCompleted, ...params }: RecipeReviewProps) {
     return (
       <Review listId={listId} result={{ items: [], dishes: [dish], unplannedMealCount: 0 }} onCompleted={onCompleted} />
     );
-  return (
-    <ScreenScrollView>
-      {error ? <ErrorState title="Couldn’t check the ingredients" error={error} onRetry={refetch} /> : <SkeletonRows />}
-    </ScreenScrollView>
-  );
+  return <QueryPlaceholder errorTitle="Couldn’t check the ingredients" error={error} onRetry={refetch} />;
 }
 
 function quoteText(text: string): string {

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import clsx from 'clsx';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Divider } from '../../../components/Card';
+import { AppText } from '../../../components/AppText';
+import { ConflictCard } from '../../../components/lists/ConflictCard';
+import { RowFrame } from '../../../components/lists/RowFrame';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useItemPreviews } from '../../../hooks/input/useReviewQueries';
 import { describeConflicts } from '../../../utils/conflicts';
-import { ConflictCard } from './ConflictCard';
+import { capitalize } from '../../../utils/text';
 import { DishHeader } from './DishHeader';
 import { EditItemSheet } from '../../../components/lists/EditItemSheet';
 import { NoteRow } from './NoteRow';
@@ -17,6 +17,7 @@ import {
   convertItemToDish,
   editItem,
   getScaledIngredient,
+  getSelectionWhenChecked,
   updateDish,
   updateItem,
   type ReviewItem,
@@ -44,16 +45,21 @@ export function ReviewList({ listId, state, onUpdate, onAnswerConflict, replaced
       : preview;
   }
 
-  function selectItem({ key, ingredient }: ReviewItem, isSelected: boolean) {
-    const selectionWhenChecked = ingredient.conflicts.length > 0 ? 'undecided' : 'selected';
-    onUpdate(current => updateItem(current, key, { selection: isSelected ? selectionWhenChecked : 'deselected' }));
+  function selectItem(item: ReviewItem, isSelected: boolean) {
+    const selection = isSelected ? getSelectionWhenChecked(item) : 'deselected';
+    onUpdate(current => updateItem(current, item.key, { selection }));
   }
 
   function renderContent(entry: ReviewEntry) {
     switch (entry.type) {
       case 'conflict':
         return (
-          <ConflictCard ingredient={entry.item.ingredient} onAnswer={isKept => onAnswerConflict(entry.item, isKept)} />
+          <ConflictCard
+            item={entry.item.ingredient}
+            title={<AppText variant="item">{capitalize(entry.item.ingredient.name)}</AppText>}
+            reason={describeConflicts(entry.item.ingredient.conflicts)}
+            onAnswer={isKept => onAnswerConflict(entry.item, isKept)}
+          />
         );
       case 'dishHeader':
         return (
@@ -106,10 +112,9 @@ export function ReviewList({ listId, state, onUpdate, onAnswerConflict, replaced
   function renderEntry({ item: entry }: { item: ReviewEntry }) {
     if (!('isFirst' in entry)) return renderContent(entry);
     return (
-      <View className={clsx('bg-surface', entry.isFirst && 'rounded-t-card', entry.isLast && 'rounded-b-card')}>
-        {!entry.isFirst && <Divider />}
+      <RowFrame isFirst={entry.isFirst} isLast={entry.isLast}>
         {renderContent(entry)}
-      </View>
+      </RowFrame>
     );
   }
 
@@ -122,7 +127,7 @@ export function ReviewList({ listId, state, onUpdate, onAnswerConflict, replaced
         renderItem={renderEntry}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 }}
       />
       {editedItem && (
         <EditItemSheet

@@ -113,6 +113,11 @@ export function getDishName(state: ReviewState, item: ReviewItem): string | null
   return findDish(state, item)?.dish.name ?? null;
 }
 
+/** Only "Keep anyway" accepts a conflict, so checking or editing an item that was left out asks again. */
+export function getSelectionWhenChecked({ ingredient, selection }: ReviewItem): Selection {
+  return ingredient.conflicts.length > 0 && selection !== 'selected' ? 'undecided' : 'selected';
+}
+
 /** `edit` holds the amount at the dish's current servings. */
 export function editItem(state: ReviewState, item: ReviewItem, edit: ItemEdit): ReviewState {
   const reviewDish = findDish(state, item);
@@ -122,7 +127,8 @@ export function editItem(state: ReviewState, item: ReviewItem, edit: ItemEdit): 
     ...edit,
     quantity: edit.quantity === null ? null : edit.quantity * servingsRatio,
   };
-  if (edit.name === item.ingredient.name) return updateItem(state, item.key, { ingredient, selection: 'selected' });
+  if (edit.name === item.ingredient.name)
+    return updateItem(state, item.key, { ingredient, selection: getSelectionWhenChecked(item) });
   return updateItem(state, item.key, {
     ingredient: { ...ingredient, conflicts: [], illustration: null },
     selection: 'selected',

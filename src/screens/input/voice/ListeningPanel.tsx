@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
 import { Icon } from '../../../components/Icon';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import type { SpeechInput } from '../../../hooks/input/useSpeechInput';
@@ -33,7 +34,7 @@ function Transcript({ transcript }: { transcript: string }) {
     .map(word => `${word} `)
     .join('');
   return (
-    <AppText variant="title" maxFontSizeMultiplier={1.3} className="min-h-[90px] pr-12">
+    <AppText variant="title" className="min-h-[90px] pr-12">
       {words.length > MAX_VISIBLE_WORD_COUNT ? `… ${settledText}` : settledText}
       <AppText variant="title" color="textSecondary">
         {words.slice(-PROVISIONAL_WORD_COUNT).join(' ') || 'Say what you need'}…
@@ -55,27 +56,29 @@ export function ListeningPanel({ speech }: { speech: SpeechInput }) {
       className="absolute inset-0 justify-end bg-scrim"
       style={{ top: -insets.top }}
     >
-      <View className="gap-3 rounded-t-sheet bg-background px-5 pt-6" style={{ paddingBottom: insets.bottom + 12 }}>
-        <View className="flex-row items-center gap-2">
-          <Icon icon={ShieldCheck} color="primary" size={16} />
-          <AppText variant="captionStrong" color="primary" className="flex-1">
-            {transcriber.sourceLabel}
-          </AppText>
+      <FontScaleLimit>
+        <View className="gap-3 rounded-t-sheet bg-background px-5 pt-6" style={{ paddingBottom: insets.bottom + 12 }}>
+          <View className="flex-row items-center gap-2">
+            <Icon icon={ShieldCheck} color="primary" size={16} />
+            <AppText variant="captionStrong" color="primary" className="flex-1">
+              {transcriber.sourceLabel}
+            </AppText>
+          </View>
+          <Transcript transcript={speech.transcript} />
+          <LevelMeter levels={speech.levels} />
+          <View className="min-h-20 flex-row items-center gap-2">
+            <ElapsedTime />
+            {speech.phase === 'locked' ? (
+              <>
+                <Button label="Cancel" variant="secondary" onPress={speech.cancelListening} className="ml-3 flex-1" />
+                <Button label="Done" icon={Check} onPress={speech.finishListening} className="flex-1" />
+              </>
+            ) : (
+              <HoldControls isFinishing={speech.phase === 'finishing'} />
+            )}
+          </View>
         </View>
-        <Transcript transcript={speech.transcript} />
-        <LevelMeter levels={speech.levels} />
-        <View className="min-h-20 flex-row items-center gap-2">
-          <ElapsedTime />
-          {speech.phase === 'locked' ? (
-            <>
-              <Button label="Cancel" variant="secondary" onPress={speech.cancelListening} className="ml-3 flex-1" />
-              <Button label="Done" icon={Check} onPress={speech.finishListening} className="flex-1" />
-            </>
-          ) : (
-            <HoldControls isFinishing={speech.phase === 'finishing'} />
-          )}
-        </View>
-      </View>
+      </FontScaleLimit>
     </View>
   );
 }

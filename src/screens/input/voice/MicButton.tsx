@@ -1,6 +1,6 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { View, type PointerEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '../../../components/Icon';
 import { showToast } from '../../../components/Toast';
@@ -46,6 +46,9 @@ export function MicButton({ speech }: { speech: SpeechInput }) {
       showToast('Hold the mic while you talk.', { label: 'Hands-free', onPress: startHandsFree });
     });
 
+  // A keyboard's Enter sends a click without a pointer. React Native's ViewProps type omits `onClick`.
+  const keyboardProps = { onClick: ({ nativeEvent }: PointerEvent) => !nativeEvent.pointerType && startHandsFree() };
+
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -55,6 +58,8 @@ export function MicButton({ speech }: { speech: SpeechInput }) {
         accessibilityActions={[{ name: 'activate', label: 'Start listening' }]}
         onAccessibilityAction={startHandsFree}
         onAccessibilityTap={startHandsFree}
+        focusable
+        {...keyboardProps}
         collapsable={false}
         className="h-12 w-12 items-center justify-center rounded-full bg-primary"
       >

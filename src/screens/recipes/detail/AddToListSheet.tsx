@@ -7,12 +7,12 @@ import { AppText } from '../../../components/AppText';
 import { Card, RowCard } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { ServingsStepper } from '../../../components/ServingsStepper';
 import { Sheet } from '../../../components/Sheet';
 import { useLists } from '../../../hooks/lists/useLists';
 import type { RecipeDto } from '../../../services/generated';
 import { describeProgress } from '../../../utils/listProgress';
 import { RecipePicture } from '../RecipePicture';
-import { ServingsStepper } from '../ServingsStepper';
 import { NewListSheet } from '../../lists/NewListSheet';
 
 interface AddToListSheetProps {

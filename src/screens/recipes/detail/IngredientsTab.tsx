@@ -2,12 +2,12 @@ import pluralize from 'pluralize';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
 import { CheckPackNote } from '../../../components/CheckPackNote';
+import { ServingsStepper } from '../../../components/ServingsStepper';
 import type { RecipeDto } from '../../../services/generated';
 import { formatIngredientAmount, formatIngredientName } from '../../../utils/recipes/recipeText';
 import { scaleIngredients } from '../../../utils/recipes/scaling';
 import { IngredientLine } from '../IngredientLine';
 import { RecipeSectionHeader } from '../RecipeSectionHeader';
-import { ServingsStepper } from '../ServingsStepper';
 
 interface IngredientsTabProps {
   recipe: RecipeDto;

@@ -13,6 +13,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Scre
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useRecipe } from '../../../hooks/recipes/useRecipes';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { ScreenProps } from '../../../navigation/types';
 import type { RecipeDto } from '../../../services/generated';
 import { describeSource } from '../../../utils/recipes/recipeText';
@@ -33,6 +34,7 @@ const TABS = [
 ] as const;
 
 function RecipeTitle({ recipe }: { recipe: RecipeDto }) {
+  const isLargeText = useIsLargeText();
   const details = [
     describeSource(recipe),
     recipe.currentVersion > 1 && `version ${recipe.currentVersion}`,
@@ -40,7 +42,7 @@ function RecipeTitle({ recipe }: { recipe: RecipeDto }) {
   ];
   return (
     <View className="flex-row items-center gap-4 px-1">
-      <RecipePicture illustration={recipe.illustration} size={92} />
+      {!isLargeText && <RecipePicture illustration={recipe.illustration} size={92} />}
       <View className="flex-1 gap-1">
         <AppText variant="title" role="heading">
           {recipe.name}
@@ -96,12 +98,12 @@ function RecipeDetail({ recipe }: { recipe: RecipeDto }) {
         {tab === 'versions' && <VersionsTab recipe={recipe} />}
       </ScreenScrollView>
       <ScreenFooter>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label="Ask for a change"
             variant="secondary"
             icon={isNarrow ? undefined : Sparkles}
-            className="shrink grow"
+            className="grow"
             onPress={() => navigation.navigate('RecipeChange', { recipeId })}
           />
           <Button label="Add to list" className="grow" onPress={() => setOpenSheet('addToList')} />

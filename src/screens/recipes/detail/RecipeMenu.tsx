@@ -5,12 +5,11 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { MenuSheet, type MenuAction } from '../../../components/MenuSheet';
-import { showToast } from '../../../components/Toast';
+import { showErrorToast, showToast } from '../../../components/Toast';
 import { useConfirm } from '../../../contexts/ConfirmContext';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { useAccount } from '../../../hooks/account/useAccount';
 import { useDeleteRecipe, useSetRecipeSharing } from '../../../hooks/recipes/useRecipeMutations';
-import { getErrorMessage } from '../../../services/apiErrors';
 import type { RecipeDto } from '../../../services/generated';
 import { getHostName } from '../../../utils/recipes/recipeLinks';
 import { formatRecipe } from '../../../utils/recipes/recipeText';
@@ -21,10 +20,6 @@ interface RecipeMenuProps {
   servings: number;
   isVisible: boolean;
   onClose: () => void;
-}
-
-function showError(error: unknown): void {
-  showToast(getErrorMessage(error));
 }
 
 export function RecipeMenu({ recipe, servings, ...sheetProps }: RecipeMenuProps) {
@@ -42,12 +37,12 @@ export function RecipeMenu({ recipe, servings, ...sheetProps }: RecipeMenuProps)
   function shareAsText() {
     shareSheet
       .shareText(formatRecipe({ ...recipe, servings, ingredients: scaleIngredients(recipe, servings) }))
-      .catch(showError);
+      .catch(showErrorToast);
   }
 
   function toggleSharing() {
     const message = isPrivate ? 'Shared with your household' : 'Only you can see this recipe now';
-    sharing.mutate(!isPrivate, { onSuccess: () => showToast(message), onError: showError });
+    sharing.mutate(!isPrivate, { onSuccess: () => showToast(message), onError: showErrorToast });
   }
 
   async function confirmDeletion() {
@@ -57,7 +52,7 @@ export function RecipeMenu({ recipe, servings, ...sheetProps }: RecipeMenuProps)
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(undefined, { onError: showError });
+    if (isConfirmed) deletion.mutate(undefined, { onError: showErrorToast });
   }
 
   const actions: MenuAction[] = [{ title: 'Share as text', icon: Share, onPress: shareAsText }];
@@ -66,7 +61,7 @@ export function RecipeMenu({ recipe, servings, ...sheetProps }: RecipeMenuProps)
       title: 'Open the original',
       subtitle: getHostName(sourceUrl),
       icon: ExternalLink,
-      onPress: () => void links.openUrl(sourceUrl).catch(showError),
+      onPress: () => void links.openUrl(sourceUrl).catch(showErrorToast),
     });
   }
   if (!recipe.isReadOnly && recipe.ownerId === account.id) {

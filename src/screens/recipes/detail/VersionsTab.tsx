@@ -12,10 +12,9 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { Tappable } from '../../../components/Tappable';
-import { showToast } from '../../../components/Toast';
+import { showErrorToast, showToast } from '../../../components/Toast';
 import { useRestoreRecipeVersion } from '../../../hooks/recipes/useRecipeMutations';
 import { useRecipeVersionsQuery } from '../../../hooks/recipes/useRecipes';
-import { getErrorMessage } from '../../../services/apiErrors';
 import type { RecipeDto, RecipeVersionDto } from '../../../services/generated';
 import { RecipeComparison } from '../RecipeComparison';
 import { RecipeSectionHeader } from '../RecipeSectionHeader';
@@ -56,7 +55,7 @@ export function VersionsTab({ recipe }: { recipe: RecipeDto }) {
     setIsSheetVisible(false);
     restore.mutate(version, {
       onSuccess: () => showToast(`Version ${version} restored`),
-      onError: restoreError => showToast(getErrorMessage(restoreError)),
+      onError: showErrorToast,
     });
   }
 

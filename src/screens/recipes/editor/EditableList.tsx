@@ -5,9 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
+import { FieldError } from '../../../components/FieldError';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Tappable } from '../../../components/Tappable';
@@ -145,11 +145,7 @@ export function EditableList<Field extends { key: string }>(props: EditableListP
         {fields.map(renderField)}
         {!isReordering && <Button label={addLabel} variant="link" icon={Plus} onPress={addField} />}
       </RowCard>
-      {error ? (
-        <AppText variant="caption" color="danger" role="alert" className="mt-1.5">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <FieldError message={error} className="mt-1.5" /> : null}
     </>
   );
 }

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RowCard } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { ServingsStepper } from '../../../components/ServingsStepper';
 import { TextField } from '../../../components/TextField';
 import { Toggle } from '../../../components/Toggle';
-import { MAX_SERVINGS } from '../../../utils/quantities';
+import { MAX_SERVINGS } from '../../../utils/limits';
 import { correctServings, type RecipeForm } from '../../../utils/recipes/recipeForm';
-import { ServingsStepper } from '../ServingsStepper';
 
 interface ServingsEditorProps {
   form: RecipeForm;

@@ -1,0 +1,21 @@
+import { FakeDevice } from '../../test/FakeDevice';
+import { createServerWithList, LIST_ID } from '../../test/listBuilders';
+
+const PEANUT_ALLERGY = { kind: 'allergy', value: 'peanuts', personLabels: ['Robin'] };
+const SATAY = { text: 'satay', estimate: { conflicts: [PEANUT_ALLERGY] } };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it.each([
+  ['names a single row', [{ text: 'milk' }], 'Milk added'],
+  ['counts items that share a row', [{ text: 'milk' }, { text: 'milk' }, { text: 'jam' }], '3 items added'],
+  ['does not count a pending item', [{ text: 'milk' }, { text: 'jam' }, SATAY], '2 items added'],
+  ['names a pending item that was added alone', [SATAY], 'Satay added'],
+])('the Confirm bar %s', async (_title, items, expected) => {
+  const device = await FakeDevice.start(createServerWithList([]));
+
+  device.actions.announceAddition(LIST_ID, device.actions.addItems(LIST_ID, items));
+
+  expect(device.state.undoableChange.message).toBe(expected);
+});
