@@ -76,3 +76,11 @@ it('switches a dish to its ready-made product', () => {
 
   expect(getTexts(convertDishToItem(state, state.dishes[0]))).toEqual(['lasagne']);
 });
+
+it('accepts no conflict of an item that was left out and then edited', () => {
+  const state = updateItem(reviewItem(PEANUT_BUTTER), 'item-0', { selection: 'deselected' });
+
+  const editedState = editItem(state, state.items[0], { name: 'peanut butter', quantity: 2, unit: null, note: null });
+
+  expect(getItemsToAdd(editedState)).toMatchObject([{ quantity: 2, acceptedConflicts: [] }]);
+});
