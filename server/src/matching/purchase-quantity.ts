@@ -26,6 +26,7 @@ const MIN_UNBAGGED_PIECE_GRAMS = 150;
 /** Cloves in a bulb, stalks in a head, sprigs in a bunch. */
 const PORTIONS_PER_UNSIZED_PACK = 10;
 const MAX_DEFAULT_PIECE_COUNT = 5;
+const MIN_UNINFLECTED_PIECE_COUNT = 3;
 
 /** Units that name a whole retail pack, and those that may also be one piece of a multipack. */
 const PACK_UNITS = new Set(
@@ -105,21 +106,25 @@ function getDefaultGrams(need: Need): number {
 function getWeighedGrams(need: Need): number {
   const { amount, food } = need;
   if (!amount) return getDefaultGrams(need);
-  if (isPieceUnit(amount.unit)) return amount.quantity * (food?.pieceWeightGrams ?? getDefaultGrams(need));
+  if (isPieceUnit(amount.unit)) return roundUp(amount.quantity) * (food?.pieceWeightGrams ?? getDefaultGrams(need));
   return isRetailUnit(amount.unit)
     ? amount.quantity * getDefaultGrams({ ...need, isPlural: true })
     : getNeededGrams(amount, food);
 }
 
+/** "2 milk" and "2 bacon" count packs. "4 naan" counts pieces, although the name is not plural. */
+function isCountedInPieces(pieceCount: number, { amount, food, isPlural }: Need): boolean {
+  if (isPlural || pieceCount <= 1 || amount?.unit === 'piece' || food?.aisle === 'produce') return true;
+  return Boolean(food?.pieceWeightGrams) && pieceCount >= MIN_UNINFLECTED_PIECE_COUNT;
+}
+
 function getPackCountForPieces(pieceCount: number, need: Need, product: ClassifiedProduct): number | null {
   const { count } = product.classification.packSize;
   const pieceWeightGrams = need.food?.pieceWeightGrams;
-  const isCountedInPieces =
-    need.isPlural || pieceCount <= 1 || need.amount?.unit === 'piece' || need.food?.aisle === 'produce';
-  if (!isCountedInPieces || isLoosePiece(product, need.food)) return pieceCount;
+  if (!isCountedInPieces(pieceCount, need) || isLoosePiece(product, need.food)) return pieceCount;
   if (count) return pieceCount / count;
   const packGrams = getPackGrams(product, need.food);
-  if (!pieceWeightGrams) return pieceCount;
+  if (!pieceWeightGrams) return need.food?.aisle === 'herbs-spices' ? 1 : pieceCount;
   if (packGrams) return Math.min(pieceCount, (pieceCount * pieceWeightGrams) / packGrams);
   return need.isPlural ? null : pieceCount;
 }

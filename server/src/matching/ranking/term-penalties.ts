@@ -157,5 +157,6 @@ export function getMissingTermPenalty(term: string, food: Food, productTerms: re
   if (NEUTRAL_TERMS.has(term)) return 0.055;
   if (MINOR_ATTRIBUTE_TERMS.has(term) || CUT_TERMS.has(term) || /^\d/.test(term)) return 0.11;
   if (ATTRIBUTE_TERMS.has(term)) return 0.35;
+  if (food.aisle === 'canned' && FORM_TERMS_BY_AISLE.canned?.has(term)) return 0.2;
   return DESCRIPTIVE_TERMS.has(term) ? 0.2 : EXCLUDED;
 }
