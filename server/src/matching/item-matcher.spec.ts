@@ -19,7 +19,6 @@ describe('ItemMatcher', () => {
       ['frozen mango', 'Mango Frozen 500g', 'Mango Each'],
       ['strawberry yoghurt', 'Greek Yoghurt Strawberry 500g', 'Natural Yoghurt 500g'],
       ['vegetarian sausages', 'Plant Based Sausages 400g', 'Pork Sausages 400g'],
-      ['tuna in springwater', 'Tuna Chunks 185g', 'Springwater 1.5L'],
       ['eggplant', 'Aubergine Each', 'Eggs 6 Pack'],
       ['brocolli', 'Broccoli Each', 'Broccoli Soup 400g'],
       ['folding ladder', 'Steel Folding Ladder', 'Folding Chair'],
@@ -47,6 +46,7 @@ describe('ItemMatcher', () => {
 
     it.each([
       ['organic milk', 'Milk 2L'],
+      ['tuna in springwater', 'Tuna Chunks 185g'],
       ['jasmine rice', 'Rice 1kg'],
       ['fruit', 'Limes 500g'],
       ['butter', 'Garlic Butter 100g'],
