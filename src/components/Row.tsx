@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/useWindowSize';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';

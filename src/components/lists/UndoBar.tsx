@@ -4,7 +4,7 @@ import { AccessibilityInfo, Text, View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 import { useSyncActions } from '../../contexts/SyncContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText, useIsNarrowWindow } from '../../hooks/useWindowSize';
 import type { UndoableChange } from '../../sync/types';
 import { FLOATING_SHADOW } from '../../theme/effects';
 import { TEXT_STYLES } from '../../theme/typography';
@@ -21,6 +21,7 @@ export function UndoBar({ change }: { change: UndoableChange }) {
   const { confirmChange, undoChange } = useSyncActions();
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
+  const isNarrow = useIsNarrowWindow();
   const isAddition = change.addedItemIds.length > 0;
   const isStacked = useIsLargeText() && isAddition;
   useEffect(() => AccessibilityInfo.announceForAccessibility(change.message), [change.message]);
@@ -51,7 +52,12 @@ export function UndoBar({ change }: { change: UndoableChange }) {
               )}
             </CountdownCircleTimer>
           </View>
-          <AppText color="background" numberOfLines={2} className="min-w-0 flex-1">
+          <AppText
+            variant={isNarrow ? 'caption' : 'body'}
+            color="background"
+            numberOfLines={2}
+            className="min-w-0 flex-1"
+          >
             {change.message}
           </AppText>
           <View className={clsx('flex-row justify-end gap-1', isStacked && 'w-full')}>

@@ -7,6 +7,7 @@ import type { BadgeProps } from '../Badge';
 import { BadgeList } from '../BadgeList';
 import { RowCard } from '../Card';
 import { CheckPackNote } from '../CheckPackNote';
+import { SplitRow } from '../SplitRow';
 import { getAllergenMarks } from './AllergenMarks';
 import { getOfferBadges } from './productBadges';
 import { ProductThumbnail } from './ProductThumbnail';
@@ -58,29 +59,31 @@ export function ProductInfo({ product, illustration, itemConflicts }: ProductInf
       <View className="items-center rounded-card bg-surfaceMuted py-2">
         <ProductThumbnail product={product} illustration={illustration} size={PHOTO_SIZE} />
       </View>
-      <View className="flex-row gap-3 px-1">
-        <View className="flex-1">
-          <AppText variant="title" role="heading">
-            {product.name}
-          </AppText>
-          {product.brand ? <AppText color="textSecondary">{product.brand}</AppText> : null}
-        </View>
-        <View className="items-end">
-          <AppText variant="title" color={hasPromotion ? 'promotion' : 'textPrimary'}>
-            {formatPrice(product.promoPriceCents ?? product.priceCents)}
-            {isSoldByWeight && <AppText color="textSecondary">/kg</AppText>}
-          </AppText>
-          {hasPromotion && (
-            <AppText
-              color="textSecondary"
-              className="line-through"
-              aria-label={`Was ${formatPrice(product.priceCents)}`}
-            >
-              {formatPrice(product.priceCents)}
+      <SplitRow
+        className="px-1"
+        trailing={
+          <View className="items-end">
+            <AppText variant="title" color={hasPromotion ? 'promotion' : 'textPrimary'}>
+              {formatPrice(product.promoPriceCents ?? product.priceCents)}
+              {isSoldByWeight && <AppText color="textSecondary">/kg</AppText>}
             </AppText>
-          )}
-        </View>
-      </View>
+            {hasPromotion && (
+              <AppText
+                color="textSecondary"
+                className="line-through"
+                aria-label={`Was ${formatPrice(product.priceCents)}`}
+              >
+                {formatPrice(product.priceCents)}
+              </AppText>
+            )}
+          </View>
+        }
+      >
+        <AppText variant="title" role="heading">
+          {product.name}
+        </AppText>
+        {product.brand ? <AppText color="textSecondary">{product.brand}</AppText> : null}
+      </SplitRow>
       <BadgeList badges={getBadges(product, itemConflicts)} className="px-1" />
       <RowCard className="mb-1">
         <Fact name="Size" value={isSoldByWeight ? product.size || 'Sold by weight' : product.size} />

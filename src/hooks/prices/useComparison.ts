@@ -36,7 +36,7 @@ export function useComparison(list: ListView) {
 }
 
 /** Matches the rows that have no price yet: plain ones, and those whose branch failed. */
-export function usePriceListMutation(listId: string) {
+export function usePriceList(listId: string) {
   const syncActions = useSyncActions();
   return useMutation({ mutationFn: () => requestPrices(syncActions, listId) });
 }

@@ -11,7 +11,7 @@ function toMatchRequest(row: ListRow, branchId: string): MatchProductsDto {
 }
 
 /** Returns the branch's products that are the row's food, best first. */
-export function useCandidatesQuery(row: ListRow, branchId: string) {
+export function useCandidates(row: ListRow, branchId: string) {
   const body = toMatchRequest(row, branchId);
   return useQuery({
     queryKey: queryKeys.candidates(body),
@@ -20,7 +20,7 @@ export function useCandidatesQuery(row: ListRow, branchId: string) {
 }
 
 /** Searches all of the branch's products. Each result's quantity covers the row's amount. */
-export function useProductSearchQuery(row: ListRow, branchId: string, query: string) {
+export function useProductSearch(row: ListRow, branchId: string, query: string) {
   const body = { ...toMatchRequest(row, branchId), query };
   return useQuery({
     queryKey: queryKeys.productSearch(body),

@@ -10,16 +10,16 @@ export const recipesQuery = queryOptions({
   queryFn: async () => (await getRecipes()).data,
 });
 
-export function useRecipesQuery() {
+export function useRecipes() {
   return useQuery(recipesQuery);
 }
 
 /** Returns undefined once the recipe is deleted or no longer shared. */
 export function useRecipe(recipeId: string): RecipeDto | undefined {
-  return useRecipesQuery().data?.find(recipe => recipe.id === recipeId);
+  return useRecipes().data?.find(recipe => recipe.id === recipeId);
 }
 
-export function useRecipeVersionsQuery({ id, currentVersion }: RecipeDto) {
+export function useRecipeVersions({ id, currentVersion }: RecipeDto) {
   return useQuery({
     queryKey: queryKeys.recipeVersions(id, currentVersion),
     queryFn: async () => (await getRecipeVersions({ path: { id } })).data,

@@ -9,7 +9,7 @@ const SAVE_SCOPE = { id: 'storeSet' };
 
 const toRequestBody = (branches: BranchDto[]) => ({ branchIds: branches.map(branch => branch.id) });
 
-export function useStoreSetQuery() {
+export function useStoreSet() {
   return useQuery({
     ...PERSISTED_QUERY,
     queryKey: queryKeys.storeSet,
@@ -18,7 +18,7 @@ export function useStoreSetQuery() {
 }
 
 /** Saves the account's default branches, then fetches the lists that are priced at them. */
-export function useSaveStoreSetMutation() {
+export function useSaveStoreSet() {
   const queryClient = useQueryClient();
   const { refreshLists } = useSyncActions();
   return useMutation({
@@ -32,7 +32,7 @@ export function useSaveStoreSetMutation() {
 }
 
 /** Saves a list's own branches. An empty array returns the list to the defaults. */
-export function useSaveListBranchesMutation(listId: string) {
+export function useSaveListBranches(listId: string) {
   const { receiveDelta, sendOutbox } = useSyncActions();
   return useMutation({
     scope: SAVE_SCOPE,

@@ -18,13 +18,13 @@ import { StepHeading } from './StepHeading';
 
 type Decision = QuantityDecisions[string];
 
-interface ConflictCardProps {
+interface QuantityConflictCardProps {
   conflict: QuantityConflict;
   decision: Decision | undefined;
   onChange: (decision: Decision) => void;
 }
 
-function ConflictCard({ conflict: { line, cartQuantity }, decision, onChange }: ConflictCardProps) {
+function QuantityConflictCard({ conflict: { line, cartQuantity }, decision, onChange }: QuantityConflictCardProps) {
   const { purchaseQuantity, pricingUnit } = line.product;
   return (
     <RowCard>
@@ -77,7 +77,7 @@ export function CartConfirmation({ step, branch, onConfirm }: CartConfirmationPr
       {conflicts.map(conflict => {
         const { productId } = conflict.line.product;
         return (
-          <ConflictCard
+          <QuantityConflictCard
             key={productId}
             conflict={conflict}
             decision={decisions[productId]}

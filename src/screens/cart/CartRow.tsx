@@ -6,6 +6,7 @@ import { BadgeList } from '../../components/BadgeList';
 import { Icon } from '../../components/Icon';
 import { ProductPhotoButton } from '../../components/products/ProductPhotoButton';
 import type { ProductThumbnailProps } from '../../components/products/ProductThumbnail';
+import { SplitRow } from '../../components/SplitRow';
 import type { ColorToken } from '../../theme/colors';
 import { useThemeColors } from '../../theme/useThemeColors';
 
@@ -48,7 +49,16 @@ export function CartRow({ title, subtitle, thumbnail, badges = [], explanation, 
   return (
     <View role="group" aria-label={title} className="min-h-16 flex-row items-center gap-3 py-2.5 pl-3.5 pr-4">
       <ProductPhotoButton {...thumbnail} />
-      <View className="flex-1">
+      <SplitRow
+        className="flex-1"
+        trailing={
+          amount && (
+            <AppText variant="item" color={amount.color}>
+              {amount.text}
+            </AppText>
+          )
+        }
+      >
         <AppText variant="item">{preventUnitWrap(title)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {preventUnitWrap(subtitle)}
@@ -59,12 +69,7 @@ export function CartRow({ title, subtitle, thumbnail, badges = [], explanation, 
             {explanation}
           </AppText>
         ) : null}
-      </View>
-      {amount && (
-        <AppText variant="item" color={amount.color}>
-          {amount.text}
-        </AppText>
-      )}
+      </SplitRow>
       {progress && <ProgressMark progress={progress} />}
     </View>
   );

@@ -8,6 +8,7 @@ import type { SiteConnection } from '../../cart/SiteConnection';
 import type { FillStep } from '../../cart/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import type { CartProfileDto } from '../../services/generated';
 import { SiteWindow } from './SiteWindow';
 
@@ -35,37 +36,39 @@ export function FillBrowser({ connection, profile, chainName, step }: FillBrowse
       collapsable={false}
       style={[StyleSheet.absoluteFill, !isVisible && { opacity: 0, pointerEvents: 'none' }]}
     >
-      {isVisible && !isKeyboardVisible && (
-        <Banner
-          tone={step.hasExpired ? 'warning' : 'primary'}
-          icon={step.hasExpired ? Clock : ShieldCheck}
-          message={
-            step.hasExpired
-              ? `${chainName} signed you out. Sign in again and we’ll pick up where we left off.`
-              : `Sign in on the ${chainName} site. Punnet never sees your password.`
+      <FontScaleLimit>
+        {isVisible && !isKeyboardVisible && (
+          <Banner
+            tone={step.hasExpired ? 'warning' : 'primary'}
+            icon={step.hasExpired ? Clock : ShieldCheck}
+            message={
+              step.hasExpired
+                ? `${chainName} signed you out. Sign in again and we’ll pick up where we left off.`
+                : `Sign in on the ${chainName} site. Punnet never sees your password.`
+            }
+            className="mx-4 mb-3"
+          />
+        )}
+        <SiteWindow
+          key={page.index}
+          ref={connection.browserRef}
+          initialUrl={page.url}
+          onLoadStart={() => connection.handleLoadStart()}
+          onLoadEnd={url => connection.handleLoadEnd(url)}
+          onLoadError={() => connection.handleLoadError()}
+          onMessage={message => connection.handleMessage(message)}
+          action={
+            isVisible && (
+              <Button
+                label="I’m signed in"
+                variant="link"
+                isCompact
+                onPress={() => connection.openPage(profile.cartUrl)}
+              />
+            )
           }
-          className="mx-4 mb-3"
         />
-      )}
-      <SiteWindow
-        key={page.index}
-        ref={connection.browserRef}
-        initialUrl={page.url}
-        onLoadStart={() => connection.handleLoadStart()}
-        onLoadEnd={url => connection.handleLoadEnd(url)}
-        onLoadError={() => connection.handleLoadError()}
-        onMessage={message => connection.handleMessage(message)}
-        action={
-          isVisible && (
-            <Button
-              label="I’m signed in"
-              variant="link"
-              isCompact
-              onPress={() => connection.openPage(profile.cartUrl)}
-            />
-          )
-        }
-      />
+      </FontScaleLimit>
     </View>
   );
 }

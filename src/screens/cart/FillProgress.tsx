@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import type { FillState } from '../../cart/types';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FontScaleLimit } from '../../components/FontScaleLimit';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
@@ -23,16 +24,18 @@ export function FillProgress({ state: { step, run, lineStatuses }, profile, chai
   const activeTitle = step.name === 'verifying' ? 'Checking the total…' : 'Filling your cart…';
   return (
     <>
-      <View className="gap-2 px-6 pb-2 pt-1">
-        <View className="flex-row items-baseline justify-between gap-3">
-          <AppText variant="heading" role="heading" aria-live="polite" className="shrink">
-            {step.name === 'connecting' ? `Opening ${chainName}…` : activeTitle}
-          </AppText>
-          {run && <AppText color="textSecondary">{`${completedCount} of ${lineCount}`}</AppText>}
+      <FontScaleLimit>
+        <View className="gap-2 px-6 pb-2 pt-1">
+          <View className="flex-row items-baseline justify-between gap-3">
+            <AppText variant="heading" role="heading" aria-live="polite" className="shrink">
+              {step.name === 'connecting' ? `Opening ${chainName}…` : activeTitle}
+            </AppText>
+            {run && <AppText color="textSecondary">{`${completedCount} of ${lineCount}`}</AppText>}
+          </View>
+          <ProgressBar label="Items done" completedCount={completedCount} totalCount={lineCount} />
+          <SiteAddress url={profile.cartUrl} />
         </View>
-        <ProgressBar label="Items done" completedCount={completedCount} totalCount={lineCount} />
-        <SiteAddress url={profile.cartUrl} />
-      </View>
+      </FontScaleLimit>
       {run ? (
         <CartRowList sections={[{ title: 'Your items', rows: toProgressRows(run.lines, lineStatuses) }]} />
       ) : (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCartFill } from '../../hooks/cart/useCartFill';
-import { useLeaveGuard } from '../../hooks/cart/useLeaveGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import type { BranchDto, CartProfileDto } from '../../services/generated';
 import type { ListView } from '../../sync/types';
@@ -9,6 +9,14 @@ import { FillBrowser } from './FillBrowser';
 import { FillFailure } from './FillFailure';
 import { FillProgress } from './FillProgress';
 import { FillResult } from './FillResult';
+
+const LEAVE_CONFIRMATION = {
+  title: 'Stop filling your cart?',
+  message: 'What’s been added stays in your cart. Filling it again won’t double anything.',
+  confirmLabel: 'Stop and leave',
+  cancelLabel: 'Keep filling',
+  isDestructive: false,
+};
 
 interface FillSessionProps {
   list: ListView;
@@ -23,7 +31,7 @@ export function FillSession({ list, branch, profile }: FillSessionProps) {
   const { chainName } = branch;
   const hasEnded = step.name === 'finished' || step.name === 'failed';
   useKeepAwake();
-  useLeaveGuard(step.name === 'filling' || step.name === 'verifying');
+  useDiscardGuard(step.name === 'filling' || step.name === 'verifying', LEAVE_CONFIRMATION);
 
   const openSite = (url: string) => navigation.navigate('StoreSite', { url, chainName });
 

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { LinePrice } from '../../components/products/LinePrice';
 import { ProductPhotoButton } from '../../components/products/ProductPhotoButton';
+import { SplitRow } from '../../components/SplitRow';
 import type { ListRow, ListView } from '../../sync/types';
 import { formatItemLabel } from '../../utils/amounts';
 import { formatPurchase } from '../../utils/products';
@@ -42,14 +43,18 @@ export function MatchReviewCard({ list, row, branchId, status, onSkip, onUndoSki
     <Card className="gap-3 p-3.5">
       <View className="flex-row items-center gap-3">
         <ProductPhotoButton product={product} illustration={row.illustration} aisle={row.aisle} />
-        <View className="flex-1 gap-0.5">
-          <AppText variant="item">{capitalize(formatItemLabel(row.name, row.amounts))}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {product ? formatPurchase(product) : 'Updating…'}
-          </AppText>
-          <Badge {...STATUS_BADGES[status]} />
-        </View>
-        {product && <LinePrice product={product} isMuted={status === 'skipped'} />}
+        <SplitRow
+          className="flex-1"
+          trailing={product && <LinePrice product={product} isMuted={status === 'skipped'} />}
+        >
+          <View className="gap-0.5">
+            <AppText variant="item">{capitalize(formatItemLabel(row.name, row.amounts))}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {product ? formatPurchase(product) : 'Updating…'}
+            </AppText>
+            <Badge {...STATUS_BADGES[status]} />
+          </View>
+        </SplitRow>
       </View>
       <View className="flex-row flex-wrap gap-2">
         {status === 'undecided' &&

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon, type IconComponent } from '../../components/Icon';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useIsShortWindow } from '../../hooks/useWindowSize';
 import { TONES, type Tone } from '../../theme/tones';
 
 export interface Outcome {

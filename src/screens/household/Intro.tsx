@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/illustrations/Illustration';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useIsShortWindow } from '../../hooks/useWindowSize';
 
 interface IntroProps {
   illustration: string;

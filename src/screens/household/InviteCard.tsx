@@ -79,12 +79,12 @@ function OpenInvite({ invite, householdName }: { invite: InviteDto; householdNam
         <IconButton icon={Copy} label="Copy link" hasBackground={false} onPress={copyLink} />
       </View>
       <ErrorBanner error={revocation.error} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Share invite"
           icon={Share}
           isCompact
-          className="flex-1"
+          className="grow"
           onPress={() => void shareSheet.shareText(`Join ${householdName} on Punnet: ${invite.url}`)}
         />
         <Button

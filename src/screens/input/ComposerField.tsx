@@ -1,15 +1,14 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, TextInput, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, TextInput, View } from 'react-native';
 import { PINNED_MAX_FONT_SCALE } from '../../components/FontScaleLimit';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
+import { useIsNarrowWindow } from '../../hooks/useWindowSize';
 import { TEXT_STYLES } from '../../theme/typography';
 import { useThemeColors } from '../../theme/useThemeColors';
 
 const FIELD_LABEL = 'Add items, dishes or meals';
-/** On a narrower screen, the whole label would wrap as a placeholder. */
-const FULL_PLACEHOLDER_MIN_WIDTH = 350;
 
 interface ComposerFieldProps {
   text: string;
@@ -23,13 +22,13 @@ interface ComposerFieldProps {
 
 export function ComposerField({ text, onChangeText, onSubmit, isBusy, autoFocus, idleButton }: ComposerFieldProps) {
   const colors = useThemeColors();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View className="flex-row items-end gap-2">
       <View className="min-h-12 flex-1 justify-center rounded-3xl border border-borderStrong bg-surface">
         <TextInput
           aria-label={FIELD_LABEL}
-          placeholder={width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH ? 'Add items' : FIELD_LABEL}
+          placeholder={isNarrow ? 'Add items' : FIELD_LABEL}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}

@@ -8,7 +8,7 @@ import { ProductRow } from '../../components/products/ProductRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useIsOffline } from '../../hooks/lists/useSyncStatus';
-import { useCandidatesQuery } from '../../hooks/prices/useProductQueries';
+import { useCandidates } from '../../hooks/prices/useProductQueries';
 import type { ProductMatchDto } from '../../services/generated';
 import type { ListRow } from '../../sync/types';
 
@@ -24,7 +24,7 @@ interface CandidatesProps {
 
 export function Candidates({ row, branchId, currentProductId, isReadOnly, onSwap }: CandidatesProps) {
   const isOffline = useIsOffline();
-  const { data, error, refetch } = useCandidatesQuery(row, branchId);
+  const { data, error, refetch } = useCandidates(row, branchId);
   const [isExpanded, setIsExpanded] = useState(false);
   const candidates = data?.filter(product => product.productId !== currentProductId);
   if (candidates?.length === 0) return null;

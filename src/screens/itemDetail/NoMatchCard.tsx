@@ -9,7 +9,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { describeMatch } from '../../components/lists/rowDetails';
 import { ProductThumbnail } from '../../components/products/ProductThumbnail';
 import { useIsOffline } from '../../hooks/lists/useSyncStatus';
-import { usePriceListMutation } from '../../hooks/prices/useComparison';
+import { usePriceList } from '../../hooks/prices/useComparison';
 import type { BranchDto, MatchStatus } from '../../services/generated';
 import type { ListRow, ListView } from '../../sync/types';
 import { useThemeColors } from '../../theme/useThemeColors';
@@ -34,7 +34,7 @@ function explainStatus(status: MatchStatus, isOffline: boolean): string {
 export function NoMatchCard({ list, row, branch, status, onSearch }: NoMatchCardProps) {
   const colors = useThemeColors();
   const isOffline = useIsOffline();
-  const priceList = usePriceListMutation(list.id);
+  const priceList = usePriceList(list.id);
   const caption = describeMatch({ branchId: branch.id, status, product: null }, isOffline);
   const priceButtonProps = {
     isCompact: true,

@@ -12,7 +12,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonRows } from '../../components/Skeleton';
-import { useProductSearchQuery } from '../../hooks/prices/useProductQueries';
+import { useProductSearch } from '../../hooks/prices/useProductQueries';
 import { useSelectProduct } from '../../hooks/prices/useSelectProduct';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../navigation/types';
@@ -29,7 +29,7 @@ function SwapProduct({ list, row, branchId }: { list: ListView; row: ListRow; br
   const { swapToProduct } = useSelectProduct(list.id, row);
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDebouncedValue(typedQuery.trim()) || row.name;
-  const { data: products, error, refetch } = useProductSearchQuery(row, branchId, query);
+  const { data: products, error, refetch } = useProductSearch(row, branchId, query);
   const branch = list.branches.find(({ id }) => id === branchId);
   const currentProductId = getRowMatch(row, branchId).product?.productId;
 

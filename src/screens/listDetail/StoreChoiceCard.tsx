@@ -9,8 +9,8 @@ import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { useSession } from '../../contexts/SessionContext';
-import { useBranchesQuery } from '../../hooks/stores/useBranches';
-import { useSaveStoreSetMutation } from '../../hooks/stores/useStoreSet';
+import { useBranches } from '../../hooks/stores/useBranches';
+import { useSaveStoreSet } from '../../hooks/stores/useStoreSet';
 import { getErrorMessage } from '../../services/apiErrors';
 import type { ListView } from '../../sync/types';
 import { pickBranchPerChain } from '../../utils/branches';
@@ -22,8 +22,8 @@ const MAX_REGION_COUNT = 4;
 export function StoreChoiceCard({ list }: { list: ListView }) {
   const navigation = useNavigation();
   const isListOwner = useSession().account.id === list.ownerId;
-  const { data: branches = [] } = useBranchesQuery();
-  const saveStoreSet = useSaveStoreSetMutation();
+  const { data: branches = [] } = useBranches();
+  const saveStoreSet = useSaveStoreSet();
   const branchesByRegion = [...groupBy(branches, branch => branch.region)];
   // Another member's defaults do not apply to this list.
   const offersRegions = isListOwner && branchesByRegion.length > 0 && branchesByRegion.length <= MAX_REGION_COUNT;

@@ -1,10 +1,11 @@
+import clsx from 'clsx';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AllergenMarks } from '../../components/products/AllergenMarks';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import type { ConflictDto } from '../../services/generated';
 
 const AMOUNT_COLUMN_WIDTH = 72;
-const MAX_COLUMN_SCALE = 1.5;
 
 interface IngredientLineProps {
   amount: string;
@@ -14,12 +15,13 @@ interface IngredientLineProps {
 
 export function IngredientLine({ amount, name, conflicts }: IngredientLineProps) {
   const { fontScale } = useWindowDimensions();
+  const isStacked = useIsLargeText();
   return (
-    <View className="flex-1 flex-row gap-2.5 py-3.5">
-      <AppText variant="bodyStrong" style={{ width: AMOUNT_COLUMN_WIDTH * Math.min(fontScale, MAX_COLUMN_SCALE) }}>
+    <View className={clsx('flex-1 py-3.5', !isStacked && 'flex-row gap-2.5')}>
+      <AppText variant="bodyStrong" style={!isStacked && { width: AMOUNT_COLUMN_WIDTH * fontScale }}>
         {amount}
       </AppText>
-      <View className="flex-1 gap-1">
+      <View className={clsx('gap-1', !isStacked && 'flex-1')}>
         <AppText>{name}</AppText>
         <AllergenMarks product={null} itemConflicts={conflicts} />
       </View>

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { AllergenMarks } from '../../components/products/AllergenMarks';
 import { Tappable } from '../../components/Tappable';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useWindowSize';
 import type { RecipeDto } from '../../services/generated';
 import { describeConflict } from '../../utils/conflicts';
 import { RecipePicture } from './RecipePicture';

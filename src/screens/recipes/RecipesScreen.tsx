@@ -8,12 +8,12 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useRefresh } from '../../hooks/lists/useRefresh';
-import { useRecipesQuery } from '../../hooks/recipes/useRecipes';
+import { useRecipes } from '../../hooks/recipes/useRecipes';
 import { AddRecipeMenu } from './AddRecipeMenu';
 import { RecipeList } from './RecipeList';
 
 export function RecipesScreen() {
-  const { data: recipes, error, refetch } = useRecipesQuery();
+  const { data: recipes, error, refetch } = useRecipes();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const refresh = useRefresh(refetch);
   const openMenu = () => setIsMenuVisible(true);

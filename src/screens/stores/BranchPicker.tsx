@@ -13,7 +13,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { SkeletonRows } from '../../components/Skeleton';
 import { showToast } from '../../components/Toast';
 import { useIsOffline } from '../../hooks/lists/useSyncStatus';
-import { useBranchesQuery } from '../../hooks/stores/useBranches';
+import { useBranches } from '../../hooks/stores/useBranches';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { BranchDto } from '../../services/generated';
 import { toggleBranch } from '../../utils/branches';
@@ -41,7 +41,7 @@ export function BranchPicker(props: BranchPickerProps) {
   const paddingBottom = useContentBottomPadding();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDebouncedValue(typedQuery.trim());
-  const { data: branches, error, isPlaceholderData, refetch } = useBranchesQuery(query);
+  const { data: branches, error, isPlaceholderData, refetch } = useBranches(query);
   const flashListRef = useRef<FlashListRef<BranchCell>>(null);
   useEffect(() => flashListRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   const isDisabled = isOffline || isReadOnly;

@@ -5,7 +5,7 @@ import { ReadOnlyBanner } from '../../components/lists/ReadOnlyBanner';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAccount } from '../../hooks/account/useAccount';
-import { useSaveListBranchesMutation, useSaveStoreSetMutation, useStoreSetQuery } from '../../hooks/stores/useStoreSet';
+import { useSaveListBranches, useSaveStoreSet, useStoreSet } from '../../hooks/stores/useStoreSet';
 import type { ScreenProps } from '../../navigation/types';
 import type { ListView } from '../../sync/types';
 import { BranchPicker } from './BranchPicker';
@@ -19,9 +19,9 @@ function describeBranchSource({ branches, hasOwnBranches }: ListView): string {
 function ListStores({ list }: { list: ListView }) {
   const navigation = useNavigation();
   const isListOwner = useAccount().id === list.ownerId;
-  const hasNoDefaults = useStoreSetQuery().data?.branches.length === 0;
-  const saveBranches = useSaveListBranchesMutation(list.id);
-  const saveStoreSet = useSaveStoreSetMutation();
+  const hasNoDefaults = useStoreSet().data?.branches.length === 0;
+  const saveBranches = useSaveListBranches(list.id);
+  const saveStoreSet = useSaveStoreSet();
   const selectedBranches =
     saveBranches.isPending && saveBranches.variables.length > 0 ? saveBranches.variables : list.branches;
   const clearOwnBranches = () => saveBranches.mutate([]);

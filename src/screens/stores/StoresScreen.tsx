@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useOwnerName } from '../../hooks/household/useHousehold';
-import { useSaveStoreSetMutation, useStoreSetQuery } from '../../hooks/stores/useStoreSet';
+import { useSaveStoreSet, useStoreSet } from '../../hooks/stores/useStoreSet';
 import type { StoreSetDto } from '../../services/generated';
 import { BranchPicker } from './BranchPicker';
 import { OwnBranchLists } from './OwnBranchLists';
@@ -12,7 +12,7 @@ import { OwnBranchLists } from './OwnBranchLists';
 function DefaultStores({ storeSet: { branches, isInherited } }: { storeSet: StoreSetDto }) {
   const isMember = useAccount().role === 'member';
   const ownerName = useOwnerName();
-  const saveStoreSet = useSaveStoreSetMutation();
+  const saveStoreSet = useSaveStoreSet();
   const ownDescription =
     branches.length === 0
       ? 'Choose one branch of each chain below, and we’ll price your lists there.'
@@ -46,7 +46,7 @@ function DefaultStores({ storeSet: { branches, isInherited } }: { storeSet: Stor
 }
 
 export function StoresScreen() {
-  const { data: storeSet, error, refetch } = useStoreSetQuery();
+  const { data: storeSet, error, refetch } = useStoreSet();
   return (
     <Screen>
       <TabHeader title="Stores" />

@@ -9,7 +9,7 @@ import { LegalLinks } from '../../components/LegalLinks';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { usePlanOffers, type usePurchasePlan } from '../../hooks/subscription/useSubscription';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useIsShortWindow } from '../../hooks/useWindowSize';
 import type { Plan } from '../../platform/billing';
 import type { SubscriptionDto } from '../../services/generated';
 import { describeRenewalTerms, TRIAL_DAY_COUNT } from '../../utils/subscriptions';

@@ -14,7 +14,12 @@ const MIN_HOLD_DURATION_MS = 350;
 export function MicButton({ speech }: { speech: SpeechInput }) {
   // Null once the touch has locked or cancelled, so that its release does nothing.
   const holdStartMsRef = useRef<number>(null);
-  const startHandsFree = () => speech.startListening('locked');
+
+  function startHandsFree() {
+    holdStartMsRef.current = null;
+    if (speech.phase === 'holding') speech.lockListening();
+    else speech.startListening('locked');
+  }
 
   const gesture = Gesture.Pan()
     .withTestId('mic')
@@ -43,7 +48,10 @@ export function MicButton({ speech }: { speech: SpeechInput }) {
       holdStartMsRef.current = null;
       if (holdDurationMs >= MIN_HOLD_DURATION_MS) return void speech.finishListening();
       speech.cancelListening();
-      showToast('Hold the mic while you talk.', { label: 'Hands-free', onPress: startHandsFree });
+      showToast('Hold the mic while you talk.', {
+        label: 'Hands-free',
+        onPress: () => speech.startListening('locked'),
+      });
     });
 
   // A keyboard's Enter sends a click without a pointer. React Native's ViewProps type omits `onClick`.

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -13,7 +13,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../../../components/Scre
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useRecipe } from '../../../hooks/recipes/useRecipes';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsLargeText, useIsNarrowWindow } from '../../../hooks/useWindowSize';
 import type { ScreenProps } from '../../../navigation/types';
 import type { RecipeDto } from '../../../services/generated';
 import { describeSource } from '../../../utils/recipes/recipeText';
@@ -26,7 +26,6 @@ import { RecipeMenu } from './RecipeMenu';
 import { StepsTab } from './StepsTab';
 import { VersionsTab } from './VersionsTab';
 
-const MIN_WIDTH_FOR_BUTTON_ICON = 360;
 const TABS = [
   { value: 'ingredients', label: 'Ingredients' },
   { value: 'steps', label: 'Steps' },
@@ -62,7 +61,7 @@ function RecipeDetail({ recipe }: { recipe: RecipeDto }) {
   // Viewing at other servings does not edit the shared recipe. Null follows the recipe's own.
   const [chosenServings, setChosenServings] = useState<number | null>(null);
   const servings = chosenServings ?? recipe.servings;
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_BUTTON_ICON;
+  const isNarrow = useIsNarrowWindow();
   const recipeId = recipe.id;
   const closeSheet = () => setOpenSheet(null);
 

@@ -14,7 +14,7 @@ import { SkeletonRows } from '../../../components/Skeleton';
 import { Tappable } from '../../../components/Tappable';
 import { showErrorToast, showToast } from '../../../components/Toast';
 import { useRestoreRecipeVersion } from '../../../hooks/recipes/useRecipeMutations';
-import { useRecipeVersionsQuery } from '../../../hooks/recipes/useRecipes';
+import { useRecipeVersions } from '../../../hooks/recipes/useRecipes';
 import type { RecipeDto, RecipeVersionDto } from '../../../services/generated';
 import { RecipeComparison } from '../RecipeComparison';
 import { RecipeSectionHeader } from '../RecipeSectionHeader';
@@ -40,7 +40,7 @@ function VersionSummary({ version, onPress }: { version: RecipeVersionDto; onPre
 }
 
 export function VersionsTab({ recipe }: { recipe: RecipeDto }) {
-  const { data: versions, error, refetch } = useRecipeVersionsQuery(recipe);
+  const { data: versions, error, refetch } = useRecipeVersions(recipe);
   const restore = useRestoreRecipeVersion(recipe.id);
   // The version outlives `isSheetVisible` so that the sheet keeps its content while it closes.
   const [viewedVersion, setViewedVersion] = useState<RecipeVersionDto | null>(null);

@@ -41,10 +41,7 @@ export function RecipeEditor({
   const [form, setForm] = useState(initialForm);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const isEdited = JSON.stringify(toRecipeContent(form)) !== JSON.stringify(toRecipeContent(initialForm));
-  const allowLeaving = useDiscardGuard(
-    isImported || isEdited,
-    isImported ? 'Discard this recipe?' : 'Discard your changes?',
-  );
+  const allowLeaving = useDiscardGuard(isImported || isEdited, isImported ? { title: 'Discard this recipe?' } : {});
 
   const errors = validateRecipeForm(form);
   const shownErrors = hasTriedSaving ? errors : { byIngredientKey: {} };

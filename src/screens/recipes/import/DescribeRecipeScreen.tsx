@@ -30,7 +30,9 @@ export function DescribeRecipeScreen({ navigation, route }: ScreenProps<'Describ
   const reading = useReadRecipeText();
   const { runWithConsent, isConsentDeclined } = useConsentGate();
   const isBlank = text.trim() === '';
-  const allowLeaving = useDiscardGuard(!isBlank && ![initialText, ...EXAMPLES].includes(text), 'Discard this text?');
+  const allowLeaving = useDiscardGuard(!isBlank && ![initialText, ...EXAMPLES].includes(text), {
+    title: 'Discard this text?',
+  });
 
   function reviewDraft(draft: RecipeDraftDto) {
     allowLeaving();
