@@ -1,15 +1,15 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
-import { listFiles, readText, runNodeScript } from './files.mjs';
+import { readText, runNodeScript } from './files.mjs';
 
 /** These packages contain a directory for the platform, but are deliberately not linked on it. */
 const UNLINKED_PACKAGES = { android: [], ios: ['react-native-share-menu'] };
 
-/** A patch that can be reversed is applied in full. */
+/** patch-package accepts a patch that is already applied. */
 export function findPatchProblems() {
-  return listFiles('patches/*.patch')
-    .filter(patch => spawnSync('git', ['apply', '--reverse', '--check', '--ignore-whitespace', patch]).status !== 0)
-    .map(patch => `${patch} is not applied. Run npm ci.`);
+  const args = ['node_modules/patch-package/index.js', '--error-on-fail'];
+  const { status, stdout, stderr } = spawnSync(process.execPath, args, { encoding: 'utf8' });
+  return status === 0 ? [] : [stdout + stderr];
 }
 
 function hasNativeCode(packageName, platform) {
