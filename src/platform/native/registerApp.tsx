@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { AppRegistry } from 'react-native';
 import type { AppConfig } from '../types';
 
-/** The name that MainActivity.kt and AppDelegate.swift start. */
+/** The name that MainActivity.kt and SceneDelegate.swift start. */
 const MAIN_COMPONENT_NAME = 'Punnet';
 
 /** Registers the root component. The native build passes `serverUrl` as its initial property. */

@@ -13,7 +13,7 @@ export const secureStorage: SecureStorage = {
   },
 
   async writeSecret(secret) {
-    // Siri can launch the app while the phone is locked, and an unreadable session would look like a sign-out.
+    // Siri can resume the app while the phone is locked, and an unreadable session would look like a sign-out.
     const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
     await setGenericPassword('session', secret, { service: KEYCHAIN_SERVICE, accessible });
   },
