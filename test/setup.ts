@@ -1,5 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -27,7 +27,7 @@ require('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
 // The automatic cleanup yields to the event loop first, where a library's timer can set state outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 // The query cache's garbage-collection timers would keep Jest's process alive for five minutes.
 timeoutManager.setTimeoutProvider({

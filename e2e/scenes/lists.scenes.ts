@@ -51,11 +51,8 @@ test('a new account', async ({ openApp }) => {
 });
 
 test('lists that have not loaded', async ({ openApp }) => {
-  const { token, account } = await createUser();
-  const page = await openApp(null);
-  await page.evaluate(secret => sessionStorage.setItem('secret', secret), JSON.stringify({ token, account }));
-  await page.route(`${SERVER_URL}/lists`, () => undefined);
-  await page.reload();
+  const beforeLoad = page => page.route(`${SERVER_URL}/lists`, () => undefined);
+  const page = await openApp(await createUser(), '/', { beforeLoad });
   await page.getByText('Your lists').waitFor();
   await captureScene(page, 'lists-loading');
   await blockServer(page);

@@ -33,9 +33,8 @@ test('recipes offline', async ({ openApp }) => {
 });
 
 test('recipes loading, then failing to load', async ({ openApp }) => {
-  const page = await openApp(await createUser(), 'about:blank');
-  await page.route(`${SERVER_URL}/recipes`, () => undefined);
-  await page.goto('/');
+  const beforeLoad = page => page.route(`${SERVER_URL}/recipes`, () => undefined);
+  const page = await openApp(await createUser(), '/', { beforeLoad });
   await captureScene(await openRecipes(page), 'recipes-loading');
   await page.route(`${SERVER_URL}/recipes`, route => route.abort());
   await page.reload();

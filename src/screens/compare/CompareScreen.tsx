@@ -12,10 +12,10 @@ function Compare({ list }: { list: ListView }) {
   const { comparison, ...status } = useComparison(list);
   const hasTotals = comparison !== undefined && comparison.totals.length > 0 && comparison.rows.length > 0;
   const priceAge =
-    hasTotals && comparison.pricesUpdatedAt && `prices from ${formatPriceAge(comparison.pricesUpdatedAt)}`;
+    hasTotals && comparison.pricesUpdatedAt && `Prices from ${formatPriceAge(comparison.pricesUpdatedAt)}`;
   return (
     <Screen>
-      <ScreenHeader title="Compare stores" subtitle={[list.name, priceAge].filter(Boolean).join(' · ')} />
+      <ScreenHeader title="Compare stores" subtitle={[priceAge, list.name].filter(Boolean).join(' · ')} />
       {hasTotals ? (
         <Comparison {...status} comparison={comparison} canEditBranches={!list.isReadOnly} />
       ) : (
