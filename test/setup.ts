@@ -23,6 +23,13 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('react-native-modal', () => props => (props.isVisible ? props.children : null));
 jest.mock('react-native-countdown-circle-timer', () => ({ CountdownCircleTimer: () => null }));
 
+// A toast that is queued or shown during unmounting would start a hide timer that outlives the test file.
+jest.mock('react-native-notifier', () => {
+  const { Notifier, NotifierWrapper } = jest.requireActual('react-native-notifier');
+  const showNotification = params => Notifier.showNotification({ ...params, duration: 0 });
+  return { NotifierWrapper, Notifier: { showNotification, hideNotification: () => Notifier.hideNotification() } };
+});
+
 require('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
