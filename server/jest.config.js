@@ -1,8 +1,3 @@
-const { availableParallelism } = require('node:os');
-
-/** Each worker's server holds about 12 of PostgreSQL's default 100 connections. */
-const MAX_WORKER_COUNT = 4;
-
 const swcOptions = {
   jsc: {
     target: 'es2023',
@@ -15,8 +10,8 @@ module.exports = {
   testEnvironment: 'node',
   globalSetup: '<rootDir>/test/global-setup.ts',
   globalTeardown: '<rootDir>/test/global-teardown.ts',
-  // The default leaves one core idle, which on two cores is half of them.
-  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // The default uses one of two cores, and on many cores can exhaust PostgreSQL's default 100 connections.
+  maxWorkers: 3,
   testTimeout: 30_000,
   testMatch: ['<rootDir>/{src,dev,test}/**/*.spec.ts'],
   transform: { '\\.[jt]s$': ['@swc/jest', swcOptions] },

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProduct } from '../../../test/fixedPrices';
-import { createServerWithList, getServerItems, LIST_ID, PEANUT_CONFLICT } from '../../../test/listBuilders';
+import { createServerWithList, getServerItems, LIST_ID, PEANUT_CONFLICT, saveItem } from '../../../test/listBuilders';
 import { openList, flushNetwork } from '../../../test/openList';
 import { pressControl } from '../../../test/pressControl';
 
@@ -102,6 +102,18 @@ describe('editing', () => {
     await pressControl('More packs');
 
     expect((await getSentFields(server)).map(fields => fields.purchaseQuantity.quantity)).toEqual([2, 3]);
+  });
+
+  it('selects a substitute whose pack count is changed', async () => {
+    const server = createServerWithList([]);
+    const product = { ...OAT_MILK, isSubstituted: true };
+    server.lists.matchItem = (_, branchId) => ({ branchId, status: 'matched', product });
+    saveItem(server, 'milk');
+    await openItem('milk', { server });
+
+    await pressControl('More packs');
+
+    expect(await getSentFields(server)).toMatchObject([{ selectedProduct: { productId: 'oat' } }]);
   });
 
   it.each([
