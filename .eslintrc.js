@@ -37,6 +37,7 @@ module.exports = {
       env: { node: true, browser: true, es2022: true },
     },
     { files: ['test/**'], env: { jest: true } },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     // A Playwright fixture's `use` callback is not a React hook.
     { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   ],
