@@ -12,6 +12,7 @@ module.exports = {
     '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser', rules: { 'no-undef': 'off' } },
     {
       files: ['src/**', 'index.js'],
       excludedFiles: ['*.test.ts', '*.test.tsx'],

@@ -17,6 +17,8 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // The default uses only one of two cores.
+  maxWorkers: 3,
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest', '\\.css$': '<rootDir>/test/cssTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
