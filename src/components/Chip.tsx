@@ -25,7 +25,7 @@ export function Chip({ label, onPress, accessibleName = label, isSelected, isDis
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-11 max-w-full shrink flex-row items-center gap-1.5 rounded-full border px-3.5',
+        'min-h-11 min-w-11 max-w-full shrink flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
         isSelected ? 'border-primary bg-primaryMuted' : 'border-border bg-surface',
         isDisabled && 'opacity-40',
       )}
