@@ -11,6 +11,7 @@ import {
   PREPOSITION_TERMS,
 } from '../../catalog/classification/vocabulary';
 import type { Food } from '../../foods/food.types';
+import { removeTrailingPreparation } from '../../parsing/ingredients/remove-trailing-preparation';
 
 const MAX_TERM_COUNT = 16;
 
@@ -54,7 +55,7 @@ export function createQuery(terms: string[]): Query {
 
 /** "Eggs for the cake" asks for eggs; a purpose is dropped when it starts with a determiner. */
 export function extractQueryTerms(text: string): string[] {
-  const name = text.replace(/(?<=\S) +for (the|my|our|a|an|his|her)\b.*/i, '');
+  const name = removeTrailingPreparation(text).replace(/(?<=\S) +for (the|my|our|a|an|his|her)\b.*/i, '');
   return extractTerms(removeSizes(name)).slice(0, MAX_TERM_COUNT);
 }
 
