@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 
@@ -6,7 +7,7 @@ interface SectionTitleProps {
   detail?: string;
 }
 
-export function SectionTitle({ title, detail }: SectionTitleProps) {
+export const SectionTitle = memo(function SectionTitleContent({ title, detail }: SectionTitleProps) {
   return (
     <View className="flex-row justify-between gap-3 px-2 pb-2 pt-5">
       <AppText variant="section" color="textSecondary" role="heading" className="shrink">
@@ -19,4 +20,4 @@ export function SectionTitle({ title, detail }: SectionTitleProps) {
       )}
     </View>
   );
-}
+});

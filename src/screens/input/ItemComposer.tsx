@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { CheckPackNote } from '../../components/CheckPackNote';
@@ -23,7 +24,7 @@ interface ItemComposerProps {
 }
 
 /** Text and voice input for a list. It is the last child of `Screen`, which its listening panel covers. */
-export function ItemComposer({ listId, isInline = false }: ItemComposerProps) {
+export const ItemComposer = memo(function ItemComposerContent({ listId, isInline = false }: ItemComposerProps) {
   const text = useDraft(listId);
   const { setDraft, appendToDraft } = useDraftActions(listId);
   const { submitDraft, isParsing, skipParse, errorMessage, clearError } = useSubmitDraft(listId);
@@ -73,4 +74,4 @@ export function ItemComposer({ listId, isInline = false }: ItemComposerProps) {
       {speech.phase !== 'idle' && <ListeningPanel speech={speech} />}
     </>
   );
-}
+});
