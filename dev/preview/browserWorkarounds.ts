@@ -1,5 +1,5 @@
 import { cssInterop } from 'nativewind';
-import { BackHandler, TextInput, type TextInputProps } from 'react-native';
+import { Appearance, BackHandler, TextInput, type TextInputProps } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 // On the phone, Reanimated passes `className` on to the View that it wraps.
@@ -7,6 +7,10 @@ cssInterop(Animated.View, { className: 'style' });
 
 // react-native-web lacks this function, which the bottom sheet's text input calls on blur.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+// Reading react-native-web's own media query just after a theme change makes Chromium skip its change event.
+const darkThemeQuery = matchMedia('(prefers-color-scheme: dark)');
+Appearance.getColorScheme = () => (darkThemeQuery.matches ? 'dark' : 'light');
 
 // react-native-web logs an error for every subscription; a browser has no hardware back button.
 BackHandler.addEventListener = () => ({ remove: () => undefined });

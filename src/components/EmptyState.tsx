@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useWindowSize';
 import { TONES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Illustration } from './illustrations/Illustration';
@@ -15,10 +16,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, tone = 'primary', children }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View className="grow items-center justify-center px-4 py-6">
-      <View className={clsx('mb-5 h-36 w-36 items-center justify-center rounded-full', TONES[tone].className)}>
-        <Illustration name={illustration} size={84} />
+    <View className={clsx('grow items-center justify-center px-4', isShortWindow ? 'py-3' : 'py-6')}>
+      <View className={clsx('items-center justify-center rounded-full', isShortWindow ? 'mb-3 h-24 w-24' : 'mb-5 h-36 w-36', TONES[tone].className)}>
+        <Illustration name={illustration} size={isShortWindow ? 56 : 84} />
       </View>
       <AppText variant="title" role="heading" className="text-center">
         {title}
