@@ -1,5 +1,5 @@
 import type { Aisle, Food } from '../../foods/food.types';
-import { isEdible, isKindOf } from '../../foods/lexicon';
+import { FOODS, isEdible, isKindOf } from '../../foods/lexicon';
 import { getAisleMismatch } from './aisle-hints';
 import { containsMatch, selectOutermostMatches, type PhraseMatch } from './food-phrases';
 import { FLAVOUR_MARKER_TERMS, PREPOSITION_TERMS } from './vocabulary';
@@ -75,9 +75,13 @@ export interface HeadContext {
   categoryFoods: readonly Food[];
 }
 
+const inheritedHeadScores = new Map(
+  FOODS.map(({ id }) => [id, HEAD_SCORES_BY_FOOD_ID.find(([foodId]) => isKindOf(id, foodId))?.[1]]),
+);
+
 /** Returns how manufactured `food` is, from 0 (produce) to 5 (pet food). */
 export function getHeadScore(food: Food): number {
-  return HEAD_SCORES_BY_FOOD_ID.find(([foodId]) => isKindOf(food.id, foodId))?.[1] ?? HEAD_SCORES[food.aisle];
+  return inheritedHeadScores.get(food.id) ?? HEAD_SCORES[food.aisle];
 }
 
 function getFoodScore(food: Food, { shelfAisles, categoryFoods }: HeadContext): number {

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { BranchCatalog } from '../../catalog/branch-catalog';
 import { findPhraseMatches, getFoodPhrases, getLineageIds } from '../../catalog/classification/food-phrases';
 import { ACCESSORY_TERMS, NEUTRAL_TERMS, PRODUCT_TYPE_TERMS } from '../../catalog/classification/vocabulary';
@@ -29,6 +30,9 @@ const GROUP_FOOD_IDS = new Set([
   'vegetables',
 ]);
 const GENERAL_FOOD_PENALTY = 0.42;
+
+/** Finding them reads every product that names the food, and few of those are related. */
+const relatedProductsCache = new LRUCache<string, IndexedProduct[]>({ max: 10_000 });
 
 /** Each product that could be the item, with its penalty for being the food that it is. */
 export type Candidates = Map<IndexedProduct, number>;
@@ -70,19 +74,25 @@ function addTextCandidates(candidates: Candidates, query: Query, catalog: Branch
 }
 
 /** "Greek Yoghurt Strawberry" is classified as Greek yoghurt, and is strawberry yoghurt too. */
-function addRelatedCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
-  for (const { terms } of getFoodPhrases(food.id)) {
+function findRelatedProducts(food: Food, catalog: BranchCatalog): IndexedProduct[] {
+  return getFoodPhrases(food.id).flatMap(({ terms }) => {
     const baseFoodIds = findPhraseMatches(terms)
       .filter(match => match.end === terms.length && match.food.aisle === food.aisle && match.food !== food)
       .map(match => match.food.id);
     const relatedIds = food.parentId ? [food.parentId, ...baseFoodIds] : baseFoodIds;
-    if (relatedIds.length === 0) continue;
-    addCandidates(candidates, catalog.getProductsByTerms(terms), ({ classification: { foodId, foodPenalty } }) => {
-      const lineageIds = getLineageIds(foodId);
-      const isRelated = !lineageIds.includes(food.id) && lineageIds.some(id => relatedIds.includes(id));
-      return isRelated ? RELATED_FOOD_PENALTY + foodPenalty : EXCLUDED;
+    if (relatedIds.length === 0) return [];
+    return catalog.getProductsByTerms(terms).filter(({ classification }) => {
+      const lineageIds = getLineageIds(classification.foodId);
+      return !lineageIds.includes(food.id) && lineageIds.some(id => relatedIds.includes(id));
     });
-  }
+  });
+}
+
+function addRelatedCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
+  const key = `${catalog.cacheKey}/${food.id}`;
+  const products = relatedProductsCache.get(key) ?? findRelatedProducts(food, catalog);
+  relatedProductsCache.set(key, products);
+  addCandidates(candidates, products, ({ classification }) => RELATED_FOOD_PENALTY + classification.foodPenalty);
 }
 
 /** Returns the parent of a variety ("jasmine rice"), but not of a food that another food defines ("quail eggs"). */
