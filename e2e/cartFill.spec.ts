@@ -4,9 +4,7 @@ import { pressButton } from './support/household';
 import { getItems } from './support/lists';
 import { transformResponses } from './support/prices';
 
-test('acceptance 11: a cart total that differs by 30 cents is a mismatch and shows the differing line', async ({
-  openApp,
-}) => {
+test('a cart total that differs by 30 cents is a mismatch and shows the differing line', async ({ openApp }) => {
   const cart = await CartTest.create(openApp, { behavior: { products: { milk: { priceChangeCents: 30 } } } });
 
   await cart.fillCart();

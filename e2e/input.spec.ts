@@ -8,7 +8,7 @@ function recordAiRequests(page) {
   return urls;
 }
 
-test('acceptance 2: asks for AI consent before any request', async ({ openApp }) => {
+test('asks for AI consent before any request', async ({ openApp }) => {
   const { page } = await openNewList(openApp, { hasAiConsent: false });
   const aiRequestUrls = recordAiRequests(page);
 
@@ -27,7 +27,7 @@ test('continues to Parse review once AI is allowed', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Add 2 items' })).toBeVisible();
 });
 
-test('acceptance 3: marks an avoided item keptAnyway after confirmation', async ({ openApp }) => {
+test('marks an avoided item keptAnyway after confirmation', async ({ openApp }) => {
   const { page, user, listId } = await openNewList(openApp, { person: ROBIN });
   await submitText(page, 'peanut butter');
   await expect(page.getByText('Robin is allergic to peanuts. Keep anyway?')).toBeVisible();

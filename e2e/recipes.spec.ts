@@ -9,7 +9,7 @@ async function createUserWithRecipe(overrides) {
   return { user, recipe: await createRecipe(user, overrides) };
 }
 
-test('acceptance check 6: 200 g rice for 2 shows as 500 g for 5', async ({ openApp }) => {
+test('200 g rice for 2 shows as 500 g for 5', async ({ openApp }) => {
   const { user } = await createUserWithRecipe();
   const page = await openRecipe(await openApp(user));
 
@@ -19,7 +19,7 @@ test('acceptance check 6: 200 g rice for 2 shows as 500 g for 5', async ({ openA
   await expect(page.getByText('500 grice')).toBeVisible();
 });
 
-test('acceptance check 7: after Replace, Versions shows the previous version with Restore', async ({ openApp }) => {
+test('after Replace, Versions shows the previous version with Restore', async ({ openApp }) => {
   const { user } = await createUserWithRecipe();
   const page = await openRecipe(await openApp(user));
 

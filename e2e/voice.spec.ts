@@ -9,7 +9,7 @@ const getListeningPanel = page => page.getByRole('dialog', { name: 'Listening' }
 /** The sample phrase ends in "some bananas", and its last word arrives only after the release. */
 const waitForSecondLastWord = page => expect(getListeningPanel(page)).toContainText('and some');
 
-test('acceptance 12: sliding left adds nothing', async ({ openApp }) => {
+test('sliding left adds nothing', async ({ openApp }) => {
   const { page, user, listId } = await openNewList(openApp);
   const touch = await startTouch(getMic(page));
   await expect(getListeningPanel(page)).toContainText('Tacos for');

@@ -19,7 +19,13 @@ export function EmptyState({ illustration, title, message, tone = 'primary', chi
   const isShortWindow = useIsShortWindow();
   return (
     <View className={clsx('grow items-center justify-center px-4', isShortWindow ? 'py-3' : 'py-6')}>
-      <View className={clsx('items-center justify-center rounded-full', isShortWindow ? 'mb-3 h-24 w-24' : 'mb-5 h-36 w-36', TONES[tone].className)}>
+      <View
+        className={clsx(
+          'items-center justify-center rounded-full',
+          isShortWindow ? 'mb-3 h-24 w-24' : 'mb-5 h-36 w-36',
+          TONES[tone].className,
+        )}
+      >
         <Illustration name={illustration} size={isShortWindow ? 56 : 84} />
       </View>
       <AppText variant="title" role="heading" className="text-center">

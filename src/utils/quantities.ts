@@ -13,7 +13,7 @@ const THOUSANDS_PATTERN = /^[1-9]\d{0,2}(,\d{3})+$/;
 const DECIMAL_PATTERN = /^\d*[.,]?\d+$/;
 const FRACTION_PATTERN = /^(?:(\d+) +)?(\d+)\/(\d+)$/;
 
-/** The specification's scaling rule: rounded to 2 decimals, with null unchanged. The result is never zero. */
+/** Returns `quantity` × `newServings` / `oldServings`, rounded to 2 decimals. Null is unchanged. Never zero. */
 export function scaleQuantity(quantity: number | null, oldServings: number, newServings: number): number | null {
   if (quantity === null || oldServings === newServings) return quantity;
   return Math.max(0.01, Math.round((100 * quantity * newServings) / oldServings) / 100);
