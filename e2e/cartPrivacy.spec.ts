@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { SERVER_URL } from './support/urls';
 
 /** Returns an array that receives each window message of every frame: scripts going in, and replies coming out. */
-async function recordMessages(page) {
+async function recordMessages({ page, listId }) {
   const messages = [];
   await page.exposeFunction('recordMessage', message => messages.push(message));
   await page.addInitScript(() =>
@@ -11,7 +11,7 @@ async function recordMessages(page) {
       window.recordMessage({ isForApp: window === top, path: location.pathname, data }),
     ),
   );
-  await page.reload();
+  await page.goto(`/lists/${listId}`);
   return messages;
 }
 
@@ -30,7 +30,7 @@ for (const site of Object.values(SITES)) {
     openApp,
   }) => {
     const cart = await CartTest.create(openApp, { site, items: ['milk'] });
-    const messages = await recordMessages(cart.page);
+    const messages = await recordMessages(cart);
     const requests = recordServerRequests(cart.page);
 
     await cart.fillCart();
@@ -44,7 +44,7 @@ for (const site of Object.values(SITES)) {
 
 test('no script runs on the sign-in page, even after a wrong password', async ({ openApp }) => {
   const cart = await CartTest.create(openApp, { items: ['milk'] });
-  const messages = await recordMessages(cart.page);
+  const messages = await recordMessages(cart);
   await cart.openCartFill();
 
   await cart.signIn('wrong-password');
