@@ -40,14 +40,26 @@ test('signing out clears the widget', async ({ openApp }) => {
   await expect(await openWidget(page)).toHaveText('PunnetSign inOpen Punnet to see your list here.');
 });
 
-test('a Siri request is parsed onto the list', async ({ openApp }) => {
+test('a Siri request for several items reaches the list through Parse review', async ({ openApp }) => {
   const owner = await createOwner();
   const listId = await createList(owner);
   const page = await openLists(openApp, owner);
 
   await sendShortcut(page, 'two lemons and some milk');
+  await pressButton(page, 'Add 2 items');
 
   await expect.poll(() => getItems(owner, listId)).toMatchObject([{ text: 'lemons', quantity: 2 }, { text: 'milk' }]);
+});
+
+test('a Siri request for a dish opens its ingredients for review', async ({ openApp }) => {
+  const owner = await createOwner();
+  await createList(owner);
+  const page = await openLists(openApp, owner);
+
+  await sendShortcut(page, 'tacos for four');
+
+  await expect(page.getByRole('heading', { name: 'Check your items' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /mince/i })).toBeChecked();
 });
 
 test('an avoided item from Siri waits for an answer', async ({ openApp }) => {

@@ -10,6 +10,14 @@ export function flushNetwork(change = () => undefined) {
   });
 }
 
+/** Renders the app on `server` and waits for its list "Weekly shop" on Lists. */
+export async function openLists(server, options = {}) {
+  const app = await renderApp({ server, ...options });
+  await screen.findByText('Weekly shop');
+  await flushNetwork();
+  return app;
+}
+
 /** Renders the app on `server` and opens its list "Weekly shop". */
 export async function openList(server, options = {}) {
   const app = await renderApp({ server, ...options });

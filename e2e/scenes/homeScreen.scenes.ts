@@ -28,3 +28,17 @@ test('avoided item from the voice shortcut', async ({ openApp }) => {
   await page.getByText('Notify me').waitFor();
   await captureScene(page, 'shortcut-needs-ok');
 });
+
+test('requests from the voice shortcut', async ({ openApp }) => {
+  const owner = await createOwner();
+  await createList(owner, ['milk']);
+  const page = await openApp(owner);
+  await page.getByText('Weekly shop').waitFor();
+  await sendShortcut(page, 'two lemons');
+  await page.getByText('Lemons added to Weekly shop').waitFor();
+  await captureScene(page, 'shortcut-added');
+  await sendShortcut(page, 'eggs and some rye bread');
+  await page.getByText('Check your items').waitFor();
+  await page.getByText('Lemons added to Weekly shop').waitFor({ state: 'hidden' });
+  await captureScene(page, 'shortcut-review');
+});

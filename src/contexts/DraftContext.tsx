@@ -30,29 +30,32 @@ export function useDraft(listId: string): string {
   return useStore(useDraftStore(), drafts => drafts[listId] ?? '');
 }
 
-export function useAppendToDraft(): (listId: string, text: string) => void {
-  const store = useDraftStore();
-  return (listId, text) =>
-    store.setState(drafts => ({ [listId]: [drafts[listId]?.trim(), text].filter(Boolean).join(', ') || undefined }));
+function joinTexts(...texts: string[]): string {
+  return texts.filter(Boolean).join(', ');
 }
 
-export function useDraftActions(listId: string) {
+/** Reads and writes the draft of any list. */
+export function useDrafts() {
   const store = useDraftStore();
-  const appendToDraft = useAppendToDraft();
-  const getDraft = () => store.getState()[listId] ?? '';
-  const setDraft = (text: string) => store.setState({ [listId]: text || undefined });
+  /** Resolves once the drafts are in storage: the persist middleware returns each write's promise. */
+  const saveDrafts = (changes: DraftByListId = {}) => Promise.resolve(store.setState(changes));
+  const getDraft = (listId: string) => store.getState()[listId] ?? '';
+
+  function setDraft(listId: string, text: string): void {
+    // After a failed write the text is still in the field, and the next write stores it.
+    saveDrafts({ [listId]: text || undefined }).catch(() => undefined);
+  }
+
   return {
     getDraft,
     setDraft,
-    appendToDraft: (text: string) => appendToDraft(listId, text),
-    /** Removes `text` and keeps what was typed after it meanwhile. */
-    removeFromDraft(text: string) {
-      if (getDraft().startsWith(text))
-        setDraft(
-          getDraft()
-            .slice(text.length)
-            .replace(/^[\s,]+/, ''),
-        );
+    saveDrafts,
+    appendToDraft: (listId: string, text: string) => setDraft(listId, joinTexts(getDraft(listId).trim(), text)),
+    prependToDraft: (listId: string, text: string) => setDraft(listId, joinTexts(text, getDraft(listId).trim())),
+    /** Removes `text` from the start of the draft and keeps what follows it. */
+    removeFromDraft(listId: string, text: string) {
+      const draft = getDraft(listId);
+      if (draft.startsWith(text)) setDraft(listId, draft.slice(text.length).replace(/^[\s,]+/, ''));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useAppendToDraft } from '../contexts/DraftContext';
+import { useDrafts } from '../contexts/DraftContext';
 import { usePendingLink } from '../contexts/PendingLinkContext';
 import { useSyncState } from '../contexts/SyncContext';
 import { useResolveTargetList } from '../hooks/homeScreen/useResolveTargetList';
@@ -10,7 +10,7 @@ export function useOpenPendingLink(): void {
   const navigation = useNavigation();
   const { pendingLink, clearPendingLink } = usePendingLink();
   const resolveTargetList = useResolveTargetList();
-  const appendToDraft = useAppendToDraft();
+  const { appendToDraft } = useDrafts();
   const isWaitingForLists = useSyncState(state => pendingLink?.type === 'addItem' && !state.hasFetchedLists);
 
   const openLink = useEffectEvent((link: AppLink) => {
@@ -24,7 +24,7 @@ export function useOpenPendingLink(): void {
       case 'subscription':
         return navigation.navigate('Subscription');
       case 'addItem': {
-        const listId = resolveTargetList({ name: link.listName }).id;
+        const listId = resolveTargetList({ name: link.listName });
         appendToDraft(listId, link.text);
         return navigation.navigate('ListDetail', { listId }, { pop: true });
       }

@@ -15,9 +15,17 @@ export function toNewItem({
   return { text: name, quantity, unit, note, estimate: { aisle, conflicts, foodId, illustration, mergeKey } };
 }
 
+export function isEmptyResult({ items, dishes, unplannedMealCount }: ParseResultDto): boolean {
+  return items.length + dishes.length + unplannedMealCount === 0;
+}
+
+/** Returns the item of a result that holds one item and nothing else. */
+export function findOnlyItem({ items, dishes, unplannedMealCount }: ParseResultDto): ParsedItemDto | undefined {
+  return items.length === 1 && dishes.length + unplannedMealCount === 0 ? items[0] : undefined;
+}
+
 /** Returns the item that can go straight onto the list, or null when `result` needs Parse review. */
-export function findDirectItem({ items, dishes, unplannedMealCount }: ParseResultDto): ParsedItemDto | null {
-  const [item] = items;
-  if (!item || items.length > 1 || dishes.length > 0 || unplannedMealCount > 0) return null;
-  return item.conflicts.length === 0 && item.alternativeDish === null ? item : null;
+export function findDirectItem(result: ParseResultDto): ParsedItemDto | null {
+  const item = findOnlyItem(result);
+  return item?.conflicts.length === 0 && item.alternativeDish === null ? item : null;
 }

@@ -1,8 +1,17 @@
-import type { ParseResultDto } from '../services/generated';
-import type { ListView, NewItem } from '../sync/types';
+import type { TextReviewParams } from '../navigation/types';
+import type { ShortcutRequest } from '../platform/homeScreen';
+import type { ParsedItemDto, ParseResultDto } from '../services/generated';
+import type { ListView } from '../sync/types';
 import { splitWords } from './foodLookup';
-import { toNewItem } from './parsedItems';
-import { createPlainItems } from './plainItems';
+import { findDirectItem, findOnlyItem, isEmptyResult } from './parsedItems';
+
+export interface ParsedShortcutRequest extends ShortcutRequest {
+  /** Null without consent, offline or after a failed parse. */
+  result: ParseResultDto | null;
+}
+
+type ShortcutAction =
+  { type: 'addPlainItems' } | { type: 'addItem'; item: ParsedItemDto } | { type: 'review'; result: ParseResultDto };
 
 /** iOS identifies a list by `id`; Android's assistant passes the spoken `name`. */
 export interface ListReference {
@@ -27,11 +36,23 @@ export function findTargetList(lists: ListView[], { id, name = '' }: ListReferen
 }
 
 /**
- * Returns the items for a shortcut's `text`; `result` is null without a parse. No conflict is accepted, so an avoided
- * item is pending. Text with a dish or a meal request becomes plain items, which the list offers to review.
+ * Applies the rules of typed text, except that one avoided item is added without review, so that it is pending, and
+ * that text with nothing recognized is kept as plain items.
  */
-export function getShortcutItems(text: string, result: ParseResultDto | null): NewItem[] {
-  const hasOnlyItems = result && result.items.length > 0 && result.dishes.length + result.unplannedMealCount === 0;
-  if (hasOnlyItems) return result.items.map(toNewItem);
-  return createPlainItems(text);
+export function getShortcutAction(result: ParseResultDto | null): ShortcutAction {
+  if (!result || isEmptyResult(result)) return { type: 'addPlainItems' };
+  const item = findOnlyItem(result);
+  const skipsReview = item && (item.conflicts.length > 0 || findDirectItem(result));
+  return skipsReview ? { type: 'addItem', item } : { type: 'review', result };
+}
+
+export function combineReviews(reviews: TextReviewParams[]): TextReviewParams {
+  return {
+    text: reviews.map(({ text }) => text).join(', '),
+    result: {
+      items: reviews.flatMap(({ result }) => result.items),
+      dishes: reviews.flatMap(({ result }) => result.dishes),
+      unplannedMealCount: reviews.reduce((count, { result }) => count + result.unplannedMealCount, 0),
+    },
+  };
 }

@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { showToast } from '../../components/Toast';
 import { useAiConsent } from '../../contexts/AiConsentContext';
-import { useDraftActions } from '../../contexts/DraftContext';
-import { useSyncEngine } from '../../contexts/SyncContext';
+import { useDrafts } from '../../contexts/DraftContext';
 import { getErrorMessage, getErrorStatus } from '../../services/apiErrors';
-import type { ParsedItemDto, ParseResultDto } from '../../services/generated';
-import type { NewItem } from '../../sync/types';
+import type { ParseResultDto } from '../../services/generated';
 import { MAX_TEXT_LENGTH } from '../../utils/limits';
-import { findDirectItem, toNewItem } from '../../utils/parsedItems';
+import { findDirectItem, isEmptyResult } from '../../utils/parsedItems';
 import { createPlainItems } from '../../utils/plainItems';
-import { capitalize } from '../../utils/text';
 import { useIsOffline } from '../lists/useSyncStatus';
+import { useDirectAddition } from './useDirectAddition';
 import { useParseText } from './useParseText';
 
 const TEXT_TOO_LONG_MESSAGE = 'That’s more than 20,000 characters. Add it in smaller parts.';
@@ -20,41 +17,25 @@ const TEXT_TOO_LONG_MESSAGE = 'That’s more than 20,000 characters. Add it in s
 /** Takes the text in a list's field to the list: directly, through Parse review, or as plain items. */
 export function useSubmitDraft(listId: string) {
   const navigation = useNavigation();
-  const { actions, selectors, store } = useSyncEngine();
-  const { getDraft, removeFromDraft } = useDraftActions(listId);
+  const { addItems, addParsedItem } = useDirectAddition();
+  const { getDraft, removeFromDraft } = useDrafts();
   const { requestConsentOnce } = useAiConsent();
   const { parse, isParsing, abortParse } = useParseText();
   const isOffline = useIsOffline();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isSubmittingRef = useRef(false);
 
-  function addToList(items: NewItem[]) {
-    actions.announceAddition(listId, actions.addItems(listId, items));
-  }
-
   function addPlainItems(text: string) {
-    addToList(createPlainItems(text));
-    removeFromDraft(text);
-  }
-
-  function addDirectItem(item: ParsedItemDto) {
-    const rows = selectors.selectList(store.getState(), listId)?.rows ?? [];
-    const existingRow = rows.find(row => !row.checked && row.mergeKey === item.mergeKey);
-    if (!existingRow || item.quantity !== null || item.note !== null) return addToList([toNewItem(item)]);
-    // A row without an amount stands for one, but adds nothing to a sum.
-    const quantity = existingRow.amounts.length === 0 ? 2 : 1;
-    showToast(`Already on the list: ${capitalize(existingRow.name)}`, {
-      label: 'Add one more',
-      onPress: () => addToList([toNewItem({ ...item, quantity })]),
-    });
+    addItems(listId, createPlainItems(text));
+    removeFromDraft(listId, text);
   }
 
   function handleResult(text: string, result: ParseResultDto) {
     const directItem = findDirectItem(result);
     if (directItem) {
-      addDirectItem(directItem);
-      removeFromDraft(text);
-    } else if (result.items.length + result.dishes.length + result.unplannedMealCount === 0) {
+      addParsedItem(listId, directItem);
+      removeFromDraft(listId, text);
+    } else if (isEmptyResult(result)) {
       setErrorMessage('We didn’t find anything to add in that.');
     } else {
       Keyboard.dismiss();
@@ -77,7 +58,7 @@ export function useSubmitDraft(listId: string) {
   }
 
   async function submitDraft() {
-    const text = getDraft();
+    const text = getDraft(listId);
     if (text.trim() === '' || isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setErrorMessage(null);

@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { CheckPackNote } from '../../components/CheckPackNote';
 import { ScreenFooter } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
-import { useDraft, useDraftActions } from '../../contexts/DraftContext';
+import { useDraft, useDrafts } from '../../contexts/DraftContext';
 import { useSpeechInput } from '../../hooks/input/useSpeechInput';
 import { useSubmitDraft } from '../../hooks/input/useSubmitDraft';
 import type { Suggestion } from '../../utils/suggestions';
@@ -26,24 +26,27 @@ interface ItemComposerProps {
 /** Text and voice input for a list. It is the last child of `Screen`, which its listening panel covers. */
 export const ItemComposer = memo(function ItemComposerContent({ listId, isInline = false }: ItemComposerProps) {
   const text = useDraft(listId);
-  const { setDraft, appendToDraft } = useDraftActions(listId);
+  const { setDraft, appendToDraft } = useDrafts();
   const { submitDraft, isParsing, skipParse, errorMessage, clearError } = useSubmitDraft(listId);
-  const speech = useSpeechInput({ onFinished: submitTranscript, onInterrupted: appendToDraft });
+  const speech = useSpeechInput({
+    onFinished: submitTranscript,
+    onInterrupted: transcript => appendToDraft(listId, transcript),
+  });
 
   function submitTranscript(transcript: string) {
     if (transcript.trim() === '') return showToast('We didn’t catch that. Try again.');
-    appendToDraft(transcript);
+    appendToDraft(listId, transcript);
     void submitDraft();
   }
 
   function changeText(nextText: string) {
     clearError();
-    setDraft(nextText);
+    setDraft(listId, nextText);
   }
 
   function selectSuggestion({ completedText }: Suggestion) {
     const hasSeveralItems = /[,\n]| and /.test(text);
-    setDraft(hasSeveralItems ? `${completedText}, ` : completedText);
+    setDraft(listId, hasSeveralItems ? `${completedText}, ` : completedText);
     if (!hasSeveralItems) void submitDraft();
   }
 

@@ -1,7 +1,7 @@
 import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useDraftActions } from '../../../contexts/DraftContext';
+import { useDrafts } from '../../../contexts/DraftContext';
 import { useRecipeAsDish } from '../../../hooks/input/useReviewQueries';
 import { useList } from '../../../hooks/lists/useLists';
 import type { RecipeReviewParams, ScreenProps } from '../../../navigation/types';
@@ -33,7 +33,7 @@ function quoteText(text: string): string {
 export function ParseReviewScreen({ navigation, route: { params } }: ScreenProps<'ParseReview'>) {
   const { listId } = params;
   const listName = useList(listId)?.name;
-  const { removeFromDraft } = useDraftActions(listId);
+  const { removeFromDraft } = useDrafts();
 
   if ('recipe' in params) {
     return (
@@ -49,7 +49,7 @@ export function ParseReviewScreen({ navigation, route: { params } }: ScreenProps
       <Review
         {...params}
         onCompleted={() => {
-          removeFromDraft(params.text);
+          removeFromDraft(listId, params.text);
           navigation.goBack();
         }}
       />
