@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { CheckPackNote } from '../../components/CheckPackNote';
 import { AisleList } from '../../components/lists/AisleList';
 import { ListGate } from '../../components/lists/ListGate';
@@ -22,8 +22,10 @@ import { ListMenu } from './ListMenu';
 import { StoreBar } from './StoreBar';
 import { StoreChoiceCard } from './StoreChoiceCard';
 
-function ListDetail({ list }: { list: ListView }) {
+const ListDetail = memo(function ListDetailContent({ list }: { list: ListView }) {
   const { id: listId, rows, isReadOnly } = list;
+  // A changed row is drawn first, and the menu and the total follow.
+  const deferredList = useDeferredValue(list);
   const navigation = useNavigation();
   const { refreshList } = useSyncActions();
   const activeBranch = useActiveBranch(listId);
@@ -43,10 +45,10 @@ function ListDetail({ list }: { list: ListView }) {
         subtitle={[describeProgress(rows), describePendingRows(rows), list.isPrivate && 'Only you']
           .filter(Boolean)
           .join(' · ')}
-        trailing={<ListMenu list={list} aisleOrder={aisleOrder} />}
+        trailing={<ListMenu list={deferredList} aisleOrder={aisleOrder} />}
       />
       <OfflineBanner className="mx-4 mb-2" />
-      {activeBranch && <StoreBar list={list} activeBranch={activeBranch} />}
+      {activeBranch && <StoreBar list={deferredList} activeBranch={activeBranch} />}
       <AisleList
         list={list}
         aisleOrder={aisleOrder}
@@ -78,7 +80,7 @@ function ListDetail({ list }: { list: ListView }) {
       )}
     </Screen>
   );
-}
+});
 
 export function ListDetailScreen({ route }: ScreenProps<'ListDetail'>) {
   const { listId } = route.params;

@@ -11,7 +11,7 @@ import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { ListNameSheet } from '../../components/lists/ListNameSheet';
 import { MenuSheet, type MenuAction } from '../../components/MenuSheet';
@@ -24,7 +24,12 @@ import type { Aisle } from '../../services/generated';
 import type { ListView } from '../../sync/types';
 import { formatListAsText } from './formatListAsText';
 
-export function ListMenu({ list, aisleOrder }: { list: ListView; aisleOrder: Aisle[] }) {
+interface ListMenuProps {
+  list: ListView;
+  aisleOrder: Aisle[];
+}
+
+export const ListMenu = memo(function ListMenuContent({ list, aisleOrder }: ListMenuProps) {
   const { id: listId, isPrivate } = list;
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -105,4 +110,4 @@ export function ListMenu({ list, aisleOrder }: { list: ListView; aisleOrder: Ais
       />
     </>
   );
-}
+});

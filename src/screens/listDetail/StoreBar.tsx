@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Store from 'lucide-react-native/icons/store';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -19,8 +19,13 @@ import { describeUnpricedRows, sumLineTotals } from '../../sync/rowPricing';
 import type { ListView } from '../../sync/types';
 import { formatBranchName } from '../../utils/branches';
 
+interface StoreBarProps {
+  list: ListView;
+  activeBranch: BranchDto;
+}
+
 /** The active branch with the list's total there, and a sheet for choosing another. */
-export function StoreBar({ list, activeBranch }: { list: ListView; activeBranch: BranchDto }) {
+export const StoreBar = memo(function StoreBarContent({ list, activeBranch }: StoreBarProps) {
   const navigation = useNavigation();
   const { setListPreferences } = useSyncActions();
   const formatPrice = useFormatPrice();
@@ -82,4 +87,4 @@ export function StoreBar({ list, activeBranch }: { list: ListView; activeBranch:
       </Sheet>
     </View>
   );
-}
+});

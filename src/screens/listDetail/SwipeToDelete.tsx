@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -24,6 +24,8 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({ rowId, isEnabled, onDelete, children }: SwipeToDeleteProps) {
   const { width } = useWindowDimensions();
   const offsetX = useSharedValue(0);
+  // Mounting the background only for a swipe keeps an SVG and an animated view out of every other row.
+  const [swipedRowId, setSwipedRowId] = useState<string | null>(null);
   useLayoutEffect(() => offsetX.set(0), [offsetX, rowId]);
 
   const pan = Gesture.Pan()
@@ -31,25 +33,25 @@ export function SwipeToDelete({ rowId, isEnabled, onDelete, children }: SwipeToD
     .enabled(isEnabled)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE / 2, ACTIVATION_DISTANCE / 2])
+    .onStart(() => scheduleOnRN(setSwipedRowId, rowId))
     .onUpdate(event => offsetX.set(Math.min(0, event.translationX)))
     .onEnd((event, isCompleted) => {
       if (isCompleted && event.translationX + event.velocityX * PROJECTION_SECONDS < -DELETE_DISTANCE) {
         offsetX.set(withTiming(-width, { duration: EXIT_DURATION_MS }, () => scheduleOnRN(onDelete)));
       } else {
-        offsetX.set(withSpring(0, SPRING));
+        offsetX.set(withSpring(0, SPRING, isFinished => isFinished && scheduleOnRN(setSwipedRowId, null)));
       }
     });
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  const backgroundStyle = useAnimatedStyle(() => ({ opacity: offsetX.get() < 0 ? 1 : 0 }));
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false}>
-        <Animated.View style={[StyleSheet.absoluteFill, backgroundStyle]}>
-          <View className="flex-1 items-end justify-center bg-danger pr-6">
+        {swipedRowId === rowId && (
+          <View className="absolute inset-0 items-end justify-center bg-danger pr-6">
             <Icon icon={Trash} color="background" size={22} />
           </View>
-        </Animated.View>
+        )}
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>

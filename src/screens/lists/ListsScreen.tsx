@@ -1,9 +1,9 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { RejectionCards } from '../../components/lists/RejectionCards';
@@ -14,6 +14,7 @@ import { useSyncActions, useSyncState } from '../../contexts/SyncContext';
 import { useLists } from '../../hooks/lists/useLists';
 import { useRefresh } from '../../hooks/lists/useRefresh';
 import { useIsOffline } from '../../hooks/lists/useSyncStatus';
+import type { ListView } from '../../sync/types';
 import { ListCard } from './ListCard';
 import { ListCardSkeletons } from './ListCardSkeletons';
 import { NewListSheet } from './NewListSheet';
@@ -51,10 +52,9 @@ function NoLists({ isRetrying, onRetry, onCreate }: NoListsProps) {
   );
 }
 
-export function ListsScreen() {
+const Lists = memo(function ListsContent({ lists }: { lists: ListView[] }) {
   const navigation = useNavigation();
   const { refreshLists } = useSyncActions();
-  const lists = useLists();
   const refresh = useRefresh(refreshLists);
   const refreshControl = useRefreshControl(refresh);
   const paddingBottom = useContentBottomPadding();
@@ -93,4 +93,11 @@ export function ListsScreen() {
       />
     </Screen>
   );
+});
+
+/** While it is mounted beneath an open list, this screen follows each change at a lower priority than that list. */
+export function ListsScreen() {
+  const lists = useLists();
+  const deferredLists = useDeferredValue(lists);
+  return <Lists lists={useIsFocused() ? lists : deferredLists} />;
 }
