@@ -42,6 +42,16 @@ it('returns a press from before the first subscription as the initial link', asy
   expect(await links.getInitialUrl()).toBe('punnet://lists/1');
 });
 
+it('does not return a delivered press as the initial link of a later activity', async () => {
+  const links = createLinks();
+  links.onUrl(jest.fn());
+  notifee.getInitialNotification.mockResolvedValueOnce({ notification: { data: { url: 'punnet://lists/1' } } });
+
+  await emitNotificationEvent(notifee.onForegroundEvent, EventType.PRESS);
+
+  expect(await links.getInitialUrl()).toBeNull();
+});
+
 it('returns the link that launched the app', async () => {
   Linking.getInitialURL.mockResolvedValue('https://punnet.test/invite/abc');
 

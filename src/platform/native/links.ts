@@ -18,6 +18,8 @@ export function createLinks(): Links {
     if (!url) return;
     if (handlers.size === 0) undeliveredUrl = url;
     handlers.forEach(handler => handler(url));
+    // Android stores each press as the initial notification until it is read, and the next activity would reopen it.
+    await notifee.getInitialNotification();
   }
 
   notifee.onForegroundEvent(handleNotificationEvent);

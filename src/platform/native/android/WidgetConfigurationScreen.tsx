@@ -5,6 +5,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { RowCard } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 // This screen is a root of its own, so App.tsx may not have loaded the styles.
 import '../../../theme/global.css';
 import { useIsDarkTheme, useThemeColors } from '../../../theme/useThemeColors';
@@ -20,6 +21,9 @@ export function WidgetConfigurationScreen({ widgetInfo, renderWidget, setResult 
   useEffect(() => {
     void readWidgetSnapshot().then(snapshot => setLists(snapshot.lists));
   }, []);
+
+  // Both activities share one BackHandler, so the app's navigator would otherwise consume the press.
+  useHardwareBack(true, () => setResult('cancel'));
 
   async function selectList(listId: string | null) {
     await saveWidgetListId(widgetInfo.widgetId, listId);

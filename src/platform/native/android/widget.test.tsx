@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { SIGNED_OUT_SNAPSHOT } from '../../../utils/widgetSnapshot';
 import { storage } from '../storage';
 import { WidgetConfigurationScreen } from './WidgetConfigurationScreen';
@@ -62,4 +63,16 @@ it('saves the list that is picked on the configuration screen', async () => {
 
   await waitFor(() => expect(setResult).toHaveBeenCalledWith('ok'));
   expect((await drawWidget()).accessibilityLabel).toMatch(/^Beach house/);
+});
+
+it('cancels the configuration on a back press', async () => {
+  await publishLists();
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const setResult = jest.fn();
+  render(<WidgetConfigurationScreen widgetInfo={widgetInfo} renderWidget={jest.fn()} setResult={setResult} />);
+  await screen.findByText('Beach house');
+
+  addBackListener.mock.lastCall[1]();
+
+  expect(setResult.mock.calls).toEqual([['cancel']]);
 });
