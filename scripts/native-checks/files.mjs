@@ -11,6 +11,11 @@ export function readText(path) {
   return readFileSync(path, 'utf8');
 }
 
+/** Returns the first capture group of each match of `pattern`. */
+export function findMatches(text, pattern) {
+  return [...text.matchAll(pattern)].map(match => match[1]);
+}
+
 export function runNodeScript(script, ...args) {
   return execFileSync(process.execPath, [script, ...args], { encoding: 'utf8' });
 }

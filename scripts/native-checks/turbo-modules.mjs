@@ -1,7 +1,7 @@
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { listFiles, readText, runNodeScript } from './files.mjs';
+import { findMatches, listFiles, readText, runNodeScript } from './files.mjs';
 
 const { codegenConfig } = JSON.parse(readText('package.json'));
 const javaPackageName = codegenConfig.android.javaPackageName;
@@ -17,10 +17,6 @@ function generateSpecs(outputDirectory) {
       ...['--libraryName', codegenConfig.name, '--javaPackageName', javaPackageName, '--libraryType', 'modules'],
     );
   }
-}
-
-function findMatches(text, pattern) {
-  return [...text.matchAll(pattern)].map(match => match[1]);
 }
 
 function collapseWhitespace(text) {
