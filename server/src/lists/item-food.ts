@@ -12,7 +12,9 @@ import { MAX_QUANTITY } from './list.types';
 const MEAL_REQUEST_PATTERN =
   /\b(for|serves|serving|feeds)$|^(dinners|lunches|breakfasts|meals)\b|\b(people|servings)\b/i;
 
-export type ItemDescription = Ingredient & Pick<ListItem, 'foodId' | 'foodAisle' | 'mergeKey'>;
+type ItemClassification = Pick<ListItem, 'foodId' | 'foodAisle' | 'mergeKey'>;
+
+export type ItemDescription = Ingredient & ItemClassification;
 
 function createWholeIngredient(text: string): Ingredient {
   return { name: text, quantity: null, unit: null, note: null };
@@ -27,18 +29,18 @@ function splitPlainText(text: string): Ingredient {
   return hasAmount && isItem ? ingredient : createWholeIngredient(text);
 }
 
+/** `typedName` holds no amount. Only a plain item's can still have typing errors. */
+export function classifyName(typedName: string, isPlain: boolean, unit: string | null): ItemClassification {
+  const name = isPlain ? correctSpelling(typedName) : typedName;
+  const food = identifyFood(name);
+  const purchaseName = isCannedByUnit(food, unit) ? `canned ${name}` : name;
+  return { foodId: food?.id ?? null, foodAisle: getAisle(purchaseName), mergeKey: getMergeKey(purchaseName) };
+}
+
 /** `unit` is the item's own; one in plain `text` replaces it. */
 export function describeItem(text: string, isPlain: boolean, unit: string | null): ItemDescription {
   const ingredient = isPlain ? splitPlainText(text) : createWholeIngredient(text);
-  const name = isPlain ? correctSpelling(ingredient.name) : text;
-  const food = identifyFood(name);
-  const purchaseName = isCannedByUnit(food, ingredient.unit ?? unit) ? `canned ${name}` : name;
-  return {
-    ...ingredient,
-    foodId: food?.id ?? null,
-    foodAisle: getAisle(purchaseName),
-    mergeKey: getMergeKey(purchaseName),
-  };
+  return { ...ingredient, ...classifyName(ingredient.name, isPlain, ingredient.unit ?? unit) };
 }
 
 export function getItemFood({ foodId }: Pick<ListItem, 'foodId'>): Food | null {

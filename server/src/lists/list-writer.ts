@@ -4,6 +4,7 @@ import { EventEmitter2 } from '@nestjs/event-emitter';
 import type { EntityManager } from 'typeorm';
 import type { ListItem } from './entities/list-item.entity';
 import type { List } from './entities/list.entity';
+import { ITEM_CLASSIFIER_VERSION } from './item-classifier-version';
 import { deriveStatus } from './item-conflicts';
 import { writeList, type ListState } from './list-queries';
 import { groupRows } from './rows/group-rows';
@@ -62,7 +63,9 @@ export class ListWriter {
   /** Saves the list under its next version, which `changedItems` already carry, and notifies every server process. */
   async saveNextVersion(manager: EntityManager, editedList: List, changedItems: ListItem[] = []): Promise<List> {
     const { id: listId, householdId, version: sinceVersion } = editedList;
-    const list = { ...editedList, version: sinceVersion + 1 };
+    // While two releases run side by side, this process can write to a list that the other one classified.
+    const classifierVersion = editedList.classifierVersion === ITEM_CLASSIFIER_VERSION ? ITEM_CLASSIFIER_VERSION : '';
+    const list = { ...editedList, classifierVersion, version: sinceVersion + 1 };
     await writeList(manager, { list, items: changedItems }, { type: 'listChanged', listId, householdId, sinceVersion });
     return list;
   }

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { HouseholdsModule } from '../households/households.module';
 import { StoresModule } from '../stores/stores.module';
 import { HouseholdListsService } from './household-lists.service';
+import { ItemReclassificationService } from './item-reclassification.service';
 import { ListPresenter } from './list-presenter';
 import { ListSummariesService } from './list-summaries.service';
 import { ListWriter } from './list-writer';
@@ -15,6 +16,7 @@ import { PastItemsService } from './past-items.service';
   controllers: [ListsController],
   providers: [
     HouseholdListsService,
+    ItemReclassificationService,
     ListPresenter,
     ListsService,
     ListSummariesService,

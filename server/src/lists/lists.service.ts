@@ -9,6 +9,7 @@ import type { ListDeltaDto } from './dto/list-delta.dto';
 import type { CreateListDto, UpdateListDto } from './dto/save-list.dto';
 import { ListItem } from './entities/list-item.entity';
 import { List } from './entities/list.entity';
+import { ITEM_CLASSIFIER_VERSION } from './item-classifier-version';
 import { assertEditableList, canReadList, createListNotFoundException, requireReadableList } from './list-access';
 import { publishNotification } from './list-notifications';
 import { hasOutdatedMatches, ListPresenter } from './list-presenter';
@@ -60,6 +61,7 @@ export class ListsService {
         hasOwnBranches: false,
         matchedCatalogVersions: {},
         hasUnpricedRows: false,
+        classifierVersion: ITEM_CLASSIFIER_VERSION,
         version: 1,
         updatedAt: new Date(),
         isDeleted: false,

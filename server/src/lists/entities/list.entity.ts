@@ -63,6 +63,10 @@ export class List {
   @Column('boolean')
   hasUnpricedRows!: boolean;
 
+  /** The `ITEM_CLASSIFIER_VERSION` of every unremoved item's food and conflicts. Empty when they can differ. */
+  @Column('text', { default: '' })
+  classifierVersion!: string;
+
   @Column('integer')
   version!: number;
 
