@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { findFoodById, findFoodMentions } from '../foods/lexicon';
+import type { Aisle } from '../foods/food.types';
+import { findFoodById, findFoodMentions, isEdible, isKindOf } from '../foods/lexicon';
 import type { Contents } from './avoidance.types';
 import { findClaims } from './claims';
 import type { ClaimedText } from './claims';
@@ -43,4 +44,11 @@ const contentsCache = new LRUCache<string, Contents, ProductDescription>({
 export function getProductContents(product: ProductDescription): Contents {
   const { name, brand, labels, foodId } = product;
   return contentsCache.memo(JSON.stringify([name, brand, labels, foodId]), { context: product });
+}
+
+/** An unknown product counts unless its aisle holds nothing that people swallow; health and beauty has supplements. */
+export function canBeSwallowed({ foodId, aisle }: { foodId: string | null; aisle: Aisle }): boolean {
+  const food = findFoodById(foodId);
+  if (!food) return aisle !== 'household' && aisle !== 'pet';
+  return isEdible(food) || isKindOf(food.id, 'vitamins') || isKindOf(food.id, 'medicine');
 }

@@ -178,6 +178,17 @@ describe('ItemMatcher', () => {
     ])('marks an unlabelled product for the people %j: %s', (people, expectedValue) => {
       expect(createMatcher(['Oats'], people).match('oats').isAllergenInformationMissing).toBe(expectedValue);
     });
+
+    it.each([
+      ['Bin Bags', false],
+      ['Batteries', false],
+      ['Shampoo', false],
+      ['Dog Food', false],
+      ['Multivitamins', true],
+      ['Zorblings', true],
+    ])('marks the unlabelled %s only if it can be swallowed: %s', (name, expectedValue) => {
+      expect(createMatcher([name], PEANUT_ALLERGY).match(name).isAllergenInformationMissing).toBe(expectedValue);
+    });
   });
 
   describe('search', () => {

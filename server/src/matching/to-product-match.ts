@@ -1,5 +1,6 @@
 import type { Conflict, PersonRestrictions } from '../avoidance/avoidance.types';
 import { getLabelAllergens } from '../avoidance/labels';
+import { canBeSwallowed } from '../avoidance/product-contents';
 import type { CatalogEntry } from '../catalog/catalog.types';
 import { findFoodById } from '../foods/lexicon';
 import type { ProductMatchDto } from './dto/product-match.dto';
@@ -45,7 +46,7 @@ export function toProductMatch(
     unitPriceCents: unitPrice?.cents ?? null,
     unitPriceMeasure: unitPrice?.measure ?? null,
     allergens: getLabelAllergens(details.labels),
-    isAllergenInformationMissing: details.labels.length === 0 && people.some(({ allergies }) => allergies.length > 0),
+    isAllergenInformationMissing: details.labels.length === 0 && canBeSwallowed(classification) && people.some(({ allergies }) => allergies.length > 0),
     ...outcome,
   };
 }

@@ -549,7 +549,7 @@ export type ProductMatchDto = {
      */
     isSubstituted: boolean;
     /**
-     * The household has an allergy and the product has no labels.
+     * The household has an allergy and the product, which can be eaten or swallowed, has no labels.
      */
     isAllergenInformationMissing: boolean;
     /**

@@ -72,7 +72,7 @@ export class ProductMatchDto {
   @ApiProperty({ enum: ALLERGENS, enumName: 'Allergen', isArray: true })
   allergens!: Allergen[];
 
-  /** The household has an allergy and the product has no labels. */
+  /** The household has an allergy and the product, which can be eaten or swallowed, has no labels. */
   isAllergenInformationMissing!: boolean;
 
   /** The product's conflicts with the household that the item has not accepted. */
