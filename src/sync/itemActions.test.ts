@@ -19,3 +19,24 @@ it.each([
 
   expect(device.state.undoableChange.message).toBe(expected);
 });
+
+describe('an unacknowledged note', () => {
+  const CAKE = { text: 'cake', estimate: { conflicts: [] } };
+
+  it('leaves a checked item unverified', async () => {
+    const device = await FakeDevice.start(createServerWithList([]));
+    const itemIds = device.actions.addItems(LIST_ID, [CAKE]);
+
+    device.actions.updateItems(LIST_ID, itemIds, { note: 'the walnut one' });
+
+    expect(device.getRow('cake').isUnverified).toBe(true);
+  });
+
+  it('is verified when the server parsed it with its item', async () => {
+    const device = await FakeDevice.start(createServerWithList([]));
+
+    device.actions.addItems(LIST_ID, [{ ...CAKE, note: 'a big one' }]);
+
+    expect(device.getRow('cake').isUnverified).toBe(false);
+  });
+});

@@ -23,12 +23,20 @@ interface ItemEdit {
 
 /** Every action takes effect on screen at once, and works offline. */
 export function createItemActions({ store, selectors, sender, clock, estimateItem }: ActionContext) {
+  /** Only the server reads a note, so the absence of conflicts in `text` does not verify an item that has one. */
+  function estimateNotedItem(text: string, note: string | null | undefined): ItemEstimate {
+    const estimate = estimateItem(text);
+    return note && estimate.conflicts?.length === 0 ? { ...estimate, conflicts: undefined } : estimate;
+  }
+
   function editItems(listId: string, edits: ItemEdit[]): void {
     const items = selectors.selectLocalList(store.getState(), listId)?.items ?? [];
-    const timestampsByItemId = new Map(items.map(item => [item.id, item.updatedAt]));
+    const itemsById = new Map(items.map(item => [item.id, item]));
     const entries = edits.map(({ itemId, fields, estimate }): ItemEntry => {
-      const updatedAt = clock.createTimestamp(timestampsByItemId.get(itemId));
-      const textEstimate = fields.text === undefined ? undefined : { ...estimateItem(fields.text), ...estimate };
+      const item = itemsById.get(itemId);
+      const updatedAt = clock.createTimestamp(item?.updatedAt);
+      const { text, note = item?.note } = fields;
+      const textEstimate = text === undefined ? undefined : { ...estimateNotedItem(text, note), ...estimate };
       return { type: 'editItem', id: createUuid(), listId, itemId, updatedAt, fields, estimate: textEstimate };
     });
     sender.enqueue(entries);

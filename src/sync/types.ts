@@ -107,7 +107,7 @@ export interface SyncState extends AccountState {
 export interface LocalItem extends ListItemDto {
   /** An unacknowledged operation invalidates the amount or price of the item's row. */
   isRowOutdated?: boolean;
-  /** Neither the server nor the cached food index has checked the text for conflicts. */
+  /** Neither the server nor the cached food index has checked the text and the note for conflicts. */
   isUnverified?: boolean;
 }
 

@@ -89,9 +89,14 @@ function findNegatedFoods(words: readonly string[]): Claim[] {
   }));
 }
 
+/** Returns the words of `text` as typed, with an empty string for each punctuation mark. */
+export function splitTypedWords(text: string): string[] {
+  return text.split(PUNCTUATION).flatMap(segment => [...splitWords(segment), '']);
+}
+
 /** Tokenizes `text` and finds its free-from claims ("gluten free", "without nuts") and diet modifiers ("vegan"). */
 export function findClaims(text: string): ClaimedText {
-  const typedWords = text.split(PUNCTUATION).flatMap(segment => [...splitWords(segment), '']);
+  const typedWords = splitTypedWords(text);
   const words = typedWords.map(getCanonicalWord);
   const claims = [
     ...words.flatMap(

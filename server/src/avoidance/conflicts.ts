@@ -3,7 +3,7 @@ import type { Conflict, ConflictKind, Contents, PersonRestrictions } from './avo
 import { getProductContents } from './product-contents';
 import type { ProductDescription } from './product-contents';
 import { violatesRestriction } from './restrictions';
-import { getFoodContents, getTextContents } from './text-contents';
+import { getFoodContents, getItemContents, getTextContents } from './text-contents';
 
 function listRestrictions(person: PersonRestrictions): { kind: ConflictKind; value: string }[] {
   return [
@@ -32,9 +32,18 @@ function findConflicts(contents: Contents, people: readonly PersonRestrictions[]
   return [...conflictsByKey.values()];
 }
 
-/** Returns the conflicts of one item's or ingredient's `text`. */
+/** Returns the conflicts of a `text` that has no note. */
 export function findTextConflicts(text: string, people: readonly PersonRestrictions[]): Conflict[] {
   return hasRestrictions(people) ? findConflicts(getTextContents(text), people) : [];
+}
+
+/** Returns the conflicts of an item or an ingredient through its `text` and its `note`. */
+export function findItemConflicts(
+  text: string,
+  note: string | null,
+  people: readonly PersonRestrictions[],
+): Conflict[] {
+  return hasRestrictions(people) ? findConflicts(getItemContents(text, note), people) : [];
 }
 
 /** Returns the conflicts of a lexicon food in its plain form. */

@@ -87,7 +87,7 @@ export const PROPERTIES_BY_TERM: ReadonlyMap<string, readonly FoodProperty[]> = 
 );
 
 /** What a word that names no food implies through its stem: "peanutty", "wolffish", "cheesy". */
-export const PROPERTIES_BY_STEM: readonly [RegExp, readonly FoodProperty[]][] = [
+const PROPERTIES_BY_STEM: readonly [RegExp, readonly FoodProperty[]][] = [
   [/peanut|groundnut|arachi/, ['peanuts']],
   [
     /almond|amande|hazelnut|noisette|walnut|cashew|cashu|pistach|pecan|macadamia|pralin|marzipan|treenut/,
@@ -107,3 +107,7 @@ export const PROPERTIES_BY_STEM: readonly [RegExp, readonly FoodProperty[]][] = 
   [/^honeyed$/, ['honey']],
   [/sul(ph|f)ite/, ['sulphites']],
 ];
+
+export function getStemProperties(word: string): FoodProperty[] {
+  return PROPERTIES_BY_STEM.filter(([stem]) => stem.test(word)).flatMap(([, properties]) => properties);
+}

@@ -8,7 +8,8 @@ import { findClaims } from './claims';
 import type { Claim, ClaimedText } from './claims';
 import { findDishFoods } from './dish-foods';
 import { getFoodProperties, getMentionProperties } from './food-properties';
-import { NUT_ALLERGENS, PROPERTIES_BY_STEM } from './property-terms';
+import { removeUnrequestedFoods } from './note-requests';
+import { getStemProperties, NUT_ALLERGENS } from './property-terms';
 
 /** A claim does not reach across these words: the bacon in "vegan burger with bacon" is meat. */
 const CLAUSE_SEPARATORS = new Set(['and', 'with', 'plus']);
@@ -41,10 +42,6 @@ function listUnmentionedWords(words: readonly string[], mentions: readonly FoodM
   const result = [...words];
   mentions.forEach(({ start, end }) => result.fill('', start, end));
   return result;
-}
-
-function getStemProperties(word: string): FoodProperty[] {
-  return PROPERTIES_BY_STEM.filter(([stem]) => stem.test(word)).flatMap(([, properties]) => properties);
 }
 
 /** No claim overrides a nut that is named outright, since "nut free muesli, cashews" may be two things. */
@@ -118,4 +115,22 @@ export function getTextContents(text: string): Contents {
   // "Dog food with chicken" is one product, whereas "dog food and chicken" can be two.
   const hasEdibleProduct = parts.some((part, index) => part.isEdible && clauses[index]?.words[0] !== 'with');
   return { ...mergeContents(parts), isEdible: hasEdibleProduct };
+}
+
+/** Returns what `note` asks for. The claims of the item's `text` apply: "cheddar" on "vegan cheese" has no milk. */
+export function getNoteContents(note: string, text: string): Contents {
+  const textClaims = findClaims(text).claims;
+  const clauses = splitClauses(findClaims(removeUnrequestedFoods(correctSpelling(replaceEmoji(note)))));
+  return mergeContents(
+    clauses.map(({ words, claims }, index) =>
+      getNameContents({ words, claims: index === 0 ? [...claims, ...textClaims] : claims }, null),
+    ),
+  );
+}
+
+/** A note only adds to what `text` contains: products are matched by `text`, so "no nuts" cannot clear a conflict. */
+export function getItemContents(text: string, note: string | null): Contents {
+  const textContents = getTextContents(text);
+  if (!note) return textContents;
+  return { ...mergeContents([textContents, getNoteContents(note, text)]), isEdible: textContents.isEdible };
 }

@@ -94,6 +94,71 @@ describe('a rename', () => {
   });
 });
 
+describe('a note', () => {
+  const NUT_CAKE = { text: 'cake', note: 'the peanut one' };
+
+  it('makes a new item pending', async () => {
+    const { list } = await createList();
+
+    await list.addItems(NUT_CAKE);
+
+    expect(await list.getItems()).toMatchObject([PENDING]);
+  });
+
+  it('makes an item pending when it is added later', async () => {
+    const { list } = await createList();
+    const [id] = await list.addItems('cake');
+
+    expect((await list.editItem(id, { note: 'the peanut one' })).items).toMatchObject([PENDING]);
+  });
+
+  it('is accepted together with its item', async () => {
+    const { list } = await createList();
+
+    await list.addItems({ ...NUT_CAKE, acceptedConflicts: ['peanuts'] });
+
+    expect(await list.getItems()).toMatchObject([KEPT]);
+  });
+
+  it('takes its conflict and the acceptance with it when it is removed', async () => {
+    const { list } = await createList();
+    const [id] = await list.addItems({ ...NUT_CAKE, acceptedConflicts: ['peanuts'] });
+
+    expect((await list.editItem(id, { note: null })).items).toMatchObject([UNFLAGGED]);
+  });
+
+  it('clears the acceptance when it asks for another food', async () => {
+    const { list } = await createList();
+    const [id] = await list.addItems({ ...NUT_CAKE, acceptedConflicts: ['peanuts'] });
+
+    expect((await list.editItem(id, { note: 'with peanut butter icing' })).items).toMatchObject([PENDING]);
+  });
+
+  it('keeps the acceptance when it asks for no food', async () => {
+    const { list } = await createList();
+    const [id] = await list.addItems({ text: 'peanut butter', acceptedConflicts: ['peanuts'] });
+
+    expect((await list.editItem(id, { note: 'a big one, for the toast' })).items).toMatchObject([KEPT]);
+  });
+
+  it('voids an acceptance that was made before it and arrives after it', async () => {
+    const { list } = await createList();
+    const [id] = await list.addItems(NUT_CAKE);
+    await list.editItem(id, { note: 'with peanut butter icing' });
+
+    expect((await list.editItem(id, { acceptedConflicts: ['peanuts'] }, -60_000)).items).toMatchObject([PENDING]);
+  });
+
+  it('is checked when the people change', async () => {
+    const { list, setAllergies } = await createList([]);
+    await list.addItems(NUT_CAKE);
+
+    await setAllergies(['peanuts']);
+
+    expect(await list.getItems()).toMatchObject([PENDING]);
+  });
+});
+
 describe('a change to the people', () => {
   it('flags a checked item in the next delta', async () => {
     const { list, setAllergies } = await createList([]);

@@ -1,5 +1,5 @@
 import type { Conflict, PersonRestrictions } from '../avoidance/avoidance.types';
-import { findTextConflicts } from '../avoidance/conflicts';
+import { findItemConflicts } from '../avoidance/conflicts';
 import type { ListItem } from './entities/list-item.entity';
 import type { AvoidFlag } from './list.types';
 
@@ -28,7 +28,7 @@ export function checkConflicts(item: ListItem, people: PersonRestrictions[]): Li
   const restrictions = new Set(people.flatMap(person => [...person.allergies, ...person.diets, ...person.dislikes]));
   return {
     ...item,
-    textConflicts: findTextConflicts(item.text, people),
+    textConflicts: findItemConflicts(item.text, item.note, people),
     productConflicts: item.productConflicts.filter(({ value }) => restrictions.has(value)),
     acceptedConflicts: item.acceptedConflicts.filter(value => restrictions.has(value)),
   };

@@ -46,7 +46,10 @@ export function toProductMatch(
     unitPriceCents: unitPrice?.cents ?? null,
     unitPriceMeasure: unitPrice?.measure ?? null,
     allergens: getLabelAllergens(details.labels),
-    isAllergenInformationMissing: details.labels.length === 0 && canBeSwallowed(classification) && people.some(({ allergies }) => allergies.length > 0),
+    isAllergenInformationMissing:
+      details.labels.length === 0 &&
+      canBeSwallowed(classification) &&
+      people.some(({ allergies }) => allergies.length > 0),
     ...outcome,
   };
 }

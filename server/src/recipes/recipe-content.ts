@@ -1,5 +1,5 @@
 import type { PersonRestrictions } from '../avoidance/avoidance.types';
-import { findTextConflicts } from '../avoidance/conflicts';
+import { findItemConflicts } from '../avoidance/conflicts';
 import type { ConflictDto } from '../avoidance/dto/conflict.dto';
 import { findUnit } from '../parsing/amounts/unit-names';
 import { parseIngredientLine } from '../parsing/ingredients/parse-ingredient-line';
@@ -35,12 +35,13 @@ export function isSameContent(first: RecipeContent, second: RecipeContent): bool
 
 export type IngredientMarker = (ingredient: RecipeIngredient) => MarkedIngredientDto;
 
-/** Returns a function that adds the conflicts with `people`, checking each distinct name once. */
+/** Returns a function that adds the conflicts with `people`, checking each distinct name and note once. */
 export function createIngredientMarker(people: PersonRestrictions[]): IngredientMarker {
-  const conflictsByName = new Map<string, ConflictDto[]>();
+  const conflictsByKey = new Map<string, ConflictDto[]>();
   return ({ quantity, unit, name, note }) => {
-    const conflicts = conflictsByName.get(name) ?? findTextConflicts(name, people);
-    conflictsByName.set(name, conflicts);
+    const key = JSON.stringify([name, note]);
+    const conflicts = conflictsByKey.get(key) ?? findItemConflicts(name, note, people);
+    conflictsByKey.set(key, conflicts);
     return { quantity, unit, name, note, conflicts };
   };
 }

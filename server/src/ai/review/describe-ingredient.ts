@@ -1,5 +1,5 @@
 import type { PersonRestrictions } from '../../avoidance/avoidance.types';
-import { findTextConflicts } from '../../avoidance/conflicts';
+import { findItemConflicts } from '../../avoidance/conflicts';
 import { getAisle, getMergeKey } from '../../foods/attributes';
 import { identifyFood } from '../../foods/lexicon';
 import type { Ingredient } from '../../parsing/parsing.types';
@@ -19,7 +19,7 @@ export function describeIngredient(ingredient: Ingredient, people: readonly Pers
     illustration: food?.illustration ?? null,
     isRecognized: food !== null,
     isStaple: false,
-    conflicts: findTextConflicts(ingredient.name, people),
+    conflicts: findItemConflicts(ingredient.name, ingredient.note, people),
   };
 }
 

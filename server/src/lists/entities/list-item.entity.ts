@@ -62,6 +62,7 @@ export class ListItem {
   @Column('text', { nullable: true })
   customAisle!: Aisle | null;
 
+  /** The conflicts of `text` and `note`. */
   @Column('json')
   textConflicts!: Conflict[];
 

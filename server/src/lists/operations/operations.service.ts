@@ -28,7 +28,8 @@ function canAddItem({ fields }: Operation): boolean {
 }
 
 function canChangeConflicts({ fields }: Operation): boolean {
-  return fields.text !== undefined || fields.status === 'confirmed' || fields.acceptedConflicts !== undefined;
+  const { text, note, status, acceptedConflicts } = fields;
+  return text !== undefined || note !== undefined || status === 'confirmed' || acceptedConflicts !== undefined;
 }
 
 @Injectable()

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import { getNoteContents } from '../../avoidance/text-contents';
 import type { ItemFieldsDto, ProductSelectionDto } from '../dto/operation.dto';
 import type { ListItem } from '../entities/list-item.entity';
 import { describeItem } from '../item-food';
@@ -42,6 +44,19 @@ function writeText(item: ListItem, text: string, fields: ItemFieldsDto, timestam
   return hasNewAmount ? writeAmount(renamedItem, { quantity, unit }, timestamp) : renamedItem;
 }
 
+function getNoteSubjects(note: string | null, text: string): Set<string> {
+  const contents = note ? getNoteContents(note, text) : null;
+  return new Set(contents && [...contents.foodIds, ...contents.properties]);
+}
+
+/** A note that asks for other foods than the previous one clears the acceptance, as a rename does. */
+function writeNote(item: ListItem, note: string | null, timestamp: number): ListItem {
+  const notedItem = writeField(item, 'note', timestamp, { note });
+  if (notedItem.note === item.note) return notedItem;
+  const hasSameFoods = isDeepStrictEqual(getNoteSubjects(item.note, item.text), getNoteSubjects(note, item.text));
+  return hasSameFoods ? notedItem : writeField(notedItem, 'noteFoods', timestamp, { acceptedConflicts: [] });
+}
+
 function writeSelectedProduct(item: ListItem, selection: ProductSelectionDto, timestamp: number): ListItem {
   const { branchId, productId = null } = selection;
   const previousProductId = item.selectedProductIds[branchId];
@@ -70,7 +85,7 @@ export function writeFields(
   if ((quantity !== undefined || unit !== undefined) && !isAmountInText) item = writeAmount(item, fields, timestamp);
   if (checked !== undefined) item = writeField(item, 'checked', timestamp, { checked });
   if (status !== undefined) item = writeField(item, 'status', timestamp, { status });
-  if (note !== undefined) item = writeField(item, 'note', timestamp, { note: note || null });
+  if (note !== undefined) item = writeNote(item, note || null, timestamp);
   if (dishName !== undefined) item = writeField(item, 'dishName', timestamp, { dishName: dishName || null });
   if (aisle !== undefined) item = writeField(item, 'aisle', timestamp, { customAisle: aisle });
   if (selectedProduct && branchIds.includes(selectedProduct.branchId)) {
@@ -81,8 +96,9 @@ export function writeFields(
     const purchaseQuantities = setEntry(item.purchaseQuantities, branchId, packCount);
     item = writeField(item, `purchaseQuantity ${branchId}`, timestamp, { purchaseQuantities });
   }
-  // An acceptance that predates a rename was given for another text.
-  if (acceptedConflicts && timestamp >= (item.fieldTimestamps.text ?? 0)) {
+  // An acceptance that predates a rename or a note's foods was given for other contents.
+  const { text: textTimestamp = 0, noteFoods: noteFoodsTimestamp = 0 } = item.fieldTimestamps;
+  if (acceptedConflicts && timestamp >= Math.max(textTimestamp, noteFoodsTimestamp)) {
     item = { ...item, acceptedConflicts: [...new Set([...item.acceptedConflicts, ...acceptedConflicts])] };
   }
   return item;

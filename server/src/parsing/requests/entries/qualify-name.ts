@@ -1,4 +1,4 @@
-import { getTextContents } from '../../../avoidance/text-contents';
+import { getNoteContents, getTextContents } from '../../../avoidance/text-contents';
 import { findAttributes } from '../../../foods/attributes';
 import { findFoodByName } from '../../../foods/lexicon';
 import { tokenize } from '../../tokens';
@@ -20,7 +20,7 @@ function isQualifier(note: string, name: string): boolean {
 /** Tells whether `note` names an allergen or an animal origin that `name` lacks: "with walnuts" after "brownies". */
 function addsContents(note: string, name: string): boolean {
   if (UNRELATED_NOTE_PATTERN.test(note) || /^(no|without)\b/i.test(note)) return false;
-  return [...getTextContents(note).properties].some(property => !getTextContents(name).properties.has(property));
+  return [...getNoteContents(note, name).properties].some(property => !getTextContents(name).properties.has(property));
 }
 
 /** Moves the notes that select a product or add to its contents into the name, where matching and the avoidance check read them. */
