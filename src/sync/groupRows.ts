@@ -28,6 +28,7 @@ function createRow(items: NonEmptyArray<LocalItem>, isOutdated: boolean): ListRo
     itemIds: items.map(item => item.id),
     name: (currentServerRow ?? firstItem).name,
     amounts: sumAmountsByUnit(currentServerRow ? [currentServerRow] : items),
+    includesDefaultAmount: currentServerRow?.includesDefaultAmount,
     checked: firstItem.checked,
     isPending: firstItem.status === 'pending',
     conflicts: getDistinctConflicts(items.flatMap(item => item.conflicts)),

@@ -124,6 +124,8 @@ export interface ListRow {
   name: string;
   /** Empty when no amount is stated. Holds one amount per unit until the server has converted and summed them. */
   amounts: Amount[];
+  /** The row also has an item without an amount, so it buys at least an ordinary size. */
+  includesDefaultAmount?: boolean;
   checked: boolean;
   /** Has an unaccepted conflict, so it is excluded from totals. */
   isPending: boolean;

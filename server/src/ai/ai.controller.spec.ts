@@ -72,6 +72,18 @@ describe('POST /ai/parse', () => {
     expect(dishes[0].alternativeItem).toMatchObject({ name: 'lasagne' });
   });
 
+  it.each(['tacos for four', 'lasagne for 6', 'make lasagne'])('includes no ready-made product for %j', async text => {
+    const { dishes } = await parseText(await createUser(), text);
+
+    expect(dishes).toMatchObject([{ alternativeItem: null }]);
+  });
+
+  it('includes the food itself when servings come with a food that names no dish', async () => {
+    const { dishes } = await parseText(await createUser(), 'sausages for six');
+
+    expect(dishes[0].alternativeItem).toMatchObject({ name: 'sausages' });
+  });
+
   it("prefers the household's recipe to the library dish of that name", async () => {
     const user = await createUser();
     const { id } = await createRecipe(user, 'Lasagne');

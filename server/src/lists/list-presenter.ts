@@ -21,6 +21,7 @@ export function toRowDto({ request, matches }: RowState): RowDto {
     name: request.name,
     quantity: request.quantity,
     unit: request.unit,
+    includesDefaultAmount: request.includesDefaultAmount,
     matches: matches.map(({ branchId, status, product }) => ({ branchId, status, product })),
   };
 }

@@ -18,7 +18,7 @@ export interface Item {
   need: Need;
 }
 
-function isPluralName(text: string): boolean {
+export function isPluralName(text: string): boolean {
   const lastWord = splitWords(text).at(-1) ?? '';
   return pluralize.singular(lastWord) !== lastWord;
 }
@@ -36,9 +36,14 @@ const queriesCache = new LRUCache<string, Query[], Pick<MatchRequest, 'text' | '
 });
 
 export function readItem(request: MatchRequest): Item {
-  const { text, quantity } = request;
+  const { text, quantity, containerSize, includesDefaultAmount } = request;
   const unit = request.unit ?? (quantity ? (TRAILING_PORTION_PATTERN.exec(text)?.[1]?.toLowerCase() ?? null) : null);
   const queries = queriesCache.memo(JSON.stringify([text, unit]), { context: { text, unit } });
   const amount = quantity === null && unit === null ? null : { quantity: quantity ?? 1, unit };
-  return { request, queries, need: { amount, food: queries[0]?.food ?? null, isPlural: isPluralName(text) } };
+  const food = queries[0]?.food ?? null;
+  return {
+    request,
+    queries,
+    need: { amount, food, isPlural: isPluralName(text), containerSize, includesDefaultAmount },
+  };
 }

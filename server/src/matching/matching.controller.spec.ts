@@ -26,12 +26,14 @@ describe('POST /match', () => {
     ]);
   });
 
-  it.each([{ text: '750 g beef mince' }, { text: 'beef mince', quantity: 750, unit: 'g' }])(
-    'covers the amount in %j',
-    async body => {
-      expect(await postCandidates('/match', body)).toMatchObject([{ purchaseQuantity: 2, lineTotalCents: 1600 }]);
-    },
-  );
+  it.each([
+    { text: '750 g beef mince' },
+    { text: 'beef mince', quantity: 750, unit: 'g' },
+    { text: 'a pack of 750 g beef mince' },
+    { text: 'beef mince', quantity: 1, unit: 'pack', note: '750 g' },
+  ])('covers the amount in %j', async body => {
+    expect(await postCandidates('/match', body)).toMatchObject([{ purchaseQuantity: 2, lineTotalCents: 1600 }]);
+  });
 
   it('accepts the longest unit that a list item can have', async () => {
     expect(await postCandidates('/match', { text: 'milk', quantity: 1, unit: 'u'.repeat(30) })).toHaveLength(2);

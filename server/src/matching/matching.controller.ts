@@ -3,14 +3,23 @@ import type { AuthenticatedUser } from '../auth/authenticated-user';
 import { CurrentUser } from '../auth/current-user.decorator';
 import { PeopleService } from '../households/people.service';
 import { parseAmountText } from '../parsing/parse-amount-text';
+import { findContainerSize } from './container-size';
 import { CandidatesDto, MatchProductsDto, SearchProductsDto } from './dto/match.dto';
 import { MatchingService } from './matching.service';
 import type { MatchRequest } from './matching.types';
 
-function toMatchRequest({ text, quantity, unit, acceptedConflicts }: MatchProductsDto): MatchRequest {
+function toMatchRequest(body: MatchProductsDto): MatchRequest {
+  const { text, quantity, unit, note, acceptedConflicts, includesDefaultAmount } = body;
   const { name, ...statedAmount } = parseAmountText(text);
-  const amount = quantity ? { quantity, unit: unit ?? null } : statedAmount;
-  return { text: name || text, quantity: amount.quantity, unit: amount.unit, acceptedConflicts };
+  const amount = quantity ? { quantity, unit: unit ?? null, note } : statedAmount;
+  return {
+    text: name || text,
+    quantity: amount.quantity,
+    unit: amount.unit,
+    containerSize: findContainerSize(amount.note, amount.unit),
+    includesDefaultAmount,
+    acceptedConflicts,
+  };
 }
 
 @Controller()

@@ -1,3 +1,5 @@
+import type { PackSize } from '../catalog/catalog.types';
+
 export const UNIT_PRICE_MEASURES = ['100g', 'kg', '100ml', 'l', 'each'] as const;
 export type UnitPriceMeasure = (typeof UNIT_PRICE_MEASURES)[number];
 
@@ -7,6 +9,10 @@ export interface MatchRequest {
   /** Null when no amount is stated. */
   quantity: number | null;
   unit: string | null;
+  /** The stated contents of one `unit`. */
+  containerSize?: PackSize | null;
+  /** The purchase is at least what it would be without an amount. */
+  includesDefaultAmount?: boolean;
   /** The product that the person kept or swapped to at this branch. */
   selectedProductId?: string | null;
   /** The household's previous selection for this food at this branch. */

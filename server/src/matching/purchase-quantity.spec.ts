@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { createEntries, createMatcher } from '../../test/catalog-builders';
+import { findContainerSize } from './container-size';
 import { calculateLineTotalCents, calculatePurchase } from './purchase-quantity';
 
 const LOOSE_BANANAS = { name: 'Bananas', pricingUnit: 'kg' };
@@ -37,6 +38,42 @@ describe('purchase quantity', () => {
     [null, null, 'banana', 'Banana Each', 1],
   ])('covers %s %s of %s with %j × %s', (quantity, unit, text, product, expectedQuantity) => {
     expect(createMatcher([product]).match(text, { quantity, unit }).purchaseQuantity).toBe(expectedQuantity);
+  });
+
+  it.each([
+    [1, 'pack', '6 pack', 'sparkling water', 'Sparkling Water 1.5L', 6],
+    [1, 'pack', '24 pack', 'cola', 'Cola 6x330ml', 4],
+    [2, 'pack', '6 pack', 'beer', 'Beer 12x330ml', 1],
+    [1, 'pack', '9 pack', 'toilet rolls', 'Toilet Rolls 4 Pack', 3],
+    [1, 'pack', '12 pack', 'sausages', 'Sausages 450g', 2],
+    [1, 'pack', '80 pack', 'tea bags', 'Tea Bags 250g', 1],
+    [1, 'pack', '6 x 500 ml', 'cola', 'Cola 6x330ml', 2],
+    [2, 'can', '800 g', 'chickpeas', 'Chickpeas 400g', 4],
+    [4, 'can', '15-ounce, drained', 'chickpeas', 'Chickpeas 400g', 4],
+    [6, 'can', '330 ml', 'cola', 'Cola 1.5L', 6],
+    [2, 'bottle', '2 l', 'lemonade', 'Lemonade 1.5L', 3],
+    [2, 'bag', '1 kg', 'bananas', LOOSE_BANANAS, 2],
+    [1, 'pack', 'not the 24 pack', 'cola', 'Cola 6x330ml', 1],
+  ])('covers %s %s (%s) of %s with %j × %s', (quantity, unit, note, text, product, expectedQuantity) => {
+    const request = { quantity, unit, containerSize: findContainerSize(note, unit) };
+
+    expect(createMatcher([product]).match(text, request).purchaseQuantity).toBe(expectedQuantity);
+  });
+
+  it.each([
+    [100, 'g', 'bananas', LOOSE_BANANAS, 0.48],
+    [2, 'kg', 'bananas', LOOSE_BANANAS, 2],
+    [100, 'g', 'bananas', 'Banana Each', 4],
+  ])('buys at least the default amount beside %s %s of %s', (quantity, unit, text, product, expectedQuantity) => {
+    const match = createMatcher([product]).match(text, { quantity, unit, includesDefaultAmount: true });
+
+    expect(match.purchaseQuantity).toBe(expectedQuantity);
+  });
+
+  it('buys a household size for a small amount that includes the default amount', () => {
+    const matcher = createMatcher([{ name: 'Milk 250ml', priceCents: 100 }, 'Milk 2L']);
+
+    expect(matcher.match('milk', { quantity: 200, unit: 'ml', includesDefaultAmount: true }).name).toBe('Milk 2L');
   });
 
   it('uses the quantity that the person set', () => {

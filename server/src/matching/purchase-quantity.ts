@@ -1,12 +1,24 @@
-import type { ClassifiedProduct, OfferDetails } from '../catalog/catalog.types';
+import type { ClassifiedProduct, OfferDetails, PackSize } from '../catalog/catalog.types';
 import type { Food } from '../foods/food.types';
+import { isKindOf } from '../foods/lexicon';
 import { convertAmount, getDimension, type Amount } from '../foods/units';
+import {
+  estimateGrams,
+  estimatePackGrams,
+  getDefaultGrams,
+  getDefaultPieceCount,
+  isPieceUnit,
+} from './typical-amounts';
 
 /** What an item needs. `isPlural` tells "2 batteries" (pieces) from "2 milk" (packs). */
 export interface Need {
   amount: Amount | null;
   food: Food | null;
   isPlural: boolean;
+  /** The stated contents of one unit of `amount`. */
+  containerSize?: PackSize | null;
+  /** The purchase is at least what it would be without `amount`. */
+  includesDefaultAmount?: boolean;
 }
 
 export interface Purchase {
@@ -18,14 +30,12 @@ export interface Purchase {
 
 /** Keeps floating-point noise (0.1 + 0.2 kg) and unit conversion (1 lb against 453 g) from adding a pack. */
 const ROUNDING_TOLERANCE = 0.002;
+/** A 400 g can serves for a 410 g or a 15 oz one. */
+const CONTAINER_SIZE_TOLERANCE = 0.07;
 const MIN_KILOGRAMS = 0.01;
-const DEFAULT_WEIGHED_GRAMS = 500;
-const DEFAULT_SMALL_WEIGHED_GRAMS = 250;
-const MIN_LOOSE_PIECE_GRAMS = 50;
 const MIN_UNBAGGED_PIECE_GRAMS = 150;
 /** Cloves in a bulb, stalks in a head, sprigs in a bunch. */
 const PORTIONS_PER_UNSIZED_PACK = 10;
-const MAX_DEFAULT_PIECE_COUNT = 5;
 const MIN_UNINFLECTED_PIECE_COUNT = 3;
 
 /** Units that name a whole retail pack, and those that may also be one piece of a multipack. */
@@ -33,22 +43,6 @@ const PACK_UNITS = new Set(
   'pack jar bag box carton tub pot tube punnet tray case crate container jug block loaf sack net bunch rack'.split(' '),
 );
 const MULTIPACK_UNITS = new Set('can bottle roll bar sachet envelope pouch pair'.split(' '));
-const PIECE_UNITS = new Set('piece head bulb ear link'.split(' '));
-const GRAMS_BY_PORTION_UNIT = new Map(
-  Object.entries({
-    clove: 5,
-    slice: 25,
-    rasher: 25,
-    strip: 25,
-    stalk: 40,
-    rib: 40,
-    spear: 20,
-    stick: 10,
-    handful: 30,
-    scoop: 60,
-    glass: 200,
-  }),
-);
 const DEFAULT_PORTION_GRAMS = 2;
 
 function roundUp(packCount: number): number {
@@ -56,7 +50,10 @@ function roundUp(packCount: number): number {
 }
 
 /** A pack without a stated size is one piece only if it says so, or the piece is too large to be bagged. */
-function isLoosePiece({ details, classification: { packSize, aisle } }: ClassifiedProduct, food: Food | null): boolean {
+export function isLoosePiece(
+  { details, classification: { packSize, aisle } }: ClassifiedProduct,
+  food: Food | null,
+): boolean {
   const text = `${details.name} ${details.size}`;
   if (aisle !== 'produce' || packSize.count || /\b(bunch|punnet|bag|pack|prepack)/i.test(text)) return false;
   if (/\b(each|ea|loose|single)\b/i.test(text)) return true;
@@ -67,49 +64,25 @@ function isLoosePiece({ details, classification: { packSize, aisle } }: Classifi
 }
 
 function getPackGrams(product: ClassifiedProduct, food: Food | null): number | null {
-  const { grams, millilitres, count } = product.classification.packSize;
-  if (grams) return grams;
-  if (millilitres) return millilitres * (food?.densityGramsPerMl ?? 1);
-  const pieceCount = count ?? (isLoosePiece(product, food) ? 1 : null);
-  return pieceCount && food?.pieceWeightGrams ? pieceCount * food.pieceWeightGrams : null;
+  const packGrams = estimatePackGrams(product.classification.packSize, food);
+  return packGrams ?? (isLoosePiece(product, food) ? (food?.pieceWeightGrams ?? null) : null);
 }
 
-/** Without a density, a millilitre counts as a gram. */
 function getNeededGrams(amount: Amount, food: Food | null): number {
-  const portionGrams = GRAMS_BY_PORTION_UNIT.get(amount.unit ?? '') ?? DEFAULT_PORTION_GRAMS;
-  return convertAmount(amount, 'g', food) ?? convertAmount(amount, 'ml', null) ?? amount.quantity * portionGrams;
-}
-
-function isPieceUnit(unit: string | null): boolean {
-  return unit === null || PIECE_UNITS.has(unit);
+  return estimateGrams(amount, food) ?? amount.quantity * DEFAULT_PORTION_GRAMS;
 }
 
 function isRetailUnit(unit: string | null): boolean {
   return unit !== null && (PACK_UNITS.has(unit) || MULTIPACK_UNITS.has(unit));
 }
 
-/** "Bananas" means several and "a cucumber" one. */
-function getDefaultPieceCount({ food, isPlural }: Need): number {
-  if (!isPlural || !food?.pieceWeightGrams) return 1;
-  return Math.max(1, Math.min(MAX_DEFAULT_PIECE_COUNT, Math.round(DEFAULT_WEIGHED_GRAMS / food.pieceWeightGrams)));
-}
-
-function getDefaultGrams(need: Need): number {
-  const { food } = need;
-  if (food?.aisle !== 'produce')
-    return food?.aisle === 'meat-fish' ? DEFAULT_WEIGHED_GRAMS : DEFAULT_SMALL_WEIGHED_GRAMS;
-  if (!food.pieceWeightGrams) return DEFAULT_WEIGHED_GRAMS;
-  const isSmallPlural = need.isPlural && food.pieceWeightGrams < MIN_LOOSE_PIECE_GRAMS;
-  return isSmallPlural ? DEFAULT_SMALL_WEIGHED_GRAMS : getDefaultPieceCount(need) * food.pieceWeightGrams;
-}
-
-function getWeighedGrams(need: Need): number {
-  const { amount, food } = need;
-  if (!amount) return getDefaultGrams(need);
-  if (isPieceUnit(amount.unit)) return roundUp(amount.quantity) * (food?.pieceWeightGrams ?? getDefaultGrams(need));
-  return isRetailUnit(amount.unit)
-    ? amount.quantity * getDefaultGrams({ ...need, isPlural: true })
-    : getNeededGrams(amount, food);
+function getWeighedGrams({ amount, containerSize, food, isPlural }: Need): number {
+  if (!amount) return getDefaultGrams(food, isPlural);
+  const containerGrams = containerSize && estimatePackGrams(containerSize, food);
+  if (containerGrams) return amount.quantity * containerGrams;
+  if (isPieceUnit(amount.unit))
+    return roundUp(amount.quantity) * (food?.pieceWeightGrams ?? getDefaultGrams(food, isPlural));
+  return isRetailUnit(amount.unit) ? amount.quantity * getDefaultGrams(food, true) : getNeededGrams(amount, food);
 }
 
 /** "2 milk" and "2 bacon" count packs. "4 naan" counts pieces, although the name is not plural. */
@@ -135,7 +108,8 @@ function getPackCount(amount: Amount, need: Need, product: ClassifiedProduct): n
   const { count, grams, millilitres } = product.classification.packSize;
   if (isPieceUnit(unit)) return getPackCountForPieces(quantity, need, product);
   if (MULTIPACK_UNITS.has(unit ?? '')) return quantity / (count ?? 1);
-  if (isRetailUnit(unit)) return quantity * (isLoosePiece(product, need.food) ? getDefaultPieceCount(need) : 1);
+  if (isRetailUnit(unit))
+    return quantity * (isLoosePiece(product, need.food) ? getDefaultPieceCount(need.food, need.isPlural) : 1);
   if (count && ['slice', 'sheet', 'rasher', 'cube'].includes(unit ?? '')) return quantity / count;
   if (millilitres && getDimension(unit) === 'volume') return (convertAmount(amount, 'ml', null) ?? 0) / millilitres;
   if (getDimension(unit) === 'other' && !grams && !millilitres)
@@ -144,14 +118,43 @@ function getPackCount(amount: Amount, need: Need, product: ClassifiedProduct): n
   return packGrams && getNeededGrams(amount, need.food) / packGrams;
 }
 
-export function calculatePurchase(need: Need, product: ClassifiedProduct): Purchase {
+/** Drinks, cans and yoghurts without a count are one piece of a multipack. A box of tea bags is not. */
+function isSingleContainer({ classification: { aisle, foodId, packSize } }: ClassifiedProduct): boolean {
+  return packSize.millilitres !== null || aisle === 'canned' || isKindOf(foodId ?? '', 'yoghurt');
+}
+
+/** Returns how many packs of `product` hold one container of `size`, or null when the sizes are not comparable. */
+function getPacksPerContainer(size: PackSize, food: Food | null, product: ClassifiedProduct): number | null {
+  const productCount = product.classification.packSize.count ?? (isSingleContainer(product) ? 1 : null);
+  const countRatio = size.count && productCount && size.count / productCount;
+  if (countRatio && !size.grams && !size.millilitres) return countRatio;
+  const [grams, packGrams] = [estimatePackGrams(size, food), getPackGrams(product, food)];
+  if (!grams || !packGrams) return countRatio;
+  const isSameSize = Math.abs(grams / packGrams - 1) <= CONTAINER_SIZE_TOLERANCE;
+  return Math.max(countRatio ?? 0, isSameSize ? 1 : grams / packGrams);
+}
+
+function calculateAmountPurchase(need: Need, product: ClassifiedProduct): Purchase {
+  const { amount, containerSize, food, isPlural } = need;
   if (product.details.pricingUnit === 'kg') {
     return { quantity: Math.max(MIN_KILOGRAMS, Math.round(getWeighedGrams(need)) / 1000), isAmountCovered: true };
   }
-  if (!need.amount)
-    return { quantity: isLoosePiece(product, need.food) ? getDefaultPieceCount(need) : 1, isAmountCovered: true };
-  const packCount = getPackCount(need.amount, need, product);
-  return { quantity: roundUp(packCount ?? 1), isAmountCovered: packCount !== null };
+  if (!amount)
+    return { quantity: isLoosePiece(product, food) ? getDefaultPieceCount(food, isPlural) : 1, isAmountCovered: true };
+  const packCount = getPackCount(amount, need, product);
+  if (!containerSize) return { quantity: roundUp(packCount ?? 1), isAmountCovered: packCount !== null };
+  const packsPerContainer = getPacksPerContainer(containerSize, food, product);
+  if (!packsPerContainer) return { quantity: roundUp(packCount ?? 1), isAmountCovered: false };
+  // Six cans are six cans, although two large bottles hold as much.
+  const minPackCount = MULTIPACK_UNITS.has(amount.unit ?? '') ? (packCount ?? 0) : 0;
+  return { quantity: roundUp(Math.max(minPackCount, amount.quantity * packsPerContainer)), isAmountCovered: true };
+}
+
+export function calculatePurchase(need: Need, product: ClassifiedProduct): Purchase {
+  const purchase = calculateAmountPurchase(need, product);
+  if (!need.includesDefaultAmount) return purchase;
+  const defaultPurchase = calculateAmountPurchase({ ...need, amount: null }, product);
+  return { ...purchase, quantity: Math.max(purchase.quantity, defaultPurchase.quantity) };
 }
 
 /** Rounds a quantity that the person set to what the branch can sell: whole packs, or grams. */

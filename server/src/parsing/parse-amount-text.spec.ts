@@ -22,6 +22,9 @@ describe('parseAmountText', () => {
     ['ricotta (250 g)', 'ricotta', 250, 'g'],
     ['3 x 500 g pasta', 'pasta', 1500, 'g'],
     ['a 2 kg bag of rice', 'rice', 2, 'kg'],
+    ['almonds, 500g bag', 'almonds', 500, 'g'],
+    ['6 packs of crisps', 'crisps', 6, 'pack'],
+    ['2 pack bacon', 'bacon', 2, 'pack'],
     ['6 rolls', 'rolls', 6, null],
   ])('reads the amount of "%s"', (text, name, quantity, unit) => {
     expect(parseAmountText(text)).toEqual({ name, quantity, unit, note: null });
@@ -31,7 +34,18 @@ describe('parseAmountText', () => {
     ['2 × 400 g tins of tomatoes', 'tomatoes', 2, 'can', '400 g'],
     ['410g tin peaches', 'peaches', 1, 'can', '410 g'],
     ['12 pack cola', 'cola', 1, 'pack', '12 pack'],
-    ['two packs of 4 yoghurts', 'yoghurts', 2, 'pack', '4'],
+    ['two packs of 4 yoghurts', 'yoghurts', 2, 'pack', '4 pack'],
+    ['six-pack of lager', 'lager', 1, 'pack', '6 pack'],
+    ['3 pack of peppers', 'peppers', 1, 'pack', '3 pack'],
+    ['twin pack of paper towels', 'paper towels', 1, 'pack', '2 pack'],
+    ['2 x 6pk cider', 'cider', 2, 'pack', '6 pack'],
+    ['cider 6 pack x2', 'cider', 2, 'pack', '6 pack'],
+    ['eggs 18ct', 'eggs', 1, 'pack', '18 pack'],
+    ['pack of 9 toilet rolls', 'toilet rolls', 1, 'pack', '9 pack'],
+    ['a case of 24 cans of cola', 'cola', 1, 'case', '24 pack'],
+    ['6 pack of 330ml cans of cola', 'cola', 1, 'pack', '6 x 330 ml'],
+    ['6 pack cola 330ml', 'cola', 1, 'pack', '6 x 330 ml'],
+    ['500g pasta 2 bags', 'pasta', 2, 'bag', '500 g'],
   ])('counts the containers of "%s" and notes their size', (text, name, quantity, unit, note) => {
     expect(parseAmountText(text)).toEqual({ name, quantity, unit, note });
   });

@@ -16,6 +16,8 @@ function toMatchRequest({ rowState: { request } }: FirstItem, branchId: string):
     text: request.name,
     quantity: request.quantity,
     unit: request.unit,
+    containerSize: request.containerSize,
+    includesDefaultAmount: request.includesDefaultAmount,
     acceptedConflicts: request.acceptedConflicts,
     selectedProductId: request.selectedProductIds[branchId],
     purchaseQuantity: request.purchaseQuantities[branchId],

@@ -4,6 +4,7 @@ import { useTestServer } from '../../test/test-server';
 import { MatchingService } from '../matching/matching.service';
 
 const MINCE = { text: 'beef mince', quantity: 750, unit: 'g' };
+const MINCE_TRAYS = { text: 'beef mince', quantity: 2, unit: 'tray', note: '750 g' };
 
 const server = useTestServer();
 beforeAll(() => importSmallCatalog(server));
@@ -27,6 +28,15 @@ function failBranch(failingBranchId) {
 }
 
 describe('POST /price', () => {
+  it('covers the size in the note of an item', async () => {
+    const { user, list } = await createList(['a-north']);
+    await list.addItems(MINCE_TRAYS);
+
+    const { body } = await user.api.post('/price').send({ listId: list.id }).expect(200);
+
+    expect(body.totals).toMatchObject([{ totalCents: 3200 }]);
+  });
+
   it('totals whole packs at promotional prices, checked rows included', async () => {
     const { list } = await createList();
     await list.addItems({ text: 'milk', checked: true }, MINCE, 'bread');
@@ -131,6 +141,14 @@ describe('POST /lists/:id/preview', () => {
     const items = await previewItems(user, list, { branchId: 'c-north', items: [MINCE, { text: 'bread' }] });
 
     expect(items).toMatchObject([{ match: { product: { lineTotalCents: 1400 } } }, { match: { status: 'notFound' } }]);
+  });
+
+  it('covers the size in the note of an item', async () => {
+    const { user, list } = await createList();
+
+    const items = await previewItems(user, list, { items: [MINCE_TRAYS] });
+
+    expect(items).toMatchObject([{ match: { product: { purchaseQuantity: 4 } } }]);
   });
 
   it('names the unchecked row that an item would join', async () => {

@@ -2,12 +2,16 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { matchProducts, searchProducts, type MatchProductsDto } from '../../services/generated';
 import { queryKeys } from '../../services/queryKeys';
 import type { ListRow } from '../../sync/types';
+import { MAX_NOTE_LENGTH } from '../../utils/limits';
 
 function toMatchRequest(row: ListRow, branchId: string): MatchProductsDto {
   const acceptedConflicts = row.conflicts
     .map(conflict => conflict.value)
     .filter(value => !row.pendingConflicts.some(conflict => conflict.value === value));
-  return { branchId, text: row.name, ...row.amounts.at(0), acceptedConflicts };
+  // A row joins the notes of its items, so together they can exceed the limit for one.
+  const note = row.note?.slice(0, MAX_NOTE_LENGTH);
+  const { name: text, includesDefaultAmount } = row;
+  return { branchId, text, ...row.amounts.at(0), note, includesDefaultAmount, acceptedConflicts };
 }
 
 /** Returns the branch's products that are the row's food, best first. */

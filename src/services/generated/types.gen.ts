@@ -738,6 +738,10 @@ export type ComparisonRowDto = {
     quantity: number | null;
     unit: string | null;
     /**
+     * True when the row also has an item without an amount, so that it buys at least what that item would alone.
+     */
+    includesDefaultAmount?: boolean;
+    /**
      * One entry for each of the list's branches, in their order.
      */
     matches: Array<BranchMatchDto>;
@@ -783,6 +787,10 @@ export type ProposedItemDto = {
      */
     quantity?: number | null;
     unit?: string | null;
+    /**
+     * A size in it ("6 pack", "400 g") is the contents of one `unit` when that is a container.
+     */
+    note?: string | null;
     /**
      * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
      */
@@ -857,6 +865,10 @@ export type RowDto = {
      */
     quantity: number | null;
     unit: string | null;
+    /**
+     * True when the row also has an item without an amount, so that it buys at least what that item would alone.
+     */
+    includesDefaultAmount?: boolean;
     /**
      * One entry for each of the list's branches, in their order.
      */
@@ -1110,7 +1122,6 @@ export type ItemFieldsDto = {
      */
     text?: string;
     checked?: boolean;
-    note?: string | null;
     dishName?: string | null;
     /**
      * Describes `text`: true when it has not been through the parser. The server then reads the amount from it.
@@ -1126,6 +1137,10 @@ export type ItemFieldsDto = {
      */
     quantity?: number | null;
     unit?: string | null;
+    /**
+     * A size in it ("6 pack", "400 g") is the contents of one `unit` when that is a container.
+     */
+    note?: string | null;
     /**
      * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
      */
@@ -1234,10 +1249,18 @@ export type MatchProductsDto = {
      */
     text: string;
     /**
+     * The value of the row's field of this name.
+     */
+    includesDefaultAmount?: boolean;
+    /**
      * Null when no amount is stated. Shares its timestamp with `unit`.
      */
     quantity?: number | null;
     unit?: string | null;
+    /**
+     * A size in it ("6 pack", "400 g") is the contents of one `unit` when that is a container.
+     */
+    note?: string | null;
     /**
      * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
      */
@@ -1258,10 +1281,18 @@ export type SearchProductsDto = {
      */
     text: string;
     /**
+     * The value of the row's field of this name.
+     */
+    includesDefaultAmount?: boolean;
+    /**
      * Null when no amount is stated. Shares its timestamp with `unit`.
      */
     quantity?: number | null;
     unit?: string | null;
+    /**
+     * A size in it ("6 pack", "400 g") is the contents of one `unit` when that is a container.
+     */
+    note?: string | null;
     /**
      * The `value` of each conflict that the person was shown and accepted, added to those already accepted.
      */

@@ -28,6 +28,9 @@ export class RowDto {
 
   unit!: string | null;
 
+  /** True when the row also has an item without an amount, so that it buys at least what that item would alone. */
+  includesDefaultAmount?: boolean;
+
   /** One entry for each of the list's branches, in their order. */
   matches!: BranchMatchDto[];
 }

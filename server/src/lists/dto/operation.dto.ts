@@ -67,6 +67,11 @@ export class ItemAmountDto {
   @IsText('A unit', 1, MAX_UNIT_LENGTH)
   unit?: string | null;
 
+  /** A size in it ("6 pack", "400 g") is the contents of one `unit` when that is a container. */
+  @IsOptional()
+  @IsText('A note', 0, MAX_NOTE_LENGTH)
+  note?: string | null;
+
   /** The `value` of each conflict that the person was shown and accepted, added to those already accepted. */
   @IsOmittable()
   @IsArray()
@@ -89,10 +94,6 @@ export class ItemFieldsDto extends ItemAmountDto {
   @IsOmittable()
   @IsIn(WRITABLE_ITEM_STATUSES)
   status?: WritableItemStatus;
-
-  @IsOptional()
-  @IsText('A note', 0, MAX_NOTE_LENGTH)
-  note?: string | null;
 
   @IsOptional()
   @IsText('A dish name', 0, MAX_NAME_LENGTH)

@@ -82,7 +82,10 @@ export function writeFields(
   if (text !== undefined) item = writeText(item, text, fields, timestamp);
   // A null quantity beside plain text leaves the amount that the text states.
   const isAmountInText = text !== undefined && item.name !== item.text && !quantity;
-  if ((quantity !== undefined || unit !== undefined) && !isAmountInText) item = writeAmount(item, fields, timestamp);
+  // An item that is created without an amount gets no timestamp for it, which tells it from one whose amount is cleared.
+  const isCreatedWithoutAmount = original.text === '' && !quantity;
+  if ((quantity !== undefined || unit !== undefined) && !isAmountInText && !isCreatedWithoutAmount)
+    item = writeAmount(item, fields, timestamp);
   if (checked !== undefined) item = writeField(item, 'checked', timestamp, { checked });
   if (status !== undefined) item = writeField(item, 'status', timestamp, { status });
   if (note !== undefined) item = writeNote(item, note || null, timestamp);

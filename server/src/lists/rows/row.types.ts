@@ -1,10 +1,11 @@
 import type { BranchMatchDto } from '../dto/list-item.dto';
+import type { OptionalAmount } from './row-amounts';
 
 /** Everything about a row that its matches depend on. */
-export interface RowRequest {
+export interface RowRequest extends OptionalAmount {
   name: string;
-  quantity: number | null;
-  unit: string | null;
+  /** Set when the row has an amount and also an item without one. */
+  includesDefaultAmount?: true;
   acceptedConflicts: string[];
   selectedProductIds: Record<string, string>;
   purchaseQuantities: Record<string, number>;

@@ -8,8 +8,8 @@ async function createList() {
   return ListClient.create(await server.createUser());
 }
 
-function createFields(text, quantity = null, unit = null) {
-  return { text, quantity, unit };
+function createFields(text, quantity = null, unit = null, note = null) {
+  return { text, quantity, unit, note };
 }
 
 describe('merging', () => {
@@ -74,8 +74,59 @@ describe('merging', () => {
         ['tuna', 2, 'can'],
         ['tuna', 300, 'g'],
       ],
-      ['2 can tuna', '300 g tuna'],
+      ['4 can tuna'],
     ],
+    [
+      [
+        ['canned tomatoes', 300, 'g'],
+        ['tomatoes', 2, 'can'],
+      ],
+      ['2.75 can canned tomatoes'],
+    ],
+    [
+      [
+        ['tomatoes', 300, 'g'],
+        ['tomatoes', 2, 'can'],
+      ],
+      ['300 g tomatoes', '2 can tomatoes'],
+    ],
+    [
+      [
+        ['garlic', 1, 'bulb'],
+        ['garlic', 5, 'clove'],
+      ],
+      ['1.5 bulb garlic'],
+    ],
+    [
+      [
+        ['bacon', 200, 'g'],
+        ['bacon', 4, 'rasher'],
+      ],
+      ['300 g bacon'],
+    ],
+    [
+      [
+        ['rice', 1, 'bag'],
+        ['rice', 300, 'g'],
+      ],
+      ['1 bag rice', '300 g rice'],
+    ],
+    [
+      [
+        ['rice', 1, 'bag', '600 g'],
+        ['rice', 300, 'g'],
+      ],
+      ['1.5 bag rice'],
+    ],
+    [
+      [
+        ['cola', 1, 'pack', '6 pack'],
+        ['cola', 1, 'pack', '12 pack'],
+      ],
+      ['3 pack cola'],
+    ],
+    [[['red onion', 1], ['red onions']], ['3 red onions']],
+    [[['red onions'], ['red onions', 6]], ['6 red onions']],
     [
       [['🥑'], ['🧻']],
       ['🥑', '🧻'],
@@ -94,6 +145,24 @@ describe('merging', () => {
     await list.addItems(createFields('sugar', 1, 'cup'), createFields('sugar', 150, 'g'));
 
     expect(await list.getRowLabels()).toEqual([expect.stringMatching(/^3[4-7]\d g sugar$/)]);
+  });
+
+  it('marks a row that has an amount and an item without one', async () => {
+    const list = await createList();
+
+    await list.addItems(createFields('milk', 200, 'ml'), createFields('milk'));
+
+    expect((await list.getItems())[0].row).toMatchObject({ quantity: 200, includesDefaultAmount: true });
+  });
+
+  it('keeps the amount that was set for a whole row', async () => {
+    const list = await createList();
+    const [firstId, secondId] = await list.addItems(createFields('red onions'), createFields('red onions'));
+
+    await list.editItem(firstId, { quantity: 2, unit: null });
+    await list.editItem(secondId, { quantity: null, unit: null });
+
+    expect(await list.getRowLabels()).toEqual(['2 red onions']);
   });
 
   it('keeps the dish and note of each item in a row', async () => {

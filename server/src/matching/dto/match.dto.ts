@@ -1,3 +1,4 @@
+import { IsBoolean, IsOptional } from 'class-validator';
 import { IsText } from '../../http/validation.decorators';
 import { ItemAmountDto } from '../../lists/dto/operation.dto';
 import { MAX_NAME_LENGTH } from '../../parsing/limits';
@@ -11,6 +12,11 @@ export class MatchProductsDto extends ItemAmountDto {
   /** The item. It may include an amount, which `quantity` and `unit` override. */
   @IsText('An item', 1, MAX_NAME_LENGTH)
   text!: string;
+
+  /** The value of the row's field of this name. */
+  @IsOptional()
+  @IsBoolean()
+  includesDefaultAmount?: boolean;
 }
 
 export class SearchProductsDto extends MatchProductsDto {

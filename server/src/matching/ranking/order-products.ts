@@ -1,6 +1,6 @@
 import type { BranchCatalog } from '../../catalog/branch-catalog';
 import type { CatalogEntry, PackSize } from '../../catalog/catalog.types';
-import { calculateLineTotalCents, calculatePurchase, type Need } from '../purchase-quantity';
+import { calculateLineTotalCents, calculatePurchase, isLoosePiece, type Need } from '../purchase-quantity';
 import type { ScoredProduct } from './score-products';
 
 /** Products within this penalty of the best one fit equally well, and cost decides between them. */
@@ -21,20 +21,27 @@ function getMinHouseholdSize(sizes: readonly (number | null)[]): number {
   return MIN_SHARE_OF_MEDIAN_SIZE * (knownSizes[Math.floor(knownSizes.length / 2)] ?? 0);
 }
 
+/** Returns the number of packs when `need` counts packs of no stated size, which are then of a household size. */
+function getRequestedPackCount({ amount, containerSize, isPlural }: Need): number | null {
+  if (!amount) return 1;
+  return !containerSize && (amount.unit === null ? !isPlural : amount.unit === 'pack') ? amount.quantity : null;
+}
+
 /** Orders by the cost of covering the amount. Packs of an unknown or a single-serve size come last. */
 function sortByCost(products: readonly ScoredProduct[], need: Need, catalog: BranchCatalog): ScoredEntry[] {
   const packSizes = products.map(({ product }) => product.classification.packSize);
   const minMeasure = getMinHouseholdSize(packSizes.map(getMeasure));
   const minCount = getMinHouseholdSize(packSizes.map(({ count }) => count));
-  const isPackRequest = !need.amount || (need.amount.unit === null ? !need.isPlural : need.amount.unit === 'pack');
+  const requestedPackCount = getRequestedPackCount(need);
   return products
     .map(({ product, penalty, isSubstituted }) => {
       const entry = catalog.createEntry(product);
       const { packSize } = entry.classification;
       const { quantity, isAmountCovered } = calculatePurchase(need, entry);
       const isUndersized = (getMeasure(packSize) ?? minMeasure) < minMeasure || (packSize.count ?? minCount) < minCount;
-      const isUnsuitable =
-        !isAmountCovered || (isPackRequest && isUndersized && quantity === (need.amount?.quantity ?? 1));
+      const isOrdinaryPack =
+        quantity === requestedPackCount || (need.includesDefaultAmount === true && !isLoosePiece(entry, need.food));
+      const isUnsuitable = !isAmountCovered || (isOrdinaryPack && isUndersized);
       return { entry, penalty, isSubstituted, isUnsuitable, cents: calculateLineTotalCents(quantity, entry.offer) };
     })
     .sort(

@@ -27,7 +27,7 @@ const MIN_ATTACHED_NAME_LENGTH = 4;
 function isAttachedToName(nextToken: Token | undefined): boolean {
   if (nextToken?.kind !== 'word' || !nextToken.isAttached) return false;
   const { word } = nextToken;
-  return word.length < MIN_ATTACHED_NAME_LENGTH && !findUnit(word) && !['x', 'fl', 'doz', 't'].includes(word);
+  return word.length < MIN_ATTACHED_NAME_LENGTH && !findUnit(word) && !['x', 'fl', 'doz', 'ct', 't'].includes(word);
 }
 
 /** Tells whether the number from `start` to `end` is part of a product's name, as in "00 flour" or "7up". */

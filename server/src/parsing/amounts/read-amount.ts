@@ -1,6 +1,7 @@
 import { convertAmount, getDimension } from '../../foods/units';
 import { indexPhrases, skipPhrase } from '../phrases';
 import { getWord, joinTokens, type Token } from '../tokens';
+import { addPieceMeasure, formatMultipackSize, readMultipack } from './multipacks';
 import { isNumberInName } from './name-numbers';
 import { addSpokenFraction, readNumber, type NumberMatch } from './numbers';
 import { isContainerUnit, readUnit, type UnitMatch } from './unit-names';
@@ -20,8 +21,6 @@ interface Measure extends UnitMatch {
 
 const MAX_QUANTITY = 100_000;
 const MAX_SIZE_TOKEN_COUNT = 14;
-/** "12 pack cola" is one pack of 12, but "2 pack bacon" is two packs. */
-const MIN_MULTIPACK_SIZE = 4;
 const APPROXIMATION_PHRASES = indexPhrases(
   'about, around, roughly, approximately, approx (.|), ~, at least, up to, (a|) (scant|generous|heaping|heaped|good)',
 );
@@ -30,9 +29,12 @@ const UNIT_MODIFIER_PHRASES =
   (small|medium|large|thumb) (-|) (size|sized), (medium-size|medium-sized|thumb-sized|thumb-size), heaped, heaping, level, rounded,
   scant, generous, good, packed, tiny, more, extra, new, fresh, fat, family size`);
 const MULTIPLICATION_PHRASES = indexPhrases('x, ×, *, times, lots of');
+const CONTENTS_PHRASES = indexPhrases('of, x, ×');
 const SUM_PHRASES = indexPhrases('plus, +, and');
 /** The container itself says what the food is: 400 g of tomatoes is not a 400 g tin of them. */
 const PRESERVING_UNITS = ['can', 'jar'];
+/** With nothing after it, one of these is the item: "an 800 g loaf". */
+const FOOD_UNITS = ['loaf', 'roll', 'bar'];
 
 function isMeasureUnit(unit: string): boolean {
   return getDimension(unit) !== 'other';
@@ -91,13 +93,19 @@ function readSizedUnit(tokens: readonly Token[], count: number, measure: Measure
   return { quantity: count * measure.quantity, unit: measure.unit, size: null, end: container?.end ?? end };
 }
 
-/** Reads the "six pack" of "two six packs of beer". */
-function readMultipack(tokens: readonly Token[], index: number): Pick<AmountMatch, 'size' | 'end'> | null {
-  if (/^(four|six|twelve)-packs?$/.test(getWord(tokens, index)))
-    return { size: getWord(tokens, index), end: index + 1 };
-  const number = readNumber(tokens, index);
-  const unit = number && readUnit(tokens, getWord(tokens, number.end) === '-' ? number.end + 1 : number.end);
-  return number && number.value > 1 && unit?.unit === 'pack' ? { size: `${number.value} pack`, end: unit.end } : null;
+/** Reads `packCount` multipacks and what each holds: the "of 330 ml cans" after "a 6 pack". */
+function readPackContents(tokens: readonly Token[], packCount: number, multipack: NumberMatch): AmountMatch {
+  const start = skipPhrase(tokens, multipack.end, CONTENTS_PHRASES);
+  const measure = readMeasure(tokens, start);
+  const piece = readUnit(tokens, measure?.end ?? start);
+  const isPieceNamed = piece && isContainerUnit(piece.unit) && getWord(tokens, piece.end) === 'of';
+  const size = formatMultipackSize(multipack.value);
+  return {
+    quantity: packCount,
+    unit: 'pack',
+    size: measure ? addPieceMeasure(size, formatMeasure(measure)) : size,
+    end: isPieceNamed ? piece.end : (measure?.end ?? multipack.end),
+  };
 }
 
 function readMeasuredAmount(tokens: readonly Token[], measure: Measure): AmountMatch {
@@ -107,7 +115,8 @@ function readMeasuredAmount(tokens: readonly Token[], measure: Measure): AmountM
   const amount = upperBound ?? total;
   const conversionsEnd = skipConversions(tokens, amount.end);
   const container = readUnit(tokens, conversionsEnd);
-  const isSingleContainer = container && isContainerUnit(container.unit) && container.end < tokens.length;
+  const isName = container?.end === tokens.length && FOOD_UNITS.includes(container.unit);
+  const isSingleContainer = container && isContainerUnit(container.unit) && !isName;
   return isSingleContainer ? readSizedUnit(tokens, 1, amount) : { ...amount, size: null, end: conversionsEnd };
 }
 
@@ -115,14 +124,12 @@ function readAfterNumber(tokens: readonly Token[], { value: quantity, end }: Num
   const index = skipPhrase(tokens, end, MULTIPLICATION_PHRASES);
   const measure = readMeasure(tokens, index);
   if (measure) return readSizedUnit(tokens, quantity, measure);
-  const multipack = readMultipack(tokens, index);
-  if (multipack) return { quantity, unit: 'pack', ...multipack };
+  const multipack = readMultipack(tokens, index, true);
+  if (multipack) return readPackContents(tokens, quantity, multipack);
   const { size, end: unitIndex } = readBracketedSize(tokens, index) ?? { size: null, end: index };
   const isHyphenated = getWord(tokens, unitIndex) === '-' && tokens[unitIndex]?.isAttached;
   const unit = readModifiedUnit(tokens, isHyphenated ? unitIndex + 1 : unitIndex);
   if (!unit) return { quantity, unit: null, size, end: unitIndex };
-  const isMultipack = quantity >= MIN_MULTIPACK_SIZE && ['pack', 'pk'].includes(getWord(tokens, unit.end - 1));
-  if (isMultipack) return { quantity: 1, size: `${quantity} pack`, ...unit };
   return isMeasureUnit(unit.unit) ? readMeasuredAmount(tokens, { quantity, ...unit }) : { quantity, size, ...unit };
 }
 
@@ -130,12 +137,12 @@ function readAfterNumber(tokens: readonly Token[], { value: quantity, end }: Num
 export function readAmount(tokens: readonly Token[], index: number): AmountMatch | null {
   const start = skipPhrase(tokens, index, APPROXIMATION_PHRASES);
   const number = readNumber(tokens, start);
-  if (!number) return readUnitWithoutNumber(tokens, start);
-  if (isNumberInName(tokens, start, number.end)) return null;
-  const amount = readAfterNumber(tokens, number);
-  const quantity = Number(amount.quantity.toFixed(4));
-  if (!(quantity > 0 && quantity <= MAX_QUANTITY)) return null;
-  return readContents(tokens, { ...amount, quantity });
+  if (number && isNumberInName(tokens, start, number.end)) return null;
+  const multipack = readMultipack(tokens, start, false);
+  const numberedAmount = multipack ? readPackContents(tokens, 1, multipack) : number && readAfterNumber(tokens, number);
+  const amount = numberedAmount ?? readUnitWithoutNumber(tokens, start);
+  const quantity = Number(amount?.quantity.toFixed(4));
+  return amount && quantity > 0 && quantity <= MAX_QUANTITY ? readContents(tokens, { ...amount, quantity }) : null;
 }
 
 /** Reads the "of" after `amount`, and the size in "two packs of 4 yoghurts" or "a bag of 500 g pasta". */
@@ -143,15 +150,17 @@ function readContents(tokens: readonly Token[], amount: AmountMatch): AmountMatc
   if (getWord(tokens, amount.end) !== 'of') return amount;
   const start = amount.end + 1;
   const number = amount.unit && isContainerUnit(amount.unit) ? readNumber(tokens, start) : null;
-  const end = readMeasure(tokens, start)?.end ?? number?.end ?? start;
-  const hasSize =
-    number && number.value > 1 && !isNumberInName(tokens, start, number.end) && tokens[end]?.kind === 'word';
-  return hasSize ? { ...amount, size: joinTokens(tokens.slice(start, end)), end } : { ...amount, end: start };
+  if (!number || isNumberInName(tokens, start, number.end)) return { ...amount, end: start };
+  const measure = readMeasure(tokens, start);
+  if (measure) return { ...amount, size: formatMeasure(measure), end: measure.end };
+  if (number.value <= 1) return { ...amount, end: start };
+  const { size, end } = readPackContents(tokens, amount.quantity, number);
+  return { ...amount, size, end: getWord(tokens, end) === 'of' ? end + 1 : end };
 }
 
 /** Reads "pinch of" or "large bag of" as one of that unit. */
 function readUnitWithoutNumber(tokens: readonly Token[], index: number): AmountMatch | null {
   const unit = readModifiedUnit(tokens, index);
   if (!unit || getWord(tokens, unit.end) !== 'of') return null;
-  return { quantity: 1, unit: unit.unit, size: null, end: unit.end + 1 };
+  return { quantity: 1, unit: unit.unit, size: null, end: unit.end };
 }

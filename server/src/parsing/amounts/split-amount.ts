@@ -1,7 +1,9 @@
 import { hasPhraseAt, indexPhrases, skipPhrase } from '../phrases';
 import { getWord, isPunctuation, trimTokens, type Token } from '../tokens';
+import { addPieceMeasure } from './multipacks';
 import { isGradeNumber } from './name-numbers';
 import { readAmount, type AmountMatch } from './read-amount';
+import { isContainerUnit } from './unit-names';
 
 export interface AmountSplit {
   amount: AmountMatch | null;
@@ -42,17 +44,22 @@ function splitLeadingAmount(tokens: readonly Token[]): AmountSplit | null {
   return amount.unit && unitToken ? { amount: { ...amount, unit: null }, nameTokens: [unitToken] } : null;
 }
 
-/** Combines the two amounts of "2 milk 2 l" or "500 g mince x2". */
+/** Combines the two amounts of "2 milk 2 l", "500 g mince x2" or "2 cola 6 pack". */
 export function combineAmounts(leading: AmountMatch, trailing: AmountMatch): AmountMatch {
-  if (leading.unit && trailing.unit) return { ...leading, size: `${trailing.quantity} ${trailing.unit}` };
-  return { ...leading, quantity: leading.quantity * trailing.quantity, unit: leading.unit ?? trailing.unit };
+  if (!leading.unit || !trailing.unit) {
+    const quantity = leading.quantity * trailing.quantity;
+    return { ...leading, quantity, unit: leading.unit ?? trailing.unit, size: leading.size ?? trailing.size };
+  }
+  const [container, contents] =
+    isContainerUnit(trailing.unit) && !isContainerUnit(leading.unit) ? [trailing, leading] : [leading, trailing];
+  const size = contents.size ?? addPieceMeasure(container.size, `${contents.quantity} ${contents.unit}`);
+  return { ...container, size, end: leading.end };
 }
 
 /** Separates the name of one item from the amount before or after it. */
 export function splitAmount(tokens: readonly Token[]): AmountSplit {
-  const leading = splitLeadingAmount(tokens);
-  const trailing = splitTrailingAmount(leading?.nameTokens ?? tokens);
-  if (leading?.amount && trailing?.amount)
-    return { ...trailing, amount: combineAmounts(leading.amount, trailing.amount) };
-  return leading ?? trailing ?? { amount: null, nameTokens: [...tokens] };
+  const first = splitLeadingAmount(tokens) ?? splitTrailingAmount(tokens);
+  const second = first && splitTrailingAmount(first.nameTokens);
+  if (first?.amount && second?.amount) return { ...second, amount: combineAmounts(first.amount, second.amount) };
+  return first ?? { amount: null, nameTokens: [...tokens] };
 }

@@ -27,7 +27,7 @@ const ALIASES_BY_UNIT = {
   quart: 'qt',
   gallon: 'gal galon',
   can: 'tin',
-  pack: 'package packet pkg pkt pk pck',
+  pack: 'package packet multipack pkg pkt pk pck',
   piece: 'pc pcs',
   bottle: 'btl botle bottel',
   bunch: 'bnch bunchs',

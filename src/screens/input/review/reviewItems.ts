@@ -23,8 +23,8 @@ export function getItemsToAdd(state: ReviewState): NewItem[] {
 export function getProposedItems(state: ReviewState): Record<string, ProposedItemDto> {
   return Object.fromEntries(
     state.items.map(item => {
-      const { name, quantity, unit, conflicts } = getScaledIngredient(state, item);
-      return [item.key, { text: name, quantity, unit, acceptedConflicts: conflicts.map(({ value }) => value) }];
+      const { name, quantity, unit, note, conflicts } = getScaledIngredient(state, item);
+      return [item.key, { text: name, quantity, unit, note, acceptedConflicts: conflicts.map(({ value }) => value) }];
     }),
   );
 }

@@ -73,8 +73,8 @@ function classifyName(
   const text = joinTokens(name.tokens);
   const dish = resolveDish(text, { isCookingRequested, householdRecipes });
   if (!dish && isCounted(entry)) return createItem(entry, name, null);
-  // "Sausages for six" may only say how much to buy.
-  const isAlsoProduct = entry.cue !== 'cook' && findFoodByName(text) !== null;
+  // "Sausages for six" names no dish, so it may only say how much to buy.
+  const isAlsoProduct = entry.cue !== 'cook' && !name.isDish && findFoodByName(text) !== null;
   return { text, dish, servings: getServings(entry), isAlsoProduct };
 }
 

@@ -26,7 +26,7 @@ export function readAmountSpan(line: LineState, index: number): AmountSpan | nul
     previousSpans.at(-1)?.kind === 'amount' && getWord(tokens, index - 1) === 'of' && tokens[index]?.kind === 'number';
   const amount = isGrade || isContents ? null : readAmount(tokens, start);
   if (!amount) return null;
-  const count = amount.unit ? readNumber(tokens, start) : null;
+  const count = amount.unit && !amount.size ? readNumber(tokens, start) : null;
   if (count && isUnitTheItem(line, count.end, amount.end)) {
     return {
       kind: 'amount',
