@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { parseIngredientLine } from '../src/parsing/ingredients/parse-ingredient-line';
 
 export function buildIngredient(name, quantity = null, unit = null) {
   return { quantity, unit, name, note: null };
@@ -12,6 +13,10 @@ export function buildRecipeContent(overrides = {}) {
     steps: ['Brown the chicken thighs.', 'Simmer with the rice.'],
     ...overrides,
   };
+}
+
+export function buildRecipeFromLines({ name = 'Supper', lines, steps = ['Cook.'], servings = 4 }) {
+  return { name, servings, ingredients: lines.map(parseIngredientLine), steps };
 }
 
 export async function createRecipe(user, overrides = {}) {

@@ -1,5 +1,5 @@
-import { identifyFood, isKindOf } from '../foods/lexicon';
 import { getNameCategory, type FoodCategory } from './food-categories';
+import { isNameOfKinds } from './ingredient-references';
 import type { RecipeContent, RecipeIngredient } from './recipe-content.types';
 import { rewriteStep } from './rewrite-text';
 import { findStepMentions } from './text-mentions';
@@ -21,14 +21,10 @@ const COMPANION_CATEGORIES: Partial<Record<FoodCategory, FoodCategory[]>> = {
 
 const RAW_CATEGORIES = new Set<FoodCategory>(['protein', 'curedMeat', 'vegetable', 'pasta', 'grain']);
 
-function isNameOfKind(name: string, ancestorId: string): boolean {
-  return isKindOf(identifyFood(name)?.id ?? '', ancestorId);
-}
-
 /** Flour forms a batter or dough, and does not only thicken a sauce, when there is no meat, fish or pasta. */
 function findBatterFlour({ ingredients }: RecipeContent): RecipeIngredient | undefined {
   if (ingredients.some(({ name }) => ['protein', 'pasta'].includes(getNameCategory(name)))) return undefined;
-  return ingredients.find(({ name }) => isNameOfKind(name, 'flour'));
+  return ingredients.find(({ name }) => isNameOfKinds(name, ['flour']));
 }
 
 function findCompanions(recipe: RecipeContent, category: FoodCategory): RecipeIngredient[] {
@@ -36,7 +32,7 @@ function findCompanions(recipe: RecipeContent, category: FoodCategory): RecipeIn
     recipe.ingredients.filter(({ name }) => getNameCategory(name) === companionCategory),
   );
   const flour = category === 'protein' || category === 'curedMeat' ? undefined : findBatterFlour(recipe);
-  const onions = category === 'vegetable' ? relatives.filter(({ name }) => isNameOfKind(name, 'onions')) : [];
+  const onions = category === 'vegetable' ? relatives.filter(({ name }) => isNameOfKinds(name, ['onions'])) : [];
   return [...onions, ...relatives, ...(flour ? [flour] : [])];
 }
 

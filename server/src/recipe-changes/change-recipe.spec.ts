@@ -1,14 +1,10 @@
 import fc from 'fast-check';
+import { buildRecipeFromLines } from '../../test/recipe-builders';
 import { findTextConflicts } from '../avoidance/conflicts';
 import { DISHES } from '../dishes/dish-library';
-import { parseIngredientLine } from '../parsing/ingredients/parse-ingredient-line';
 import { changeRecipe } from './change-recipe';
 
-function buildRecipe({ name = 'Supper', lines, steps = ['Cook.'], servings = 4 }) {
-  return { name, servings, ingredients: lines.map(parseIngredientLine), steps };
-}
-
-const chickenPasta = buildRecipe({
+const chickenPasta = buildRecipeFromLines({
   name: 'Chicken pasta',
   lines: [
     '500 g boneless chicken breasts, skinned',
@@ -65,12 +61,12 @@ describe('diets and allergens', () => {
   });
 
   it('replaces dairy that only a step names', () => {
-    const recipe = buildRecipe({ lines: ['500 ml milk', '100 g rice'], steps: ['Serve with yoghurt.'] });
+    const recipe = buildRecipeFromLines({ lines: ['500 ml milk', '100 g rice'], steps: ['Serve with yoghurt.'] });
     expect(changeRecipe(recipe, 'dairy free').steps).toEqual(['Serve with soy yoghurt.']);
   });
 
   it('sums ingredients that become the same substitute', () => {
-    const recipe = buildRecipe({ lines: ['300 g cod', '200 g prawns', '300 g rice'] });
+    const recipe = buildRecipeFromLines({ lines: ['300 g cod', '200 g prawns', '300 g rice'] });
     expect(findIngredient(changeRecipe(recipe, 'vegetarian'), 'tofu').quantity).toBe(500);
   });
 
@@ -78,7 +74,9 @@ describe('diets and allergens', () => {
     ['2 eggs', 'egg replacer'],
     ['8 eggs', 'tofu'],
   ])('replaces %s for four with %s', (line, expectedName) => {
-    expect(getNames(changeRecipe(buildRecipe({ lines: [line, '1 onion'] }), 'egg-free'))[0]).toBe(expectedName);
+    expect(getNames(changeRecipe(buildRecipeFromLines({ lines: [line, '1 onion'] }), 'egg-free'))[0]).toBe(
+      expectedName,
+    );
   });
 
   it('drops a diet from the name when a later change breaks it', () => {
@@ -121,7 +119,7 @@ describe('swaps', () => {
   });
 
   it('keeps the cut when only the animal is named', () => {
-    const recipe = buildRecipe({ lines: ['1 lb ground beef', '1 onion'] });
+    const recipe = buildRecipeFromLines({ lines: ['1 lb ground beef', '1 onion'] });
     expect(getNames(changeRecipe(recipe, 'turkey instead of beef'))[0]).toBe('turkey mince');
   });
 
@@ -162,12 +160,12 @@ describe('additions and removals', () => {
     ['Crush the garlic, then fry the onion.', 'Fry the onion.'],
     ['Fry the onion. Stir in the garlic.', 'Fry the onion.'],
   ])('removes garlic from "%s"', (step, expectedStep) => {
-    const recipe = buildRecipe({ lines: ['1 onion', '1 leek', '2 cloves garlic'], steps: [step] });
+    const recipe = buildRecipeFromLines({ lines: ['1 onion', '1 leek', '2 cloves garlic'], steps: [step] });
     expect(changeRecipe(recipe, 'no garlic').steps).toEqual([expectedStep]);
   });
 
   it('removes an ingredient that the lexicon lacks', () => {
-    const recipe = buildRecipe({ lines: ['1 onion', '1 tsp zorblat'], steps: ['Fry the onion and zorblat.'] });
+    const recipe = buildRecipeFromLines({ lines: ['1 onion', '1 tsp zorblat'], steps: ['Fry the onion and zorblat.'] });
     expect(changeRecipe(recipe, 'skip the zorblat').steps).toEqual(['Fry the onion.']);
   });
 });
@@ -189,19 +187,48 @@ describe('amounts and heat', () => {
   });
 
   it('halves a curry paste in a milder recipe', () => {
-    const recipe = buildRecipe({ lines: ['4 tbsp red curry paste', '1 can coconut milk'] });
+    const recipe = buildRecipeFromLines({ lines: ['4 tbsp red curry paste', '1 can coconut milk'] });
     expect(changeRecipe(recipe, 'milder').ingredients[0].quantity).toBe(2);
   });
 
   it('adds chilli to a recipe that has none', () => {
-    expect(getNames(changeRecipe(buildRecipe({ lines: ['1 onion'] }), 'spicier'))).toEqual(['onion', 'chilli flakes']);
+    expect(getNames(changeRecipe(buildRecipeFromLines({ lines: ['1 onion'] }), 'spicier'))).toEqual([
+      'onion',
+      'chilli flakes',
+    ]);
+  });
+});
+
+describe('everyday wording', () => {
+  it.each([
+    ['Make it vegan!! 🌱', 'tofu'],
+    ['what can I use instead of parmesan?', 'nutritional yeast'],
+    ['more veg', 'mixed vegetables'],
+  ])('answers "%s" with %s', (request, expectedName) => {
+    expect(getNames(changeRecipe(chickenPasta, request))).toContain(expectedName);
+  });
+
+  it('replaces pasta with a grain', () => {
+    expect(getNames(changeRecipe(buildRecipeFromLines({ lines: ['400 g penne'] }), 'use rice instead'))).toEqual([
+      'rice',
+    ]);
+  });
+
+  it('keeps poultry in a recipe without red meat', () => {
+    const recipe = buildRecipeFromLines({ lines: ['500 g chicken thighs', '100 g bacon', '200 g beef mince'] });
+    expect(getNames(changeRecipe(recipe, 'no red meat'))).toEqual(['chicken thighs']);
+  });
+
+  it('does not count onion as more vegetables', () => {
+    const { ingredients } = changeRecipe(buildRecipeFromLines({ lines: ['1 onion', '2 carrots'] }), 'more vegetables');
+    expect(ingredients.map(({ quantity }) => quantity)).toEqual([1, 3]);
   });
 });
 
 describe('requests that change nothing', () => {
   it.each([
     '',
-    'make it healthier',
+    'make it quicker',
     'nut free',
     'no mushrooms',
     'less sugar',

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { applyGoal } from './goal-change';
 import { makeMilder, makeSpicier } from './heat-change';
 import {
   addFood,
@@ -12,6 +13,8 @@ import { parseChangeRequest } from './parse-change-request';
 import type { IngredientChange, RecipeChange } from './recipe-change.types';
 import type { RecipeContent } from './recipe-content.types';
 import { applyRestrictions, removeFalseClaims } from './restriction-change';
+import { extractServings, scaleToServings } from './servings-change';
+import { scaleStepAmounts } from './step-amounts';
 
 function applyIngredientChange(recipe: RecipeContent, change: IngredientChange): RecipeContent | null {
   switch (change.type) {
@@ -27,6 +30,8 @@ function applyIngredientChange(recipe: RecipeContent, change: IngredientChange):
       return removeIngredient(recipe, change.target);
     case 'scale':
       return scaleIngredient(recipe, change.target, change.factor);
+    case 'goal':
+      return applyGoal(recipe, change.goal);
     case 'heat':
       return change.direction === 'milder' ? makeMilder(recipe) : makeSpicier(recipe);
   }
@@ -39,7 +44,9 @@ function applyIngredientChange(recipe: RecipeContent, change: IngredientChange):
 export function applyChanges(recipe: RecipeContent, changes: readonly RecipeChange[]): RecipeContent | null {
   let changed: RecipeContent | null = recipe;
   for (const change of changes) {
-    if (changed && change.type !== 'restrict') changed = applyIngredientChange(changed, change);
+    if (!changed || change.type === 'restrict') continue;
+    const next = applyIngredientChange(changed, change);
+    changed = next && scaleStepAmounts(next, changed);
   }
   const restrictions = changes.flatMap(change => (change.type === 'restrict' ? [change.restriction] : []));
   changed &&= applyRestrictions(changed, restrictions);
@@ -48,7 +55,10 @@ export function applyChanges(recipe: RecipeContent, changes: readonly RecipeChan
 
 /** Returns the recipe that `request` asks for, or null when the request is not understood or changes no ingredient. */
 export function changeRecipe(recipe: RecipeContent, request: string): RecipeContent | null {
-  const changes = parseChangeRequest(request);
-  const changed = changes && applyChanges(recipe, changes);
+  const servingsMatch = extractServings(request, recipe.servings);
+  if (!servingsMatch) return null;
+  const { servings, remainingText } = servingsMatch;
+  const changes = remainingText === '' ? [] : parseChangeRequest(remainingText);
+  const changed = changes && applyChanges(scaleToServings(recipe, servings), changes);
   return changed && !isDeepStrictEqual(changed.ingredients, recipe.ingredients) ? changed : null;
 }

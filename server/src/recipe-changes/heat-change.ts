@@ -1,7 +1,7 @@
-import { identifyFood, isKindOf } from '../foods/lexicon';
 import { addIngredient } from './add-ingredient';
 import { createTypicalIngredient } from './create-replacements';
 import { LESS_FACTOR, scaleAmount } from './ingredient-changes';
+import { isNameOfKinds } from './ingredient-references';
 import type { RecipeContent, RecipeIngredient } from './recipe-content.types';
 import { prefixName } from './recipe-names';
 import { replaceIngredients } from './replace-ingredients';
@@ -18,8 +18,7 @@ const HOT_BLEND_NAME =
   /chill?i (powder|paste|sauce)|curry (paste|powder)|hot sauce|sriracha|tabasco|harissa|gochujang|sambal|chipotle|laksa paste|(cajun|jerk|taco|fajita) seasoning|wasabi/i;
 
 function isPureHeat({ name }: RecipeIngredient): boolean {
-  const food = identifyFood(name);
-  return food !== null && PURE_HEAT_FOOD_IDS.some(id => isKindOf(food.id, id));
+  return isNameOfKinds(name, PURE_HEAT_FOOD_IDS);
 }
 
 function scaleMatching(recipe: RecipeContent, isMatch: (ingredient: RecipeIngredient) => boolean, factor: number) {

@@ -3,7 +3,7 @@ import { identifyFood, isEdible } from '../foods/lexicon';
 import { parseAmountText } from '../parsing/parse-amount-text';
 import { addIngredient } from './add-ingredient';
 import { createReplacements, createTypicalIngredient, getCutName } from './create-replacements';
-import { getNameCategory, roundQuantity } from './food-categories';
+import { getNameCategory, roundQuantity, type FoodCategory } from './food-categories';
 import { findTargetIngredients } from './ingredient-references';
 import type { RecipeContent, RecipeIngredient } from './recipe-content.types';
 import { suffixName } from './recipe-names';
@@ -11,6 +11,8 @@ import { replaceIngredients } from './replace-ingredients';
 
 export const MORE_FACTOR = 1.5;
 export const LESS_FACTOR = 0.5;
+
+const STARCH_CATEGORIES: FoodCategory[] = ['pasta', 'grain'];
 
 /** Returns the ingredient that `text` states, or null when it names no edible food. */
 function parseFood(text: string): RecipeIngredient | null {
@@ -45,9 +47,12 @@ export function useIngredient(recipe: RecipeContent, replacement: string): Recip
   const category = getNameCategory(stated.name);
   const headWord = stated.name.split(' ').at(-1) ?? '';
   const hasOneRole = ['protein', 'pasta', 'grain', 'cheese', 'pulse'].includes(category);
+  const findInCategories = (categories: FoodCategory[]) =>
+    recipe.ingredients.find(({ name }) => categories.includes(getNameCategory(name)));
   const source =
     findTargetIngredients(headWord, recipe.ingredients)[0] ??
-    recipe.ingredients.find(({ name }) => hasOneRole && getNameCategory(name) === category);
+    findInCategories(hasOneRole ? [category] : []) ??
+    findInCategories(STARCH_CATEGORIES.includes(category) ? STARCH_CATEGORIES : []);
   return source ? replaceSources(recipe, [source], stated) : addFood(recipe, replacement);
 }
 
@@ -91,7 +96,8 @@ export function scaleAmount(ingredient: RecipeIngredient, factor: number): Recip
 
 export function scaleIngredient(recipe: RecipeContent, target: string, factor: number): RecipeContent | null {
   const sources = findTargetIngredients(target, recipe.ingredients);
-  if (sources.length === 0) return factor > 1 ? addFood(recipe, target) : null;
+  const addedName = identifyFood(target)?.id === 'vegetables' ? 'mixed vegetables' : target;
+  if (sources.length === 0) return factor > 1 ? addFood(recipe, addedName) : null;
   return {
     ...recipe,
     name: suffixName(recipe.name, 'with', `${factor > 1 ? 'extra' : 'less'} ${target}`),

@@ -11,6 +11,9 @@ const SAME_HEAD_WORD_SCORE = 1;
 /** Lexicon groups that a step uses for several ingredients at once, so they refer to no single one. */
 const COLLECTIVE_FOOD_IDS = new Set(['vegetables', 'fruit', 'herbs', 'spices', 'sauce']);
 
+const RED_MEAT_IDS = ['beef', 'lamb', 'pork', 'veal', 'venison', 'bacon', 'ham', 'pancetta', 'chorizo', 'salami'];
+const SEASONING_VEGETABLE_IDS = ['onions', 'shallots', 'garlic', 'ginger', 'chillies'];
+
 /** Every mention in the steps is compared with every ingredient, so each text is analysed only once. */
 const analysisCache = new LRUCache<string, { food: Food | null; wordKey: string }>({
   max: 5000,
@@ -46,11 +49,22 @@ function isNamedWithin(target: string, name: string): boolean {
   return hasWords || findFoodMentions(words).some(({ food }) => food.id === targetId);
 }
 
+export function isNameOfKinds(name: string, foodIds: readonly string[]): boolean {
+  const { food } = analysisCache.memo(name);
+  return foodIds.some(id => food && isKindOf(food.id, id));
+}
+
 /**
  * Returns the ingredients that a request means by `target`: the food and its kinds ("cheese" covers parmesan),
  * otherwise those whose name holds it ("chilli" for chilli flakes).
  */
 export function findTargetIngredients(target: string, ingredients: readonly RecipeIngredient[]): RecipeIngredient[] {
+  if (target === 'red meat') return ingredients.filter(({ name }) => isNameOfKinds(name, RED_MEAT_IDS));
+  if (identifyFood(target)?.id === 'vegetables') {
+    return ingredients.filter(
+      ({ name }) => isNameOfKinds(name, ['vegetables']) && !isNameOfKinds(name, SEASONING_VEGETABLE_IDS),
+    );
+  }
   const relatives = ingredients.filter(({ name }) => scoreReference(target, name) >= RELATED_FOOD_SCORE);
   return relatives.length > 0 ? relatives : ingredients.filter(({ name }) => isNamedWithin(target, name));
 }

@@ -20,7 +20,7 @@ function parseClause(clause: string): RecipeChange[] {
     .replace(/\s+/g, ' ')
     .trim();
   return [
-    ...parseIngredientClause(remainingClause).filter(({ type }) => type === 'heat' || type === 'use'),
+    ...parseIngredientClause(remainingClause).filter(({ type }) => ['heat', 'use', 'goal'].includes(type)),
     ...restrictions.map(restriction => ({ type: 'restrict' as const, restriction })),
   ];
 }

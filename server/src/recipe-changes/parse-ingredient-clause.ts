@@ -1,6 +1,7 @@
 import { findFoodByName, findFoodMentions } from '../foods/lexicon';
 import { correctSpelling } from '../foods/spelling';
 import { tokenizeWords } from '../foods/text';
+import { GOALS } from './goals';
 import { LESS_FACTOR, MORE_FACTOR } from './ingredient-changes';
 import { findGroupRestriction } from './parse-restrictions';
 import type { RecipeChange } from './recipe-change.types';
@@ -11,7 +12,7 @@ const TARGET_NOISE =
 const SPICIER =
   /\b(spicier|hotter|not (spicy|hot) enough|too mild|(more|extra|add( some| a)?|give it (a|some)|turn up the) (spice|spicy|heat|hot|kick)|spice (it|this|things) up|^(make (it|this) )?(really |very )?(spicy|hot|fiery))$/;
 const MILDER =
-  /\b(milder|mild|(less|not( so| as| too)?|too|no|non) (spicy|hot|heat|spice)|(tone|turn) (it )?down( the (heat|spice))?|(reduce|cut|lower) the (heat|spice|spiciness))$/;
+  /\b(milder|mild|(kid|child|toddler) friendly|(less|not( so| as| too)?|too|no|non) (spicy|hot|heat|spice)|(tone|turn) (it )?down( the (heat|spice))?|(reduce|cut|lower) the (heat|spice|spiciness))$/;
 
 /** Flavour adjectives, each with the food whose amount it describes. */
 const FOODS_BY_ADJECTIVE = Object.entries({
@@ -70,6 +71,7 @@ const CLAUSE_RULES: ClauseRule[] = [
   [/^(?:swap|switch|replace|change|exchange|trade|substitute|sub) (.+?) (?:for|with|to|by) (.+)$/, createSwaps],
   [/^(.+?) ?(?:>|=>|→) ?(.+)$/, createSwaps],
   [/^cut (.+) (?:in|by) half$/, scaleBy(LESS_FACTOR)],
+  [/^what (?:can|could|should) (?:i|we) use (?:instead of|for) (.+)$/, text => createRemovals(text, 'substitute')],
   [/^instead of (.+?),? (?:use|add|put|try) (.+)$/, createSwaps],
   [
     /^(?:(?:make (?:it|this) )?(?:use|using|add|put|with) )?(.+?),? (?:instead of|in place of|rather than|not) (.+)$/,
@@ -102,6 +104,7 @@ const CLAUSE_RULES: ClauseRule[] = [
     /\b(?:hates?|dislikes?|cant stand|(?:dont|doesnt|do not|does not|wont) (?:like|eat)) (.+)$/,
     text => createRemovals(text),
   ],
+  [/^(?:use )?only (\d.+)$/, text => [{ type: 'use', replacement: text }]],
   [/^(?:use|using|make (?:it|this) with|switch to) (.+)$/, text => [{ type: 'use', replacement: cleanTarget(text) }]],
   [/^(.+) instead$/, text => [{ type: 'use', replacement: cleanTarget(text) }]],
   [
@@ -118,6 +121,9 @@ function parseFlavourAdjective(clause: string): RecipeChange[] {
 
 /** Returns the changes that one lower-case clause asks for, or none when no rule matches. */
 export function parseIngredientClause(clause: string): RecipeChange[] {
+  const quality = clause.replace(/^make (it|this) |^a | version$/g, '');
+  const goal = GOALS.find(({ pattern }) => pattern.test(quality));
+  if (goal) return [{ type: 'goal', goal }];
   const adjectiveChanges = parseFlavourAdjective(clause);
   if (adjectiveChanges.length > 0 && findFoodMentions(tokenizeWords(clause)).length === 0) return adjectiveChanges;
   for (const [pattern, createChanges] of CLAUSE_RULES) {

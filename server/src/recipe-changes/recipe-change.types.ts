@@ -1,3 +1,5 @@
+import type { Goal } from './goals';
+
 export interface Restriction {
   kind: 'diet' | 'allergy';
   /** A diet, or an allergy as a household would record it: "vegan", "nut", "garlic". */
@@ -14,6 +16,7 @@ export type IngredientChange =
   | { type: 'add'; text: string }
   | { type: 'remove'; target: string }
   | { type: 'scale'; target: string; factor: number }
+  | { type: 'goal'; goal: Goal }
   | { type: 'heat'; direction: 'milder' | 'spicier' };
 
 export type RecipeChange = IngredientChange | { type: 'restrict'; restriction: Restriction };

@@ -1,7 +1,8 @@
 /** A comma or conjunction before one of these words starts a new request; before any other it continues a list. */
 const CLAUSE_START_WORDS =
   `make swap switch replace change substitute sub use add include put throw remove omit skip leave
-  take drop ditch hold lose no without more extra less fewer double triple halve reduce increase cut go milder spicier i we
+  take drop ditch hold lose no without more extra less fewer double triple halve reduce increase cut go milder spicier
+  cheaper lighter healthier i we
   my its cook bake fry turn convert scale rewrite`.split(/\s+/);
 
 const CLAUSE_BOUNDARY = new RegExp(
@@ -28,7 +29,7 @@ function cleanClause(clause: string): string {
 export function splitClauses(request: string): string[] {
   return request
     .toLowerCase()
-    .replace(/['’]/g, '')
+    .replace(/['’\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Cf}\p{Variation_Selector}]/gu, '')
     .replace(/(?<=\p{L})-|-(?=>)/gu, ' ')
     .replaceAll('&', 'and')
     .split(CLAUSE_BOUNDARY)

@@ -3,6 +3,7 @@ import { findSubstitute } from '../../avoidance/substitutes';
 import { createHouseholdDish } from '../../dishes/create-dish';
 import type { Dish } from '../../dishes/dish.types';
 import { findFoodById } from '../../foods/lexicon';
+import { multiplyQuantity } from '../../parsing/multiply-quantity';
 import type { Ingredient } from '../../parsing/parsing.types';
 import type { RecipeContent } from '../../recipe-changes/recipe-content.types';
 import type { OmittedIngredientDto, ParsedDishDto, ParsedIngredientDto } from '../dto/parse-result.dto';
@@ -10,15 +11,6 @@ import { describeIngredient } from './describe-ingredient';
 
 const TAP_WATER_PATTERN =
   /^((very|tap|cold|cool|warm|lukewarm|tepid|hot|boiling|boiled|ice|iced|filtered|fresh|pasta|cooking|or)[ -])*water$/i;
-const MIN_QUANTITY = 0.01;
-
-export function scaleIngredient(ingredient: Ingredient, factor: number): Ingredient {
-  const { quantity } = ingredient;
-  return {
-    ...ingredient,
-    quantity: quantity ? Math.max(MIN_QUANTITY, Math.round(quantity * factor * 100) / 100) : null,
-  };
-}
 
 function describeDishIngredient(ingredient: Ingredient, people: readonly PersonRestrictions[]): ParsedIngredientDto {
   const item = describeIngredient(ingredient, people);
@@ -37,7 +29,7 @@ function addSubstitute(item: ParsedIngredientDto, people: readonly PersonRestric
 export function describeDish(dish: Dish, servings: number, people: readonly PersonRestrictions[]): ParsedDishDto {
   const items = dish.ingredients
     .filter(({ name }) => !TAP_WATER_PATTERN.test(name))
-    .map(ingredient => describeDishIngredient(scaleIngredient(ingredient, servings / dish.servings), people));
+    .map(ingredient => describeDishIngredient(multiplyQuantity(ingredient, servings / dish.servings), people));
   return {
     name: dish.name,
     requestedName: null,

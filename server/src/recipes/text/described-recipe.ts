@@ -1,8 +1,8 @@
-import { scaleIngredient } from '../../ai/review/describe-dish';
 import { proposeMeals } from '../../ai/review/propose-meals';
 import type { PersonRestrictions } from '../../avoidance/avoidance.types';
 import { DISHES } from '../../dishes/dish-library';
 import type { Dish } from '../../dishes/dish.types';
+import { multiplyQuantity } from '../../parsing/multiply-quantity';
 import { MAX_NAME_LENGTH } from '../../parsing/limits';
 import { parseRequestText } from '../../parsing/requests/parse-request-text';
 import type { RecipeContent } from '../../recipe-changes/recipe-content.types';
@@ -45,7 +45,7 @@ export function findDescribedRecipe(description: string, household: Household): 
   return {
     name,
     servings,
-    ingredients: ingredients.map(ingredient => scaleIngredient(ingredient, servings / dishServings)),
+    ingredients: ingredients.map(ingredient => multiplyQuantity(ingredient, servings / dishServings)),
     steps,
   };
 }

@@ -33,7 +33,7 @@ const STANDARD_GROUPS: SuggestionGroup[] = [
       { label: 'Free of an allergen…', request: ALLERGEN_PREFIX },
     ],
   },
-  { title: 'Heat', suggestions: ['milder', 'spicier'].map(suggestQuality) },
+  { title: 'Style', suggestions: ['milder', 'spicier', 'lighter', 'cheaper'].map(suggestQuality) },
   { title: 'Ingredients', suggestions: ['Swap ', 'Add ', 'Remove ', 'More ', 'Less '].map(suggestPrefix) },
 ];
 
