@@ -9,9 +9,10 @@ function getStoredColumns(manager: EntityManager, entity: Entity): EntityMetadat
 }
 
 /** Returns `list_id AS "listId", ...` for a query on the entity's table, virtual columns included. */
-export function getSelectList(manager: EntityManager, entity: Entity): string {
+export function getSelectList(manager: EntityManager, entity: Entity, omittedProperties: readonly string[] = []): string {
   const { columns, tableName } = manager.dataSource.getMetadata(entity);
   return columns
+    .filter(({ propertyName }) => !omittedProperties.includes(propertyName))
     .map(
       ({ query, databaseName, propertyName }) =>
         `${query ? `(${query(tableName)})` : databaseName} AS "${propertyName}"`,

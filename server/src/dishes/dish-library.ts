@@ -17,9 +17,13 @@ export interface DishMention {
 export const DISHES: readonly LibraryDish[] = loadDishes();
 
 const entriesByNameKey = new Map<string, Pick<DishMention, 'dish' | 'isBaseName'>>();
+const dishesByBaseNameKey = new Map<string, LibraryDish[]>();
 for (const dish of DISHES) {
   for (const name of [dish.name, ...dish.aliases]) entriesByNameKey.set(getNameKey(name), { dish, isBaseName: false });
-  for (const name of dish.baseNames) entriesByNameKey.set(getNameKey(name), { dish, isBaseName: true });
+  for (const nameKey of dish.baseNames.map(getNameKey)) {
+    entriesByNameKey.set(nameKey, { dish, isBaseName: true });
+    dishesByBaseNameKey.set(nameKey, [...(dishesByBaseNameKey.get(nameKey) ?? []), dish]);
+  }
 }
 
 const nameWordLists = [...entriesByNameKey.keys()].map(nameKey => nameKey.split(' '));
@@ -30,9 +34,8 @@ const MAX_NAME_WORD_COUNT = Math.max(...nameWordLists.map(words => words.length)
 const COOKING_METHOD_BASE_NAMES = ['baked', 'grilled', 'fried', 'crumbed', 'braised', 'steamed', 'mashed', 'stuffed'];
 const cookingMethodDishes = new Set<Dish>(COOKING_METHOD_BASE_NAMES.flatMap(findBaseDishes));
 
-export function findBaseDishes(baseName: string): LibraryDish[] {
-  const nameKey = getNameKey(baseName);
-  return DISHES.filter(({ baseNames }) => baseNames.some(name => getNameKey(name) === nameKey));
+export function findBaseDishes(baseName: string): readonly LibraryDish[] {
+  return dishesByBaseNameKey.get(getNameKey(baseName)) ?? [];
 }
 
 export function isCookingMethod({ dish, isBaseName }: DishMention): boolean {
@@ -53,6 +56,7 @@ function splitsFoodName(words: readonly string[], start: number, end: number): b
 }
 
 function findMentionEndingAt(words: readonly string[], end: number): DishMention | null {
+  if (!dishWords.has(words[end - 1] ?? '')) return null;
   for (let start = Math.max(0, end - MAX_NAME_WORD_COUNT); start < end; start++) {
     const entry = entriesByNameKey.get(words.slice(start, end).join(' '));
     if (entry && !splitsFoodName(words, start, end)) return { ...entry, start, end };

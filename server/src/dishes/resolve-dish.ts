@@ -44,20 +44,36 @@ function selectBaseDish(baseName: string, foods: readonly string[]): Dish | null
   return dishes.find(({ mealTypes }) => mealTypes.includes('dessert') !== foods.some(isSavoury)) ?? dishes[0] ?? null;
 }
 
+const recipeIndexes = new WeakMap<readonly HouseholdRecipe[], ReadonlyMap<string, HouseholdRecipe>>();
+
+/** Indexes `recipes` once, because one text can resolve thousands of names against them. Of equal names the first wins. */
+function getRecipesByNameKey(recipes: readonly HouseholdRecipe[]): ReadonlyMap<string, HouseholdRecipe> {
+  const index = recipeIndexes.get(recipes) ?? new Map(recipes.toReversed().map(recipe => [getNameKey(recipe.name), recipe]));
+  recipeIndexes.set(recipes, index);
+  return index;
+}
+
+/** Returns the longest run of `words` that names one of `recipes`. */
+function findRecipeMention(words: readonly string[], recipes: readonly HouseholdRecipe[]) {
+  const recipesByNameKey = getRecipesByNameKey(recipes);
+  for (let length = words.length; length > 0; length--) {
+    for (let start = 0, end = length; end <= words.length; start++, end++) {
+      const recipe = recipesByNameKey.get(words.slice(start, end).join(' '));
+      if (recipe) return { recipe, start, end };
+    }
+  }
+  return null;
+}
+
 /** Returns the mentions in `words`, in which a household recipe overrides the library dishes that it covers. */
 function findMentionsWithRecipes(words: readonly string[], recipes: readonly HouseholdRecipe[]): DishMention[] {
   const mentions = findDishMentions(words);
-  const text = ` ${words.join(' ')} `;
-  const [match] = recipes
-    .map(recipe => ({ recipe, nameKey: getNameKey(recipe.name) }))
-    .filter(({ nameKey }) => nameKey !== '' && text.includes(` ${nameKey} `))
-    .sort((first, second) => second.nameKey.length - first.nameKey.length);
+  const match = findRecipeMention(words, recipes);
   if (!match) return mentions;
-  const start = text.slice(0, text.indexOf(` ${match.nameKey} `)).split(' ').length - 1;
-  const end = start + match.nameKey.split(' ').length;
+  const { recipe, start, end } = match;
   const overlapping = mentions.filter(mention => mention.start < end && start < mention.end);
   if (overlapping.some(mention => mention.start < start || mention.end > end)) return mentions;
-  const dish = createHouseholdDish(match.recipe, overlapping.at(-1)?.dish ?? null);
+  const dish = createHouseholdDish(recipe, overlapping.at(-1)?.dish ?? null);
   const others = mentions.filter(mention => !overlapping.includes(mention));
   return [...others, { dish, start, end, isBaseName: false }].sort((first, second) => first.start - second.start);
 }
@@ -74,7 +90,7 @@ function selectDish(phrase: DishPhrase, foods: readonly string[], recipes: reado
     const isIncomplete = foods.length === 0 && (isCookingMethod(head) || phrase.hasUnknownHead);
     return isIncomplete ? null : selectBaseDish(headText, foods);
   }
-  const recipe = recipes.find(({ name }) => getNameKey(name) === getNameKey(head.dish.name));
+  const recipe = getRecipesByNameKey(recipes).get(getNameKey(head.dish.name));
   return recipe && !head.dish.recipeId ? createHouseholdDish(recipe, head.dish) : head.dish;
 }
 

@@ -47,6 +47,22 @@ export function getEditCost(word: string, candidate: string): number {
   return Math.min(getDirectCost(word, candidate), collapsedCost + MINOR_EDIT_COST);
 }
 
+/** Returns one bit for each consonant that occurs in `word`. */
+export function getConsonantMask(word: string): number {
+  return [...word.replace(VOWELS, '')].reduce((mask, letter) => mask | (1 << letter.charCodeAt(0) % 32), 0);
+}
+
+function countBits(mask: number): number {
+  let count = 0;
+  for (let rest = mask; rest !== 0; rest &= rest - 1) count++;
+  return count;
+}
+
+/** Returns a lower bound of `getEditCost`: each consonant that only one of the words has takes a full edit. */
+export function getMinEditCost(consonantMask: number, candidateMask: number): number {
+  return Math.max(countBits(consonantMask & ~candidateMask), countBits(candidateMask & ~consonantMask));
+}
+
 export function getMaxEditCost(word: string, candidate: string): number {
   const length = Math.min(word.length, candidate.length);
   return MAX_COSTS.find(({ minLength }) => length >= minLength)?.maxCost ?? MINOR_EDIT_COST;

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { Aisle, Food, FoodMention } from './food.types';
 import { loadFoods } from './load-foods';
 import { tokenizeWords } from './text';
@@ -124,9 +125,16 @@ function findDetachedKind(words: readonly string[], head: FoodMention): Food | u
     .find(food => food && food !== head.food && isKindOf(food.id, head.food.id));
 }
 
-/** Returns the food that `text` is, by its head noun: "organic chicken stock" is chicken stock. */
-export function identifyFood(text: string): Food | null {
+function findHeadFood(text: string): { food: Food | null } {
   const words = tokenizeWords(text);
   const head = findHeadMention(words);
-  return head && (findDetachedKind(words, head) ?? head.food);
+  return { food: head && (findDetachedKind(words, head) ?? head.food) };
+}
+
+/** An item's aisle, merge key and conflicts all start from its food, and dishes share their ingredients. */
+const headFoodCache = new LRUCache<string, { food: Food | null }>({ max: 2000, memoMethod: findHeadFood });
+
+/** Returns the food that `text` is, by its head noun: "organic chicken stock" is chicken stock. */
+export function identifyFood(text: string): Food | null {
+  return headFoodCache.memo(text).food;
 }

@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { LRUCache } from 'lru-cache';
 import { ATTRIBUTES, findAttributeMentions } from './attributes';
 import { readDataFile } from './data-files';
-import { getEditCost, getMaxEditCost } from './edit-cost';
+import { getConsonantMask, getEditCost, getMaxEditCost, getMinEditCost } from './edit-cost';
 import { FOODS, findAllFoodMentions, findFoodByName } from './lexicon';
 import { CANONICAL_SPELLINGS, getCanonicalWord, splitWords } from './text';
 
@@ -33,6 +33,7 @@ interface Candidate {
   word: string;
   /** How often the word occurs in the lexicon, which stands in for how often people mean it. */
   occurrenceCount: number;
+  consonantMask: number;
 }
 
 function listLexiconWords(): string[] {
@@ -52,7 +53,7 @@ function buildCandidateIndex(
   for (const [word, occurrenceCount] of occurrenceCounts) {
     const isObscure = occurrenceCount === 1 && !dictionary.has(word) && word.length < MIN_OBSCURE_WORD_LENGTH;
     const candidates = index.get(word.charAt(0)) ?? [];
-    if (!isObscure) candidates.push({ word, occurrenceCount });
+    if (!isObscure) candidates.push({ word, occurrenceCount, consonantMask: getConsonantMask(word) });
     index.set(word.charAt(0), candidates);
   }
   return index;
@@ -60,13 +61,19 @@ function buildCandidateIndex(
 
 const lexiconWords = listLexiconWords();
 const dictionary = new Set(readDictionary());
-const knownWords = new Set([...lexiconWords, ...splitWords(readDataFile('known-words.txt'))]);
+const listedWords = new Set(splitWords(readDataFile('known-words.txt')));
+const knownWords = new Set([...lexiconWords, ...listedWords]);
 const candidatesByInitial = buildCandidateIndex(lexiconWords, dictionary);
 
 /** Returns true when `word` is in the English dictionary, the lexicon or `data/known-words.txt`. */
 export function isValidWord(word: string): boolean {
   const isInDictionary = dictionary.has(word) || dictionary.has(getCanonicalWord(word));
   return isInDictionary || knownWords.has(word) || findFoodByName(word) !== null;
+}
+
+/** Returns true when `word` is in `data/known-words.txt`, which mostly holds the names of makers and stores. */
+export function isListedWord(word: string): boolean {
+  return listedWords.has(word);
 }
 
 function isCorrectable(word: string): boolean {
@@ -76,7 +83,9 @@ function isCorrectable(word: string): boolean {
 /** Returns the lexicon words that `word` can be a misspelling of, most likely first. */
 function listCandidates(word: string): string[] {
   if (isValidWord(word)) return [];
+  const [consonantMask, maxCost] = [getConsonantMask(word), getMaxEditCost(word, word)];
   return (candidatesByInitial.get(word.charAt(0)) ?? [])
+    .filter(candidate => getMinEditCost(consonantMask, candidate.consonantMask) <= maxCost)
     .filter(candidate => Math.abs(candidate.word.length - word.length) <= MAX_EDIT_COUNT)
     .filter(candidate => distance(word, candidate.word) <= MAX_EDIT_COUNT)
     .map(candidate => ({ ...candidate, cost: getEditCost(word, candidate.word) }))

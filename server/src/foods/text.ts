@@ -55,29 +55,28 @@ const PLURAL_ONLY_WORDS = new Set(
 const INVISIBLE_CHARACTERS = /[\p{M}\p{Cf}'’‘`]/gu;
 const TRADEMARK_SIGNS = /[®™©]/g;
 const WORD = /[\p{L}\p{N}]+(?:(?<=\d)\.\d[\p{L}\p{N}]*)?/gu;
+/** Most texts need no normalization. */
+const LOWER_CASE_WORDS = /^[a-z]+(?: [a-z]+)*$/;
 const PLURAL_WORD = /^\p{L}{2,}s$/u;
 
-const canonicalWordCache = new LRUCache<string, string>({ max: 50_000, memoMethod: computeCanonicalWord });
+const singularWordCache = new LRUCache<string, string>({ max: 50_000, memoMethod: singularize });
 
 function singularize(word: string): string {
   if (!PLURAL_WORD.test(word) || PLURAL_ONLY_WORDS.has(word)) return word;
   return SIMPLE_PLURALS.has(word) ? word.slice(0, -1) : pluralize.singular(word);
 }
 
-function computeCanonicalWord(word: string): string {
-  const singularWord = singularize(word);
-  return CANONICAL_SPELLINGS.get(singularWord) ?? singularWord;
-}
-
 /** Splits `text` into lower-case words without accents, apostrophes or invisible characters. "&" becomes "and". */
 export function splitWords(text: string): string[] {
+  if (LOWER_CASE_WORDS.test(text)) return text.split(' ');
   const plainText = text.replace(TRADEMARK_SIGNS, ' ').replaceAll('´', '').normalize('NFKD');
   return plainText.replace(INVISIBLE_CHARACTERS, '').toLowerCase().replaceAll('&', ' and ').match(WORD) ?? [];
 }
 
 /** Returns the singular, UK-spelled form of a word from `splitWords`. */
 export function getCanonicalWord(word: string): string {
-  return canonicalWordCache.memo(word);
+  const singularWord = word.endsWith('s') ? singularWordCache.memo(word) : word;
+  return CANONICAL_SPELLINGS.get(singularWord) ?? singularWord;
 }
 
 /** Splits `text` into the canonical words by which foods are looked up. */

@@ -4,12 +4,11 @@ import { BranchesService } from '../stores/branches.service';
 import type { BranchDto } from '../stores/dto/branch.dto';
 import type { ListDeltaDto, ListDto } from './dto/list-delta.dto';
 import type { ListItemDto, RowDto } from './dto/list-item.dto';
-import type { ListItem } from './entities/list-item.entity';
 import type { List, ListBranch } from './entities/list.entity';
 import { getAvoidFlag, getItemConflicts } from './item-conflicts';
 import { getItemAisle, getItemFood } from './item-food';
 import { isListReadOnly } from './list-access';
-import type { ListState } from './list-queries';
+import type { ListState, PublicItem } from './list-queries';
 import type { RowState } from './rows/row.types';
 
 export function hasOutdatedMatches(list: List): boolean {
@@ -26,7 +25,7 @@ export function toRowDto({ request, matches }: RowState): RowDto {
   };
 }
 
-function toListItemDto(item: ListItem): ListItemDto {
+function toListItemDto(item: PublicItem): ListItemDto {
   return {
     id: item.id,
     text: item.text,
@@ -88,7 +87,7 @@ export class ListPresenter {
     };
   }
 
-  toDeltaDto(user: AuthenticatedUser, { list, items }: ListState, sinceVersion: number): ListDeltaDto {
+  toDeltaDto(user: AuthenticatedUser, { list, items }: ListState<PublicItem>, sinceVersion: number): ListDeltaDto {
     return {
       ...this.toListDto(user, list),
       sinceVersion,

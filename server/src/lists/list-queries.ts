@@ -6,18 +6,21 @@ import { ListItem } from './entities/list-item.entity';
 import { List } from './entities/list.entity';
 import { LIST_CHANNEL, type ListChangedNotification } from './list-notifications';
 
+/** No client sees these, and they are up to a fifth of an item's size. */
+const INTERNAL_ITEM_PROPERTIES = ['listId', 'isPriceRequested', 'selectedProductIds', 'purchaseQuantities', 'fieldTimestamps', 'operationIds'] as const;
+
+export type PublicItem = Omit<ListItem, (typeof INTERNAL_ITEM_PROPERTIES)[number]>;
+
 /** A list with some of its items. */
-export interface ListState {
+export interface ListState<Item = ListItem> {
   list: List;
-  items: ListItem[];
+  items: Item[];
 }
 
 export interface ItemStatistics {
   itemCount: number;
   lastPosition: number;
 }
-
-type JsonItem = Omit<ListItem, 'updatedAt'> & { updatedAt: string };
 
 const IS_UNREMOVED = "status <> 'removed'";
 
@@ -35,18 +38,19 @@ function lockLists(manager: EntityManager, condition: string, parameters: unknow
 }
 
 /** The query's one value is the JSON array of the items of list `$1` that meet `condition`. */
-function getItemsQuery(manager: EntityManager, condition: string): string {
+function getItemsQuery(manager: EntityManager, condition: string, omittedProperties?: readonly string[]): string {
   return `SELECT coalesce(json_agg(item), '[]') AS items FROM (
-    SELECT ${getSelectList(manager, ListItem)} FROM list_items WHERE list_id = $1 AND (${condition}) ORDER BY position
+    SELECT ${getSelectList(manager, ListItem, omittedProperties)} FROM list_items WHERE list_id = $1 AND (${condition}) ORDER BY position
   ) item`;
 }
 
-function reviveItem(item: JsonItem): ListItem {
+/** JSON holds `updatedAt` as a string. */
+function reviveItem<Item extends PublicItem>(item: Item): Item {
   return { ...item, updatedAt: new Date(item.updatedAt) };
 }
 
 async function selectItems(manager: EntityManager, condition: string, parameters: unknown[]): Promise<ListItem[]> {
-  const [{ items }] = await runPreparedQuery<[{ items: JsonItem[] }]>(
+  const [{ items }] = await runPreparedQuery<[{ items: ListItem[] }]>(
     manager,
     getItemsQuery(manager, condition),
     parameters,
@@ -73,22 +77,36 @@ export function lockHouseholdLists(manager: EntityManager, householdId: string):
   return lockLists(manager, 'household_id = $1 AND NOT is_deleted', [householdId]);
 }
 
-/** Reads, in one snapshot, the list with its items changed after `sinceVersion`, or else its unremoved items. */
-export async function findDelta(
+/** Reads a list and its items in one snapshot. */
+async function selectListWithItems<Item extends PublicItem>(
   manager: EntityManager,
-  listId: string,
-  sinceVersion?: number,
-): Promise<ListState | undefined> {
-  const [condition, parameters] =
-    sinceVersion === undefined ? [IS_UNREMOVED, [listId]] : ['version > $2', [listId, sinceVersion]];
-  const [record] = await runPreparedQuery<(List & { items: JsonItem[] })[]>(
+  itemsQuery: string,
+  parameters: unknown[],
+): Promise<ListState<Item> | undefined> {
+  const [record] = await runPreparedQuery<(List & { items: Item[] })[]>(
     manager,
-    `SELECT ${getSelectList(manager, List)}, (${getItemsQuery(manager, condition)}) AS items FROM lists WHERE id = $1`,
+    `SELECT ${getSelectList(manager, List)}, (${itemsQuery}) AS items FROM lists WHERE id = $1`,
     parameters,
   );
   if (!record) return undefined;
   const { items, ...list } = record;
   return { list, items: items.map(reviveItem) };
+}
+
+/** Returns the list with its unremoved items. */
+export function findListState(manager: EntityManager, listId: string): Promise<ListState | undefined> {
+  return selectListWithItems(manager, getItemsQuery(manager, IS_UNREMOVED), [listId]);
+}
+
+/** Returns, for a client, the list with its items changed after `sinceVersion`, or else its unremoved items. */
+export function findDelta(
+  manager: EntityManager,
+  listId: string,
+  sinceVersion?: number,
+): Promise<ListState<PublicItem> | undefined> {
+  const [condition, parameters] =
+    sinceVersion === undefined ? [IS_UNREMOVED, [listId]] : ['version > $2', [listId, sinceVersion]];
+  return selectListWithItems(manager, getItemsQuery(manager, condition, INTERNAL_ITEM_PROPERTIES), parameters);
 }
 
 export function findUnremovedItems(manager: EntityManager, listId: string): Promise<ListItem[]> {

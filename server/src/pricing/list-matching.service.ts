@@ -6,7 +6,7 @@ import type { PersonRestrictions } from '../avoidance/avoidance.types';
 import { KeyedQueue } from '../concurrency/keyed-queue';
 import { PeopleService } from '../households/people.service';
 import type { List, ListBranch } from '../lists/entities/list.entity';
-import { findChangedItems, findDelta, lockList, type ListState } from '../lists/list-queries';
+import { findChangedItems, findListState, lockList, type ListState } from '../lists/list-queries';
 import { ListWriter, MATCHES_OUTDATED_EVENT } from '../lists/list-writer';
 import { mergeItems } from '../lists/merge-items';
 import { applyMatches, findOutdatedRows, isAwaitingMatches, type MatchResult } from './apply-matches';
@@ -82,7 +82,7 @@ export class ListMatchingService implements OnModuleDestroy {
     const { manager } = this.dataSource;
     // Outside a transaction, the lock only waits for the transaction that scheduled this pass to commit.
     await lockList(manager, listId);
-    const state = await findDelta(manager, listId);
+    const state = await findListState(manager, listId);
     if (!state || state.list.isDeleted) return null;
     return { ...state, people: await this.peopleService.getRestrictions(state.list.householdId) };
   }

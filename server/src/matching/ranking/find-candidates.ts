@@ -31,11 +31,15 @@ const GROUP_FOOD_IDS = new Set([
 ]);
 const GENERAL_FOOD_PENALTY = 0.42;
 
-/** Finding them reads every product that names the food, and few of those are related. */
-const relatedProductsCache = new LRUCache<string, IndexedProduct[]>({ max: 10_000 });
-
 /** Each product that could be the item, with its penalty for being the food that it is. */
-export type Candidates = Map<IndexedProduct, number>;
+type Candidates = Map<IndexedProduct, number>;
+
+/** A food's candidates are the same for every query that names it. */
+const foodCandidatesCache = new LRUCache<string, ReadonlyMap<IndexedProduct, number>>({
+  max: 10_000,
+  maxSize: 150_000,
+  sizeCalculation: candidates => candidates.size + 1,
+});
 
 function addCandidates(
   candidates: Candidates,
@@ -89,10 +93,7 @@ function findRelatedProducts(food: Food, catalog: BranchCatalog): IndexedProduct
 }
 
 function addRelatedCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
-  const key = `${catalog.cacheKey}/${food.id}`;
-  const products = relatedProductsCache.get(key) ?? findRelatedProducts(food, catalog);
-  relatedProductsCache.set(key, products);
-  addCandidates(candidates, products, ({ classification }) => RELATED_FOOD_PENALTY + classification.foodPenalty);
+  addCandidates(candidates, findRelatedProducts(food, catalog), ({ classification }) => RELATED_FOOD_PENALTY + classification.foodPenalty);
 }
 
 /** Returns the parent of a variety ("jasmine rice"), but not of a food that another food defines ("quail eggs"). */
@@ -118,15 +119,26 @@ function addGeneralCandidates(candidates: Candidates, food: Food, catalog: Branc
   );
 }
 
-/** Finds products by food, and by text when the query says more than the lexicon understands. */
-export function findCandidates(query: Query, catalog: BranchCatalog): Candidates {
-  const { food } = query;
+function findFoodCandidates(food: Food, catalog: BranchCatalog): ReadonlyMap<IndexedProduct, number> {
+  const key = `${catalog.cacheKey}/${food.id}`;
+  const cachedCandidates = foodCandidatesCache.get(key);
+  if (cachedCandidates) return cachedCandidates;
   const candidates: Candidates = new Map();
-  if (!food || !query.modifiers.every(isRelaxableTerm)) addTextCandidates(candidates, query, catalog);
-  if (!food) return candidates;
   addFoodCandidates(candidates, food, catalog);
   addRelatedCandidates(candidates, food, catalog);
-  const generalFood = candidates.size === 0 && findGeneralFood(query, food);
+  foodCandidatesCache.set(key, candidates);
+  return candidates;
+}
+
+/** Finds products by food, and by text when the query says more than the lexicon understands. */
+export function findCandidates(query: Query, catalog: BranchCatalog): ReadonlyMap<IndexedProduct, number> {
+  const { food } = query;
+  const foodCandidates = food && findFoodCandidates(food, catalog);
+  const needsTextSearch = !food || !query.modifiers.every(isRelaxableTerm);
+  if (foodCandidates?.size && !needsTextSearch) return foodCandidates;
+  const candidates: Candidates = new Map(foodCandidates);
+  if (needsTextSearch) addTextCandidates(candidates, query, catalog);
+  const generalFood = food && candidates.size === 0 && findGeneralFood(query, food);
   if (generalFood) addGeneralCandidates(candidates, generalFood, catalog);
   return candidates;
 }

@@ -59,12 +59,14 @@ export function* orderProducts(
   need: Need,
   catalog: BranchCatalog,
 ): Generator<ScoredEntry> {
-  const remaining = [...products];
-  for (let best = remaining[0]; best; best = remaining[0]) {
-    const { penalty, isSubstituted } = best;
-    const groupEnd = remaining.findIndex(
-      other => other.isSubstituted !== isSubstituted || other.penalty > penalty + EQUAL_FIT_TOLERANCE,
-    );
-    yield* sortByCost(remaining.splice(0, groupEnd < 0 ? remaining.length : groupEnd), need, catalog);
+  let group: ScoredProduct[] = [];
+  for (const product of products) {
+    const [best = product] = group;
+    if (product.isSubstituted !== best.isSubstituted || product.penalty > best.penalty + EQUAL_FIT_TOLERANCE) {
+      yield* sortByCost(group, need, catalog);
+      group = [];
+    }
+    group.push(product);
   }
+  yield* sortByCost(group, need, catalog);
 }

@@ -7,7 +7,7 @@ import type { IndexedProduct } from '../../catalog/product-index';
 import type { Food } from '../../foods/food.types';
 import { findCandidates } from './find-candidates';
 import { isRelaxableTerm, listPossibleBrandKeys, type Query } from './query';
-import { getExtraTermPenalty, getMissingTermPenalty, PLANT_BASED_TERMS, sumExtraTermPenalties } from './term-penalties';
+import { getExtraTermPenalty, getMissingFreshPenalty, getMissingTermPenalty, PLANT_BASED_TERMS, sumExtraTermPenalties } from './term-penalties';
 import { getUsualKindIds, isUsualKind } from './usual-kinds';
 
 /** A product with a higher penalty is not the requested item. */
@@ -29,10 +29,6 @@ export interface ScoredProduct {
   isSubstituted: boolean;
 }
 
-function sumPenalties(terms: readonly string[], getPenalty: (term: string) => number): number {
-  return terms.reduce((sum, term) => sum + getPenalty(term), 0);
-}
-
 /** A word is a brand only in the aisles where some chain sells it, so "dragon eggs" is not substituted. */
 function findBrandTerms(query: Query, food: Food, knownBrands: readonly KnownBrand[]): string[] {
   if (query.foodTerms.length === 0) return query.modifiers.filter(term => !isRelaxableTerm(term));
@@ -46,40 +42,46 @@ function findBrandTerms(query: Query, food: Food, knownBrands: readonly KnownBra
 }
 
 /** Adds the penalties for what the query asks and a product lacks. */
-function addMissingTermPenalties(products: ScoredProduct[], query: Query, knownBrands: readonly KnownBrand[]): void {
+function addMissingTermPenalties(products: ScoredProduct[], query: Query, catalog: BranchCatalog, knownBrands: readonly KnownBrand[]): void {
   const { food, foodTerms, modifiers } = query;
   if (!food || modifiers.length === 0) return;
   const brandTerms = findBrandTerms(query, food, knownBrands);
   const brandPenalty = foodTerms.length === 0 ? MISSING_GENERIC_BRAND_PENALTY : MISSING_BRAND_PENALTY;
-  for (const scored of products) {
-    const productTerms = scored.product.classification.terms;
-    const missingTerms = modifiers.filter(term => !productTerms.includes(term));
-    scored.isSubstituted = missingTerms.some(term => brandTerms.includes(term) && !NEUTRAL_TERMS.has(term));
-    const termPenalty = sumPenalties(missingTerms, term =>
-      brandTerms.includes(term) ? 0 : getMissingTermPenalty(term, food, productTerms),
-    );
-    scored.penalty += termPenalty + (scored.isSubstituted ? brandPenalty : 0);
+  for (const term of modifiers) {
+    const isBrandTerm = brandTerms.includes(term);
+    if (isBrandTerm && NEUTRAL_TERMS.has(term)) continue;
+    const termPenalty = isBrandTerm ? 0 : getMissingTermPenalty(term, food);
+    const productsWithTerm = new Set(catalog.getProductsByTerms([term]));
+    for (const scored of products) {
+      if (productsWithTerm.has(scored.product)) continue;
+      if (isBrandTerm && !scored.isSubstituted) scored.penalty += brandPenalty;
+      scored.isSubstituted ||= isBrandTerm;
+      scored.penalty += term === 'fresh' ? getMissingFreshPenalty(food, scored.product.classification.terms) : termPenalty;
+    }
   }
 }
 
-/** Returns the share of the plausible products that have each term. "Thickened" is typical of cream, "garlic" is not. */
-function getTermShares(products: readonly ScoredProduct[]): Map<string, number> {
+/** Returns the share of the plausible products that have a term. "Thickened" is typical of cream, "garlic" is not. */
+function countTermShares(products: readonly ScoredProduct[]): (term: string) => number {
   const sample = products.filter(({ penalty, isSubstituted }) => penalty <= MAX_SAMPLE_PENALTY && !isSubstituted);
-  const counts = new Map<string, number>();
+  const counters = new Map<string, { count: number }>();
   for (const { product } of sample) {
-    for (const term of product.classification.nameTerms) counts.set(term, (counts.get(term) ?? 0) + 1);
+    for (const term of product.classification.nameTerms) {
+      const counter = counters.get(term);
+      if (counter) counter.count++;
+      else counters.set(term, { count: 1 });
+    }
   }
-  return new Map(
-    [...counts]
-      .filter(([, count]) => count >= MIN_TYPICAL_TERM_COUNT)
-      .map(([term, count]) => [term, count / sample.length]),
-  );
+  return term => {
+    const count = counters.get(term)?.count ?? 0;
+    return count >= MIN_TYPICAL_TERM_COUNT ? count / sample.length : 0;
+  };
 }
 
 /** Adds the penalties for what a product says and the query does not. */
 function addExtraTermPenalties(products: ScoredProduct[], { terms, food }: Query): void {
   const foodPhrases = food ? [...getLineageIds(food.id), ...getUsualKindIds(food.id)].flatMap(getFoodPhrases) : [];
-  const termShares = getTermShares(products);
+  const getTermShare = countTermShares(products);
   const dietTerms = terms.some(term => PLANT_BASED_TERMS.has(term)) ? PLANT_BASED_TERMS : [];
   const penalties = new Map(
     [...terms, ...dietTerms, ...foodPhrases.flatMap(phrase => phrase.terms)].map(term => [term, 0]),
@@ -87,13 +89,13 @@ function addExtraTermPenalties(products: ScoredProduct[], { terms, food }: Query
   const getPenalty = (term: string) => {
     let penalty = penalties.get(term);
     if (penalty === undefined) {
-      penalty = getExtraTermPenalty(term, food, termShares.get(term) ?? 0);
+      penalty = getExtraTermPenalty(term, food, getTermShare(term));
       penalties.set(term, penalty);
     }
     return penalty;
   };
   for (const scored of products)
-    scored.penalty += sumExtraTermPenalties(scored.product.classification.nameTerms.map(getPenalty));
+    scored.penalty += sumExtraTermPenalties(scored.product.classification.nameTerms, getPenalty);
 }
 
 /** Prefers the usual kind of a general food, and the person's own words to a synonym when some product uses them. */
@@ -114,13 +116,12 @@ export function scoreProducts(
   catalog: BranchCatalog,
   knownBrands: readonly KnownBrand[],
 ): ScoredProduct[] {
-  const isPlausible = ({ product, penalty }: ScoredProduct) => penalty <= MAX_PENALTY && catalog.isAvailable(product);
-  const candidates = Array.from(findCandidates(query, catalog), ([product, penalty]) => ({
-    product,
-    penalty,
-    isSubstituted: false,
-  }));
-  addMissingTermPenalties(candidates, query, knownBrands);
+  const isPlausible = ({ penalty }: ScoredProduct) => penalty <= MAX_PENALTY;
+  const candidates: ScoredProduct[] = [];
+  findCandidates(query, catalog).forEach((penalty, product) => {
+    if (catalog.isAvailable(product)) candidates.push({ product, penalty, isSubstituted: false });
+  });
+  addMissingTermPenalties(candidates, query, catalog, knownBrands);
   const requestedProducts = candidates.filter(isPlausible);
   addExtraTermPenalties(requestedProducts, query);
   const plausibleProducts = requestedProducts.filter(isPlausible);

@@ -131,29 +131,32 @@ export function getExtraTermPenalty(term: string, food: Food | null, share: numb
 }
 
 /** Sums the penalties of a name's extra terms. Small ones add less and less, so that a wordy name is not a poor fit. */
-export function sumExtraTermPenalties(penalties: readonly number[]): number {
+export function sumExtraTermPenalties(terms: readonly string[], getPenalty: (term: string) => number): number {
   let minorSum = 0;
   let majorSum = 0;
-  for (const penalty of penalties) {
+  for (const term of terms) {
+    const penalty = getPenalty(term);
     if (penalty <= MAX_MINOR_PENALTY) minorSum += penalty;
     else majorSum += penalty;
   }
   return majorSum + MAX_MINOR_SUM * Math.tanh(minorSum / MAX_MINOR_SUM);
 }
 
-function getMissingStatePenalty(term: string, food: Food, productTerms: readonly string[]): number {
-  if (term === 'fresh') {
-    const isPreserved = productTerms.some(productTerm => PRESERVED_TERMS.has(productTerm));
-    return isPreserved || !FRESH_AISLES.includes(food.aisle) ? 0.3 : 0;
-  }
+/** A product is fresh without saying so, unless it or its aisle is preserved. */
+export function getMissingFreshPenalty(food: Food, productTerms: readonly string[]): number {
+  const isPreserved = productTerms.some(productTerm => PRESERVED_TERMS.has(productTerm));
+  return isPreserved || !FRESH_AISLES.includes(food.aisle) ? 0.3 : 0;
+}
+
+function getMissingStatePenalty(term: string, food: Food): number {
   if (term === food.aisle) return 0;
   return term === 'dried' && !FRESH_AISLES.includes(food.aisle) && food.aisle !== 'canned' ? 0.06 : 0.4;
 }
 
-/** Returns the penalty for a modifier that the query has and a product of the requested food lacks. */
-export function getMissingTermPenalty(term: string, food: Food, productTerms: readonly string[]): number {
+/** Returns the penalty for a modifier other than "fresh" that the query has and a product of the requested food lacks. */
+export function getMissingTermPenalty(term: string, food: Food): number {
   if (FREE_FROM_TERMS.has(term)) return EXCLUDED;
-  if (term === 'fresh' || PRESERVED_TERMS.has(term)) return getMissingStatePenalty(term, food, productTerms);
+  if (PRESERVED_TERMS.has(term)) return getMissingStatePenalty(term, food);
   if (NEUTRAL_TERMS.has(term)) return 0.055;
   if (MINOR_ATTRIBUTE_TERMS.has(term) || CUT_TERMS.has(term) || /^\d/.test(term)) return 0.11;
   if (ATTRIBUTE_TERMS.has(term)) return 0.35;
