@@ -9,7 +9,11 @@ function getStoredColumns(manager: EntityManager, entity: Entity): EntityMetadat
 }
 
 /** Returns `list_id AS "listId", ...` for a query on the entity's table, virtual columns included. */
-export function getSelectList(manager: EntityManager, entity: Entity, omittedProperties: readonly string[] = []): string {
+export function getSelectList(
+  manager: EntityManager,
+  entity: Entity,
+  omittedProperties: readonly string[] = [],
+): string {
   const { columns, tableName } = manager.dataSource.getMetadata(entity);
   return columns
     .filter(({ propertyName }) => !omittedProperties.includes(propertyName))

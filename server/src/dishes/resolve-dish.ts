@@ -48,7 +48,8 @@ const recipeIndexes = new WeakMap<readonly HouseholdRecipe[], ReadonlyMap<string
 
 /** Indexes `recipes` once, because one text can resolve thousands of names against them. Of equal names the first wins. */
 function getRecipesByNameKey(recipes: readonly HouseholdRecipe[]): ReadonlyMap<string, HouseholdRecipe> {
-  const index = recipeIndexes.get(recipes) ?? new Map(recipes.toReversed().map(recipe => [getNameKey(recipe.name), recipe]));
+  const index =
+    recipeIndexes.get(recipes) ?? new Map(recipes.toReversed().map(recipe => [getNameKey(recipe.name), recipe]));
   recipeIndexes.set(recipes, index);
   return index;
 }

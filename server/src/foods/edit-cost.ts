@@ -49,7 +49,7 @@ export function getEditCost(word: string, candidate: string): number {
 
 /** Returns one bit for each consonant that occurs in `word`. */
 export function getConsonantMask(word: string): number {
-  return [...word.replace(VOWELS, '')].reduce((mask, letter) => mask | (1 << letter.charCodeAt(0) % 32), 0);
+  return [...word.replace(VOWELS, '')].reduce((mask, letter) => mask | (1 << (letter.charCodeAt(0) % 32)), 0);
 }
 
 function countBits(mask: number): number {

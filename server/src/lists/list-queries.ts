@@ -7,7 +7,14 @@ import { List } from './entities/list.entity';
 import { LIST_CHANNEL, type ListChangedNotification } from './list-notifications';
 
 /** No client sees these, and they are up to a fifth of an item's size. */
-const INTERNAL_ITEM_PROPERTIES = ['listId', 'isPriceRequested', 'selectedProductIds', 'purchaseQuantities', 'fieldTimestamps', 'operationIds'] as const;
+const INTERNAL_ITEM_PROPERTIES = [
+  'listId',
+  'isPriceRequested',
+  'selectedProductIds',
+  'purchaseQuantities',
+  'fieldTimestamps',
+  'operationIds',
+] as const;
 
 export type PublicItem = Omit<ListItem, (typeof INTERNAL_ITEM_PROPERTIES)[number]>;
 

@@ -93,7 +93,11 @@ function findRelatedProducts(food: Food, catalog: BranchCatalog): IndexedProduct
 }
 
 function addRelatedCandidates(candidates: Candidates, food: Food, catalog: BranchCatalog): void {
-  addCandidates(candidates, findRelatedProducts(food, catalog), ({ classification }) => RELATED_FOOD_PENALTY + classification.foodPenalty);
+  addCandidates(
+    candidates,
+    findRelatedProducts(food, catalog),
+    ({ classification }) => RELATED_FOOD_PENALTY + classification.foodPenalty,
+  );
 }
 
 /** Returns the parent of a variety ("jasmine rice"), but not of a food that another food defines ("quail eggs"). */

@@ -7,7 +7,13 @@ import type { IndexedProduct } from '../../catalog/product-index';
 import type { Food } from '../../foods/food.types';
 import { findCandidates } from './find-candidates';
 import { isRelaxableTerm, listPossibleBrandKeys, type Query } from './query';
-import { getExtraTermPenalty, getMissingFreshPenalty, getMissingTermPenalty, PLANT_BASED_TERMS, sumExtraTermPenalties } from './term-penalties';
+import {
+  getExtraTermPenalty,
+  getMissingFreshPenalty,
+  getMissingTermPenalty,
+  PLANT_BASED_TERMS,
+  sumExtraTermPenalties,
+} from './term-penalties';
 import { getUsualKindIds, isUsualKind } from './usual-kinds';
 
 /** A product with a higher penalty is not the requested item. */
@@ -42,7 +48,12 @@ function findBrandTerms(query: Query, food: Food, knownBrands: readonly KnownBra
 }
 
 /** Adds the penalties for what the query asks and a product lacks. */
-function addMissingTermPenalties(products: ScoredProduct[], query: Query, catalog: BranchCatalog, knownBrands: readonly KnownBrand[]): void {
+function addMissingTermPenalties(
+  products: ScoredProduct[],
+  query: Query,
+  catalog: BranchCatalog,
+  knownBrands: readonly KnownBrand[],
+): void {
   const { food, foodTerms, modifiers } = query;
   if (!food || modifiers.length === 0) return;
   const brandTerms = findBrandTerms(query, food, knownBrands);
@@ -56,7 +67,8 @@ function addMissingTermPenalties(products: ScoredProduct[], query: Query, catalo
       if (productsWithTerm.has(scored.product)) continue;
       if (isBrandTerm && !scored.isSubstituted) scored.penalty += brandPenalty;
       scored.isSubstituted ||= isBrandTerm;
-      scored.penalty += term === 'fresh' ? getMissingFreshPenalty(food, scored.product.classification.terms) : termPenalty;
+      scored.penalty +=
+        term === 'fresh' ? getMissingFreshPenalty(food, scored.product.classification.terms) : termPenalty;
     }
   }
 }

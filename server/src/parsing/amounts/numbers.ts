@@ -28,6 +28,12 @@ const COUPLE_PHRASES = indexPhrases('(a|) couple (of|)');
 const ARTICLE_PHRASES = indexPhrases('a, an, another');
 const FRACTION_SUFFIX_PHRASES = indexPhrases('(of|) (a|an)');
 const RANGE_PHRASES = indexPhrases('-, –, —, to, or, - to');
+/** Every word that a number can start with. Several readers try each token, and most tokens are none of these. */
+const FIRST_WORDS = new Set(
+  [VALUE_BY_WORD, FRACTION_BY_WORD, MULTIPLIER_BY_WORD, SCALE_BY_WORD, COUPLE_PHRASES, ARTICLE_PHRASES].flatMap(map => [
+    ...map.keys(),
+  ]),
+);
 
 function parseNumeral(text: string): number {
   const [numerator = '', denominator = '1'] = text.normalize('NFKC').split(/[/⁄]/);
@@ -110,6 +116,7 @@ function readUpperBound(tokens: readonly Token[], lowerBound: NumberMatch): Numb
 
 /** Reads a number in digits or words at `index`. "A" is 1, dozens are multiplied out, and a range gives its upper bound. */
 export function readNumber(tokens: readonly Token[], index: number): NumberMatch | null {
+  if (tokens[index]?.kind !== 'number' && !FIRST_WORDS.has(getWord(tokens, index))) return null;
   const baseNumber = readBaseNumber(tokens, index);
   if (!baseNumber) return null;
   const number = readUpperBound(tokens, baseNumber);

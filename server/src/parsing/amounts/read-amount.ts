@@ -120,9 +120,17 @@ function readMeasuredAmount(tokens: readonly Token[], measure: Measure): AmountM
   return isSingleContainer ? readSizedUnit(tokens, 1, amount) : { ...amount, size: null, end: conversionsEnd };
 }
 
+/** "Two fifty grams" is 250 g. */
+function isHundredsAndTens(hundreds: number, { quantity, unit }: Measure): boolean {
+  return hundreds > 1 && hundreds < 10 && quantity >= 10 && quantity < 100 && ['g', 'ml'].includes(unit);
+}
+
 function readAfterNumber(tokens: readonly Token[], { value: quantity, end }: NumberMatch): AmountMatch {
   const index = skipPhrase(tokens, end, MULTIPLICATION_PHRASES);
   const measure = readMeasure(tokens, index);
+  const isSpoken = measure && index === end && tokens[index]?.kind === 'word' && !readModifiedUnit(tokens, measure.end);
+  if (isSpoken && isHundredsAndTens(quantity, measure))
+    return { ...measure, quantity: 100 * quantity + measure.quantity, size: null };
   if (measure) return readSizedUnit(tokens, quantity, measure);
   const multipack = readMultipack(tokens, index, true);
   if (multipack) return readPackContents(tokens, quantity, multipack);

@@ -55,6 +55,7 @@ const UNIT_BY_WORD = new Map(
     ),
   ].flatMap(({ unit, alias }) => [[alias, unit] as const, [pluralize.plural(alias), unit] as const]),
 );
+const CORRECTABLE_UNIT_WORDS = [...UNIT_BY_WORD.keys()].filter(word => word.length >= MIN_CORRECTED_LENGTH);
 
 export function findUnit(word: string): string | null {
   return UNIT_BY_WORD.get(word) ?? null;
@@ -62,8 +63,8 @@ export function findUnit(word: string): string | null {
 
 /** Returns the unit word that is one edit away from `word`: "packets" for "pakets". */
 export function findSimilarUnitWord(word: string): string | undefined {
-  return [...UNIT_BY_WORD.keys()].find(
-    unitWord => unitWord.length >= MIN_CORRECTED_LENGTH && distance(word, unitWord) === 1,
+  return CORRECTABLE_UNIT_WORDS.find(
+    unitWord => Math.abs(unitWord.length - word.length) <= 1 && distance(word, unitWord) === 1,
   );
 }
 

@@ -14,7 +14,12 @@ const DISH_WORDS = [...new Set(DISHES.flatMap(({ name, aliases }) => [name, ...a
 function findDishWord(word: string): string | undefined {
   if (word.length < MIN_DISH_WORD_LENGTH) return undefined;
   const maxDistance = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-  return DISH_WORDS.find(dishWord => dishWord[0] === word[0] && distance(word, dishWord) <= maxDistance);
+  return DISH_WORDS.find(
+    dishWord =>
+      dishWord.charCodeAt(0) === word.charCodeAt(0) &&
+      Math.abs(dishWord.length - word.length) <= maxDistance &&
+      distance(word, dishWord) <= maxDistance,
+  );
 }
 
 /** `foodText` is `token` after the lexicon's correction, which may have changed nothing. */

@@ -18,6 +18,14 @@ describe('parseRequestText with single items', () => {
     ['🥛 milk\n🍌 x6', ['milk', '6 bananas']],
     ['milk 2l bread 1 loaf eggs 12', ['2 l milk', '1 loaf bread', '12 eggs']],
     ['limes, 🥑 x3, rice', ['limes', '3 avocados', 'rice']],
+    ['eggs 12 bread 2 butter', ['12 eggs', '2 bread', 'butter']],
+    ['mince 500g onions 2 garlic 1 bulb passata', ['500 g mince', '2 onions', '1 bulb garlic', 'passata']],
+    ['1 - apples\n2 - rice', ['apples', 'rice']],
+    ['4 - apples\n2 - leeks', ['4 apples', '2 leeks']],
+    ['1️⃣ milk 2️⃣ eggs', ['milk', 'eggs']],
+    ['a. rice\nb. beans', ['rice', 'beans']],
+    ['❌ bread\n⬜ jam', ['bread', 'jam']],
+    ["Mum's list: tea bags, digestives", ['tea bags', 'digestives']],
     ['onions, 3', ['3 onions']],
     ['six rolls and ham', ['6 rolls', 'ham']],
     ['2 milk', ['2 milk']],
@@ -29,6 +37,8 @@ describe('parseRequestText with single items', () => {
     ['tofu sesame oil spring onions strawberry yoghurt', ['tofu', 'sesame oil', 'spring onions', 'strawberry yoghurt']],
     ['so uh we need two um onions three carrots and a leek', ['2 onions', '3 carrots', '1 leek']],
     ['frozen peas frozen corn cheddar cheese', ['frozen peas', 'frozen corn', 'cheddar cheese']],
+    ['kelloggs corn flakes bananas', ['kelloggs corn flakes', 'bananas']],
+    ['two fifty grams of butter and jam', ['250 g butter', 'jam']],
     ['eggs noodles', ['eggs', 'noodles']],
     ['milk comma jam full stop', ['milk', 'jam']],
   ])('finds where each item ends in the dictation "%s"', expectSummary);
@@ -39,6 +49,8 @@ describe('parseRequestText with single items', () => {
     ['add pop to the list', ['pop']],
     ['we have no rice, so it needs to go on the list', ['rice']],
     ['have I got jam on the list? If not, add jam', ['jam']],
+    ['we have friends coming so get crisps', ['crisps']],
+    ['the dog needs biscuits', ['biscuits']],
     ['be a pal and put beer on the list', ['beer']],
     ['add a phone charger and milk to my list', ['1 phone charger', 'milk']],
   ])('leaves out the request words of "%s"', expectSummary);
@@ -61,6 +73,11 @@ describe('parseRequestText with single items', () => {
     ['figs and dates oh we have figs', ['dates']],
     ['figs, rice and tea, forget the figs and the tea', ['rice']],
     ['two figs and rice, and make the figs four', ['4 figs', 'rice']],
+    ['six potatoes maybe eight', ['8 potatoes']],
+    ['three bananas plus two more', ['5 bananas']],
+    ['cheese maybe brie and crackers', ['brie', 'crackers']],
+    ['white bread I mean brown and milk', ['brown bread', 'milk']],
+    ["milk I think we've got bread so just milk", ['milk']],
     ['crisps, never mind', []],
   ])('applies the self-correction in "%s"', expectSummary);
 
@@ -78,6 +95,15 @@ describe('parseRequestText with single items', () => {
     ['lemon and olive oil', ['lemon', 'olive oil']],
     ['bacon and eggs', ['bacon', 'eggs']],
     ['cheddar and chive crackers', ['cheddar and chive crackers']],
+    ['pork and prawn wontons', ['pork and prawn wontons']],
+    ['chicken and rice dog food', ['chicken and rice dog food']],
+    ['honey and vanilla greek yoghurt', ['honey and vanilla greek yoghurt']],
+    ['lavender and chamomile fabric softener', ['lavender and chamomile fabric softener']],
+    ['crisps salt and vinegar', ['salt and vinegar crisps']],
+    ['pringles sour cream and onion', ['pringles sour cream and onion']],
+    ['two bags of cheese and onion', ['2 bag cheese and onion']],
+    ['milk and bread', ['milk', 'bread']],
+    ['eggs and chicken soup', ['eggs', 'chicken soup']],
     ['spinach and tomato sauce', ['spinach', 'tomato sauce']],
   ])('keeps "and" only within a name in "%s"', expectSummary);
 
@@ -89,6 +115,9 @@ describe('parseRequestText with single items', () => {
 
   it.each([
     ['rice (the big bag)', ['rice (the big bag)']],
+    ['yoghurt the greek one and figs', ['yoghurt (the greek one)', 'figs']],
+    ['granola that Sam likes', ['granola (that Sam likes)']],
+    ['bananas, mashed', ['bananas (mashed)']],
     ['bananas, ripe', ['bananas (ripe)']],
     ['butter or margarine', ['butter (or margarine)']],
     ["candles for Sam's cake", ["candles (for Sam's cake)"]],

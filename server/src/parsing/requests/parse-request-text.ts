@@ -11,6 +11,7 @@ import { shareServings } from './entries/share-servings';
 import type { ParsedRequest, RequestedItem } from './request.types';
 import { dropAsides } from './spans/drop-asides';
 import { findNames, indexRecipeNames } from './spans/find-names';
+import { joinSnackFlavours } from './spans/flavour-pairs';
 import { joinListedModifiers } from './spans/join-listed-modifiers';
 import { joinNames } from './spans/join-names';
 import { labelSpans } from './spans/label-spans';
@@ -48,7 +49,7 @@ export function parseRequestText(text: string, householdRecipes: readonly Househ
   const entriesByLine = lines.map(line => {
     const tokens = correctTypos(tokenize(line), recipeWords);
     const spans = labelSpans(tokens, findNames(tokens, recipeNames));
-    const namedSpans = joinListedModifiers(joinNames(spans, lines.length > 1));
+    const namedSpans = joinListedModifiers(joinNames(joinSnackFlavours(spans), lines.length > 1));
     return groupEntries(reorderAmountChanges(refineMarkers(dropAsides(namedSpans))));
   });
   const entries = shareServings(attachFragments(entriesByLine.flatMap(applyCorrections)));

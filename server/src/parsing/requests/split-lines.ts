@@ -6,8 +6,11 @@ import { createWordSet } from '../phrases';
 import { tokenize } from '../tokens';
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u2028\u2029]/;
-const BULLET_PATTERN = /^(?:[-–—*+>•·◦▪▫‣⁃●○■□☐☑☒✓✔✅⬜◻→]\uFE0F?\s*|o\s+|\[[ xX✓]?\]\s*|\( ?\)\s*)+/u;
-const NUMBERING_PATTERN = /^(?:\(?\d{1,3}\)|\d{1,3}\.(?!\d)|[a-z]\))\s*/i;
+const BULLET_PATTERN =
+  /^(?:[-–—*+>•·◦▪▫‣⁃●○■□☐☑☒✓✔✅⬜◻→▢❌✖✗✘➡➤►▶👉🔹🔸🔘]\uFE0F?\s*|o\s+|\[[ xX✓]?\]\s*|\( ?\)\s*)+/u;
+const NUMBERING_PATTERN = /^(?:\(?\d{1,3}\)|\d{1,3}\.(?!\d)|[a-z]\)|[a-z]\.(?=\s))\s*/i;
+const DASHED_NUMBER_PATTERN = /^(\d{1,3}) ?[-–—:] (?=\p{L})/u;
+const KEYCAP_PATTERN = /\d\uFE0F?\u20E3/g;
 const INLINE_NUMBERING_PATTERN = /\s\d{1,3}[.)]\s/g;
 const CHAT_PREFIX_PATTERN = /^\[[\d/.,: apm]{4,30}\] [^:]{1,30}:/i;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6}\s*\p{L}/u;
@@ -32,7 +35,7 @@ interface Line {
 }
 
 function readLine(source: string): Line {
-  const trimmedSource = source.trim().replace(CHAT_PREFIX_PATTERN, '').trim();
+  const trimmedSource = source.replace(CHAT_PREFIX_PATTERN, '').replace(KEYCAP_PATTERN, '•').trim();
   const isEmphasized = EMPHASIS_PATTERN.test(trimmedSource);
   const unbulletedText = trimmedSource.replace(BULLET_PATTERN, '');
   const unnumberedText = unbulletedText.replace(NUMBERING_PATTERN, '');
@@ -72,14 +75,21 @@ function isHeading(line: Line, nextLine: Line | undefined): boolean {
 /** Removes the label of "Dairy: milk, cheese". In "eggs: 12" the word before the colon is the item. */
 function removeInlineHeading(text: string): string {
   const [, label = '', content = ''] = /^([^:]{1,40}):(.*)$/.exec(text) ?? [];
+  const labelWords = listWords(label);
   const hasItems = listWords(content).length > 2 || /^\s*\p{L}{3}/u.test(content);
-  return hasItems && isCategoryName(listWords(label)) ? content : text;
+  return hasItems && (isCategoryName(labelWords) || labelWords.at(-1) === 'list') ? content : text;
+}
+
+/** The numbers of "1 - rice" and "2 - jam" count the lines when they run in order, and otherwise the items. */
+function readDashedNumbers(sources: readonly string[]): string[] {
+  const numbers = sources.flatMap(source => DASHED_NUMBER_PATTERN.exec(source)?.[1] ?? []);
+  const isNumbering = numbers.length > 1 && numbers.every((number, index) => Number(number) === index + 1);
+  return sources.map(source => source.replace(DASHED_NUMBER_PATTERN, isNumbering ? '- ' : '$1 '));
 }
 
 /** Splits `text` into its lines, without headings, bullets, check boxes, numbering or emoji. */
 export function splitLines(text: string): string[] {
-  const lines = text
-    .split(LINE_BREAK_PATTERN)
+  const lines = readDashedNumbers(text.split(LINE_BREAK_PATTERN).map(source => source.trim()))
     .map(readLine)
     .filter(line => line.text !== '');
   return lines.filter((line, index) => !isHeading(line, lines[index + 1])).map(line => removeInlineHeading(line.text));

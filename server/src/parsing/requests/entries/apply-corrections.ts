@@ -116,8 +116,8 @@ function applyRemoval(entries: Entry[], entry: Entry): void {
   entries[entries.length - 1] = (entry.name.food && omitFood(target, entry)) ?? { ...target, notes };
 }
 
-function isRepetition(entries: readonly Entry[], { name, amount, correction }: Entry): boolean {
-  return !correction && !amount && findEntryIndex(entries, name, isSameName) !== -1;
+function isRepetition(entries: readonly Entry[], { name, amount, correction, isCoordinated }: Entry): boolean {
+  return isCoordinated === true && !correction && !amount && findEntryIndex(entries, name, isSameName) !== -1;
 }
 
 /** Applies the self-corrections among the entries of one line, in the order in which they were said. */

@@ -1,9 +1,11 @@
 import { isDishTrait } from '../../../dishes/dish-traits';
 import { findAttributeMentions } from '../../../foods/attributes';
 import { tokenizeWords } from '../../../foods/text';
+import { getDimension } from '../../../foods/units';
 import { isAdjective } from '../../adjectives';
-import { combineAmounts } from '../../amounts/split-amount';
+import { combineAmounts, MULTIPLIER_PHRASES } from '../../amounts/split-amount';
 import { skipPreparation } from '../../ingredients/preparation-words';
+import { hasPhraseAt } from '../../phrases';
 import { joinTokens } from '../../tokens';
 import { findDiet, isMealDescription } from '../spans/read-meals';
 import { createWordSpan } from '../spans/read-name';
@@ -16,17 +18,31 @@ function isDescription({ tokens, food, isDish }: NameSpan): boolean {
   const [attribute] = findAttributeMentions(words);
   const isAttribute = attribute?.start === 0 && attribute.end === words.length;
   const isPreparation = skipPreparation(tokens, 0) === tokens.length;
-  return isAttribute || (!food && !isDish && (isPreparation || tokens.every(({ word }) => isAdjective(word))));
+  return isAttribute || (!food && (isPreparation || (!isDish && tokens.every(({ word }) => isAdjective(word)))));
 }
 
 function addNote(entry: Entry, note: string): Entry {
   return { ...entry, notes: [...entry.notes, note] };
 }
 
-function mergeFragment(entry: Entry, { amount, servings, notes, cue }: Entry): Entry {
+/** A second count restates the first ("six potatoes, maybe eight"), unless it multiplies ("x2") or adds ("two more"). */
+function mergeAmounts({ amount }: Entry, fragment: Entry): Entry['amount'] {
+  if (!amount || !fragment.amount) return fragment.amount ?? amount;
+  const tokens = fragment.amountTokens ?? [];
+  const isAddition = tokens.some(({ word }) => ['more', 'another', 'extra'].includes(word));
+  if (isAddition && [null, amount.unit].includes(fragment.amount.unit))
+    return { ...amount, quantity: amount.quantity + fragment.amount.quantity };
+  const isCount = fragment.amount.unit === null && !hasPhraseAt(tokens, 0, MULTIPLIER_PHRASES);
+  const isMeasured = ['mass', 'volume'].includes(getDimension(amount.unit));
+  const isRestated = isCount && (!isMeasured || fragment.isAlternative);
+  return isRestated ? { ...amount, quantity: fragment.amount.quantity } : combineAmounts(amount, fragment.amount);
+}
+
+function mergeFragment(entry: Entry, fragment: Entry): Entry {
+  const { servings, notes, cue } = fragment;
   return {
     ...entry,
-    amount: entry.amount && amount ? combineAmounts(entry.amount, amount) : (amount ?? entry.amount),
+    amount: mergeAmounts(entry, fragment),
     servings: entry.servings ?? servings,
     notes: [...entry.notes, ...notes],
     // A verb with nothing after it ("milk, I'm cooking") says nothing about the entry before it.

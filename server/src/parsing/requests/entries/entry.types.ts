@@ -22,6 +22,8 @@ export interface Entry {
   includedCount?: number;
   /** The sentence puts the entry on a list: "add lasagne to my list". */
   hasDestination?: boolean;
+  /** "And" comes before the entry. */
+  isCoordinated?: boolean;
   /** "Or" comes before the entry. */
   isAlternative?: boolean;
 }

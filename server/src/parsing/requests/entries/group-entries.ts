@@ -1,8 +1,9 @@
 import { readNumber } from '../../amounts/numbers';
 import { combineAmounts } from '../../amounts/split-amount';
-import { getWord, isPunctuation, joinTokens, trimTokens } from '../../tokens';
+import { isPunctuation, joinTokens, trimTokens } from '../../tokens';
 import type { AmountSpan, CorrectionKind, Span } from '../spans/span.types';
 import type { Entry } from './entry.types';
+import { findTrailingAmounts } from './trailing-amounts';
 
 /** Of consecutive corrections ("no wait forget the") the last in this order applies. */
 const CORRECTION_PRECEDENCE: readonly (CorrectionKind | undefined)[] = [
@@ -20,20 +21,6 @@ function hasSubject({ name, meals }: Entry): boolean {
 
 function hasContent(entry: Entry): boolean {
   return hasSubject(entry) || entry.amount !== undefined || entry.servings !== undefined || entry.notes.length > 0;
-}
-
-/** Finds the amounts that follow their name: "apples x6", and each one in "milk 2 l eggs 12". */
-function findTrailingAmounts(spans: readonly Span[]): Set<Span> {
-  const trailingAmounts = new Set<Span>();
-  for (const [index, span] of [...spans.entries()].reverse()) {
-    if (span.kind !== 'amount' || spans[index - 1]?.kind !== 'name') continue;
-    const [nextSpan, followingSpan] = spans.slice(index + 1, index + 3);
-    const isMultiplier = /^(x|×|times)$/.test(getWord(span.tokens, 0));
-    const isCorrected = nextSpan?.kind === 'replace' || nextSpan?.kind === 'retract';
-    const isLeading = nextSpan?.kind === 'name' && !(followingSpan && trailingAmounts.has(followingSpan));
-    if (isMultiplier || (!isLeading && !isCorrected && span.tokens.at(-1)?.word !== 'of')) trailingAmounts.add(span);
-  }
-  return trailingAmounts;
 }
 
 /** Tells whether `span` cannot belong to `entry`. */
@@ -103,7 +90,7 @@ function addSpan(entry: Entry, span: Span): Entry {
     case 'or':
       return { ...entry, isAlternative: true };
     case 'and':
-      return { ...entry, correction: undefined };
+      return { ...entry, correction: undefined, isCoordinated: true };
     case 'addition':
       return entry.correction === 'replace' ? { ...entry, correction: undefined } : entry;
     case 'shop':

@@ -1,7 +1,7 @@
 import { findFoodByName, isEdible, isKindOf } from '../../../foods/lexicon';
-import { tokenizeWords } from '../../../foods/text';
+import { isListedWord } from '../../../foods/spelling';
 import { isAdjective } from '../../adjectives';
-import { joinTokens } from '../../tokens';
+import { getWord, joinTokens } from '../../tokens';
 import { isPlural } from '../plurals';
 import {
   COMPOUND_RULES,
@@ -12,6 +12,7 @@ import {
   LINKING_ADJECTIVES,
   SINGLE_FLAVOUR_PRODUCTS,
 } from '../vocabulary/compounds';
+import { areFlavoursOf, getNameKey } from './flavour-pairs';
 import type { NameSpan } from './span.types';
 
 export interface NameContext {
@@ -19,14 +20,11 @@ export interface NameContext {
   isCooked: boolean;
   /** Punctuation or line breaks already delimit the items, so adjacent names are probably one item. */
   isDelimited: boolean;
+  followsCorrection: boolean;
 }
 
 const FLAVOURED_AISLES = ['snacks', 'pet'];
 const DISH_MODIFIER_AISLES = ['produce', 'meat-fish', 'herbs-spices', 'deli'];
-
-function getKey(...names: readonly NameSpan[]): string {
-  return tokenizeWords(names.map(({ tokens }) => joinTokens(tokens)).join(' ')).join(' ');
-}
 
 export function isKnownName({ food, isDish }: NameSpan): boolean {
   return food !== null || isDish;
@@ -65,12 +63,12 @@ function isKindOfName({ food: left }: NameSpan, { food: right }: NameSpan): bool
 /** "Kleenex tissues" and "Ben and Jerry's cookie dough", but not "Kleenex milk". */
 function isBrandOf(brand: NameSpan, product: NameSpan): boolean {
   if (!brand.food || !product.food || brand.food.aisle === product.food.aisle) return true;
-  const isUnbranded = EVERYDAY_NAMES.has(getKey(product)) || product.food.aisle === 'produce';
+  const isUnbranded = EVERYDAY_NAMES.has(getNameKey(product)) || product.food.aisle === 'produce';
   return !isUnbranded && /['’]s$/.test(joinTokens(brand.tokens));
 }
 
 export function isDishModifier(name: NameSpan): boolean {
-  return DISH_MODIFIER_AISLES.includes(name.food?.aisle ?? '') || isFlavour(getKey(name));
+  return DISH_MODIFIER_AISLES.includes(name.food?.aisle ?? '') || isFlavour(getNameKey(name));
 }
 
 /** A starch describes a dish only after another food: "sausage and rice casserole". */
@@ -80,8 +78,8 @@ function isDishComponent(name: NameSpan): boolean {
 
 /** Pairs that are two items even where punctuation separates the others: "milk bread", "lettuce cucumber". */
 function isUnlikelyCompound(left: NameSpan, right: NameSpan): boolean {
-  const leftKey = getKey(left);
-  if (EVERYDAY_NAMES.has(leftKey) && (EVERYDAY_NAMES.has(getKey(right)) || ['milk', 'bread'].includes(leftKey)))
+  const leftKey = getNameKey(left);
+  if (EVERYDAY_NAMES.has(leftKey) && (EVERYDAY_NAMES.has(getNameKey(right)) || ['milk', 'bread'].includes(leftKey)))
     return true;
   if (!left.food || !right.food) return false;
   const isProducePair = left.food.aisle === 'produce' && right.food.aisle === 'produce' && !isSingularOfCountNoun(left);
@@ -98,8 +96,8 @@ function isKnownCompound(
   if (left.isBrand) return !right.isBrand && (isDelimited || isBrandOf(left, right));
   if (left.tokens.every(({ word }) => isAdjective(word) || word === 'and')) return true;
   if (endsInPlural(left)) return false;
-  const [leftKey, rightKey] = [getKey(left), getKey(right)];
-  if (FORM_NAMES.has(rightKey) || isFlavourOf(leftKey, rightKey) || isFlavourOf(leftKey, getKey(head))) return true;
+  const [leftKey, rightKey] = [getNameKey(left), getNameKey(right)];
+  if (FORM_NAMES.has(rightKey) || isFlavourOf(leftKey, rightKey) || isFlavourOf(leftKey, getNameKey(head))) return true;
   if (isCooked) return isDishModifier(left) || (isDelimited && !EVERYDAY_NAMES.has(leftKey));
   if (isKindOfName(left, right)) return true;
   if (right.isDish && !right.food) return isDishModifier(left);
@@ -109,16 +107,20 @@ function isKnownCompound(
 /** Decides for a known name before unknown words: "nappies size 4", but not "apples firelighters". */
 function takesSuffix(left: NameSpan, suffix: readonly NameSpan[], { isDelimited }: NameContext): boolean {
   return (
-    isDelimited || left.isBrand || !endsInPlural(left) || suffix.some(isAdjectiveSpan) || /\d/.test(getKey(...suffix))
+    isDelimited ||
+    left.isBrand ||
+    !endsInPlural(left) ||
+    suffix.some(isAdjectiveSpan) ||
+    /\d/.test(getNameKey(...suffix))
   );
 }
 
 /** Decides for two known names with `next` between them: "lemon flavoured water", but not "milk frozen peas". */
 function isLinkedCompound(left: NameSpan, next: NameSpan, { isCooked, isDelimited }: NameContext): boolean {
-  if (LINKING_ADJECTIVES.has(getKey(next))) return true;
+  if (LINKING_ADJECTIVES.has(getNameKey(next))) return true;
   if (endsInPlural(left)) return false;
   if (isCooked && isDishModifier(left)) return true;
-  return isDelimited && !isAdjectiveSpan(next) && !EVERYDAY_NAMES.has(getKey(left));
+  return isDelimited && !isAdjectiveSpan(next) && !EVERYDAY_NAMES.has(getNameKey(left));
 }
 
 /** Tells whether `left` belongs to the name `rest` that directly follows it. */
@@ -128,8 +130,9 @@ export function isCompound(left: NameSpan, rest: readonly NameSpan[], context: N
   const hasKnownName = rest.some(isKnownName);
 
   if (!isKnownName(left)) {
-    // An unknown plural is an item of its own, unless it is capitalised like a brand: "Kelloggs cornflakes".
-    return !hasKnownName || context.isDelimited || !endsInPlural(left) || /^\p{Lu}/u.test(joinTokens(left.tokens));
+    // An unknown plural is an item of its own, unless it is a maker's name: "Kelloggs cornflakes".
+    const isMaker = /^\p{Lu}/u.test(joinTokens(left.tokens)) || isListedWord(getWord(left.tokens, 0));
+    return !hasKnownName || context.isDelimited || !endsInPlural(left) || isMaker;
   }
   if (!hasKnownName) return takesSuffix(left, rest, context);
   return isKnownName(next)
@@ -138,13 +141,14 @@ export function isCompound(left: NameSpan, rest: readonly NameSpan[], context: N
 }
 
 function isMinorFlavour(name: NameSpan): boolean {
-  const key = getKey(name);
+  const key = getNameKey(name);
   return isFlavour(key) && !endsInPlural(name) && !EVERYDAY_NAMES.has(key);
 }
 
 /** Tells whether "`first` and `second`" is the flavour of `product`, as in "salt and pepper squid". */
 export function isFlavourPairOf(first: NameSpan, second: NameSpan, product: NameSpan): boolean {
-  const productKey = getKey(product);
+  const productKey = getNameKey(product);
+  if (areFlavoursOf([first, second], productKey)) return true;
   const isFlavoured = isFlavouredProduct(productKey);
   if (isFlavoured && isSingularOfCountNoun(first) && !endsInPlural(second)) return true;
   if (isFlavoured && !SINGLE_FLAVOUR_PRODUCTS.has(productKey) && [first, second].every(isMinorFlavour)) return true;
@@ -152,7 +156,7 @@ export function isFlavourPairOf(first: NameSpan, second: NameSpan, product: Name
   const isOtherProduct = product.tokens.length === 1 && !EVERYDAY_NAMES.has(productKey) && !isFlavour(productKey);
   const isPlausible =
     isFlavoured || FLAVOURED_AISLES.includes(product.food?.aisle ?? '') || isOtherProduct || isSeasonedMeat;
-  return isPlausible && FLAVOUR_PAIRS.has(getKey(first, second));
+  return isPlausible && FLAVOUR_PAIRS.has(getNameKey(first, second));
 }
 
 /** Tells whether "`left` and `rest`" is one name: "leek and potato soup", but not "milk and orange juice". */
@@ -162,8 +166,9 @@ export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[],
     name.tokens[0]?.kind === 'word' && !isKnownName(name) && !isAdjectiveSpan(name) && !endsInPlural(name);
   const isBrandPair = next !== undefined && isUnknownWord(left) && isUnknownWord(next) && rest.some(isKnownName);
   if (isBrandPair || isAdjectiveSpan(left)) return true;
-  const leftKey = getKey(left);
-  const words = getKey(...rest).split(' ');
+  if (next && rest.length > 1 && areFlavoursOf([left, next], getNameKey(...rest.slice(1)))) return true;
+  const leftKey = getNameKey(left);
+  const words = getNameKey(...rest).split(' ');
   return words.slice(1).some((_, index) => {
     const [secondKey, productKey] = [words.slice(0, index + 1).join(' '), words.slice(index + 1).join(' ')];
     if (FLAVOUR_PAIRS.has(`${leftKey} ${secondKey}`)) return true;
@@ -171,7 +176,7 @@ export function isCoordinatedCompound(left: NameSpan, rest: readonly NameSpan[],
     if (SINGLE_FLAVOUR_PRODUCTS.has(productKey)) return false;
     const isSecondModifier = isFlavour(secondKey) || (next !== undefined && rest.length > 1 && isDishComponent(next));
     if (isCooked) return isDishModifier(left) && isSecondModifier && rest.some(({ isDish }) => isDish);
-    if (isSingularOfCountNoun(left) && isFlavourOf(leftKey, productKey))
+    if (isSingularOfCountNoun(left) && (isFlavourOf(leftKey, productKey) || areFlavoursOf([left], productKey)))
       return isFlavour(secondKey) || (rest.length > 1 && !isAdjective(secondKey));
     // "Spinach and tomato sauce" is two items because tomato sauce is a product by itself.
     const isRarelyApart =

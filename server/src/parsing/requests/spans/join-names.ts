@@ -1,3 +1,5 @@
+import { isAdjective } from '../../adjectives';
+import { getWord } from '../../tokens';
 import { isCompound, isCoordinatedCompound, isFlavourPairOf, isKnownName, type NameContext } from './compound-names';
 import type { NameSpan, Span } from './span.types';
 
@@ -47,6 +49,14 @@ function belongsToGroup(run: readonly Span[], index: number, group: readonly Spa
     return !isName(group[0]) || endsFlavourPair(run, index, group[0]) || isCompound(span, getHeadNames(group), context);
   const left = run[index - 1];
   if (span?.kind !== 'and' || !isName(left)) return true;
+  // In "white bread, I mean brown and milk" the adjective corrects the previous item.
+  if (
+    index === 1 &&
+    context.followsCorrection &&
+    !isKnownName(left) &&
+    !isAdjective(getWord(group[0]?.tokens ?? [], 0))
+  )
+    return false;
   const continuesVariation =
     context.isCooked && run[index - 2]?.kind === 'link' && !getHeadNames(group).some(({ isDish }) => isDish);
   return continuesVariation || isCoordinatedCompound(left, getHeadNames(group), context);
@@ -79,7 +89,7 @@ function getContext(spans: readonly Span[], start: number, end: number, isList: 
   const hasConjunction = run.some(({ kind }) => kind === 'and');
   const isDelimited =
     lead?.kind === 'cook' || isWholeRequest || (isList && foodCount <= MAX_DELIMITED_FOOD_COUNT && !hasConjunction);
-  return { isCooked, isDelimited };
+  return { isCooked, isDelimited, followsCorrection: lead?.kind === 'replace' || lead?.kind === 'contrast' };
 }
 
 /** Merges the name spans of one line into whole names, and so decides where dictated items end. */

@@ -5,6 +5,7 @@ import { PHRASES_BY_MARKER } from '../vocabulary/markers';
 import type { Span } from './span.types';
 
 const CLOCK_PHRASES = indexPhrases('am, pm, oclock');
+const FIRST_WORDS = new Set(PHRASES_BY_MARKER.flatMap(([, phrases]) => [...phrases.keys()]));
 
 /** Returns the longest of `spans`, and of equally long ones the first. */
 export function selectLongest(spans: readonly (Span | null)[]): Span | null {
@@ -25,6 +26,7 @@ function readClockTime(tokens: readonly Token[], index: number): Span | null {
 
 /** Reads the longest vocabulary phrase at `index`. */
 export function readMarker(tokens: readonly Token[], index: number): Span | null {
+  if (!FIRST_WORDS.has(getWord(tokens, index))) return null;
   const markers = PHRASES_BY_MARKER.map(([kind, phrases]) => {
     const end = skipPhrase(tokens, index, phrases);
     return end > index ? { kind, tokens: tokens.slice(index, end) } : null;

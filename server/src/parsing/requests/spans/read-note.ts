@@ -1,5 +1,6 @@
 import { isAdjective } from '../../adjectives';
 import { readAmount } from '../../amounts/read-amount';
+import { findUnit, isContainerUnit, readUnit } from '../../amounts/unit-names';
 import { createWordSet, indexPhrases, skipPhrase, type PhraseIndex } from '../../phrases';
 import { getWord, type Token } from '../../tokens';
 import { NOTE_PHRASES } from '../vocabulary/names';
@@ -13,6 +14,7 @@ const COOKING_PURPOSE_PHRASES = indexPhrases(`(to|so i can|so we can|so that i c
   (because|since|as) (im|were|i am|we are) (making|cooking|baking)`);
 const DETERMINERS = createWordSet('the my our a an his her');
 const KIND_NOUNS = createWordSet('one ones kind type sort brand');
+const PREFERENCE_VERBS = createWordSet('like likes love loves prefer prefers');
 const CURRENCY_SIGNS = createWordSet('$ £ €');
 const MAX_BRACKET_LENGTH = 60;
 
@@ -48,11 +50,25 @@ function findCookingPurposeEnd(line: LineState, index: number): number {
   return readServings(line.tokens, end) ? index : end;
 }
 
-/** Finds the end of "the blue one". */
+/** Finds the end of "the blue one", "the Greek kind" or "the big bag". */
 function findKindEnd(tokens: readonly Token[], index: number): number {
   if (getWord(tokens, index) !== 'the') return index;
-  const offset = tokens.slice(index + 2, index + 5).findIndex(({ word }) => KIND_NOUNS.has(word));
-  return offset === -1 || !isAdjective(getWord(tokens, index + 1)) ? index : index + offset + 3;
+  const startsWithAdjective = isAdjective(getWord(tokens, index + 1));
+  const isContainer =
+    isContainerUnit(findUnit(getWord(tokens, index + 2)) ?? '') && getWord(tokens, index + 3) !== 'of';
+  if (startsWithAdjective && isContainer) return index + 3;
+  const offset = tokens
+    .slice(index + 2, index + (startsWithAdjective ? 5 : 3))
+    .findIndex(({ word }) => KIND_NOUNS.has(word));
+  const startsAmount = getWord(tokens, index + offset + 2) === 'one' && readUnit(tokens, index + offset + 3) !== null;
+  return offset === -1 || startsAmount ? index : index + offset + 3;
+}
+
+/** Finds the end of "that Sam likes" or "which the kids love". */
+function findPreferenceEnd(tokens: readonly Token[], index: number): number {
+  if (!['that', 'which'].includes(getWord(tokens, index))) return index;
+  const offset = tokens.slice(index + 2, index + 4).findIndex(({ word }) => PREFERENCE_VERBS.has(word));
+  return offset === -1 ? index : index + offset + 3;
 }
 
 function findPriceEnd(tokens: readonly Token[], index: number): number {
@@ -71,6 +87,7 @@ export function readNote(line: LineState, index: number): Span | null {
     canHavePurpose ? findPurposeEnd(line, index, PURPOSE_PHRASES) : index,
     findCookingPurposeEnd(line, index),
     findKindEnd(tokens, index),
+    findPreferenceEnd(tokens, index),
     findPriceEnd(tokens, index),
     skipPhrase(tokens, index, NOTE_PHRASES),
   );

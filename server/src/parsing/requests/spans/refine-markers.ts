@@ -1,8 +1,14 @@
+import { isKindOf } from '../../../foods/lexicon';
 import { joinTokens } from '../../tokens';
 import type { Span } from './span.types';
 
 function getText({ tokens }: Span): string {
   return joinTokens(tokens).toLowerCase();
+}
+
+function isNarrowedBy(general: Span | undefined, specific: Span | undefined): boolean {
+  if (general?.kind !== 'name' || specific?.kind !== 'name' || !general.food || !specific.food) return false;
+  return isKindOf(specific.food.id, general.food.id);
 }
 
 function refineKind(span: Span, previousSpan: Span | undefined, nextSpan: Span | undefined): Span {
@@ -14,6 +20,9 @@ function refineKind(span: Span, previousSpan: Span | undefined, nextSpan: Span |
   // A pause for thought: "milk and, hang on, bread".
   if (kind === 'replace' && previousKind === 'and' && !/^(no$|make|change)/.test(getText(span)))
     return { kind: 'filler', tokens };
+  // A more exact name for the same item: "cheese, maybe brie".
+  if (/^(maybe|like|perhaps|probably)$/.test(getText(span)) && isNarrowedBy(previousSpan, nextSpan))
+    return { kind: 'replace', tokens };
   // A negation that is not inside a name: "tacos for four without onions".
   if (kind === 'link' && /^(without|with no)$/.test(getText(span))) return { kind: 'contrast', tokens };
   // The dishes of a meal request: "dinner for six: lasagne".

@@ -6,7 +6,7 @@ export interface CompoundRule {
   modifiers: ReadonlySet<string>;
 }
 
-function createNameSet(names: string): ReadonlySet<string> {
+export function createNameSet(names: string): ReadonlySet<string> {
   return new Set(names.split(',').map(name => tokenizeWords(name).join(' ')));
 }
 
@@ -83,7 +83,7 @@ export const FLAVOUR_PAIRS =
   chicken herb, chicken stuffing, salmon dill, pork sage, pork chive, pork cabbage, bacon brie, tuna mayo,
   cheese herb, lemon lime, lemon honey, honey nut, honey sesame,
   raspberry cream, berry cream, cinnamon sugar, maple brown sugar, nut seed, fruit seed, sugar spice, salt caramel, chocolate peanut butter, peanut butter chocolate,
-  soy ginger, lemon herb, lemon pepper, lemon garlic, lemon thyme, chocolate hazelnut, chocolate orange, maple bacon, peanut butter jelly`);
+  ham lentil, pumpkin sunflower seed, milk honey, cheese jalapeno, soy ginger, lemon herb, lemon pepper, lemon garlic, lemon thyme, chocolate hazelnut, chocolate orange, maple bacon, peanut butter jelly`);
 
 /** Foods that head most lists, so they are separate items even with no comma between them. */
 export const EVERYDAY_NAMES =

@@ -58,7 +58,9 @@ export const FILLER_PHRASES = indexPhrases(`
   (going|heading|coming|back) home, (in|around|for) the (house|fridge|pantry|cupboard|freezer|kitchen), as usual, the usual,
    (if|is|its|are|theyre|were|im|am|do|does) not,
   if (no|so|yes), not (sure|certain|already|there|on|in|yet|listed|enough|much|many|a lot), or not, but not, (do|did|if|whether|unless|can|could|may)
-  (i|we) (already|) (have|got), following, called, named, my (wife|husband|partner|mum|mom|dad|son|daughter|kids)`);
+  (i|we) (already|) (have|got), (friends|people|guests|visitors|family|relatives|in-laws) (are|) (over|round|coming|staying|visiting),
+  (the|my|our) (dog|dogs|cat|cats|baby|boys|girls|little one) (needs|need|wants|want|is|are|has|have),
+  nothing (too|) (spicy|fancy|heavy|complicated|fussy|expensive|difficult), following, called, named, my (wife|husband|partner|mum|mom|dad|son|daughter|kids)`);
 
 /** Fillers only when no product word follows: "the kitchen is empty", but "kitchen scales". */
 export const CONTEXT_WORDS =

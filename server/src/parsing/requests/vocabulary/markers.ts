@@ -42,14 +42,15 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     leave (out|off), get rid of, (dont|do not|no longer|wont) (need|want), (dont|do not) (get|buy|add), (dont|do not) bother with,
     no need (for|to get|to buy), (we|i) (already|still) (have|got), (weve|ive) (already|still) got, already (have|got|bought),
     (we|i) (have|got) (enough|plenty of), (weve|ive) got (enough|plenty of), (${CORRECTION_LEADS}|oh) (we|i) (do|) (have|got),
-    (${CORRECTION_LEADS}|oh) (weve|ive) got, (change|swap|replace|switch) the, (${CORRECTION_LEADS}) (change|swap|replace|switch) (the|), (${CORRECTION_LEADS}) not, actually no more`),
+    (${CORRECTION_LEADS}|oh) (weve|ive) got, (change|swap|replace|switch) the, (${CORRECTION_LEADS}) (change|swap|replace|switch) (the|), (${CORRECTION_LEADS}) not, actually no more,
+    i (think|reckon|know) (we have|weve got|we got|i have|ive got)`),
   ],
   ['contrast', indexPhrases('not, instead of, rather than, in place of, but (not|no), minus')],
   [
     'cook',
     indexPhrases(`make, making, cook, bake, prepare, preparing, whip up, rustle up, having, doing, (lets|ill|well|to) do, lets have,
     (${SUBJECTS}) (cooking|baking|roasting|grilling|serving), (cooking|baking) (a|an|some), recipe (for|), homemade, home made,
-    (ingredients|stuff|things|everything|fixings|supplies|makings|bits) (i need|we need|needed|) for, (what|whatever) (i|we) need for,
+    (ingredients|stuff|things|everything|fixings|supplies|makings|bits) (i need|we need|needed|) for, (what|whatever) (do|will|) (i|we) need for,
     ingredients, fixings, from scratch, a batch of`),
   ],
   [
@@ -67,7 +68,9 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
   // These start like "wait, we have", but ask for what follows.
   [
     'separator',
-    indexPhrases(`(${CORRECTION_LEADS}|oh) (we have|i have|weve got|ive got) (no|to|run out|ran out|hardly any)`),
+    indexPhrases(
+      `(${CORRECTION_LEADS}|oh|i think|i reckon|i know) (we have|i have|weve got|ive got) (no|to|run out|ran out|hardly any)`,
+    ),
   ],
   ['filler', FILLER_PHRASES],
 ];
