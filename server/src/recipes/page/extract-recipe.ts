@@ -3,19 +3,12 @@ import type { RecipeText } from '../recipe.types';
 import { removeBullet, removeStepMarker } from '../text/clean-text';
 import { removeGroupHeadings } from '../text/line-kinds';
 import { parsePage } from './html-tree';
-import { readJsonLdRecipe } from './json-ld-recipe';
-import { readMicrodataRecipe } from './microdata-recipe';
+import { readJsonLdRecipe, readUntypedJsonRecipe } from './json-ld-recipe';
+import { isRecipeComplete, mergeRecipes } from './merge-recipes';
+import { readMicrodataRecipe, readMicroformatRecipe } from './microdata-recipe';
 import { readVisibleRecipe } from './visible-recipe';
 
-function fillMissingFields(recipe: RecipeText, fallback: RecipeText | null): RecipeText {
-  if (!fallback) return recipe;
-  return {
-    name: recipe.name ?? fallback.name,
-    servings: recipe.servings ?? fallback.servings,
-    ingredientLines: recipe.ingredientLines.length > 0 ? recipe.ingredientLines : fallback.ingredientLines,
-    steps: recipe.steps.length > 0 ? recipe.steps : fallback.steps,
-  };
-}
+const READERS = [readJsonLdRecipe, readMicrodataRecipe, readMicroformatRecipe, readVisibleRecipe, readUntypedJsonRecipe];
 
 /** Pages often hold a list twice, for a second layout or for a dialog. */
 function removeRepetition(lines: string[]): string[] {
@@ -24,20 +17,16 @@ function removeRepetition(lines: string[]): string[] {
   return firstHalf.length > 1 && lines.length % 2 === 0 && isRepeated ? firstHalf : lines;
 }
 
-function isComplete({ name, servings, ingredientLines, steps }: RecipeText): boolean {
-  return name !== null && servings !== null && ingredientLines.length > 0 && steps.length > 0;
-}
-
 /**
- * Returns the recipe in `html`, or null. Each field comes from the first source that has it: JSON-LD, microdata,
- * then the visible text. Throws `PageTooComplexError` past the depth and element limits.
+ * Returns the recipe in `html`, or null. Each field comes from the first of `READERS` that has all of it.
+ * Throws `PageTooComplexError` past the depth and element limits.
  */
 export async function extractRecipe(html: string): Promise<RecipeText | null> {
   const root = await parsePage(html);
   let recipe: RecipeText = { name: null, servings: null, ingredientLines: [], steps: [] };
-  for (const readRecipe of [readJsonLdRecipe, readMicrodataRecipe, readVisibleRecipe]) {
-    recipe = fillMissingFields(recipe, readRecipe(root));
-    if (isComplete(recipe)) break;
+  for (const readRecipe of READERS) {
+    recipe = mergeRecipes(recipe, readRecipe(root));
+    if (isRecipeComplete(recipe)) break;
     await setImmediate();
   }
   const ingredientLines = removeRepetition(removeGroupHeadings(recipe.ingredientLines.map(removeBullet)));

@@ -1,106 +1,83 @@
-import { MAX_TEXT_LENGTH } from '../../parsing/limits';
 import type { RecipeText } from '../recipe.types';
-import { removeStepMarker, splitNumberedSteps } from '../text/clean-text';
-import { parseYield } from '../text/servings';
-import { parseFragment, type HtmlElement } from './html-tree';
-import { isJsonObject, readJsonLd, type JsonLdGraph, type JsonObject } from './json-ld';
-import { getPageLines } from './page-lines';
+import { listsFoods } from '../text/line-kinds';
+import { findServings, parseYield } from '../text/servings';
+import type { HtmlElement } from './html-tree';
+import { readIngredientLines } from './json-ingredients';
+import { readSteps } from './json-steps';
+import { listValues, readText } from './json-values';
+import { findJsonObjects, isJsonObject, type JsonObject } from './page-json';
+import { getPageTitle, isSimilarToTitle, removeSiteName } from './page-title';
 
-const MAX_NESTING_DEPTH = 4;
-const MAX_VALUE_COUNT = 300;
+const RECIPE_TYPE = /(?:^|[/:])recipe$/i;
+const MAX_RECIPE_COUNT = 20;
 
-function convertHtmlToLines(html: string): string[] {
-  const htmlWithBreaks = html
-    .slice(0, MAX_TEXT_LENGTH)
-    .split(/[\r\n]+/, MAX_VALUE_COUNT)
-    .join('<br>');
-  return getPageLines(parseFragment(htmlWithBreaks)).map(line => line.text);
+function isRecipe(object: JsonObject): boolean {
+  const types = [object['@type'] ?? object.type].flat();
+  return 'recipeIngredient' in object || types.some(type => typeof type === 'string' && RECIPE_TYPE.test(type));
 }
 
-/** JSON-LD strings hold markup and entities, often escaped twice ("&amp;amp;", "&lt;p&gt;"). */
-function readLines(value: unknown): string[] {
-  const literal = isJsonObject(value) ? value['@value'] : value;
-  if (typeof literal !== 'string' && typeof literal !== 'number') return [];
-  return convertHtmlToLines(String(literal)).flatMap(line => (/[&<]/.test(line) ? convertHtmlToLines(line) : line));
-}
-
-function readText(value: unknown): string {
-  return readLines(Array.isArray(value) ? value[0] : value).join(' ');
-}
-
-function listValues(value: unknown): unknown[] {
-  return [value].flat(MAX_NESTING_DEPTH).slice(0, MAX_VALUE_COUNT);
-}
-
-function readIngredient(entry: unknown): string {
-  if (!isJsonObject(entry)) return readText(entry);
-  return [entry.value ?? entry.amount, entry.unitText, entry.name ?? entry.text ?? entry]
-    .map(readText)
-    .join(' ')
-    .trim();
-}
-
-function readIngredientLines(value: unknown): string[] {
-  const entries = listValues(isJsonObject(value) ? (value.itemListElement ?? value) : value);
-  if (entries.length > 1 || isJsonObject(entries[0])) return entries.map(readIngredient).filter(Boolean);
-  // The whole list is one string, with line breaks or commas between the ingredients.
-  const lines = readLines(entries[0]);
-  return lines.length > 1 ? lines : lines.flatMap(line => line.split(/(?:[,;] |(?<!\d),)(?=[\d¼-¾])/));
-}
-
-/** Prefixes the first of `steps` with `title`, unless the title only numbers or repeats it. */
-function addTitle(title: string, steps: string[]): string[] {
-  const [firstStep, ...laterSteps] = steps;
-  const label = removeStepMarker(title).replace(/[.:…\s]{1,5}$/, '');
-  if (firstStep === undefined) return label ? [title] : [];
-  const isRedundant = firstStep.toLowerCase().includes(label.toLowerCase().slice(0, 40)) && label.length > 20;
-  if (!label || isRedundant || firstStep.startsWith(label) || /^(?:instructions|directions|method)$/i.test(label))
-    return steps;
-  return [`${label}: ${firstStep}`, ...laterSteps];
-}
-
-function readSteps(instructions: unknown, graph: JsonLdGraph): string[] {
-  const visitedSteps = new Set<JsonObject>();
-  function readValue(value: unknown): string[] {
-    return listValues(value).flatMap(entry => {
-      if (!isJsonObject(entry) || '@value' in entry)
-        return readLines(entry).flatMap(splitNumberedSteps).map(removeStepMarker);
-      const step = graph.objectsById.get(entry['@id']);
-      return readStep(step && Object.keys(entry).length === 1 ? step : entry);
-    });
-  }
-  // References can form cycles, so each object is read once.
-  function readStep(step: JsonObject): string[] {
-    if (visitedSteps.has(step) || visitedSteps.size >= MAX_VALUE_COUNT) return [];
-    visitedSteps.add(step);
-    const content = step.itemListElement ?? step.steps ?? step.item ?? (step.text || step.description);
-    return addTitle(readText(step.name), readValue(content).filter(Boolean));
-  }
-  return readValue(instructions);
-}
-
-function readServings(recipe: JsonObject): number | null {
-  const yields = listValues(recipe.recipeYield ?? recipe.yield).map(entry =>
-    parseYield(readText(isJsonObject(entry) ? (entry.value ?? entry.minValue ?? entry) : entry)),
-  );
-  return yields.find(servings => servings !== null) ?? null;
+/** Reads "schema:name" and "Name" as "name". */
+function normalizeKeys(object: JsonObject): JsonObject {
+  const normalizeKey = (key: string) => key.slice(key.lastIndexOf(':') + 1).replace(/^[A-Z]/, initial => initial.toLowerCase());
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [normalizeKey(key), value]));
 }
 
 function getIngredients(recipe: JsonObject): unknown {
-  return recipe.recipeIngredient ?? recipe.recipeIngredients ?? recipe.ingredients;
+  return recipe.recipeIngredient ?? recipe.recipeIngredients ?? recipe.ingredients ?? recipe.ingredientGroups ?? recipe.supply;
 }
 
-/** Returns the first recipe with ingredients that the page declares in JSON, else the first one. Any field may be empty. */
-export function readJsonLdRecipe(root: HtmlElement): RecipeText | null {
-  const graph = readJsonLd(root);
-  const withIngredients = graph.recipes.filter(recipe => listValues(getIngredients(recipe)).some(Boolean));
-  const recipe =
-    withIngredients.find(candidate => candidate.recipeInstructions) ?? withIngredients[0] ?? graph.recipes[0];
+function getInstructions(recipe: JsonObject): unknown {
+  return recipe.recipeInstructions ?? recipe.instructions ?? recipe.step ?? recipe.steps ?? recipe.directions ?? recipe.method;
+}
+
+function getName(recipe: JsonObject): string {
+  return readText(recipe.name ?? recipe.headline ?? recipe.title);
+}
+
+function hasIngredients(recipe: JsonObject): boolean {
+  return listValues(getIngredients(recipe)).some(Boolean);
+}
+
+/** Of the yields "1 loaf" and "8 servings", the second is the servings. */
+function readServings(recipe: JsonObject): number | null {
+  const texts = listValues(recipe.recipeYield ?? recipe.yield ?? recipe.servings ?? recipe.serves).map(entry =>
+    readText(isJsonObject(entry) ? (entry.value ?? entry.minValue ?? entry) : entry),
+  );
+  const servings = texts.map(parseYield).find(count => count !== null) ?? null;
+  return servings === 1 ? (findServings(texts.join('; ')) ?? servings) : servings;
+}
+
+/** Prefers a recipe with ingredients and steps, and of several the one that the page is named after. */
+function selectRecipe(recipes: JsonObject[], root: HtmlElement): JsonObject | undefined {
+  const withIngredients = recipes.filter(hasIngredients).slice(0, MAX_RECIPE_COUNT);
+  const withSteps = withIngredients.filter(getInstructions);
+  const title = withSteps.length > 1 ? getPageTitle(root) : null;
+  const namedRecipe = title ? withSteps.find(recipe => isSimilarToTitle(getName(recipe), title)) : undefined;
+  return namedRecipe ?? withSteps[0] ?? withIngredients[0] ?? recipes[0];
+}
+
+function readRecipe(recipes: JsonObject[], objects: JsonObject[], root: HtmlElement): RecipeText | null {
+  const recipe = selectRecipe(recipes.map(normalizeKeys), root);
   if (!recipe) return null;
+  const targets = objects.filter(object => '@id' in object && Object.keys(object).length > 1);
+  const name = removeSiteName(getName(recipe), root);
   return {
-    name: readText(recipe.name ?? recipe.headline).split(' | ')[0] || null,
+    name: name || null,
     servings: readServings(recipe),
     ingredientLines: readIngredientLines(getIngredients(recipe)),
-    steps: readSteps(recipe.recipeInstructions ?? recipe.instructions ?? recipe.step, graph),
+    steps: readSteps(getInstructions(recipe), name, new Map(targets.map(object => [object['@id'], object]))),
   };
+}
+
+/** Reads the schema.org recipe in a page's JSON-LD, or in the state of a client-rendered page. Any field may be empty. */
+export function readJsonLdRecipe(root: HtmlElement): RecipeText | null {
+  const objects = findJsonObjects(root, /recipe|howto/i, /recipeIngredient\\*"/);
+  return readRecipe(objects.filter(isRecipe), objects, root);
+}
+
+/** Reads any JSON object that has ingredients and steps: a site's own format, or a `HowTo` whose supplies are foods. */
+export function readUntypedJsonRecipe(root: HtmlElement): RecipeText | null {
+  const objects = findJsonObjects(root, /"supply"/, /"ingredient(?:s|Groups)\\*"/);
+  const recipe = readRecipe(objects.filter(object => hasIngredients(object) && getInstructions(object)), objects, root);
+  return recipe && listsFoods(recipe.ingredientLines) ? recipe : null;
 }

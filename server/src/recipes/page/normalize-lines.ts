@@ -1,4 +1,4 @@
-import { getSectionHeading, hasLeadingAmount, isBareAmount, isStepLine } from '../text/line-kinds';
+import { getSectionHeading, hasLeadingAmount, isBareAmount, isStepLine, mentionsFood } from '../text/line-kinds';
 import type { PageLine } from './page-lines';
 
 /** Gives the heading in "Method: Simmer the lentils" a line of its own. */
@@ -7,13 +7,18 @@ function splitInlineHeading(line: PageLine): PageLine[] {
   const section = getSectionHeading(label);
   // "Preparation: 10 minutes" is a time.
   if (section !== 'ingredients' && !(section === 'steps' && isStepLine(content))) return [line];
-  return [
-    { ...line, text: label, isHeading: true },
-    { ...line, text: content },
-  ];
+  const texts = section === 'ingredients' ? content.split(/ [•·|] |; /) : [content];
+  return [{ ...line, text: label, isHeading: true }, ...texts.map(text => ({ ...line, text }))];
 }
 
-/** Joins an amount that has a block of its own ("200 g") to the name that follows it. */
+/** Tells whether `amount` is the second and last block of the row that `name` starts. */
+function isRowOf(name: PageLine, amount: PageLine): boolean {
+  const { parent } = name.element;
+  const blocks = parent && parent.children.length <= 5 ? parent.children.filter(child => typeof child === 'object') : [];
+  return blocks.length === 2 && blocks[0] === name.element && blocks[1] === amount.element;
+}
+
+/** Joins an amount that has a block of its own ("200 g") to the name that follows it, or that it follows in a row. */
 function joinSplitAmounts(lines: PageLine[]): PageLine[] {
   const joinedLines: PageLine[] = [];
   for (const line of lines) {
@@ -21,6 +26,8 @@ function joinSplitAmounts(lines: PageLine[]): PageLine[] {
     const followsAmount = previous?.element.parent === line.element.parent && isBareAmount(previous.text);
     if (followsAmount && !isStepLine(line.text) && !hasLeadingAmount(line.text)) {
       joinedLines[joinedLines.length - 1] = { ...line, text: `${previous.text} ${line.text}` };
+    } else if (previous && isBareAmount(line.text) && isRowOf(previous, line) && mentionsFood(previous.text)) {
+      joinedLines[joinedLines.length - 1] = { ...previous, text: `${line.text} ${previous.text}` };
     } else joinedLines.push(line);
   }
   return joinedLines;

@@ -58,6 +58,17 @@ function getSignature(block: HtmlElement): string {
   return `${item.parent?.tag}>${item.tag}.${className}`;
 }
 
+function countChildElements({ children }: HtmlElement): number {
+  return children.filter(child => typeof child === 'object').length;
+}
+
+/** A hidden list as long as the one before it holds the same ingredients in other units. Other hidden lists are tabs. */
+function isAlternativeList(element: HtmlElement, previous: HtmlElement | undefined): boolean {
+  const { hidden, style = '' } = element.attributes;
+  const isHidden = hidden !== undefined || /display: ?none/.test(style);
+  return isHidden && element.tag === 'ul' && previous?.tag === 'ul' && countChildElements(previous) === countChildElements(element);
+}
+
 function isIgnored({ tag, attributes, parent }: HtmlElement): boolean {
   // A button that is all of a list item is a line that can be checked off.
   if (tag === 'button') return parent?.tag !== 'li' || parent.children.length > 1;
@@ -127,8 +138,11 @@ export function getPageLines(root: HtmlElement): PageLine[] {
   }
 
   function visitChildren(element: HtmlElement, context: Context): void {
+    let previous: HtmlElement | undefined;
     element.children.forEach((child, index) => {
       if (typeof child === 'string') return appendText(child, context);
+      if (isAlternativeList(child, previous)) return;
+      previous = child;
       // Adjacent spans are separate words that a style sheet spaces apart.
       if (child.tag === 'span' && typeof element.children[index - 1] === 'object') parts.push({ text: ' ', context });
       visitElement(child, context);
