@@ -34,4 +34,3 @@ export function buildPage(content: string): string {
 export const JSON_TEXT = JSON.stringify(buildJsonLd());
 export const INGREDIENT_LIST = buildList('ul', DAL.ingredientLines);
 export const STEP_LIST = buildList('ol', DAL.steps);
-

@@ -82,6 +82,9 @@ function readFractionWords(tokens: readonly Token[], index: number): NumberMatch
   const fraction = FRACTION_BY_WORD.get(fractionWord);
   // In "two half chickens" and "two quarter pounders" the fraction belongs to the name.
   if (!fraction || (numerator && numerator.value > 1 && !fractionWord.endsWith('s'))) return null;
+  const isOrdinal =
+    fractionIndex === index && fractionWord === 'third' && !['of', 'cup'].includes(getWord(tokens, index + 1));
+  if (isOrdinal) return null;
   return {
     value: (numerator?.value ?? 1) * fraction,
     end: skipPhrase(tokens, fractionIndex + 1, FRACTION_SUFFIX_PHRASES),

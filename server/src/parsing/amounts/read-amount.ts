@@ -28,8 +28,9 @@ const UNIT_MODIFIER_PHRASES =
   indexPhrases(`(very|extra|) (small|large|big|thin|thick), medium, med, md, lg, sm, little, whole, full,
   (small|medium|large|thumb) (-|) (size|sized), (medium-size|medium-sized|thumb-sized|thumb-size), heaped, heaping, level, rounded,
   scant, generous, good, packed, tiny, more, extra, new, fresh, fat, family size`);
-const MULTIPLICATION_PHRASES = indexPhrases('x, ×, *, times, lots of');
+const MULTIPLICATION_PHRASES = indexPhrases('x, ×, *, times, by, lots of, (small|little|big|large|) (thing|things) of');
 const CONTENTS_PHRASES = indexPhrases('of, x, ×');
+const PARTITIVE_PHRASES = indexPhrases('of (the|those|these)');
 const SUM_PHRASES = indexPhrases('plus, +, and');
 /** The container itself says what the food is: 400 g of tomatoes is not a 400 g tin of them. */
 const PRESERVING_UNITS = ['can', 'jar'];
@@ -136,7 +137,10 @@ function readAfterNumber(tokens: readonly Token[], { value: quantity, end }: Num
   if (multipack) return readPackContents(tokens, quantity, multipack);
   const { size, end: unitIndex } = readBracketedSize(tokens, index) ?? { size: null, end: index };
   const isHyphenated = getWord(tokens, unitIndex) === '-' && tokens[unitIndex]?.isAttached;
-  const unit = readModifiedUnit(tokens, isHyphenated ? unitIndex + 1 : unitIndex);
+  const unit = readModifiedUnit(
+    tokens,
+    isHyphenated ? unitIndex + 1 : skipPhrase(tokens, unitIndex, PARTITIVE_PHRASES),
+  );
   if (!unit) return { quantity, unit: null, size, end: unitIndex };
   return isMeasureUnit(unit.unit) ? readMeasuredAmount(tokens, { quantity, ...unit }) : { quantity, size, ...unit };
 }

@@ -26,6 +26,7 @@ describe('parseRequestText with single items', () => {
     ['a. rice\nb. beans', ['rice', 'beans']],
     ['❌ bread\n⬜ jam', ['bread', 'jam']],
     ["Mum's list: tea bags, digestives", ['tea bags', 'digestives']],
+    ['Snacks for school:\n* raisins', ['raisins']],
     ['onions, 3', ['3 onions']],
     ['six rolls and ham', ['6 rolls', 'ham']],
     ['2 milk', ['2 milk']],
@@ -39,6 +40,7 @@ describe('parseRequestText with single items', () => {
     ['frozen peas frozen corn cheddar cheese', ['frozen peas', 'frozen corn', 'cheddar cheese']],
     ['kelloggs corn flakes bananas', ['kelloggs corn flakes', 'bananas']],
     ['two fifty grams of butter and jam', ['250 g butter', 'jam']],
+    ['two of the small cartons of cream', ['2 carton cream']],
     ['eggs noodles', ['eggs', 'noodles']],
     ['milk comma jam full stop', ['milk', 'jam']],
   ])('finds where each item ends in the dictation "%s"', expectSummary);
@@ -50,6 +52,17 @@ describe('parseRequestText with single items', () => {
     ['we have no rice, so it needs to go on the list', ['rice']],
     ['have I got jam on the list? If not, add jam', ['jam']],
     ['we have friends coming so get crisps', ['crisps']],
+    ['we need to replace the olive oil', ['olive oil']],
+    ["there's hardly any cheese left", ['cheese']],
+    ['for the cake I need 4 eggs', ['4 eggs']],
+    ['from the bakery two baguettes', ['2 baguettes']],
+    ['first milk second bread third eggs', ['milk', 'bread', 'eggs']],
+    ['we have eggs but we need bacon', ['bacon']],
+    ["we've got plenty of rice but no pasta", ['pasta']],
+    ['no milk left and no bread either', ['milk', 'bread']],
+    ['shall we get pizza yeah two pizzas', ['2 pizzas']],
+    ['a small thing of cream, love you', ['1 cream']],
+    ['Sarah asked for hair ties', ['hair ties']],
     ['the dog needs biscuits', ['biscuits']],
     ['be a pal and put beer on the list', ['beer']],
     ['add a phone charger and milk to my list', ['1 phone charger', 'milk']],
@@ -78,12 +91,16 @@ describe('parseRequestText with single items', () => {
     ['cheese maybe brie and crackers', ['brie', 'crackers']],
     ['white bread I mean brown and milk', ['brown bread', 'milk']],
     ["milk I think we've got bread so just milk", ['milk']],
+    ['rice, beer and wine, no just beer', ['rice', 'beer']],
+    ['rice, wine and beer, no just beer', ['rice', 'beer']],
     ['crisps, never mind', []],
   ])('applies the self-correction in "%s"', expectSummary);
 
   it.each([
     ['milk wait I also need eggs', ['milk', 'eggs']],
     ['milk oh we have no bread', ['milk', 'bread']],
+    ['rice hang on a sec beans', ['rice', 'beans']],
+    ['bread wait what else oh cheese', ['bread', 'cheese']],
     ['milk and hang on bread', ['milk', 'bread']],
   ])('does not take the afterthought in "%s" for a correction', expectSummary);
 
@@ -116,6 +133,7 @@ describe('parseRequestText with single items', () => {
   it.each([
     ['rice (the big bag)', ['rice (the big bag)']],
     ['yoghurt the greek one and figs', ['yoghurt (the greek one)', 'figs']],
+    ["lamb if it's not too expensive", ["lamb (if it's not too expensive)"]],
     ['granola that Sam likes', ['granola (that Sam likes)']],
     ['bananas, mashed', ['bananas (mashed)']],
     ['bananas, ripe', ['bananas (ripe)']],

@@ -28,10 +28,11 @@ function splitLongItem(item: RequestedItem): RequestedItem[] {
 
 /** "Is milk on the list? If not, add milk" asks for it once. Stated amounts are left for the list to sum. */
 function removeRepeatedItems(items: readonly RequestedItem[]): RequestedItem[] {
-  const seenKeys = new Set<string>();
-  return items.filter(({ name, quantity, note }) => {
-    const key = `${tokenizeWords(name).join(' ') || name}\n${note}`;
-    const isRepeated = quantity === null && seenKeys.has(key);
+  const getKey = ({ name, note }: RequestedItem) => `${tokenizeWords(name).join(' ') || name}\n${note}`;
+  const seenKeys = new Set(items.filter(({ quantity }) => quantity !== null).map(getKey));
+  return items.filter(item => {
+    const key = getKey(item);
+    const isRepeated = item.quantity === null && seenKeys.has(key);
     seenKeys.add(key);
     return !isRepeated;
   });

@@ -4,6 +4,7 @@ import { replaceEmoji } from '../../foods/replace-emoji';
 import { tokenizeWords } from '../../foods/text';
 import { createWordSet } from '../phrases';
 import { tokenize } from '../tokens';
+import { readServings } from './spans/read-servings';
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u2028\u2029]/;
 const BULLET_PATTERN =
@@ -63,7 +64,7 @@ function isTitle(line: Line, nextLine: Line): boolean {
 function isHeading(line: Line, nextLine: Line | undefined): boolean {
   if (!nextLine) return false;
   if (MARKDOWN_HEADING_PATTERN.test(line.text) || /^[^\d,]{1,40}:[*_]*$/.test(line.text))
-    return !/\sfor\s/i.test(line.text);
+    return !tokenize(line.text).some((_, index, tokens) => readServings(tokens, index));
   const words = listWords(line.text);
   const isUpperCase = (text: string) => text === text.toUpperCase();
   const isSetApart = line.isEmphasized || nextLine.hasMarker || (isUpperCase(line.text) && !isUpperCase(nextLine.text));

@@ -1,4 +1,13 @@
-import { buildJsonLd, buildList, buildPage, buildScript, DAL, INGREDIENT_LIST, JSON_TEXT, STEP_LIST } from '../../../test/recipe-page-builders';
+import {
+  buildJsonLd,
+  buildList,
+  buildPage,
+  buildScript,
+  DAL,
+  INGREDIENT_LIST,
+  JSON_TEXT,
+  STEP_LIST,
+} from '../../../test/recipe-page-builders';
 import { extractRecipe } from './extract-recipe';
 import { PageTooComplexError } from './html-tree';
 

@@ -8,7 +8,13 @@ import { isRecipeComplete, mergeRecipes } from './merge-recipes';
 import { readMicrodataRecipe, readMicroformatRecipe } from './microdata-recipe';
 import { readVisibleRecipe } from './visible-recipe';
 
-const READERS = [readJsonLdRecipe, readMicrodataRecipe, readMicroformatRecipe, readVisibleRecipe, readUntypedJsonRecipe];
+const READERS = [
+  readJsonLdRecipe,
+  readMicrodataRecipe,
+  readMicroformatRecipe,
+  readVisibleRecipe,
+  readUntypedJsonRecipe,
+];
 
 /** Pages often hold a list twice, for a second layout or for a dialog. */
 function removeRepetition(lines: string[]): string[] {

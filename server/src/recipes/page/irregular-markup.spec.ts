@@ -1,4 +1,13 @@
-import { buildJsonLd, buildList, buildPage, buildScript, DAL, INGREDIENT_LIST, JSON_TEXT, STEP_LIST } from '../../../test/recipe-page-builders';
+import {
+  buildJsonLd,
+  buildList,
+  buildPage,
+  buildScript,
+  DAL,
+  INGREDIENT_LIST,
+  JSON_TEXT,
+  STEP_LIST,
+} from '../../../test/recipe-page-builders';
 import { extractRecipe } from './extract-recipe';
 
 const [FIRST_LINES, LAST_LINES] = [DAL.ingredientLines.slice(0, 2), DAL.ingredientLines.slice(2)];
@@ -11,10 +20,16 @@ function wrapLines(lines, attributes) {
 describe('extractRecipe with irregular JSON', () => {
   it.each([
     ['ingredients under numeric keys', { recipeIngredient: { ...DAL.ingredientLines } }],
-    ['groups of ingredients', { recipeIngredient: [{ name: 'Dal', itemListElement: FIRST_LINES }, { itemListElement: LAST_LINES }] }],
+    [
+      'groups of ingredients',
+      { recipeIngredient: [{ name: 'Dal', itemListElement: FIRST_LINES }, { itemListElement: LAST_LINES }] },
+    ],
     ['several ingredients in one entry', { recipeIngredient: [FIRST_LINES.join('<br>'), ...LAST_LINES] }],
     ['ingredients separated by commas', { recipeIngredient: DAL.ingredientLines.join(', ') }],
-    ['steps named after the recipe', { recipeInstructions: DAL.steps.map(text => ({ name: `${DAL.name} step`, text })) }],
+    [
+      'steps named after the recipe',
+      { recipeInstructions: DAL.steps.map(text => ({ name: `${DAL.name} step`, text })) },
+    ],
     ['a yield of one dish before the servings', { recipeYield: ['1 pot', '4 servings'] }],
     ['a prefixed key', { name: undefined, 'schema:name': DAL.name }],
   ])('reads %s', async (_, overrides) => {
@@ -24,7 +39,13 @@ describe('extractRecipe with irregular JSON', () => {
   it.each([
     ['an assignment', `<script>window.state = {"recipe": ${JSON_TEXT}};</script>`],
     ['a string inside other JSON', buildScript({ seo: JSON_TEXT }, 'application/json')],
-    ['a site’s own format', buildScript({ title: DAL.name, servings: 4, ingredients: DAL.ingredientLines, steps: DAL.steps }, 'application/json')],
+    [
+      'a site’s own format',
+      buildScript(
+        { title: DAL.name, servings: 4, ingredients: DAL.ingredientLines, steps: DAL.steps },
+        'application/json',
+      ),
+    ],
   ])('reads a recipe in %s', async (_, html) => {
     expect(await extractRecipe(html)).toEqual(DAL);
   });
@@ -66,7 +87,9 @@ describe('extractRecipe with irregular markup', () => {
     ],
     [
       'a hidden list in other units',
-      buildPage(`<p>Serves 4</p>${INGREDIENT_LIST}${buildList('ul', ['9 oz lentils', '2 tsp cumin', '1 onion', 'Salt']).replace('<ul', '<ul hidden')}${STEP_LIST}`),
+      buildPage(
+        `<p>Serves 4</p>${INGREDIENT_LIST}${buildList('ul', ['9 oz lentils', '2 tsp cumin', '1 onion', 'Salt']).replace('<ul', '<ul hidden')}${STEP_LIST}`,
+      ),
     ],
     [
       'ingredients on one line',

@@ -8,7 +8,9 @@ const INLINE_SEPARATOR = /(?:[,;] |(?<!\d),)(?=[\d¼-¾\p{Lu}])/u;
 /** Replaces each group ("For the sauce") with its members. */
 function expandGroups(value: unknown): unknown[] {
   return listValues(value)
-    .flatMap(entry => (isJsonObject(entry) ? listValues(entry.itemListElement ?? entry.ingredients ?? entry.items ?? entry) : [entry]))
+    .flatMap(entry =>
+      isJsonObject(entry) ? listValues(entry.itemListElement ?? entry.ingredients ?? entry.items ?? entry) : [entry],
+    )
     .slice(0, MAX_VALUE_COUNT);
 }
 
@@ -20,7 +22,9 @@ function readEntry(entry: unknown): string[] {
   }
   // Line breaks separate several ingredients, or only the amount and the name of one.
   const lines = readLines(entry);
-  return lines.slice(1).some(hasLeadingAmount) && lines.every(line => /\p{L}{3}/u.test(line)) ? lines : [lines.join(' ')];
+  return lines.slice(1).some(hasLeadingAmount) && lines.every(line => /\p{L}{3}/u.test(line))
+    ? lines
+    : [lines.join(' ')];
 }
 
 export function readIngredientLines(value: unknown): string[] {

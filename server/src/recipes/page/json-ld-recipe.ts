@@ -18,16 +18,30 @@ function isRecipe(object: JsonObject): boolean {
 
 /** Reads "schema:name" and "Name" as "name". */
 function normalizeKeys(object: JsonObject): JsonObject {
-  const normalizeKey = (key: string) => key.slice(key.lastIndexOf(':') + 1).replace(/^[A-Z]/, initial => initial.toLowerCase());
+  const normalizeKey = (key: string) =>
+    key.slice(key.lastIndexOf(':') + 1).replace(/^[A-Z]/, initial => initial.toLowerCase());
   return Object.fromEntries(Object.entries(object).map(([key, value]) => [normalizeKey(key), value]));
 }
 
 function getIngredients(recipe: JsonObject): unknown {
-  return recipe.recipeIngredient ?? recipe.recipeIngredients ?? recipe.ingredients ?? recipe.ingredientGroups ?? recipe.supply;
+  return (
+    recipe.recipeIngredient ??
+    recipe.recipeIngredients ??
+    recipe.ingredients ??
+    recipe.ingredientGroups ??
+    recipe.supply
+  );
 }
 
 function getInstructions(recipe: JsonObject): unknown {
-  return recipe.recipeInstructions ?? recipe.instructions ?? recipe.step ?? recipe.steps ?? recipe.directions ?? recipe.method;
+  return (
+    recipe.recipeInstructions ??
+    recipe.instructions ??
+    recipe.step ??
+    recipe.steps ??
+    recipe.directions ??
+    recipe.method
+  );
 }
 
 function getName(recipe: JsonObject): string {
@@ -78,6 +92,10 @@ export function readJsonLdRecipe(root: HtmlElement): RecipeText | null {
 /** Reads any JSON object that has ingredients and steps: a site's own format, or a `HowTo` whose supplies are foods. */
 export function readUntypedJsonRecipe(root: HtmlElement): RecipeText | null {
   const objects = findJsonObjects(root, /"supply"/, /"ingredient(?:s|Groups)\\*"/);
-  const recipe = readRecipe(objects.filter(object => hasIngredients(object) && getInstructions(object)), objects, root);
+  const recipe = readRecipe(
+    objects.filter(object => hasIngredients(object) && getInstructions(object)),
+    objects,
+    root,
+  );
   return recipe && listsFoods(recipe.ingredientLines) ? recipe : null;
 }

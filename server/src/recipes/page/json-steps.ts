@@ -14,7 +14,11 @@ function addTitle(title: string, steps: string[]): string[] {
 }
 
 /** Reads strings, `HowToStep`s and `HowToSection`s. `objectsById` holds the targets of `{"@id": …}` references. */
-export function readSteps(instructions: unknown, recipeName: string, objectsById: ReadonlyMap<unknown, JsonObject>): string[] {
+export function readSteps(
+  instructions: unknown,
+  recipeName: string,
+  objectsById: ReadonlyMap<unknown, JsonObject>,
+): string[] {
   const visitedSteps = new Set<JsonObject>();
   function readValue(value: unknown): string[] {
     return listValues(value).flatMap(entry => {
@@ -28,7 +32,8 @@ export function readSteps(instructions: unknown, recipeName: string, objectsById
   function readStep(step: JsonObject): string[] {
     if (visitedSteps.has(step) || visitedSteps.size >= MAX_VALUE_COUNT) return [];
     visitedSteps.add(step);
-    const content = step.itemListElement ?? step.steps ?? step.item ?? (step.text || step.description || step.instruction);
+    const content =
+      step.itemListElement ?? step.steps ?? step.item ?? (step.text || step.description || step.instruction);
     const title = readText(step.name);
     // Some sites name every step after the recipe: "Dal - step 2".
     const isRecipeName = content && recipeName !== '' && title.startsWith(recipeName);
@@ -36,4 +41,3 @@ export function readSteps(instructions: unknown, recipeName: string, objectsById
   }
   return readValue(instructions);
 }
-

@@ -30,4 +30,3 @@ export function listValues(value: unknown): unknown[] {
   const isIndexed = isJsonObject(value) && Object.keys(value).every(key => /^\d+$/.test(key));
   return [isIndexed ? Object.values(value) : value].flat(MAX_NESTING_DEPTH).slice(0, MAX_VALUE_COUNT);
 }
-

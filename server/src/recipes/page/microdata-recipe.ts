@@ -15,7 +15,8 @@ interface Format {
 }
 
 const MICRODATA: Format = {
-  isRecipeScope: ({ attributes }) => /(?:^|[/:])recipe\/?(?:$|\s)/i.test(attributes.itemtype ?? attributes.typeof ?? ''),
+  isRecipeScope: ({ attributes }) =>
+    /(?:^|[/:])recipe\/?(?:$|\s)/i.test(attributes.itemtype ?? attributes.typeof ?? ''),
   getPropertyNames: ({ attributes }) => attributes.itemprop ?? attributes.property ?? '',
   patterns: {
     name: /\bname\b/,
@@ -70,7 +71,9 @@ function readRecipe(root: HtmlElement, format: Format): RecipeText | null {
   const [firstScope] = scopes;
   if (!firstScope) return null;
   // An unclosed or misplaced tag can leave the properties outside their scope.
-  const scope = [...scopes, root].find(candidate => findProperties(candidate, format, patterns.ingredient).length > 0) ?? firstScope;
+  const scope =
+    [...scopes, root].find(candidate => findProperties(candidate, format, patterns.ingredient).length > 0) ??
+    firstScope;
   const ingredients = findProperties(scope, format, patterns.ingredient);
   return {
     name: readText(findProperties(scope === root ? firstScope : scope, format, patterns.name)[0]) || null,

@@ -14,7 +14,8 @@ function splitInlineHeading(line: PageLine): PageLine[] {
 /** Tells whether `amount` is the second and last block of the row that `name` starts. */
 function isRowOf(name: PageLine, amount: PageLine): boolean {
   const { parent } = name.element;
-  const blocks = parent && parent.children.length <= 5 ? parent.children.filter(child => typeof child === 'object') : [];
+  const blocks =
+    parent && parent.children.length <= 5 ? parent.children.filter(child => typeof child === 'object') : [];
   return blocks.length === 2 && blocks[0] === name.element && blocks[1] === amount.element;
 }
 

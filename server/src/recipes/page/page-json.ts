@@ -41,7 +41,10 @@ function parseDocument(source: string): unknown {
 export function findJsonObjects(root: HtmlElement, jsonLdPattern: RegExp, statePattern: RegExp): JsonObject[] {
   const queue = findElements(root, element => element.tag === 'script')
     .map(script => ({ source: getRawText(script), isJsonLd: /ld\+json/i.test(script.attributes.type ?? '') }))
-    .filter(({ source, isJsonLd }) => source.length <= MAX_RECIPE_JSON_LENGTH && (isJsonLd ? jsonLdPattern : statePattern).test(source))
+    .filter(
+      ({ source, isJsonLd }) =>
+        source.length <= MAX_RECIPE_JSON_LENGTH && (isJsonLd ? jsonLdPattern : statePattern).test(source),
+    )
     .sort((first, second) => Number(second.isJsonLd) - Number(first.isJsonLd))
     .slice(0, MAX_DOCUMENT_COUNT)
     .map(({ source }) => parseDocument(source));
@@ -50,7 +53,8 @@ export function findJsonObjects(root: HtmlElement, jsonLdPattern: RegExp, stateP
     if (typeof value !== 'object' || value === null) continue;
     for (const child of Object.values(value)) {
       if (typeof child === 'object') queue.push(child);
-      else if (typeof child === 'string' && statePattern.test(child) && documentCount++ < MAX_DOCUMENT_COUNT) queue.push(parseDocument(child));
+      else if (typeof child === 'string' && statePattern.test(child) && documentCount++ < MAX_DOCUMENT_COUNT)
+        queue.push(parseDocument(child));
     }
   }
   return queue.filter(isJsonObject);

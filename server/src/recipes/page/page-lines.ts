@@ -66,7 +66,12 @@ function countChildElements({ children }: HtmlElement): number {
 function isAlternativeList(element: HtmlElement, previous: HtmlElement | undefined): boolean {
   const { hidden, style = '' } = element.attributes;
   const isHidden = hidden !== undefined || /display: ?none/.test(style);
-  return isHidden && element.tag === 'ul' && previous?.tag === 'ul' && countChildElements(previous) === countChildElements(element);
+  return (
+    isHidden &&
+    element.tag === 'ul' &&
+    previous?.tag === 'ul' &&
+    countChildElements(previous) === countChildElements(element)
+  );
 }
 
 function isIgnored({ tag, attributes, parent }: HtmlElement): boolean {

@@ -1,7 +1,8 @@
 const INVISIBLE_CHARACTERS = /[\p{Cf}\p{Cs}\p{Co}\uFE0F]/gu;
 const WHITESPACE = /[\s\p{Cc}]+/gu;
 const BULLET = /^(?:[•·▪▫◦‣⁃●○■□▢☐☑✓✔►▶➤→»]|[*+–—-](?![*-])|\[[ x]?\]|\p{Extended_Pictographic})+\s*/u;
-const STEP_NUMBER = /^(?:step\s*\d{1,2}\b(?: ?(?:of|\/) ?\d{1,2}\b)?\s*[.):–—-]?|\(?\d{1,2}\s?[.):](?!\d)|[①-⑳❶-❿])\s*/i;
+const STEP_NUMBER =
+  /^(?:step\s*\d{1,2}\b(?: ?(?:of|\/) ?\d{1,2}\b)?\s*[.):–—-]?|\(?\d{1,2}\s?[.):](?!\d)|[①-⑳❶-❿])\s*/i;
 const BARE_STEP_NUMBER = /^\d{1,2}(?: (?=[A-Z][a-z])|$)/;
 
 /** Removes invisible characters and collapses whitespace to single spaces. */

@@ -68,7 +68,10 @@ export function hasMeasuredAmount(line: string): boolean {
 /** Tells an ingredient list from any other list of counted things. */
 export function listsFoods(lines: string[]): boolean {
   const sample = lines.slice(0, 12);
-  return sample.length > 0 && sample.filter(line => mentionsFood(line) || hasMeasuredAmount(line)).length >= sample.length / 2;
+  return (
+    sample.length > 0 &&
+    sample.filter(line => mentionsFood(line) || hasMeasuredAmount(line)).length >= sample.length / 2
+  );
 }
 
 /** True for the heading of a part of a recipe: "For the sauce", "Topping:". */

@@ -92,10 +92,19 @@ function applyReplacement(entries: Entry[], entry: Entry): void {
     entries.splice(sameIndex, 1);
     return;
   }
+  // "Beer and wine, no, just beer" withdraws what followed the beer, and "wine and beer, no, just beer" the wine.
+  if (sameIndex !== -1 && !entry.amount && !entry.servings && entry.correctionWord === 'just') {
+    if (sameIndex < entries.length - 1) entries.splice(sameIndex + 1);
+    else if (entries[sameIndex]?.isCoordinated && sameIndex > 0) entries.splice(sameIndex - 1, 1);
+    return;
+  }
   const relatedIndex = sameIndex === -1 ? findEntryIndex(entries, entry.name, isRelatedName) : sameIndex;
   const index = relatedIndex === -1 ? entries.length - 1 : relatedIndex;
   const target = entries[index];
-  if (!target) entries.push(entry);
+  // With nothing to replace, "no milk, no bread" says what has run out.
+  const isAlsoLacking =
+    target?.correctionWord === 'no' && entry.correctionWord === 'no' && relatedIndex === -1 && entry.name;
+  if (!target || isAlsoLacking) entries.push(entry);
   else entries[index] = (entry.correctionWord === 'no' && omitFood(target, entry)) || correctEntry(target, entry);
 }
 
@@ -108,8 +117,8 @@ function applyRemoval(entries: Entry[], entry: Entry): void {
     return;
   }
   const target = entries.at(-1);
-  // With nothing to contrast it with, "not a drop of milk" asks for milk.
-  if (!target && entry.correctionWord === 'not') entries.push(entry);
+  // With nothing to contrast it with, "not a drop of milk" and "plenty of rice but no milk" ask for milk.
+  if (!target && ['not', 'no'].includes(entry.correctionWord ?? '')) entries.push(entry);
   if (!target || !entry.name) return;
   const notes =
     entry.correction === 'contrast' ? [...target.notes, `not ${joinTokens(entry.name.tokens)}`] : target.notes;

@@ -8,7 +8,7 @@ import { readImpliedDinners } from './read-implied-dinners';
 import { readMarker, selectLongest } from './read-marker';
 import { readMeals } from './read-meals';
 import { readName } from './read-name';
-import { readNote } from './read-note';
+import { readLeadingPurpose, readNote } from './read-note';
 import { readServings } from './read-servings';
 import { isVerb, readUnknown } from './read-unknown';
 import type { NameSpan, Span } from './span.types';
@@ -38,6 +38,7 @@ function readSpan(line: LineState, index: number): Span {
     readAmountSpan(line, index),
     readMarker(tokens, index),
     readNote(line, index),
+    readLeadingPurpose(line, index),
     name,
   ];
   return selectLongest(readingsByPriority) ?? readUnknown(line, index);

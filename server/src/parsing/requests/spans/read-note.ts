@@ -1,7 +1,7 @@
 import { isAdjective } from '../../adjectives';
 import { readAmount } from '../../amounts/read-amount';
 import { findUnit, isContainerUnit, readUnit } from '../../amounts/unit-names';
-import { createWordSet, indexPhrases, skipPhrase, type PhraseIndex } from '../../phrases';
+import { createWordSet, hasPhraseAt, indexPhrases, skipPhrase, type PhraseIndex } from '../../phrases';
 import { getWord, type Token } from '../../tokens';
 import { NOTE_PHRASES } from '../vocabulary/names';
 import type { LineState } from './line-state';
@@ -12,6 +12,10 @@ import type { Span } from './span.types';
 const PURPOSE_PHRASES = indexPhrases('for, from, at');
 const COOKING_PURPOSE_PHRASES = indexPhrases(`(to|so i can|so we can|so that i can|so that we can) (make|cook|bake),
   (because|since|as) (im|were|i am|we are) (making|cooking|baking)`);
+const CONDITION_PHRASES = indexPhrases(
+  '(only if|if|unless|as long as) (its|it is|it isnt|theyre|they are|they arent|it looks|they look) (not|) (too|very|really|)',
+);
+const NEED_PHRASES = indexPhrases('(i|we|ill|well) (also|) need, get, buy');
 const DETERMINERS = createWordSet('the my our a an his her');
 const KIND_NOUNS = createWordSet('one ones kind type sort brand');
 const PREFERENCE_VERBS = createWordSet('like likes love loves prefer prefers');
@@ -71,8 +75,24 @@ function findPreferenceEnd(tokens: readonly Token[], index: number): number {
   return offset === -1 ? index : index + offset + 3;
 }
 
+/** Finds the end of "if it's not too dear" or "as long as they look fresh". */
+function findConditionEnd(tokens: readonly Token[], index: number): number {
+  const end = skipPhrase(tokens, index, CONDITION_PHRASES);
+  return end > index && tokens[end]?.kind === 'word' && !readMarker(tokens, end) ? end + 1 : index;
+}
+
 function findPriceEnd(tokens: readonly Token[], index: number): number {
   return CURRENCY_SIGNS.has(getWord(tokens, index)) && tokens[index + 1]?.kind === 'number' ? index + 2 : index;
+}
+
+/** Reads a purpose that comes before its items, and so is no item itself: "for the cake I need". */
+export function readLeadingPurpose(line: LineState, index: number): Span | null {
+  if (getWord(line.tokens, index) !== 'for') return null;
+  const end = findPurposeEnd(line, index, PURPOSE_PHRASES);
+  const isLeading = ['separator', 'and', 'filler'].includes(line.previousSpans.at(-1)?.kind ?? 'separator');
+  return isLeading && end > index && hasPhraseAt(line.tokens, end, NEED_PHRASES)
+    ? { kind: 'filler', tokens: line.tokens.slice(index, end) }
+    : null;
 }
 
 /** Reads a remark about the previous item: brackets, a purpose, a price or a condition. */
@@ -88,6 +108,7 @@ export function readNote(line: LineState, index: number): Span | null {
     findCookingPurposeEnd(line, index),
     findKindEnd(tokens, index),
     findPreferenceEnd(tokens, index),
+    findConditionEnd(tokens, index),
     findPriceEnd(tokens, index),
     skipPhrase(tokens, index, NOTE_PHRASES),
   );

@@ -15,6 +15,8 @@ import type { Span } from './span.types';
 const VERB_CONTEXT_PATTERN =
   /\b(i|we|you|should|must|ill|(need|needs|want|like|have|got|going|me|you|sure|remember|forget) to)$/;
 const CONTRACTION_PATTERN = /(['’](ll|d|ve|re)|n['’]t)$/i;
+/** The word before one of these is a person: "Sarah asked for". */
+const REQUESTING_VERBS = createWordSet('asked wants wanted says said');
 const BE_FORMS = createWordSet('im am are were is been');
 /** The word before one of these is a verb: "fix that", "sort out". */
 const OBJECT_WORDS = createWordSet('it that them me us out up down');
@@ -73,6 +75,7 @@ export function readUnknown(line: LineState, index: number): Span {
   const word = getWord(tokens, index);
   if (['cooking', 'baking'].includes(word) && names.dishes.has(index + 1)) return { kind: 'cook', tokens: wordTokens };
   if (CONTRACTION_PATTERN.test(joinTokens(wordTokens))) return { kind: 'filler', tokens: wordTokens };
+  if (REQUESTING_VERBS.has(getWord(tokens, index + 1))) return { kind: 'filler', tokens: wordTokens };
   const previousKind = previousSpans.at(-1)?.kind ?? 'separator';
   const isAlone = previousKind === 'separator' && (tokens[index + 1]?.kind ?? 'symbol') === 'symbol';
   const isPartOfName = ['name', 'amount'].includes(previousKind) || isAlone || startsName(line, index + 1);

@@ -1,5 +1,5 @@
 import { isKindOf } from '../../../foods/lexicon';
-import { joinTokens } from '../../tokens';
+import { getWord, joinTokens } from '../../tokens';
 import type { Span } from './span.types';
 
 function getText({ tokens }: Span): string {
@@ -11,7 +11,19 @@ function isNarrowedBy(general: Span | undefined, specific: Span | undefined): bo
   return isKindOf(specific.food.id, general.food.id);
 }
 
-function refineKind(span: Span, previousSpan: Span | undefined, nextSpan: Span | undefined): Span {
+/** Tells whether the span at `index` is the "have" of "we have eggs but we need bacon". */
+function statesStock(spans: readonly Span[], index: number): boolean {
+  const [subject, verb, name, conjunction] = [-1, 0, 1, 2].map(offset => spans[index + offset]);
+  if (!subject || !verb || name?.kind !== 'name' || !conjunction) return false;
+  return (
+    /^(we|i|weve|ive) (have|got) but$/.test(
+      [subject, verb, conjunction].map(({ tokens }) => getWord(tokens, 0)).join(' '),
+    ) && verb.kind === 'filler'
+  );
+}
+
+function refineKind(span: Span, index: number, spans: readonly Span[]): Span {
+  const [previousSpan, nextSpan] = [spans[index - 1], spans[index + 1]];
   const { kind, tokens } = span;
   const previousKind = previousSpan?.kind;
   // An article that no name follows: "do me a solid".
@@ -23,6 +35,7 @@ function refineKind(span: Span, previousSpan: Span | undefined, nextSpan: Span |
   // A more exact name for the same item: "cheese, maybe brie".
   if (/^(maybe|like|perhaps|probably)$/.test(getText(span)) && isNarrowedBy(previousSpan, nextSpan))
     return { kind: 'replace', tokens };
+  if (statesStock(spans, index)) return { kind: 'remove', tokens };
   // A negation that is not inside a name: "tacos for four without onions".
   if (kind === 'link' && /^(without|with no)$/.test(getText(span))) return { kind: 'contrast', tokens };
   // The dishes of a meal request: "dinner for six: lasagne".
@@ -33,5 +46,5 @@ function refineKind(span: Span, previousSpan: Span | undefined, nextSpan: Span |
 
 /** Relabels the spans whose meaning depends on their neighbours, once whole names are known. */
 export function refineMarkers(spans: readonly Span[]): Span[] {
-  return spans.map((span, index) => refineKind(span, spans[index - 1], spans[index + 1]));
+  return spans.map(refineKind);
 }

@@ -11,7 +11,8 @@ export const SHOPPING_VERB_PHRASES =
   need, needs, needed, needing, grab, grabbing, purchase, purchasing, include, included, insert, append, want, wants, wanted,
   pick up, pickup, fetch, bring, order, ordering, reorder, restock, replenish, require, requires, stock up, top up, jot, write,
   re-add, refill (on|of|my|our|the), scribble, tack, toss, throw, place, placed, enter, out of, outta, low on, short (on|of), run out,
-  (have|has|got|theres|there is|there are|is|are) (no|zero), no more, (no longer|dont|do not) have, missing, lacking, (in|a) need (of|for)`);
+  (have|has|got|theres|there is|there are|is|are) (no|zero), no more, (no longer|dont|do not) have, missing, lacking, (in|a) need (of|for),
+  (need|needs|have|got|time) to replace, (hardly|barely) any`);
 
 /** Verbs that also name a product: "pop milk on the list", but "add pop". */
 export const AMBIGUOUS_VERBS = createWordSet(
@@ -26,7 +27,7 @@ export const FILLER_PHRASES = indexPhrases(`
   someone, somebody, anyone, everyone, something, anything, everything, nothing, none, some, sum, any, several, both,
   either, neither, each, every, enough, (too|) much, many, plenty, lots, loads, more, (a|) few, a (little|bit|lot|load|ton|touch), the,
   all (of|the|out|gone|done|i|we|for), (thats|that is|thatll be|were|im|are|is|am) all, one of (those|the|these), that one,
-   (an|one|another|new|a new|the|this) (item|entry), item, items, thing, things, stuff, entry,
+   (an|one|another|new|a new|the|this) (item|entry), (the|) other (thing|things), urgent, item, items, thing, things, stuff, entry,
   am, is, are, was, be, been, being, isnt, arent, wasnt, aint, do, does, did, done, dont, doesnt, didnt, have, has, had, havent,
   hasnt, got, gotta, gotten, can, cant, cannot, could, couldnt, will, wont, would, wouldnt, shall, should, shouldnt, may, might,
   must, ought, gonna, wanna, lets, let, lemme, gimme, to, onto, into, unto, at, by, from, for, of, on, in, off, up, down, out, over,
@@ -38,6 +39,7 @@ export const FILLER_PHRASES = indexPhrases(`
   sometime, anyway, anyways, somewhere, instead, still (need|needs|have|want|to|out|got), like, kinda, (kind|sort) of, etc,
   please, pls, plz, pleas, thanks, thx, ta, cheers, thank you (so much|very much|), thankyou, hey, hi, hello, yo, oi, oh, ooh, ok,
   okay, alright, all right, right, yes, yeah, yep, yup, sure, great, awesome, perfect, ugh, argh, damn, darn, dang, shoot, gosh,
+  sent from my (iphone|ipad|phone|android|galaxy), love (you|u|ya), ty, tysm, tia, omg, btw, haha, whatever, whichever,
   wow, lol, x, xx, xxx, bye, good (morning|afternoon|evening|idea), (hey|hi|thanks) (honey|babe|love|mate|dear|darling|mum|mom|dad),
   (hey|hi|ok) punnet, alexa, siri, google, cortana, olly, ollie, computer, assistant, ai, pda, bixby, jarvis,
   list, lists, lsit, shopping, shoping, groceries, grocery, grocer, grocers, supermarket, checklist, reminder, reminders,
@@ -60,7 +62,9 @@ export const FILLER_PHRASES = indexPhrases(`
   if (no|so|yes), not (sure|certain|already|there|on|in|yet|listed|enough|much|many|a lot), or not, but not, (do|did|if|whether|unless|can|could|may)
   (i|we) (already|) (have|got), (friends|people|guests|visitors|family|relatives|in-laws) (are|) (over|round|coming|staying|visiting),
   (the|my|our) (dog|dogs|cat|cats|baby|boys|girls|little one) (needs|need|wants|want|is|are|has|have),
-  nothing (too|) (spicy|fancy|heavy|complicated|fussy|expensive|difficult), following, called, named, my (wife|husband|partner|mum|mom|dad|son|daughter|kids)`);
+  (from|at|in) the (bakery|deli|butcher|butchers|chemist|pharmacy|greengrocer|greengrocers|fishmonger) (counter|section|aisle|),
+  (cleaning|baby|bathroom|kitchen|household|baking|breakfast|lunchbox) (stuff|things|bits), (a few|some|other) bits (and pieces|and bobs|),
+  third, thirdly, no (question|doubt), nothing (too|) (spicy|fancy|heavy|complicated|fussy|expensive|difficult), following, called, named, my (wife|husband|partner|mum|mom|dad|son|daughter|kids)`);
 
 /** Fillers only when no product word follows: "the kitchen is empty", but "kitchen scales". */
 export const CONTEXT_WORDS =

@@ -12,10 +12,10 @@ interface PairedFlavourRule {
 export const PAIRED_FLAVOUR_RULES: readonly PairedFlavourRule[] = [
   {
     products:
-      createNameSet(`soup, pie, pasty, tart, quiche, pizza, sandwich, toastie, panini, croissant, sausage, dumpling, wonton,
+      createNameSet(`soup, pie, pasty, tart, quiche, pizza, sandwich, toastie, panini, wrap, croissant, sausage, dumpling, wonton,
       gyoza, spring roll, ravioli, tortellini, risotto, fishcake, fritter, mash, bake, kiev, pate, dip, stuffing, dog food, cat food, baby food`),
     aisles: ['produce', 'meat-fish', 'deli'],
-    ancestorIds: ['cheese', 'pulses', 'grains', 'rice', 'eggs', 'tuna'],
+    ancestorIds: ['cheese', 'pulses', 'grains', 'rice', 'eggs', 'tuna', 'hoisin-sauce'],
   },
   {
     products: createNameSet('crisps, chip, cracker, popcorn, rice cake'),

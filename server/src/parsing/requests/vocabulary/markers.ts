@@ -34,7 +34,8 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
   [
     'replace',
     indexPhrases(`no, nope, nah, wait, sorry, oops, whoops, actually, i mean, i meant, (or|) rather, correction, hang on, hold on,
-    make (that|it|those), (${CORRECTION_LEADS}|) (change|switch|swap|replace) (that|it|those|them) (to|for|with), make the, on second (thought|thoughts), or (maybe|even) make (it|that)`),
+    make (that|it|those), (${CORRECTION_LEADS}|) (change|switch|swap|replace) (that|it|those|them) (to|for|with), make the, on second (thought|thoughts), or (maybe|even) make (it|that),
+    (no|actually) just`),
   ],
   [
     'remove',
@@ -51,13 +52,13 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     indexPhrases(`make, making, cook, bake, prepare, preparing, whip up, rustle up, having, doing, (lets|ill|well|to) do, lets have,
     (${SUBJECTS}) (cooking|baking|roasting|grilling|serving), (cooking|baking) (a|an|some), recipe (for|), homemade, home made,
     (ingredients|stuff|things|everything|fixings|supplies|makings|bits) (i need|we need|needed|) for, (what|whatever) (do|will|) (i|we) need for,
-    ingredients, fixings, from scratch, a batch of`),
+    ingredients, fixings, from scratch, (a|a big|a double|double) batch of`),
   ],
   [
     'mealtime',
     indexPhrases(`for (dinner|tea|supper|lunch|breakfast|brunch|dessert|pudding), (${DAYS}|tomorrow) (night|evening|morning|),
     (${DAYS}) (dinner|lunch), tonight, today, (this|next|the) (week|weekend|evening|morning|afternoon), mon, tue, tues, thu, thur, thurs,
-    fri, night, (dinner|lunch) (tonight|today|tomorrow|is), for (everyone|all of us|the family|the whole family)`),
+    fri, tmrw, tmr, tomoz, tonite, (on|at|over) (christmas|xmas|boxing|new years|thanksgiving|easter|valentines|mothers|fathers) (day|eve|), night, (dinner|lunch) (tonight|today|tomorrow|is), for (everyone|all of us|the family|the whole family)`),
   ],
   [
     'include',
@@ -70,6 +71,13 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     'separator',
     indexPhrases(
       `(${CORRECTION_LEADS}|oh|i think|i reckon|i know) (we have|i have|weve got|ive got) (no|to|run out|ran out|hardly any)`,
+    ),
+  ],
+  // These start like a correction, but are a pause for thought.
+  [
+    'separator',
+    indexPhrases(
+      `(wait|sorry|hang on|hold on) (a sec|a second|a minute|a moment|what else|where was i|let me think|let me see)`,
     ),
   ],
   ['filler', FILLER_PHRASES],

@@ -2,7 +2,7 @@ import { indexPhrases } from '../../phrases';
 
 /** Parts of names that hold "and", a filler or a marker, and so must be read whole. */
 export const NAME_PHRASES = indexPhrases(`
-  head (and|&) shoulders, arm (and|&) hammer, ben (and|&) (jerry|jerrys), johnson (and|&) johnson, lea (and|&) perrins,
+  head (and|&|n) shoulders, arm (and|&|n) hammer, ben (and|&|n) (jerry|jerrys), johnson (and|&) johnson, lea (and|&) perrins,
   green (and|&) blacks, black (and|&) (gold|decker), marks (and|&) spencer, cow (and|&) gate, soap (and|&) glory, tate (and|&) lyle,
   good (and|&) (gather|plenty), mike (and|&) ike, m (and|&) (m|ms|s), l (and|&) p, a (and|&) w, g (and|&) t, crosse (and|&) blackwell,
   bath (and|&) body (works|), huntley (and|&) (palmer|palmers), moet (and|&|et) chandon, (shake|slice) (and|&|n) bake, spic (and|&|n) span,
@@ -20,4 +20,4 @@ export const NAME_PHRASES = indexPhrases(`
 export const NOTE_PHRASES =
   indexPhrases(`(only|) if (its|theyre|they are|it is|) (on sale|on special|on offer|cheap|ripe|fresh|in season|available),
   if (they have|they have any|they have it|theyve got any|there is any|there are any|you can find it|you see any), on (sale|special|offer),
-  (any|whatever) (kind|brand|type|sort), to taste, optional`);
+  (any|whatever) (kind|brand|type|sort), (is|are) (cheapest|cheap|on sale|on special|on offer), to taste, optional`);
