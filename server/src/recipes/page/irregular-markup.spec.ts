@@ -31,6 +31,7 @@ describe('extractRecipe with irregular JSON', () => {
       { recipeInstructions: DAL.steps.map(text => ({ name: `${DAL.name} step`, text })) },
     ],
     ['a yield of one dish before the servings', { recipeYield: ['1 pot', '4 servings'] }],
+    ['a bold heading among the ingredients', { recipeIngredient: ['<b>Dal</b>', ...DAL.ingredientLines] }],
     ['a prefixed key', { name: undefined, 'schema:name': DAL.name }],
   ])('reads %s', async (_, overrides) => {
     expect(await extractRecipe(buildScript(buildJsonLd(overrides)))).toEqual(DAL);
@@ -90,6 +91,10 @@ describe('extractRecipe with irregular markup', () => {
       buildPage(
         `<p>Serves 4</p>${INGREDIENT_LIST}${buildList('ul', ['9 oz lentils', '2 tsp cumin', '1 onion', 'Salt']).replace('<ul', '<ul hidden')}${STEP_LIST}`,
       ),
+    ],
+    [
+      'a page whose title is not the dish',
+      `<h1>Issue 42</h1><h3>${DAL.name}</h3><p><b>Yields</b>4 servings</p>${INGREDIENT_LIST}${STEP_LIST}`,
     ],
     [
       'ingredients on one line',

@@ -5,6 +5,8 @@ import { isJsonObject } from './page-json';
 /** In a list that is one string, a comma ends an ingredient when an amount or a capital follows it. */
 const INLINE_SEPARATOR = /(?:[,;] |(?<!\d),)(?=[\d¼-¾\p{Lu}])/u;
 
+const HEADING_MARKUP = /^\s*<(b|strong|h\d)>[^<\d¼-¾]*<\/\1>\s*$/i;
+
 /** Replaces each group ("For the sauce") with its members. */
 function expandGroups(value: unknown): unknown[] {
   return listValues(value)
@@ -20,6 +22,7 @@ function readEntry(entry: unknown): string[] {
     const name = entry.name ?? entry.text ?? entry.ingredient ?? entry.item ?? entry;
     return [[amount, entry.unitText ?? entry.unit, name].map(readText).filter(Boolean).join(' ')];
   }
+  if (typeof entry === 'string' && HEADING_MARKUP.test(entry)) return [];
   // Line breaks separate several ingredients, or only the amount and the name of one.
   const lines = readLines(entry);
   return lines.slice(1).some(hasLeadingAmount) && lines.every(line => /\p{L}{3}/u.test(line))

@@ -49,7 +49,8 @@ function findProperties(scope: HtmlElement, format: Format, pattern: RegExp): Ht
 }
 
 function readLines(element: HtmlElement): string[] {
-  if (element.attributes.content) return [cleanText(element.attributes.content)];
+  const value = element.tag === 'input' ? element.attributes.value : element.attributes.content;
+  if (value) return [cleanText(value)];
   return getPageLines(element)
     .map(line => line.text)
     .filter(text => getSectionHeading(text) === null);

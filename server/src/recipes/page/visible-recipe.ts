@@ -1,5 +1,5 @@
 import type { RecipeText } from '../recipe.types';
-import { listsFoods } from '../text/line-kinds';
+import { listsFoods, mentionsFood } from '../text/line-kinds';
 import type { HtmlElement } from './html-tree';
 import { normalizeLines } from './normalize-lines';
 import { getPageLines, type PageLine } from './page-lines';
@@ -10,6 +10,7 @@ import { findSteps } from './visible-steps';
 
 /** How many lines above the ingredient list the heading of its card may be. */
 const MAX_CARD_LINE_COUNT = 25;
+const MAX_INTRODUCTION_LINE_COUNT = 4;
 const SECTION_TITLE = /^(?:with|and|for|why|what|more)\b|\b(?:ingredients|tips|recipes|video|faqs?)\b|[?:]$/i;
 
 /** Takes the heading of the recipe card, else the page's main heading, else the page title. */
@@ -20,6 +21,11 @@ function findName(root: HtmlElement, lines: PageLine[], ingredients: LineRange):
   const isName = (line: PageLine) => isHeading(line) && isSimilarToTitle(line.text, title);
   const mainHeading = precedingLines.findLast(line => line.element.tag === 'h1' && isName(line));
   const heading = precedingLines.slice(-MAX_CARD_LINE_COUNT).findLast(isName) ?? mainHeading;
+  // A newsletter's title is about something else, and the recipe has its own heading just above the list.
+  const nearestHeading = precedingLines
+    .slice(-MAX_INTRODUCTION_LINE_COUNT)
+    .findLast(line => isHeading(line) && mentionsFood(line.text));
+  if (nearestHeading && !mentionsFood(heading?.text ?? title)) return nearestHeading.text;
   const name = heading?.text ?? (title || precedingLines.findLast(isHeading)?.text);
   return name?.replace(/^recipe: /i, '') ?? null;
 }

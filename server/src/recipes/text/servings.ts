@@ -12,7 +12,7 @@ const SERVINGS_AFTER_LABEL = new RegExp(
   'i',
 );
 const SERVINGS_BEFORE_LABEL = new RegExp(
-  `\\b${NUMBER}${UPPER_BOUND} ?\\(?(?:servings?|portions?|people|persons?|pax)\\b(?! ?(?::|size))`,
+  `(?:\\b|(?<=yields?))${NUMBER}${UPPER_BOUND} ?\\(?(?:servings?|portions?|people|persons?|pax)\\b(?! ?(?::|size))`,
   'i',
 );
 const YIELD_AFTER_LABEL = new RegExp(`\\b(?:makes|yields?|yield\\(s\\))${SEPARATOR}${QUALIFIER}(?=${NUMBER})`, 'i');

@@ -93,7 +93,9 @@ function isKnownCompound(
   head: NameSpan,
   { isCooked, isDelimited }: NameContext,
 ): boolean {
-  if (left.isBrand) return !right.isBrand && (isDelimited || isBrandOf(left, right));
+  // Two brands of one food are a maker and its line: "Haribo Starmix".
+  if (left.isBrand && right.isBrand) return isDelimited && left.food === right.food;
+  if (left.isBrand) return isDelimited || isBrandOf(left, right);
   if (left.tokens.every(({ word }) => isAdjective(word) || word === 'and')) return true;
   if (endsInPlural(left)) return false;
   const [leftKey, rightKey] = [getNameKey(left), getNameKey(right)];

@@ -15,7 +15,6 @@ import type { Span } from './span.types';
 const VERB_CONTEXT_PATTERN =
   /\b(i|we|you|should|must|ill|(need|needs|want|like|have|got|going|me|you|sure|remember|forget) to)$/;
 const CONTRACTION_PATTERN = /(['’](ll|d|ve|re)|n['’]t)$/i;
-/** The word before one of these is a person: "Sarah asked for". */
 const REQUESTING_VERBS = createWordSet('asked wants wanted says said');
 const BE_FORMS = createWordSet('im am are were is been');
 /** The word before one of these is a verb: "fix that", "sort out". */
@@ -67,6 +66,13 @@ function startsName({ tokens, names }: LineState, index: number): boolean {
   return names.foods.has(index) || isOtherWord;
 }
 
+/** "Sarah asked for" and "Ben needs jam" name a person, but "twine needs to go on the list" does not. */
+function isPerson({ tokens, names }: LineState, index: number): boolean {
+  const verb = getWord(tokens, index + 1);
+  const hasObject = names.foods.has(index + 2) || ['a', 'some', 'more', 'new'].includes(getWord(tokens, index + 2));
+  return REQUESTING_VERBS.has(verb) || (verb === 'needs' && hasObject);
+}
+
 /** Reads a token that no other reader claims. It is part of a name unless its context shows otherwise. */
 export function readUnknown(line: LineState, index: number): Span {
   const { tokens, names, previousSpans } = line;
@@ -75,7 +81,7 @@ export function readUnknown(line: LineState, index: number): Span {
   const word = getWord(tokens, index);
   if (['cooking', 'baking'].includes(word) && names.dishes.has(index + 1)) return { kind: 'cook', tokens: wordTokens };
   if (CONTRACTION_PATTERN.test(joinTokens(wordTokens))) return { kind: 'filler', tokens: wordTokens };
-  if (REQUESTING_VERBS.has(getWord(tokens, index + 1))) return { kind: 'filler', tokens: wordTokens };
+  if (isPerson(line, index)) return { kind: 'filler', tokens: wordTokens };
   const previousKind = previousSpans.at(-1)?.kind ?? 'separator';
   const isAlone = previousKind === 'separator' && (tokens[index + 1]?.kind ?? 'symbol') === 'symbol';
   const isPartOfName = ['name', 'amount'].includes(previousKind) || isAlone || startsName(line, index + 1);
