@@ -2,6 +2,7 @@ import { findFoodMentions } from '../foods/lexicon';
 import { getCanonicalWord, splitWords } from '../foods/text';
 import type { FoodProperty } from './avoidance.types';
 import { ABSENT_PROPERTIES_BY_MODIFIER, PROPERTIES_BY_TERM } from './property-terms';
+import { findRangeClaims } from './range-claims';
 
 /** A statement that something is absent. It covers the words from `start` up to but excluding `end`. */
 export interface Claim {
@@ -61,7 +62,9 @@ function findPrefixClaim(words: readonly string[], start: number): Claim | null 
   const isFreeFrom = words[start] === 'free' && ['from', 'of'].includes(words[start + 1] ?? '');
   if (!isFreeFrom && !NEGATIONS.has(words[start] ?? '')) return null;
   const subjectStart = start + (isFreeFrom ? 2 : 1);
-  if (!ABSTRACT_TERMS.has(words[subjectStart] ?? '')) return null;
+  const subject = words[subjectStart] ?? '';
+  const isFinalTerm = isFreeFrom && PROPERTIES_BY_TERM.has(subject) && !words[subjectStart + 1];
+  if (!ABSTRACT_TERMS.has(subject) && !isFinalTerm) return null;
   let end = subjectStart + 1;
   while (CONJUNCTIONS.has(words[end] ?? '') && ABSTRACT_TERMS.has(words[end + 1] ?? '')) end += 2;
   return { start, end, absentProperties: listSubjectProperties(words.slice(subjectStart, end)) };
@@ -107,6 +110,7 @@ export function findClaims(text: string): ClaimedText {
         [],
     ),
     ...findNegatedFoods(words),
+    ...findRangeClaims(words),
   ];
   claims.forEach(({ start, end }) => words.fill('', start, end));
   return { words, claims };

@@ -58,6 +58,7 @@ describe('findTextConflicts', () => {
   it.each([
     ['walnut wotnots', 'tree-nuts'],
     ['🥜', 'peanuts'],
+    ['🥜 butter', 'peanuts'],
     ['peanutty bites', 'peanuts'],
     ['penut butter', 'peanuts'],
     ['lizardfish', 'fish'],
@@ -73,6 +74,7 @@ describe('findTextConflicts', () => {
     ['egg and dairy free cake', 'eggs'],
     ['non-dairy ice cream', 'milk'],
     ['nut free pesto', 'tree-nuts'],
+    ['granola free from nuts', 'tree-nuts'],
     ['granola without nuts', 'tree-nuts'],
     ['vegan mac and cheese', 'dairy-free'],
     ['plant-based chicken nuggets', 'vegetarian'],
@@ -90,6 +92,7 @@ describe('findTextConflicts', () => {
     ['peanuts, gluten free', 'peanuts'],
     ['milk and dairy free cheese', 'milk'],
     ['nut free muesli, cashews', 'tree-nuts'],
+    ['vegan cheese or cheddar', 'milk'],
     ['vegan burger with bacon', 'no-pork'],
     ['non vegetarian sausages', 'vegetarian'],
     ['no peanut butter left', 'peanuts'],
@@ -101,6 +104,9 @@ describe('findTextConflicts', () => {
     ['lentil flour', 'gluten'],
     ['quinoa milk', 'milk'],
     ['oat milk ice cream', 'milk'],
+    ['red lentil penne', 'gluten'],
+    ['soya custard', 'milk'],
+    ['mushroom burgers', 'vegetarian'],
     ['tuna meatballs', 'pescatarian'],
     ['venison sausages', 'no-pork'],
   ])('lets the source in "%s" replace %s', (text, value) => {

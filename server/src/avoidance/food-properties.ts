@@ -1,6 +1,7 @@
 import type { Food, FoodMention } from '../foods/food.types';
-import { isKindOf } from '../foods/lexicon';
+import { FOODS, isKindOf } from '../foods/lexicon';
 import type { FoodProperty } from './avoidance.types';
+import { DAIRY, GLUTEN, MEAT } from './property-terms';
 
 /** A form such as flour or mince loses its default source when another source precedes it: "teff flour". */
 interface SourceRule {
@@ -11,21 +12,46 @@ interface SourceRule {
 
 const PLANT_SOURCE_IDS = ['nuts', 'tiger-nuts', 'seeds', 'grains', 'pulses', 'oats', 'rice', 'coconut', 'peas'];
 
+const PLANT_MILK_IDS = ['plant-milk', 'coconut-milk', 'soybeans'];
+
+function listKindIds(...ancestorIds: string[]): string[] {
+  return FOODS.map(({ id }) => id).filter(id => ancestorIds.some(ancestorId => isKindOf(id, ancestorId)));
+}
+
 const SOURCE_RULES: SourceRule[] = [
   {
     formIds: ['flour', 'bran', 'semolina'],
     sourceIds: [...PLANT_SOURCE_IDS, 'vegetables', 'fruit', 'carob'],
-    replacedProperties: ['gluten', 'wheat'],
+    replacedProperties: GLUTEN,
+  },
+  {
+    formIds: listKindIds('pasta'),
+    sourceIds: ['lentils', 'chickpeas', 'edamame', 'mung-beans', 'rice', 'quinoa', 'buckwheat', 'maize'],
+    replacedProperties: GLUTEN,
   },
   {
     formIds: ['milk', 'milk-powder', 'butter'],
     sourceIds: PLANT_SOURCE_IDS,
-    replacedProperties: ['milk', 'dairy', 'lactose'],
+    replacedProperties: DAIRY,
   },
   {
-    formIds: ['yoghurt', 'cream', 'cheese', 'ice-cream', 'coffee-creamer', 'coffee-sachets', 'kefir'],
-    sourceIds: ['plant-milk', 'coconut-milk', 'soybeans'],
-    replacedProperties: ['milk', 'dairy', 'lactose'],
+    formIds: [
+      ...listKindIds('yoghurt', 'cream'),
+      'sour-cream',
+      'cheese',
+      'ice-cream',
+      'coffee-creamer',
+      'coffee-sachets',
+      'kefir',
+      'cream-cheese',
+    ],
+    sourceIds: PLANT_MILK_IDS,
+    replacedProperties: DAIRY,
+  },
+  {
+    formIds: ['whipping-cream', 'creme-fraiche', 'custard', 'condensed-milk', 'latte', 'cappuccino'],
+    sourceIds: [...PLANT_MILK_IDS, 'oats'],
+    replacedProperties: DAIRY,
   },
   {
     formIds: [
@@ -40,6 +66,9 @@ const SOURCE_RULES: SourceRule[] = [
       'kebabs',
       'liver',
       'jerky',
+      'hot-dogs',
+      'luncheon-meat',
+      'tongue',
       'chicken-nuggets',
     ],
     sourceIds: [
@@ -56,7 +85,12 @@ const SOURCE_RULES: SourceRule[] = [
       'halloumi',
       'falafel',
     ],
-    replacedProperties: ['meat', 'pork'],
+    replacedProperties: MEAT,
+  },
+  {
+    formIds: ['burgers', 'pate', 'jerky'],
+    sourceIds: ['seafood', 'pulses', 'nuts', 'quinoa', 'mushrooms', 'beetroot', 'sweet-potatoes', 'aubergines'],
+    replacedProperties: MEAT,
   },
 ];
 
@@ -71,8 +105,8 @@ export function getFoodProperties(food: Food): FoodProperty[] {
 export function getMentionProperties({ food, start }: FoodMention, previous: FoodMention | undefined): FoodProperty[] {
   const properties = getFoodProperties(food);
   if (previous?.end !== start) return properties;
-  const rule = SOURCE_RULES.find(
+  const rules = SOURCE_RULES.filter(
     ({ formIds, sourceIds }) => formIds.includes(food.id) && sourceIds.some(id => isKindOf(previous.food.id, id)),
   );
-  return properties.filter(property => !rule?.replacedProperties.includes(property));
+  return properties.filter(property => !rules.some(rule => rule.replacedProperties.includes(property)));
 }

@@ -68,6 +68,10 @@ describe("an item's note", () => {
     expect(listValues('vegan cheese', 'the cheddar one')).not.toContain('milk');
   });
 
+  it('offers an alternative outside the claims of the text', () => {
+    expect(listValues('vegan cheese', 'or cheddar')).toContain('milk');
+  });
+
   it('applies allergies but not diets to goods that are not eaten', () => {
     expect(listValues('dog food', 'chicken or salmon')).toEqual(['fish']);
   });

@@ -1,10 +1,10 @@
 import type { Diet, FoodProperty } from './avoidance.types';
 
 const SEAFOOD: FoodProperty[] = ['seafood', 'fish', 'crustaceans', 'molluscs'];
-const DAIRY: FoodProperty[] = ['milk', 'dairy', 'lactose'];
+export const DAIRY: FoodProperty[] = ['milk', 'dairy', 'lactose'];
 const EGGS: FoodProperty[] = ['eggs', 'egg'];
-const GLUTEN: FoodProperty[] = ['gluten', 'wheat'];
-const MEAT: FoodProperty[] = ['meat', 'pork'];
+export const GLUTEN: FoodProperty[] = ['gluten', 'wheat'];
+export const MEAT: FoodProperty[] = ['meat', 'pork'];
 
 export const NUT_ALLERGENS: readonly FoodProperty[] = ['peanuts', 'tree-nuts'];
 
@@ -19,7 +19,7 @@ export const EXCLUDED_PROPERTIES_BY_DIET: Record<Diet, readonly FoodProperty[]> 
 };
 
 const VEGETARIAN_ABSENCES = [...MEAT, ...SEAFOOD];
-const VEGAN_ABSENCES: FoodProperty[] = [...VEGETARIAN_ABSENCES, ...DAIRY, ...EGGS, 'honey'];
+export const VEGAN_ABSENCES: FoodProperty[] = [...VEGETARIAN_ABSENCES, ...DAIRY, ...EGGS, 'honey'];
 
 /** The canonical phrases that say by themselves what a food lacks. */
 export const ABSENT_PROPERTIES_BY_MODIFIER: ReadonlyMap<string, readonly FoodProperty[]> = new Map(
@@ -33,6 +33,8 @@ export const ABSENT_PROPERTIES_BY_MODIFIER: ReadonlyMap<string, readonly FoodPro
     'meat free': VEGETARIAN_ABSENCES,
     gf: GLUTEN,
     glutenfree: GLUTEN,
+    'coeliac friendly': GLUTEN,
+    'celiac friendly': GLUTEN,
     df: DAIRY,
     dairyfree: DAIRY,
     nondairy: DAIRY,
@@ -88,22 +90,24 @@ export const PROPERTIES_BY_TERM: ReadonlyMap<string, readonly FoodProperty[]> = 
 
 /** What a word that names no food implies through its stem: "peanutty", "wolffish", "cheesy". */
 const PROPERTIES_BY_STEM: readonly [RegExp, readonly FoodProperty[]][] = [
-  [/peanut|groundnut|arachi/, ['peanuts']],
+  [/peanut|groundnut|arachi|cacahu|erdnuss|^pinda|^satay/, ['peanuts']],
   [
     /almond|amande|hazelnut|noisette|walnut|cashew|cashu|pistach|pecan|macadamia|pralin|marzipan|treenut/,
     ['tree-nuts'],
   ],
-  [/^nutt(y|ie|er)|^(?!cronut|wingnut).+nut$/, NUT_ALLERGENS],
+  [/mandel(?!a)|mandorl|almendr|amarett|nocciol|avellan|pistac|pistaz|frangipan|giandu|nougat|nutella/, ['tree-nuts']],
+  [/^nuss|(hasel|wal|para|pekan)nuss/, ['tree-nuts']],
+  [/^nut(ty|tie|ter|z)|^(?!cronut|wingnut).+nut$/, NUT_ALLERGENS],
   [/^(?!selfish).+fish$|^fishy$/, ['fish', 'seafood']],
   [/^crustace|prawn|shrimp/, ['crustaceans', 'seafood']],
   [/^mollus/, ['molluscs', 'seafood']],
-  [/chees(?!ecloth)|yoghurt|^(dairy|creamy|creamed|buttery|buttered|milky)$|^choco?[ck]/, DAIRY],
+  [/chees(?!ecloth)|yoghurt|.kase$|^(dairy|creamy|creamed|buttery|buttered|milky)$|^choco?[ck]/, DAIRY],
   [/^eggy$|^devill?ed$/, EGGS],
   [/^soy/, ['soy']],
   [/sesam/, ['sesame']],
-  [/^wheat(?!grass)|.bread$|^(breaded|battered|crumbed|malted|wholemeal|wholewheat)$/, GLUTEN],
+  [/^wheat(?!grass)|.bread$|.brot$|^weizen|^(breaded|battered|crumbed|malted|wholemeal|wholewheat)$/, GLUTEN],
   [/^(meaty|beefy)$|.burger$/, ['meat']],
-  [/wurst$|^porky$/, MEAT],
+  [/wurst|schinken$|^porky$/, MEAT],
   [/^honeyed$/, ['honey']],
   [/sul(ph|f)ite/, ['sulphites']],
 ];

@@ -8,11 +8,12 @@ import { findClaims } from './claims';
 import type { Claim, ClaimedText } from './claims';
 import { findDishFoods } from './dish-foods';
 import { getFoodProperties, getMentionProperties } from './food-properties';
+import { findHintedFoods } from './hinted-foods';
 import { removeUnrequestedFoods } from './note-requests';
 import { getStemProperties, NUT_ALLERGENS } from './property-terms';
 
 /** A claim does not reach across these words: the bacon in "vegan burger with bacon" is meat. */
-const CLAUSE_SEPARATORS = new Set(['and', 'with', 'plus']);
+const CLAUSE_SEPARATORS = new Set(['and', 'with', 'plus', 'or', 'otherwise', 'else']);
 
 /** In the name of a cosmetic or a cleaner these foods describe a texture. */
 const TEXTURE_FOOD_IDS = new Set(['cream', 'butter', 'mousse']);
@@ -65,7 +66,8 @@ export function getNameContents({ words, claims }: ClaimedText, classifiedFood: 
   const isEdibleName = namesConsumable(classifiedFood ?? findHeadMention(words)?.food, allMentions);
   const mentions = allMentions.filter(({ food }) => isEdibleName || !TEXTURE_FOOD_IDS.has(food.id));
   const namedFoods = mentions.map(({ food }) => food);
-  const unnamedFoods = [classifiedFood ?? [], findDishFoods(words)].flat().filter(food => !namedFoods.includes(food));
+  const impliedFoods = [classifiedFood ?? [], findDishFoods(words), findHintedFoods(words, allMentions)].flat();
+  const unnamedFoods = impliedFoods.filter(food => !namedFoods.includes(food));
   const foods = [...namedFoods, ...unnamedFoods];
 
   const absentProperties = new Set(claims.flatMap(claim => claim.absentProperties));

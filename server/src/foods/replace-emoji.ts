@@ -13,6 +13,9 @@ const NAME_BY_EMOJI = new Map(
 );
 const EMOJI_PATTERN = /(?![©®™])[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]/gu;
 
+/** As decoration, this emoji would leave plain butter and hide the allergen. */
+const PEANUT_MODIFIER_PATTERN = /🥜\s*(?=(butter|sauce|oil)\b)/giu;
+
 function replaceFragmentEmoji(fragment: string): string {
   const hasWords = /\p{L}{2}/u.test(fragment);
   return fragment.replace(EMOJI_PATTERN, emoji => {
@@ -23,5 +26,5 @@ function replaceFragmentEmoji(fragment: string): string {
 
 /** Beside words, an emoji is decoration and becomes a separator. Alone between commas, a food emoji becomes its name. */
 export function replaceEmoji(line: string): string {
-  return line.replace(/[^,;]+/g, replaceFragmentEmoji);
+  return line.replace(PEANUT_MODIFIER_PATTERN, ' peanut ').replace(/[^,;]+/g, replaceFragmentEmoji);
 }

@@ -4,8 +4,9 @@ import { LRUCache } from 'lru-cache';
 import { ATTRIBUTES, findAttributeMentions } from './attributes';
 import { readDataFile } from './data-files';
 import { getConsonantMask, getEditCost, getMaxEditCost, getMinEditCost } from './edit-cost';
+import { INGREDIENT_HINTS } from './ingredient-hints';
 import { FOODS, findAllFoodMentions, findFoodByName } from './lexicon';
-import { CANONICAL_SPELLINGS, getCanonicalWord, splitWords } from './text';
+import { CANONICAL_SPELLINGS, getCanonicalWord, splitWords, tokenizeWords } from './text';
 
 const MIN_WORD_LENGTH = 4;
 const MAX_WORD_LENGTH = 20;
@@ -63,6 +64,7 @@ const lexiconWords = listLexiconWords();
 const dictionary = new Set(readDictionary());
 const listedWords = new Set(splitWords(readDataFile('known-words.txt')));
 const knownWords = new Set([...lexiconWords, ...listedWords]);
+const hintedWords = new Set(INGREDIENT_HINTS.flatMap(({ names }) => names.flatMap(tokenizeWords)));
 const candidatesByInitial = buildCandidateIndex(lexiconWords, dictionary);
 
 /** Returns true when `word` is in the English dictionary, the lexicon or `data/known-words.txt`. */
@@ -76,13 +78,18 @@ export function isListedWord(word: string): boolean {
   return listedWords.has(word);
 }
 
+/** Returns true when `word` is part of a name in `data/ingredient-hints.csv`, whose correction would hide an allergen. */
+export function isHintedWord(word: string): boolean {
+  return hintedWords.has(getCanonicalWord(word));
+}
+
 function isCorrectable(word: string): boolean {
   return word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH && !/\d/.test(word);
 }
 
 /** Returns the lexicon words that `word` can be a misspelling of, most likely first. */
 function listCandidates(word: string): string[] {
-  if (isValidWord(word)) return [];
+  if (isValidWord(word) || isHintedWord(word)) return [];
   const [consonantMask, maxCost] = [getConsonantMask(word), getMaxEditCost(word, word)];
   return (candidatesByInitial.get(word.charAt(0)) ?? [])
     .filter(candidate => getMinEditCost(consonantMask, candidate.consonantMask) <= maxCost)

@@ -29,6 +29,7 @@ export const CANONICAL_SPELLINGS: ReadonlyMap<string, string> = new Map(
     omelet: 'omelette',
     phyllo: 'filo',
     pita: 'pitta',
+    pud: 'pudding',
     sanitizer: 'sanitiser',
     savory: 'savoury',
     sulfite: 'sulphite',

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { DISHES, isDishWord } from '../../dishes/dish-library';
-import { correctSpelling, isValidWord } from '../../foods/spelling';
+import { correctSpelling, isHintedWord, isValidWord } from '../../foods/spelling';
 import { getCanonicalWord, splitWords } from '../../foods/text';
 import { findSimilarUnitWord, findUnit } from '../amounts/unit-names';
 import { getWord, joinTokens, tokenize, type Token } from '../tokens';
@@ -31,7 +31,7 @@ function findCorrection({ word, text }: Token, foodText: string | undefined, nex
 /** Corrects misspelled food, dish and unit words. Request words and household recipe names stay as they are. */
 export function correctTypos(tokens: readonly Token[], recipeWords: ReadonlySet<string>): readonly Token[] {
   const isSuspect = tokens.map(({ kind, word }, index) => {
-    if (kind !== 'word' || isValidWord(word)) return false;
+    if (kind !== 'word' || isValidWord(word) || isHintedWord(word)) return false;
     return (
       !findUnit(word) && !recipeWords.has(getCanonicalWord(word)) && !isDishWord(word) && !readMarker(tokens, index)
     );
