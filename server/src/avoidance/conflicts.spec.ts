@@ -36,6 +36,7 @@ describe('findTextConflicts', () => {
     ['oxtail', 'pescatarian'],
     ['manuka honey', 'vegan'],
     ['Toblerone', 'tree-nuts'],
+    ['Yorkshire pudding mix', 'gluten'],
   ])('knows that "%s" conflicts with %s', (text, value) => {
     expect(listTextValues(text)).toContain(value);
   });

@@ -1,5 +1,5 @@
 import type { Food, FoodMention } from '../foods/food.types';
-import { findFoodMentions, findHeadMention, getFood, isEdible, isKindOf } from '../foods/lexicon';
+import { findAllFoodMentions, findFoodMentions, findHeadMention, getFood, isEdible, isKindOf } from '../foods/lexicon';
 import { replaceEmoji } from '../foods/replace-emoji';
 import { correctSpelling } from '../foods/spelling';
 import { tokenizeWords } from '../foods/text';
@@ -45,6 +45,13 @@ function listUnmentionedWords(words: readonly string[], mentions: readonly FoodM
   return result;
 }
 
+/** Returns the foods whose names lost an overlap and left a word unexplained: Caesar salad in "Caesar salad dressing". */
+function findDisplacedFoods(words: readonly string[], unmentionedWords: readonly string[]): Food[] {
+  return findAllFoodMentions(words)
+    .filter(({ start, end }) => unmentionedWords.slice(start, end).some(Boolean))
+    .map(({ food }) => food);
+}
+
 /** No claim overrides a nut that is named outright, since "nut free muesli, cashews" may be two things. */
 function getNamedNutProperties(food: Food): FoodProperty[] {
   const isNut = NUT_FOOD_IDS.some(id => isKindOf(food.id, id));
@@ -66,7 +73,13 @@ export function getNameContents({ words, claims }: ClaimedText, classifiedFood: 
   const isEdibleName = namesConsumable(classifiedFood ?? findHeadMention(words)?.food, allMentions);
   const mentions = allMentions.filter(({ food }) => isEdibleName || !TEXTURE_FOOD_IDS.has(food.id));
   const namedFoods = mentions.map(({ food }) => food);
-  const impliedFoods = [classifiedFood ?? [], findDishFoods(words), findHintedFoods(words, allMentions)].flat();
+  const unmentionedWords = listUnmentionedWords(words, allMentions);
+  const impliedFoods = [
+    classifiedFood ?? [],
+    findDisplacedFoods(words, unmentionedWords),
+    findDishFoods(words),
+    findHintedFoods(words, allMentions),
+  ].flat();
   const unnamedFoods = impliedFoods.filter(food => !namedFoods.includes(food));
   const foods = [...namedFoods, ...unnamedFoods];
 
@@ -74,7 +87,7 @@ export function getNameContents({ words, claims }: ClaimedText, classifiedFood: 
   const impliedProperties = [
     ...mentions.flatMap((mention, index) => getMentionProperties(mention, mentions[index - 1])),
     ...unnamedFoods.flatMap(getFoodProperties),
-    ...listUnmentionedWords(words, allMentions).filter(Boolean).flatMap(getStemProperties),
+    ...unmentionedWords.filter(Boolean).flatMap(getStemProperties),
   ];
   const ingredientIds = [...new Set(foods.flatMap(food => food.ingredientIds))];
   return {
