@@ -3,6 +3,7 @@ import { importBranch, importSmallCatalog, PRODUCT_LINES } from '../../test/smal
 import { useTestServer } from '../../test/test-server';
 import { waitUntil } from '../../test/wait-until';
 import { MatchingService } from '../matching/matching.service';
+import { ListMatchingService } from './list-matching.service';
 
 const PREMIUM_MILK = { branchId: 'a-north', productId: 'milk-premium' };
 const PEANUT_ALLERGY = { displayLabel: 'Robin', allergies: ['peanuts'], diets: [], dislikes: [] };
@@ -83,6 +84,25 @@ describe('background matching', () => {
     await interruption;
 
     expect(await waitForProducts(list)).toMatchObject([{ productId: 'chocolate-plain' }]);
+  });
+
+  it('drops a scheduled pass for a list that is priced first', async () => {
+    const { user, list: blockingList } = await createList();
+    const matchOutdatedRows = jest.spyOn(server.app.get(ListMatchingService), 'matchOutdatedRows');
+    // A household's passes run in order: the priced list's waits for this one, and precedes the next.
+    const interruption = interruptMatching(async () => {
+      const list = await ListClient.create(user);
+      await list.addItems('bread');
+      await list.price();
+      return list.id;
+    });
+    await blockingList.addItems('milk');
+    const pricedListId = await interruption;
+
+    await blockingList.addItems('bread');
+    await blockingList.waitForMatches();
+
+    expect(matchOutdatedRows.mock.calls.filter(([listId]) => listId === pricedListId)).toHaveLength(1);
   });
 
   it('redoes the matches when the list is read after an import', async () => {

@@ -46,6 +46,20 @@ describe('Keep', () => {
   });
 });
 
+describe('Forget choice', () => {
+  it('clears the selected product at the branch', async () => {
+    const server = createServerWithList();
+    const product = buildProduct({ isSelected: true });
+    server.lists.matchItem = (_item, branchId) => ({ branchId, status: 'matched', product });
+    saveItem(server, 'milk');
+    await openItem('milk', { server });
+
+    await pressControl('Forget choice');
+
+    expect(await getSentFields(server)).toEqual([{ selectedProduct: { branchId: 'tally', productId: null } }]);
+  });
+});
+
 describe('Swap', () => {
   it('lists candidates with their unit prices', async () => {
     await openItem('milk', { products: [OAT_MILK] });

@@ -129,3 +129,40 @@ describe('a list’s own stores', () => {
     expect(await screen.findByLabelText('Weekly shop, Tally Mart Port Ellis')).toBeOnTheScreen();
   });
 });
+
+describe('Make these my default stores', () => {
+  async function openListWithOwnStores() {
+    const server = await openStores({ branches: [], account: { id: 'owner' } });
+    await flushNetwork(() => server.lists.updateList(LIST_ID, { branches: [COAST_BRANCH], hasOwnBranches: true }));
+    await pressControl('Weekly shop, Tally Mart Port Ellis');
+    return server;
+  }
+
+  it('saves the list’s stores as the defaults', async () => {
+    const server = await openListWithOwnStores();
+
+    await pressControl('Make these my default stores');
+
+    expect(await getSavedBranchIds(server)).toEqual(['tally-coast']);
+  });
+
+  it('returns the list to the defaults', async () => {
+    const server = await openListWithOwnStores();
+
+    await pressControl('Make these my default stores');
+
+    expect(await getSavedBranchIds(server, 'updateList')).toEqual([]);
+  });
+
+  it('leaves the list its stores when the defaults are not saved', async () => {
+    const server = await openListWithOwnStores();
+    server.handlers.saveStoreSet = () => {
+      throw new RouteError(400, 'That store has closed.');
+    };
+
+    await pressControl('Make these my default stores');
+
+    await screen.findByText('That store has closed.');
+    expect(server.getRequests('updateList')).toEqual([]);
+  });
+});
