@@ -85,6 +85,8 @@ export function AisleList({ list, aisleOrder, renderRow, refresh, header, footer
         {...touchHandlers}
         ref={flashListRef}
         testID="aisle-list"
+        // A keyboard must be able to scroll the list while every row is disabled.
+        tabIndex={0}
         data={cells}
         renderItem={renderCell}
         keyExtractor={getCellKey}

@@ -16,7 +16,7 @@ const DRAFT_TIMEOUT_MS = 60_000;
 const DOWNLOAD_MESSAGES: Record<Exclude<PageResult['outcome'], 'downloaded'>, string> = {
   timeout: 'That page took too long to load.',
   tooLarge: 'That page is too large to read.',
-  failed: 'We couldn’t open that page. Check the link and your connection.',
+  failed: 'Check the link and your connection, then try again.',
 };
 
 /** A failure on the phone, before any request. Its message is worded for the screen. */

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ListGate } from '../../components/lists/ListGate';
@@ -46,6 +48,7 @@ function CartFillContent({ list, branch }: TargetProps) {
 }
 
 function CartFillFrame({ list, branchId }: { list: ListView; branchId: string }) {
+  const navigation = useNavigation();
   // Kept from the first render: another member's change of stores must not interrupt a fill.
   const [branch] = useState(() => list.branches.find(({ id }) => id === branchId));
   return (
@@ -61,7 +64,9 @@ function CartFillFrame({ list, branchId }: { list: ListView; branchId: string })
               tone="neutral"
               title="This list’s stores have changed"
               message="Go back and choose one of its stores."
-            />
+            >
+              <Button label="Back to Compare" onPress={navigation.goBack} />
+            </EmptyState>
           </ScreenScrollView>
         )}
       </View>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import EqualNot from 'lucide-react-native/icons/equal-not';
 import Info from 'lucide-react-native/icons/info';
@@ -91,6 +92,7 @@ interface FillResultProps {
 }
 
 export function FillResult({ run, cart, pendingRows, onRetry, onOpenCheckout }: FillResultProps) {
+  const navigation = useNavigation();
   const formatPrice = useFormatPrice();
   const outOfStockCount = run.skippedLines.filter(line => line.reason === 'outOfStock').length;
   const omittedCount = outOfStockCount + run.omittedRows.length + pendingRows.length;
@@ -109,7 +111,11 @@ export function FillResult({ run, cart, pendingRows, onRetry, onOpenCheckout }: 
         <IndicativePricesNote />
         <View className="flex-row flex-wrap gap-2">
           {canRetryHelp && <Button label="Retry" variant="secondary" onPress={onRetry} className="grow" />}
-          <Button label="Open checkout" icon={ShoppingCart} onPress={onOpenCheckout} className="grow-[3]" />
+          {cart.lines.length > 0 ? (
+            <Button label="Open checkout" icon={ShoppingCart} onPress={onOpenCheckout} className="grow-[3]" />
+          ) : (
+            <Button label="Try another store" onPress={navigation.goBack} className="grow-[3]" />
+          )}
         </View>
       </ScreenFooter>
     </>

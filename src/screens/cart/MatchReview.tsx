@@ -20,6 +20,11 @@ interface MatchReviewProps {
   onContinue: () => void;
 }
 
+function describeProgress(undecidedCount: number, isOffline: boolean): string {
+  if (undecidedCount > 0) return `${undecidedCount} left to check`;
+  return isOffline ? 'Filling your cart needs a connection' : 'All checked';
+}
+
 /** Asks Keep, Swap or Skip for each low-confidence match. Skip changes nothing: the server omits such a match. */
 export function MatchReview({ list, branch, rowIds, onContinue }: MatchReviewProps) {
   const isOffline = useIsOffline();
@@ -37,7 +42,7 @@ export function MatchReview({ list, branch, rowIds, onContinue }: MatchReviewPro
       <ScreenScrollView>
         <View className="gap-3">
           <OfflineBanner />
-          {list.isReadOnly && <ReadOnlyBanner />}
+          {list.isReadOnly && <ReadOnlyBanner detail="You can skip these items but not change them." />}
           <StepHeading
             title={`Check ${pluralize('item', rowIds.length, true)} first`}
             message="We’re not sure we found the right product. Anything you skip stays on your list."
@@ -57,7 +62,7 @@ export function MatchReview({ list, branch, rowIds, onContinue }: MatchReviewPro
       </ScreenScrollView>
       <ScreenFooter>
         <AppText variant="footnote" color="textSecondary" aria-live="polite" className="text-center">
-          {undecidedCount > 0 ? `${undecidedCount} left to check` : 'All checked'}
+          {describeProgress(undecidedCount, isOffline)}
         </AppText>
         <Button
           label={`Continue to ${branch.chainName}`}

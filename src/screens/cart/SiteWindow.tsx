@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
 import { usePlatform } from '../../contexts/PlatformContext';
 import type { SiteBrowserProps } from '../../platform/siteBrowser';
 import { useThemeColors } from '../../theme/useThemeColors';
@@ -40,7 +41,12 @@ export function SiteWindow({ action, onLoadStart, onLoadEnd, ...browserProps }: 
           {url ? (
             <SiteAddress url={url} />
           ) : (
-            <ActivityIndicator color={colors.textSecondary} aria-label="Loading the page" />
+            <>
+              <ActivityIndicator color={colors.textSecondary} aria-label="Loading the page" />
+              <AppText variant="captionStrong" color="textSecondary" aria-hidden>
+                Loading…
+              </AppText>
+            </>
           )}
         </View>
         {action}

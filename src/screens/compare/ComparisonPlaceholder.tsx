@@ -74,19 +74,30 @@ export function ComparisonPlaceholder({ list, error, onRetry }: ComparisonPlaceh
   const navigation = useNavigation();
   const isOffline = useIsOffline();
 
-  if (list.branches.length === 0) {
-    const message = list.isReadOnly
-      ? 'This list has no stores. Ask the household’s owner to choose some.'
-      : 'Choose up to three stores, and we’ll price this list at each.';
+  if (list.branches.length === 0 && list.isReadOnly) {
     return (
-      <EmptyState illustration="convenience-store" title="Where do you shop?" message={message}>
-        {!list.isReadOnly && (
-          <Button
-            label="Choose stores"
-            icon={Store}
-            onPress={() => navigation.navigate('ListStores', { listId: list.id })}
-          />
-        )}
+      <EmptyState
+        illustration="convenience-store"
+        tone="neutral"
+        title="This list has no stores"
+        message="Ask the household’s owner to choose some."
+      >
+        <Button label="Back to the list" onPress={navigation.goBack} />
+      </EmptyState>
+    );
+  }
+  if (list.branches.length === 0) {
+    return (
+      <EmptyState
+        illustration="convenience-store"
+        title="Where do you shop?"
+        message="Choose up to three stores, and we’ll price this list at each."
+      >
+        <Button
+          label="Choose stores"
+          icon={Store}
+          onPress={() => navigation.navigate('ListStores', { listId: list.id })}
+        />
       </EmptyState>
     );
   }

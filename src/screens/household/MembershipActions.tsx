@@ -19,7 +19,8 @@ export function MembershipActions({ household }: { household: HouseholdDto }) {
   async function confirmLeaving() {
     const isConfirmed = await confirm({
       title: `Leave ${household.name}?`,
-      message: 'Shared lists, recipes and household details stay with the household. You keep your private ones.',
+      message:
+        'You keep your private lists and recipes. Shared ones stay behind, and so do allergies and diets: nothing is flagged until you add those again.',
       confirmLabel: 'Leave',
       isDestructive: true,
     });

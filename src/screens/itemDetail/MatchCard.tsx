@@ -73,7 +73,8 @@ function PurchaseRow({ product, isPriceOutdated, isReadOnly, actions }: MatchCar
 }
 
 function SelectionButtons({ product, actions }: MatchCardProps) {
-  const isKept = product.isSelected && product.conflicts.length === 0;
+  const hasConflicts = product.conflicts.length > 0;
+  const isKept = product.isSelected && !hasConflicts;
   return (
     <View className="gap-2.5 p-4 pt-3">
       <AppText variant="caption" color="textSecondary">
@@ -92,6 +93,7 @@ function SelectionButtons({ product, actions }: MatchCardProps) {
           <Button
             label="Keep"
             icon={Check}
+            variant={hasConflicts ? 'secondary' : 'primary'}
             isCompact
             className="grow basis-28"
             onPress={() => actions.keepProduct(product)}
@@ -100,7 +102,7 @@ function SelectionButtons({ product, actions }: MatchCardProps) {
         <Button
           label="Swap"
           icon={Repeat2}
-          variant="secondary"
+          variant={hasConflicts ? 'primary' : 'secondary'}
           isCompact
           className="grow basis-28"
           onPress={actions.openSearch}

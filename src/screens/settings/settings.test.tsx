@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
+import { RouteError } from '../../../dev/inMemoryServer/routeHandlers';
 import { createFakePlatform } from '../../../test/fakePlatform';
 import { pressControl } from '../../../test/pressControl';
 import { renderApp } from '../../../test/renderApp';
@@ -119,6 +120,17 @@ describe('Subscription', () => {
 
     await screen.findByText(/^Your purchase went through/);
     expect(platform.billing.finishedReceipts).toEqual([]);
+  });
+
+  it('does not ask for a second purchase when the server fails', async () => {
+    const { server } = await openSubscription();
+    server.handlers.submitReceipt = () => {
+      throw new RouteError(500, 'Something went wrong. Please try again.');
+    };
+
+    await pressControl('Start trial');
+
+    expect(await screen.findByText('Your purchase went through. Tap Restore in a few minutes.')).toBeOnTheScreen();
   });
 
   it('finishes a purchase that is approved later', async () => {

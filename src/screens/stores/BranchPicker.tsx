@@ -129,6 +129,8 @@ export function BranchPicker(props: BranchPickerProps) {
       </View>
       <FlashList
         ref={flashListRef}
+        // A keyboard must be able to scroll the list while every row is disabled.
+        tabIndex={0}
         data={createBranchCells(branches ?? [], selectedBranches)}
         renderItem={renderCell}
         keyExtractor={cell => cell.key}

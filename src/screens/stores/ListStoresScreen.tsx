@@ -10,7 +10,8 @@ import type { ScreenProps } from '../../navigation/types';
 import type { ListView } from '../../sync/types';
 import { BranchPicker } from './BranchPicker';
 
-function describeBranchSource({ branches, hasOwnBranches }: ListView): string {
+function describeBranchSource({ branches, hasOwnBranches, isReadOnly }: ListView): string {
+  if (isReadOnly) return 'Only the household’s owner can change these for now.';
   if (hasOwnBranches) return 'This list is priced and filled here, whatever the default stores are.';
   if (branches.length === 0) return 'Choose one branch of each chain below, and we’ll price this list there.';
   return 'These are the default stores. A change here applies to this list only.';

@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { Banner } from '../../components/Banner';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import type { PurchaseOutcome } from '../../hooks/subscription/useSubscription';
-import { isNetworkError } from '../../services/apiErrors';
+import { getErrorStatus, isNetworkError } from '../../services/apiErrors';
 
 export function PurchaseNotice({ outcome, error }: { outcome: PurchaseOutcome | undefined; error: unknown }) {
   // Our server is asked only after the store has taken the purchase.
@@ -13,6 +13,9 @@ export function PurchaseNotice({ outcome, error }: { outcome: PurchaseOutcome | 
     return (
       <Banner tone="warning" icon={Clock} message="Your purchase went through. Tap Restore when you’re back online." />
     );
+  }
+  if ((getErrorStatus(error) ?? 0) >= 500) {
+    return <Banner tone="warning" icon={Clock} message="Your purchase went through. Tap Restore in a few minutes." />;
   }
   if (isAxiosError(error)) return <ErrorBanner error={error} />;
   if (error || outcome === 'inactive') {

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Banner } from '../../../components/Banner';
@@ -64,7 +65,9 @@ export function PersonEditorScreen({ navigation, route }: ScreenProps<'PersonEdi
       </FormScrollView>
       <ScreenFooter>
         {/* The name field may be scrolled out of view. */}
-        {isSubmitted && !details.displayLabel && <Banner tone="danger" message="Add their name at the top to save." />}
+        {isSubmitted && !details.displayLabel && (
+          <Banner tone="danger" icon={CircleAlert} message="Add their name at the top to save." />
+        )}
         <ErrorBanner error={save.error ?? deletion.error} />
         <Button label="Save" onPress={submitDraft} isLoading={save.isPending} isDisabled={deletion.isPending} />
       </ScreenFooter>

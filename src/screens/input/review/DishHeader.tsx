@@ -31,7 +31,7 @@ interface DishHeaderProps {
 export function DishHeader({ reviewDish, proposedNames, onUpdate }: DishHeaderProps) {
   const { key, dish, servings } = reviewDish;
   const { mealRequest } = dish;
-  const caption = dish.requestedName ? `Closest match for “${dish.requestedName}”` : SOURCE_LABELS[dish.source];
+  const sourceLabel = SOURCE_LABELS[dish.source];
   const replacement = useReplaceDish();
 
   function requestReplacement(request: MealRequestDto) {
@@ -61,14 +61,19 @@ export function DishHeader({ reviewDish, proposedNames, onUpdate }: DishHeaderPr
             <AppText variant="heading" role="heading">
               {capitalize(dish.name)}
             </AppText>
-            {caption && (
+            {sourceLabel && (
               <AppText variant="caption" color="textSecondary">
-                {caption}
+                {sourceLabel}
               </AppText>
             )}
           </View>
         </View>
       </SplitRow>
+      {dish.requestedName && (
+        <AppText variant="caption" color="textSecondary" className="pl-2 pt-1">
+          {`Closest match for “${dish.requestedName}”`}
+        </AppText>
+      )}
       <View className="-ml-2 flex-row flex-wrap">
         {mealRequest && (
           <>

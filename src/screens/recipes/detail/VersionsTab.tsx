@@ -7,7 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { SkeletonRows } from '../../../components/Skeleton';
@@ -68,7 +68,7 @@ export function VersionsTab({ recipe }: { recipe: RecipeDto }) {
       />
     );
   }
-  if (!versions && error) return <ErrorState title="Couldn’t load the versions" error={error} onRetry={refetch} />;
+  const placeholder = error ? <ErrorBanner error={error} onRetry={refetch} /> : <SkeletonRows rowCount={3} />;
   return (
     <>
       <RecipeSectionHeader title={pluralize('earlier version', recipe.currentVersion - 1, true)} />
@@ -100,7 +100,7 @@ export function VersionsTab({ recipe }: { recipe: RecipeDto }) {
           ))}
         </RowCard>
       ) : (
-        <SkeletonRows rowCount={3} />
+        placeholder
       )}
       {viewedVersion && (
         <Sheet

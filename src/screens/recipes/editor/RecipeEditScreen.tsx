@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { Banner } from '../../../components/Banner';
@@ -33,6 +34,7 @@ function RecipeEdit({ original, canReplace }: { original: RecipeDto; canReplace:
       {!canReplace && (
         <Banner
           tone="warning"
+          icon={Copy}
           className="mb-4"
           message="The original can no longer be changed, so this will be saved as a new recipe."
         />

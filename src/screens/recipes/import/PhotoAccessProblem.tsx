@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -28,7 +29,7 @@ export function PhotoAccessProblem({
   const settingsAction =
     reason === 'permissionDenied' ? { label: 'Open Settings', onPress: () => void links.openAppSettings() } : undefined;
 
-  if (isCompact) return <Banner tone="warning" className="mb-3" message={title} action={settingsAction} />;
+  if (isCompact) return <Banner tone="warning" icon={Lock} className="mb-3" message={title} action={settingsAction} />;
   return (
     <EmptyState
       illustration="locked"
