@@ -29,6 +29,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/scenes',
       testMatch: '*.scenes.ts',
+      timeout: 120_000,
       use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
     { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.benchmark.ts', timeout: 300_000 },

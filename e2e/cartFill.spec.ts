@@ -2,7 +2,7 @@ import { CartTest, SITES } from './support/carts';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/household';
 import { getItems } from './support/lists';
-import { transformResponses } from './support/prices';
+import { transformResponses } from './support/network';
 
 test('a cart total that differs by 30 cents is a mismatch and shows the differing line', async ({ openApp }) => {
   const cart = await CartTest.create(openApp, { behavior: { products: { milk: { priceChangeCents: 30 } } } });

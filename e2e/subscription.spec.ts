@@ -1,6 +1,7 @@
 import { createUser } from './support/api';
+import { chooseDevOption } from './support/devMenu';
 import { expect, test } from './support/fixtures';
-import { configureFakeStore, createMember, createOwner, openTab, pressButton } from './support/household';
+import { createMember, createOwner, openTab, pressButton } from './support/household';
 import { createList, getCheckbox } from './support/lists';
 
 test('a trial leads through household setup to an invite that works', async ({ openApp }) => {
@@ -20,7 +21,7 @@ test('a trial leads through household setup to an invite that works', async ({ o
 
 test('Restore activates an earlier subscription', async ({ openApp }) => {
   const page = await openApp(await createUser(), '/subscription');
-  await configureFakeStore(page, 'Active');
+  await chooseDevOption(page, 'Active');
 
   await pressButton(page, 'Restore');
 
@@ -35,7 +36,7 @@ test('a lapse makes a member’s open list read-only', async ({ openApp }) => {
   const ownerPage = await openApp(owner);
   await openTab(ownerPage, 'Settings');
 
-  await configureFakeStore(ownerPage, 'Lapsed', 'Apply it to the owner now');
+  await chooseDevOption(ownerPage, 'Lapsed', 'Apply it to the owner now');
 
   await expect(getCheckbox(memberPage, 'milk')).toBeDisabled();
   await expect(memberPage.getByText('subscription has ended').last()).toBeVisible();

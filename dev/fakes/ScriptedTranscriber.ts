@@ -15,13 +15,14 @@ export const SAMPLE_PHRASES = [
 
 const WORD_INTERVAL_MS = 220;
 const LEVEL_INTERVAL_MS = 80;
-const LAST_WORD_DELAY_MS = 400;
+const LAST_WORD_DELAYS_MS = { prompt: 400, slow: 15_000 };
 
 /** Plays a sample phrase word by word. Like a real recognizer, it delivers the last word after `stop`. */
 export class ScriptedTranscriber implements Transcriber {
   readonly sourceLabel = 'Sample phrase · the preview has no microphone';
   phrase: string = SAMPLE_PHRASES[0];
   availability: SpeechAvailability = 'available';
+  lastWordSpeed: keyof typeof LAST_WORD_DELAYS_MS = 'prompt';
 
   constructor(readonly recognizeText: (imageUri: string) => Promise<RecognizedLine[]>) {}
 
@@ -44,10 +45,10 @@ export class ScriptedTranscriber implements Transcriber {
     const cancel = () => [wordTimer, levelTimer].forEach(clearInterval);
     return {
       cancel,
-      stop() {
+      stop: () => {
         cancel();
         return new Promise(resolve =>
-          setTimeout(() => resolve(words.slice(0, wordCount + 1).join(' ')), LAST_WORD_DELAY_MS),
+          setTimeout(() => resolve(words.slice(0, wordCount + 1).join(' ')), LAST_WORD_DELAYS_MS[this.lastWordSpeed]),
         );
       },
     };

@@ -3,6 +3,10 @@ import { SAMPLE_PHRASES, type ScriptedTranscriber } from '../fakes/ScriptedTrans
 import { ChoiceChips } from './ChoiceChips';
 
 const PHRASE_CHOICES = SAMPLE_PHRASES.map(phrase => ({ value: phrase, label: phrase }));
+const LAST_WORD_CHOICES = [
+  { value: 'prompt', label: 'Last word is prompt' },
+  { value: 'slow', label: 'Last word is slow' },
+] as const;
 const AVAILABILITY_CHOICES = [
   { value: 'available', label: 'Speech available' },
   { value: 'permissionDenied', label: 'Microphone denied' },
@@ -18,6 +22,12 @@ export function SpeechSection({ transcriber }: { transcriber: ScriptedTranscribe
         choices={PHRASE_CHOICES}
         initialValue={transcriber.phrase}
         onChange={phrase => (transcriber.phrase = phrase)}
+      />
+      <SectionTitle title="After the mic is released" />
+      <ChoiceChips
+        choices={LAST_WORD_CHOICES}
+        initialValue={transcriber.lastWordSpeed}
+        onChange={speed => (transcriber.lastWordSpeed = speed)}
       />
       <SectionTitle title="Speech, from the next list opened" />
       <ChoiceChips

@@ -1,9 +1,9 @@
-import { createUser, signInSeededUser } from '../support/api';
+import { signInSeededUser } from '../support/api';
 import { addPerson, pressButton } from '../support/household';
-import { addItems, createList } from '../support/lists';
-import { COAST_BRANCH_IDS, openCompare, transformResponses } from '../support/prices';
-import { captureScene, test } from '../support/scene';
-import { SERVER_URL } from '../support/urls';
+import { addItems, openListWith, openReadOnlyList } from '../support/lists';
+import { abortRequests, stallRequests, transformResponses } from '../support/network';
+import { COAST_BRANCH_IDS, openCompare } from '../support/prices';
+import { captureScene, captureScrolledTo, captureWhenVisible, test } from '../support/scene';
 
 const GROCERIES = [
   { text: 'beef mince', quantity: 750, unit: 'g' },
@@ -11,14 +11,6 @@ const GROCERIES = [
   'milk',
   'cheddar',
 ];
-
-async function openListWith(openApp, items, options) {
-  const user = await createUser();
-  const listId = await createList(user, items, options);
-  const page = await openApp(user, `/lists/${listId}`);
-  await page.getByRole('button', { name: 'List menu' }).waitFor();
-  return { page, user, listId };
-}
 
 test('the seeded list', async ({ openApp }) => {
   const page = await openApp(await signInSeededUser());
@@ -57,7 +49,7 @@ test('two branches, then an edit that cannot be priced', async ({ openApp }) => 
   const { page, user, listId } = await openListWith(openApp, GROCERIES, { branchIds: COAST_BRANCH_IDS });
   await openCompare(page);
   await captureScene(page, 'compare-two-stores');
-  await page.route(`${SERVER_URL}/price`, route => route.abort());
+  await abortRequests(page, '/price');
   await addItems(user, listId, ['bread']);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScene(page, 'compare-outdated');
@@ -97,15 +89,41 @@ test('an empty list', async ({ openApp }) => {
 
 test('prices that have not loaded', async ({ openApp }) => {
   const { page } = await openListWith(openApp, GROCERIES);
-  await page.route(`${SERVER_URL}/price`, () => undefined);
+  await stallRequests(page, '/price');
   await openCompare(page);
   await captureScene(page, 'compare-loading');
   await pressButton(page, 'Back');
-  await page.route(`${SERVER_URL}/price`, route => route.abort());
+  await abortRequests(page, '/price');
   await openCompare(page);
   await page.getByText('Couldn’t price this list').waitFor();
   await captureScene(page, 'compare-error');
   await page.context().setOffline(true);
   await page.getByText('You’re offline').waitFor();
   await captureScene(page, 'compare-offline');
+});
+
+test('no branch on a read-only list', async ({ openApp }) => {
+  const { page } = await openReadOnlyList(openApp, GROCERIES, { branchIds: [] });
+  await openCompare(page);
+  await captureWhenVisible(page, 'This list has no stores', 'compare-no-stores-read-only');
+});
+
+test('many missing and substituted items', async ({ openApp }) => {
+  const { page } = await openListWith(openApp, [...GROCERIES, 'ski boots', 'canoe', 'trombone', 'lawnmower']);
+  await transformResponses(page, '/price', comparison => {
+    const [row] = comparison.rows;
+    comparison.totals[0].substitutedRowIds = [row.rowId];
+    row.matches[0].product.isSubstituted = true;
+    return comparison;
+  });
+  await openCompare(page);
+  await captureScrolledTo(page, 'Show all missing', 'compare-many-missing');
+});
+
+test('going offline with totals on screen', async ({ openApp }) => {
+  const { page } = await openListWith(openApp, GROCERIES);
+  await openCompare(page);
+  await page.getByText('Item by item').waitFor();
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, 'prices will update', 'compare-offline-totals');
 });

@@ -1,12 +1,12 @@
-import { getItemField, openNewList, ROBIN, submitText } from '../support/input';
-import { captureScene, test } from '../support/scene';
+import { chooseDevOption } from '../support/devMenu';
+import { pressButton } from '../support/household';
+import { getItemField, openNewList, SAMPLE_ITEMS, submitText } from '../support/input';
+import { stallRequests, transformResponses } from '../support/network';
+import { captureScene, captureWhenVisible, test } from '../support/scene';
 import { startTouch } from '../support/touch';
 
-const ITEMS = [{ text: 'bananas', quantity: 6 }, 'broccoli', { text: 'beef mince', quantity: 250, unit: 'g' }];
-const waitForPrices = page => page.getByRole('button', { name: /^Edit/ }).getByText(/^\$/).first().waitFor();
-
 test('AI consent, then plain items', async ({ openApp }) => {
-  const { page } = await openNewList(openApp, { items: ITEMS, hasAiConsent: false });
+  const { page } = await openNewList(openApp, { items: SAMPLE_ITEMS, hasAiConsent: false });
   await submitText(page, 'milk, 2 leeks');
   await captureScene(page, 'ai-consent');
   await page.getByRole('button', { name: 'Not now' }).click();
@@ -14,7 +14,7 @@ test('AI consent, then plain items', async ({ openApp }) => {
 });
 
 test('suggestions and a refusal', async ({ openApp }) => {
-  const { page } = await openNewList(openApp, { items: [...ITEMS, { text: '2 leeks', isPlain: true }] });
+  const { page } = await openNewList(openApp, { items: [...SAMPLE_ITEMS, { text: '2 leeks', isPlain: true }] });
   await captureScene(page, 'plain-items-review');
   await getItemField(page).fill('2 chi');
   await captureScene(page, 'suggestions');
@@ -23,7 +23,7 @@ test('suggestions and a refusal', async ({ openApp }) => {
 });
 
 test('voice', async ({ openApp }) => {
-  const { page } = await openNewList(openApp, { items: ITEMS });
+  const { page } = await openNewList(openApp, { items: SAMPLE_ITEMS });
   const touch = await startTouch(page.getByRole('button', { name: 'Add by voice' }));
   await page.getByText('and some').waitFor();
   await captureScene(page, 'voice-holding');
@@ -32,42 +32,45 @@ test('voice', async ({ openApp }) => {
   await captureScene(page, 'voice-locked');
 });
 
-test('microphone denied', async ({ openApp }) => {
-  const { page } = await openNewList(openApp, { items: ITEMS });
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Dev menu' }).click();
-  await page.getByRole('checkbox', { name: 'Microphone denied' }).click();
-  await page.getByRole('button', { name: 'Close dev menu' }).click();
-  await page.getByText('Weekly shop').click();
-  await captureScene(page, 'voice-denied');
+test('text that adds nothing', async ({ openApp }) => {
+  const { page } = await openNewList(openApp, { items: SAMPLE_ITEMS });
+  await transformResponses(page, '/ai/parse', result => ({ ...result, items: [] }));
+  await submitText(page, 'that’s all');
+  await captureWhenVisible(page, 'We didn’t find anything', 'input-nothing-found');
+  await page.unrouteAll();
+  await submitText(page, 'broccoli');
+  await captureWhenVisible(page, 'Already on the list', 'input-already-listed');
 });
 
-test('Parse review', async ({ openApp }) => {
-  const { page } = await openNewList(openApp, { items: ITEMS, person: ROBIN });
-  await submitText(page, 'Tacos for four, milk and peanut butter');
-  await waitForPrices(page);
-  await captureScene(page, 'parse-review');
-  await page.getByRole('button', { name: /^Edit beef mince/ }).click();
-  await captureScene(page, 'parse-review-edit');
+test('a slow parse', async ({ openApp }) => {
+  const { page } = await openNewList(openApp, { items: SAMPLE_ITEMS });
+  await stallRequests(page, '/ai/parse');
+  await submitText(page, 'tacos for four');
+  await captureWhenVisible(page, 'This is taking a while', 'input-slow');
 });
 
-test('Parse review with proposed meals', async ({ openApp }) => {
-  const { page } = await openNewList(openApp);
-  await submitText(page, 'three dinners for four');
-  await waitForPrices(page);
-  await captureScene(page, 'parse-review-meals');
+test('a short tap on the mic, then a slow recognizer', async ({ openApp }) => {
+  const { page } = await openNewList(openApp, { items: SAMPLE_ITEMS });
+  await chooseDevOption(page, 'Last word is slow');
+  await page.getByRole('button', { name: 'Add by voice' }).tap();
+  await captureWhenVisible(page, 'Hold the mic', 'voice-tap-hint');
+  await page.getByRole('button', { name: 'Add by voice' }).tap();
+  await pressButton(page, 'Hands-free');
+  await page.getByText('and some').waitFor();
+  await pressButton(page, 'Done');
+  await captureWhenVisible(page, 'Finishing…', 'voice-finishing');
 });
 
-test('Parse review with omitted ingredients', async ({ openApp }) => {
-  const { page } = await openNewList(openApp, { person: { ...ROBIN, allergies: ['peanuts', 'gluten'] } });
-  await submitText(page, 'chicken satay for 2');
-  await waitForPrices(page);
-  await captureScene(page, 'parse-review-omitted');
-});
-
-test('Parse review with two readings', async ({ openApp }) => {
-  const { page } = await openNewList(openApp);
-  await submitText(page, 'lasagne');
-  await waitForPrices(page);
-  await captureScene(page, 'parse-review-readings');
-});
+for (const [sceneName, optionLabel] of [
+  ['voice-denied', 'Microphone denied'],
+  ['voice-model-missing', 'Language not downloaded'],
+  ['voice-unsupported', 'No on-device speech'],
+]) {
+  test(sceneName, async ({ openApp }) => {
+    const { page } = await openNewList(openApp, { items: SAMPLE_ITEMS });
+    await pressButton(page, 'Back');
+    await chooseDevOption(page, optionLabel);
+    await pressButton(page, /^Weekly shop/);
+    await captureWhenVisible(page, /voice/, sceneName);
+  });
+}

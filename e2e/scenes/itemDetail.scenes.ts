@@ -1,8 +1,9 @@
-import { anonymousApi, createUser } from '../support/api';
+import { createUser } from '../support/api';
 import { addPerson, pressButton } from '../support/household';
-import { addItems, createHousehold, createList, editItems } from '../support/lists';
+import { addItems, createList, editItems, openListWith, openReadOnlyList } from '../support/lists';
+import { failRequests, stallRequests, transformResponses } from '../support/network';
 import { openItemDetail } from '../support/prices';
-import { captureScene, expect, test } from '../support/scene';
+import { captureLoading, captureScene, captureScrolledTo, captureWhenVisible, expect, test } from '../support/scene';
 
 const MINCE = { text: 'beef mince', quantity: 750, unit: 'g', note: 'Not the lean one', dishName: 'beef tacos' };
 
@@ -94,10 +95,66 @@ test('offline', async ({ openApp }) => {
 });
 
 test('read-only', async ({ openApp }) => {
-  const { owner, member } = await createHousehold();
-  const listId = await createList(owner, [MINCE]);
-  await anonymousApi.put(`/dev/households/${owner.account.householdId}/subscription`, { status: 'lapsed' });
-  const page = await openApp(member, `/lists/${listId}`);
+  const { page } = await openReadOnlyList(openApp, [MINCE]);
   await openItemDetail(page, '750 g beef mince');
   await captureScene(page, 'item-read-only');
 });
+
+test('options and search results that have not loaded', async ({ openApp }) => {
+  const { page } = await openListWith(openApp, ['milk']);
+  await stallRequests(page, '/match');
+  await openItemDetail(page, 'milk');
+  await captureScrolledTo(page, 'Other options', 'item-options-loading');
+  await failRequests(page, '/match');
+  await page.getByRole('tab', { name: /^Fernfield/ }).click();
+  await captureScrolledTo(page, 'Something went wrong', 'item-options-error');
+  await stallRequests(page, '/products/search');
+  await pressButton(page, 'Swap');
+  await captureLoading(page, 'swap-loading');
+});
+
+test('every option, and swapping to one', async ({ openApp }) => {
+  const { page } = await openItem(openApp, 'milk', 'milk');
+  await pressButton(page, /^Show \d+ more/);
+  await captureScrolledTo(page, 'On your list', 'item-options-expanded');
+  await pressButton(page, /^Swap to/);
+  await captureWhenVisible(page, 'Swapped to', 'item-swapped');
+});
+
+test('an invalid edit', async ({ openApp }) => {
+  const { page } = await openItem(openApp, 'milk', 'milk');
+  await pressButton(page, 'Edit item');
+  await page.getByRole('textbox', { name: 'Name' }).clear();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('lots');
+  await captureWhenVisible(page, 'Enter a name', 'item-edit-error');
+  await pressButton(page, 'Close');
+  await captureWhenVisible(page, 'Discard your changes?', 'discard-changes');
+});
+
+const PEANUT_CONFLICT = { kind: 'allergy', value: 'peanuts', personLabels: ['Robin'] };
+
+for (const [sceneName, status, productOverrides] of [
+  ['item-matching', 'matching'],
+  ['item-match-failed', 'failed'],
+  ['item-substituted', 'matched', { isSubstituted: true }],
+  ['item-conflicting-product', 'conflicting', { conflicts: [PEANUT_CONFLICT] }],
+]) {
+  test(sceneName, async ({ openApp }) => {
+    const user = await createUser();
+    const listPath = `/lists/${await createList(user, ['dark chocolate'])}`;
+    const beforeLoad = page =>
+      transformResponses(page, `${listPath}*`, delta => {
+        for (const match of delta.items.flatMap(item => item.row.matches)) {
+          Object.assign(match, {
+            status,
+            product: productOverrides ? { ...match.product, ...productOverrides } : null,
+          });
+        }
+        return delta;
+      });
+    const page = await openApp(user, listPath, { beforeLoad });
+    await captureWhenVisible(page, 'Price this list now', `list-${sceneName}`);
+    await openItemDetail(page, 'dark chocolate');
+    await captureScene(page, sceneName);
+  });
+}

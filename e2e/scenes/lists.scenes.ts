@@ -1,12 +1,33 @@
 import { randomUUID } from 'node:crypto';
-import { anonymousApi, createUser, signInSeededUser } from '../support/api';
-import { addPerson } from '../support/household';
-import { addItems, blockServer, createHousehold, createList, getCheckbox, openShopInStore } from '../support/lists';
-import { captureScene, test } from '../support/scene';
+import { createUser, signInSeededUser } from '../support/api';
+import { addPerson, lapseSubscription, pressButton } from '../support/household';
+import { ROBIN, submitText } from '../support/input';
+import {
+  addItems,
+  blockServer,
+  chooseListAction,
+  createHousehold,
+  createList,
+  getCheckbox,
+  openListWith,
+  openReadOnlyList,
+  openShopInStore,
+} from '../support/lists';
+import { abortRequests, stallRequests } from '../support/network';
+import { openItemDetail } from '../support/prices';
+import { captureLoading, captureScene, captureScrolledTo, captureWhenVisible, test } from '../support/scene';
 import { startTouch } from '../support/touch';
-import { SERVER_URL } from '../support/urls';
 
 const GROCERIES = [{ text: 'bananas', quantity: 6 }, { text: 'broccoli', quantity: 2 }, 'milk', 'bread', 'cheddar'];
+
+/** Runs in the page. Makes a method of its storage throw for every key that contains `keyPart`. */
+function failStorage({ methodName, keyPart }) {
+  const method = Storage.prototype[methodName];
+  Storage.prototype[methodName] = function (key, value) {
+    if (key.includes(keyPart)) throw new Error(`${methodName} failed for ${key}`);
+    return method.call(this, key, value);
+  };
+}
 
 test('seeded lists', async ({ openApp }) => {
   const page = await openApp(await signInSeededUser());
@@ -25,21 +46,6 @@ test('seeded lists', async ({ openApp }) => {
   await captureScene(page, 'list-menu');
 });
 
-test('seeded shop', async ({ openApp }) => {
-  const page = await openApp(await signInSeededUser());
-  await page.getByRole('button', { name: /^Weekly shop/ }).click();
-  await openShopInStore(page);
-  await page.context().setOffline(true);
-  await getCheckbox(page, 'bananas').click();
-  await captureScene(page, 'shop-in-store');
-  await page.getByRole('button', { name: 'Add an item' }).click();
-  await page.getByRole('textbox').fill('2 leeks, kung pao paste');
-  await page.getByRole('textbox').press('Enter');
-  await captureScene(page, 'shop-adding');
-  await page.getByRole('button', { name: 'Aisle order' }).click();
-  await captureScene(page, 'shop-aisle-order');
-});
-
 test('a new account', async ({ openApp }) => {
   const page = await openApp(await createUser());
   await page.getByText('No lists yet').waitFor();
@@ -51,7 +57,7 @@ test('a new account', async ({ openApp }) => {
 });
 
 test('lists that have not loaded', async ({ openApp }) => {
-  const beforeLoad = page => page.route(`${SERVER_URL}/lists`, () => undefined);
+  const beforeLoad = page => stallRequests(page, '/lists');
   const page = await openApp(await createUser(), '/', { beforeLoad });
   await page.getByText('Your lists').waitFor();
   await captureScene(page, 'lists-loading');
@@ -110,7 +116,7 @@ test('after a lapse', async ({ openApp }) => {
   await getCheckbox(page, 'milk').waitFor();
   const unblockServer = await blockServer(page);
   await page.goto(`/lists/${listId}`);
-  await anonymousApi.put(`/dev/households/${owner.account.householdId}/subscription`, { status: 'lapsed' });
+  await lapseSubscription(owner);
   await getCheckbox(page, 'milk').click();
   unblockServer();
   await page.getByText('Not saved to Weekly shop').first().waitFor({ state: 'attached' });
@@ -121,4 +127,91 @@ test('a deleted list', async ({ openApp }) => {
   const page = await openApp(await createUser(), `/lists/${randomUUID()}`);
   await page.getByText('This list is gone').waitFor();
   await captureScene(page, 'list-gone');
+});
+
+test('lists of a lapsed member', async ({ openApp }) => {
+  const { page, user, owner } = await openReadOnlyList(openApp, ['milk', 'peanut butter']);
+  await addPerson(owner, ROBIN);
+  await captureWhenVisible(page, 'Robin is allergic', 'list-read-only-needs-ok');
+  await pressButton(page, 'List menu');
+  await captureWhenVisible(page, 'Share as text', 'list-menu-read-only');
+  await user.api.post('/lists', { id: randomUUID(), name: 'Just for me', isPrivate: true });
+  await page.goto('/');
+  await captureWhenVisible(page, 'Just for me', 'lists-read-only');
+  await pressButton(page, 'New list');
+  await pressButton(page, 'Create list');
+  await captureWhenVisible(page, 'Give the list a name', 'lists-new-error');
+});
+
+test('an empty read-only list', async ({ openApp }) => {
+  const { page } = await openReadOnlyList(openApp, []);
+  await captureWhenVisible(page, 'Nothing here yet', 'list-read-only-empty');
+});
+
+test('editing offline, on a phone with full storage', async ({ openApp }) => {
+  const { page } = await openListWith(openApp, GROCERIES);
+  await page.context().setOffline(true);
+  await submitText(page, 'kung pao paste');
+  await pressButton(page, 'Confirm');
+  await captureScrolledTo(page, 'Not checked yet', 'list-offline');
+  await pressButton(page, 'Back');
+  await captureWhenVisible(page, 'when last priced', 'lists-offline');
+  await pressButton(page, /^Weekly shop/);
+  await page.evaluate(failStorage, { methodName: 'setItem', keyPart: '' });
+  await getCheckbox(page, 'bananas').click();
+  await captureWhenVisible(page, 'Free up some space', 'list-storage-full');
+});
+
+test('storage that cannot be read', async ({ openApp }) => {
+  const beforeLoad = page => page.addInitScript(failStorage, { methodName: 'getItem', keyPart: 'sync' });
+  const page = await openApp(await createUser(), '/', { beforeLoad });
+  await captureWhenVisible(page, 'Couldn’t open your lists', 'lists-storage-error');
+});
+
+test('a list that has not loaded', async ({ openApp }) => {
+  const listPath = `/lists/${randomUUID()}`;
+  const page = await openApp(await createUser(), listPath, {
+    beforeLoad: newPage => stallRequests(newPage, `${listPath}*`),
+  });
+  await captureLoading(page, 'list-loading');
+  await blockServer(page);
+  await page.goto(listPath);
+  await captureWhenVisible(page, 'Couldn’t open this list', 'list-error');
+});
+
+test('the list menu’s actions', async ({ openApp }) => {
+  const { page } = await openListWith(openApp, ['bread', { text: 'milk', checked: true }]);
+  await chooseListAction(page, 'Hide ticked');
+  await captureWhenVisible(page, 'Show 1 ticked', 'list-ticked-hidden');
+  await chooseListAction(page, 'Delete list');
+  await captureWhenVisible(page, 'Delete Weekly shop?', 'list-delete');
+  await pressButton(page, 'Cancel');
+  await chooseListAction(page, 'Rename');
+  await captureWhenVisible(page, 'Rename list', 'list-rename');
+});
+
+test('deleting an item', async ({ openApp }) => {
+  const { page } = await openListWith(openApp, GROCERIES);
+  await openItemDetail(page, 'milk');
+  await pressButton(page, 'Delete item');
+  await captureWhenVisible(page, 'Undo', 'list-item-deleted');
+});
+
+test('a list without stores', async ({ openApp }) => {
+  const { page } = await openListWith(openApp, GROCERIES, { branchIds: [] });
+  await captureWhenVisible(page, 'Alder City', 'list-no-stores');
+  await abortRequests(page, '/store-set');
+  await pressButton(page, 'Use the stores in Alder City');
+  await captureWhenVisible(page, 'We couldn’t reach Punnet', 'list-no-stores-error');
+});
+
+test('items added to a list that was deleted meanwhile', async ({ openApp }) => {
+  const { page, user, listId } = await openListWith(openApp, GROCERIES);
+  const unblockServer = await blockServer(page);
+  await page.goto(`/lists/${listId}`);
+  await submitText(page, '2 leeks, kung pao paste');
+  await pressButton(page, 'Back');
+  await user.api.delete(`/lists/${listId}`);
+  unblockServer();
+  await captureWhenVisible(page, 'Copy text', 'lists-rejected-items');
 });

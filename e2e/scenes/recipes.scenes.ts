@@ -1,14 +1,16 @@
 import { createUser, signInSeededUser } from '../support/api';
-import { pressButton } from '../support/household';
-import { chooseInDevMenu, createRecipe, openRecipe, openRecipes, startImport } from '../support/recipes';
-import { captureScene, test } from '../support/scene';
-import { SERVER_URL } from '../support/urls';
+import { openTab, pressButton } from '../support/household';
+import { abortRequests, stallRequests } from '../support/network';
+import { buildIngredient, createRecipe, openRecipe, openRecipes, startImport } from '../support/recipes';
+import { captureLoading, captureScene, captureScrolledTo, captureWhenVisible, test } from '../support/scene';
 
 const CURRY = 'Weeknight chicken curry';
 
-async function captureWhenVisible(page, text, name) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScene(page, name);
+/** Opens a new account's only recipe. */
+async function openOwnRecipe(openApp, { hasAiConsent = true, ...recipeOverrides } = {}) {
+  const user = await createUser({ hasAiConsent });
+  const recipe = await createRecipe(user, recipeOverrides);
+  return { page: await openRecipe(await openApp(user)), user, recipe };
 }
 
 test('recipes', async ({ openApp }) => {
@@ -33,17 +35,12 @@ test('recipes offline', async ({ openApp }) => {
 });
 
 test('recipes loading, then failing to load', async ({ openApp }) => {
-  const beforeLoad = page => page.route(`${SERVER_URL}/recipes`, () => undefined);
+  const beforeLoad = page => stallRequests(page, '/recipes');
   const page = await openApp(await createUser(), '/', { beforeLoad });
   await captureScene(await openRecipes(page), 'recipes-loading');
-  await page.route(`${SERVER_URL}/recipes`, route => route.abort());
+  await abortRequests(page, '/recipes');
   await page.reload();
   await captureWhenVisible(await openRecipes(page), 'Couldn’t load your recipes', 'recipes-error');
-});
-
-test('sharing a recipe from another app', async ({ openApp }) => {
-  const page = await startImport(await openApp(await createUser()), 'From shared');
-  await captureWhenVisible(page, 'Send it to Punnet', 'recipe-share-help');
 });
 
 test('recipe detail', async ({ openApp }) => {
@@ -95,35 +92,75 @@ test('recipe editor', async ({ openApp }) => {
   await captureScene(page, 'recipe-edit-error');
 });
 
-test('describe a recipe', async ({ openApp }) => {
-  const page = await startImport(await openApp(await createUser()), 'Describe');
-  await captureWhenVisible(page, 'Or try', 'recipe-describe');
+test('a recipe without steps or versions, offline', async ({ openApp }) => {
+  const { page } = await openOwnRecipe(openApp, { steps: [] });
+  await openTab(page, 'Steps');
+  await captureWhenVisible(page, 'No steps yet', 'recipe-steps-empty');
+  await openTab(page, 'Versions');
+  await captureWhenVisible(page, 'No earlier versions', 'recipe-versions-empty');
+  await openTab(page, 'Ingredients');
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, 'changing recipes needs', 'recipe-offline');
 });
 
-test('recipe link', async ({ openApp }) => {
-  const page = await startImport(await openApp(await createUser()), 'Paste link');
-  await captureWhenVisible(page, 'Just the recipe', 'recipe-link');
-  await page.getByLabel('Recipe link').fill('blog.example/about');
-  await pressButton(page, 'Get the recipe');
-  await captureWhenVisible(page, 'No recipe found', 'recipe-link-no-recipe');
-  await page.getByLabel('Recipe link').fill('blog.example/banana-bread');
-  await pressButton(page, 'Get the recipe');
-  await captureWhenVisible(page, 'Recipe review', 'recipe-review-no-yield');
+test('versions that have not loaded', async ({ openApp }) => {
+  const page = await openRecipe(await openApp(await signInSeededUser()), CURRY);
+  await stallRequests(page, '/recipes/*/versions');
+  await openTab(page, 'Versions');
+  await captureLoading(page, 'recipe-versions-loading');
+  await abortRequests(page, '/recipes/*/versions');
+  await page.reload();
+  await openTab(await openRecipe(page, CURRY), 'Versions');
+  await captureWhenVisible(page, 'We couldn’t reach Punnet', 'recipe-versions-error');
 });
 
-test('recipe photos', async ({ openApp }) => {
-  const page = await startImport(await openApp(await createUser()), 'Photos');
-  await captureWhenVisible(page, 'Snap the page', 'recipe-photos');
-  await pressButton(page, 'Take photo');
-  await captureWhenVisible(page, 'Another page?', 'recipe-photos-chosen');
-  await pressButton(page, 'Read the recipe');
-  await captureWhenVisible(page, 'Recipe review', 'recipe-review');
+test('recipe options and deletion', async ({ openApp }) => {
+  const { page, user, recipe } = await openOwnRecipe(openApp, {
+    sourceType: 'link',
+    sourceUrl: 'https://kitchen.example/rice',
+  });
+  await pressButton(page, 'Recipe options');
+  await captureWhenVisible(page, 'Open the original', 'recipe-menu');
+  await pressButton(page, 'Delete recipe');
+  await captureWhenVisible(page, 'Delete this recipe?', 'recipe-delete');
+  await pressButton(page, 'Cancel');
+  await user.api.delete(`/recipes/${recipe.id}`);
+  await captureWhenVisible(page, 'This recipe is gone', 'recipe-gone');
 });
 
-test('photo access denied', async ({ openApp }) => {
-  const page = await startImport(await openApp(await createUser()), 'Photos');
-  await chooseInDevMenu(page, 'Photo access denied');
-  await pressButton(page, 'Close dev menu');
-  await pressButton(page, 'Take photo');
-  await captureWhenVisible(page, 'access is off', 'recipe-photos-denied');
+test('a recipe that changes during an edit', async ({ openApp }) => {
+  const { page, user, recipe } = await openOwnRecipe(openApp);
+  await pressButton(page, 'Edit recipe');
+  await captureWhenVisible(page, 'Rescale amounts', 'recipe-edit');
+  await pressButton(page, 'Edit step 1');
+  await captureScrolledTo(page, /^Done$/, 'recipe-edit-step');
+  const ingredients = [buildIngredient('rice', 300, 'g')];
+  await user.api.put(`/recipes/${recipe.id}`, { name: 'Rice', servings: 2, ingredients, steps: [], baseVersion: 1 });
+  await pressButton(page, 'Save recipe');
+  await captureWhenVisible(page, 'Save over a newer edit?', 'recipe-edit-conflict');
+  await pressButton(page, 'Not now');
+  await user.api.delete(`/recipes/${recipe.id}`);
+  await captureScrolledTo(page, 'saved as a new recipe', 'recipe-edit-copy');
+});
+
+test('writing a recipe', async ({ openApp }) => {
+  const page = await startImport(await openApp(await createUser()), 'Write it yourself');
+  await captureWhenVisible(page, 'New recipe', 'recipe-new');
+  await pressButton(page, 'Save recipe');
+  await captureScene(page, 'recipe-new-error');
+});
+
+test('a change without consent, then one that is not saved', async ({ openApp }) => {
+  const { page } = await openOwnRecipe(openApp, { hasAiConsent: false });
+  await pressButton(page, 'Ask for a change');
+  await pressButton(page, 'More…');
+  await captureWhenVisible(page, 'Which ingredient?', 'recipe-change-ingredient');
+  await pressButton(page, 'Rice');
+  await pressButton(page, 'Not now');
+  await captureWhenVisible(page, 'Changes need AI', 'recipe-change-no-consent');
+  await pressButton(page, 'Preview the change');
+  await pressButton(page, 'Allow');
+  await abortRequests(page, '/recipes');
+  await pressButton(page, 'Save as new');
+  await captureWhenVisible(page, 'We couldn’t reach Punnet', 'recipe-change-save-error');
 });

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { captureScene, test } from '../support/scene';
+import { createUser } from '../support/api';
+import { pressButton } from '../support/household';
+import { captureScene, captureWhenVisible, test } from '../support/scene';
 
 test('welcome', async ({ openApp }) => {
   const page = await openApp(null);
@@ -24,4 +26,12 @@ test('sign-in code', async ({ openApp }) => {
   await page.getByLabel('Six-digit code').fill('482000');
   await page.getByRole('alert').waitFor();
   await captureScene(page, 'sign-in-code-error');
+  await pressButton(page, 'Send a new code');
+  await captureWhenVisible(page, 'We’ve sent you a new code', 'sign-in-code-resent');
+});
+
+test('welcome after the session has ended', async ({ openApp }) => {
+  const user = await createUser();
+  await user.api.post('/auth/sign-out');
+  await captureWhenVisible(await openApp(user), 'You were signed out', 'welcome-signed-out');
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { anonymousApi, createUser } from './api';
+import { anonymousApi } from './api';
 import { pressButton } from './household';
-import { createList } from './lists';
+import { openListWith, openReadOnlyList } from './lists';
 import { openCompare } from './prices';
 
 /** One stand-in supermarket for each adapter. */
@@ -27,11 +27,10 @@ export class CartTest {
   email = `${randomUUID()}@example.test`;
   shopperPath = `/dev/shoppers/${this.email}`;
 
-  static async create(openApp, { site = SITES.tally, items = GROCERIES, behavior = {} } = {}) {
-    const user = await createUser();
-    const listId = await createList(user, items, { branchIds: [site.branchId] });
+  static async create(openApp, { site = SITES.tally, items = GROCERIES, behavior = {}, isReadOnly = false } = {}) {
+    const openList = isReadOnly ? openReadOnlyList : openListWith;
+    const { page, user, listId } = await openList(openApp, items, { branchIds: [site.branchId] });
     const { rows } = (await user.api.post('/price', { listId })).data;
-    const page = await openApp(user, `/lists/${listId}`);
     const cartTest = Object.assign(new CartTest(), { site, user, listId, rows, page });
     page.on('response', response => {
       const runId = response.url().match(/\/cart-runs\/([\w-]+)/)?.[1];

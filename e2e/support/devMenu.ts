@@ -12,3 +12,10 @@ export async function openWidget(page) {
   await pressButton(page, 'Dev menu');
   return page.getByRole('button', { name: 'Widget', exact: true });
 }
+
+/** Selects an option chip of the dev menu, then leaves the menu through `closingButton`. */
+export async function chooseDevOption(page, chipLabel, closingButton = 'Close dev menu') {
+  await pressButton(page, 'Dev menu');
+  await page.getByRole('checkbox', { name: chipLabel, exact: true }).click();
+  await pressButton(page, closingButton);
+}

@@ -1,4 +1,4 @@
-import { createUser } from './api';
+import { anonymousApi, createUser } from './api';
 
 export function createOwner(options = {}) {
   return createUser({ displayName: 'Maya', householdName: 'The Okafors', subscriptionStatus: 'active', ...options });
@@ -6,6 +6,10 @@ export function createOwner(options = {}) {
 
 export function createMember(owner, displayName = 'Jordan') {
   return createUser({ displayName, householdId: owner.account.householdId });
+}
+
+export function lapseSubscription(owner) {
+  return anonymousApi.put(`/dev/households/${owner.account.householdId}/subscription`, { status: 'lapsed' });
 }
 
 /** Returns the path of the household's invite link. */
@@ -27,11 +31,4 @@ export async function pressButton(page, name) {
     .getByRole('button', { name, exact: typeof name === 'string' })
     .last()
     .click();
-}
-
-/** Picks a chip of the dev menu, then leaves the menu through `closingButton`. */
-export async function configureFakeStore(page, chipLabel, closingButton = 'Dev menu') {
-  await pressButton(page, 'Dev menu');
-  await page.getByRole('checkbox', { name: chipLabel, exact: true }).click();
-  await pressButton(page, closingButton);
 }

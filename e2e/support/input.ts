@@ -3,6 +3,12 @@ import { createList } from './lists';
 
 export const ROBIN = { displayLabel: 'Robin', allergies: ['peanuts'], diets: [], dislikes: [] };
 
+export const SAMPLE_ITEMS = [
+  { text: 'bananas', quantity: 6 },
+  'broccoli',
+  { text: 'beef mince', quantity: 250, unit: 'g' },
+];
+
 export const getItemField = page => page.getByRole('textbox', { name: 'Add items, dishes or meals' });
 
 export async function submitText(page, text) {

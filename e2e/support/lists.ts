@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createMember, createOwner } from './household';
+import { createUser } from './api';
+import { createMember, createOwner, lapseSubscription, pressButton } from './household';
 import { SERVER_URL } from './urls';
 
 const CITY_BRANCH_IDS = ['tally-city', 'fernfield-city', 'harbour-city'];
@@ -37,6 +38,31 @@ export async function createList(user, items = [], { name = 'Weekly shop', branc
   return listId;
 }
 
+async function openList(openApp, user, listId) {
+  const page = await openApp(user, `/lists/${listId}`);
+  await page.getByRole('button', { name: 'List menu' }).waitFor();
+  return { page, user, listId };
+}
+
+/** Opens a new account's list. `options` are those of `createList`. */
+export async function openListWith(openApp, items, options) {
+  const user = await createUser();
+  return openList(openApp, user, await createList(user, items, options));
+}
+
+/** Opens the owner's list as a member of a household whose subscription has lapsed. */
+export async function openReadOnlyList(openApp, items, options) {
+  const { owner, member } = await createHousehold();
+  const listId = await createList(owner, items, options);
+  await lapseSubscription(owner);
+  return { ...(await openList(openApp, member, listId)), owner };
+}
+
+export async function chooseListAction(page, name) {
+  await pressButton(page, 'List menu');
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
 export async function getItems(user, listId) {
   return (await user.api.get(`/lists/${listId}`)).data.items;
 }
@@ -47,8 +73,7 @@ export function getCheckbox(page, name) {
 }
 
 export async function openShopInStore(page) {
-  await page.getByRole('button', { name: 'List menu' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Shop in store' }).click();
+  await chooseListAction(page, 'Shop in store');
   await page.getByRole('heading', { name: 'Shop in store' }).waitFor();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }

@@ -18,13 +18,29 @@ async function findSeriousViolations(page) {
     );
 }
 
-/** Saves the page's current state in both themes and at both sizes, and checks its accessibility. */
-export async function captureScene(page, name) {
+/** A sheet slides after a resize, and Chromium meanwhile scrolls its clipped container to follow a focused field. */
+async function waitForSheet(page) {
+  if ((await page.getByRole('dialog').count()) === 0) return;
+  await page.waitForTimeout(2 * ANIMATION_DURATION_MS);
+  await page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+    }
+  });
+}
+
+/**
+ * Saves the page's current state in both themes and at both sizes, and checks its accessibility. The locator
+ * `scrollTarget` is scrolled into view at each size.
+ */
+export async function captureScene(page, name, { scrollTarget } = {}) {
   const session = await page.context().newCDPSession(page);
   const hiddenMenuStyle = await page.addStyleTag({ content: '#dev-menu-button { display: none }' });
   for (const { viewport, insets } of DEVICES.toReversed()) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
+    await scrollTarget?.evaluate(element => element.scrollIntoView({ block: 'center' }));
+    await waitForSheet(page);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -33,6 +49,26 @@ export async function captureScene(page, name) {
   }
   expect.soft(await findSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
   await hiddenMenuStyle.evaluate(style => style.remove());
+}
+
+function findVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
+export async function captureWhenVisible(page, text, name) {
+  await findVisibleText(page, text).waitFor();
+  await captureScene(page, name);
+}
+
+/** For a state that lies below the first screenful. */
+export async function captureScrolledTo(page, text, name) {
+  await captureScene(page, name, { scrollTarget: findVisibleText(page, text) });
+}
+
+/** Captures a screen whose content is a skeleton. */
+export async function captureLoading(page, name) {
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+  await captureScene(page, name);
 }
 
 export { expect, test };
