@@ -70,6 +70,13 @@ describe('purchase quantity', () => {
     expect(match.purchaseQuantity).toBe(expectedQuantity);
   });
 
+  it('prefers bottles to a cheaper multipack of cans when large bottles are asked for', () => {
+    const matcher = createMatcher([{ name: 'Lemonade 6x330ml', priceCents: 100 }, 'Lemonade 1.5L']);
+    const request = { quantity: 2, unit: 'bottle', containerSize: findContainerSize('2 l', 'bottle') };
+
+    expect(matcher.match('lemonade', request).name).toBe('Lemonade 1.5L');
+  });
+
   it('buys a household size for a small amount that includes the default amount', () => {
     const matcher = createMatcher([{ name: 'Milk 250ml', priceCents: 100 }, 'Milk 2L']);
 

@@ -24,7 +24,7 @@ export interface Need {
 export interface Purchase {
   /** Whole packs, or kilograms for goods sold by weight. */
   quantity: number;
-  /** False when the pack's size cannot be compared with the amount, so one pack is assumed. */
+  /** False when the pack's size cannot be compared with the amount, or is unlike the stated container. */
   isAmountCovered: boolean;
 }
 
@@ -145,9 +145,12 @@ function calculateAmountPurchase(need: Need, product: ClassifiedProduct): Purcha
   if (!containerSize) return { quantity: roundUp(packCount ?? 1), isAmountCovered: packCount !== null };
   const packsPerContainer = getPacksPerContainer(containerSize, food, product);
   if (!packsPerContainer) return { quantity: roundUp(packCount ?? 1), isAmountCovered: false };
-  // Six cans are six cans, although two large bottles hold as much.
-  const minPackCount = MULTIPACK_UNITS.has(amount.unit ?? '') ? (packCount ?? 0) : 0;
-  return { quantity: roundUp(Math.max(minPackCount, amount.quantity * packsPerContainer)), isAmountCovered: true };
+  const coveringCount = amount.quantity * packsPerContainer;
+  if (!MULTIPACK_UNITS.has(amount.unit ?? '')) return { quantity: roundUp(coveringCount), isAmountCovered: true };
+  // Six cans are at least six pieces, and a large bottle is not a multipack of cans, although each holds as much.
+  const pieceCount = product.classification.packSize.count ?? 0;
+  const hasSmallerPieces = pieceCount * packsPerContainer > 1 + CONTAINER_SIZE_TOLERANCE;
+  return { quantity: roundUp(Math.max(packCount ?? 0, coveringCount)), isAmountCovered: !hasSmallerPieces };
 }
 
 export function calculatePurchase(need: Need, product: ClassifiedProduct): Purchase {
