@@ -22,6 +22,9 @@ it('labels an item without an amount by its name alone', () => {
 it.each([
   [166.67, 'g', '167 g'],
   [133.33, 'ml', '133 ml'],
+  [16.67, 'g', '17 g'],
+  [0.28, 'kg', '280 g'],
+  [0.5, 'l', '500 ml'],
   [7.5, 'g', '7.5 g'],
   [22.5, 'kg', '22.5 kg'],
 ])('formats %d %s on a list as "%s"', (quantity, unit, expected) => {

@@ -7,7 +7,8 @@ export interface Amount {
 
 const DECIMAL_UNITS = ['g', 'mg', 'kg', 'ml', 'cl', 'dl', 'l'];
 const UNIT_SYMBOLS = [...DECIMAL_UNITS, 'oz', 'fl oz', 'lb', 'tsp', 'tbsp', 'dozen'];
-const MIN_ROUNDED_QUANTITY = 20;
+const MIN_ROUNDED_QUANTITY = 10;
+const THOUSANDTH_UNITS: Partial<Record<string, string>> = { kg: 'g', l: 'ml' };
 const FRACTION_TOLERANCE = 0.011;
 const FRACTIONS: [value: number, glyph: string][] = [
   [1 / 8, '⅛'],
@@ -40,8 +41,10 @@ export function formatAmount(amount: Amount): string {
   return `${formatQuantity(amount)} ${formatUnit(amount)}`.trim();
 }
 
-/** An amount to buy: a scaled recipe's 166.67 g is "167 g". */
+/** An amount to buy: a scaled recipe's 166.67 g is "167 g", and its 0.28 kg is "280 g". */
 export function formatListAmount({ quantity, unit }: Amount): string {
+  const thousandthUnit = THOUSANDTH_UNITS[unit ?? ''];
+  if (thousandthUnit && quantity < 1) return formatListAmount({ quantity: quantity * 1000, unit: thousandthUnit });
   const isRounded = (unit === 'g' || unit === 'ml') && quantity >= MIN_ROUNDED_QUANTITY;
   return formatAmount({ quantity: isRounded ? Math.round(quantity) : quantity, unit });
 }

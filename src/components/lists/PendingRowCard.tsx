@@ -15,11 +15,16 @@ interface PendingRowCardProps {
 export const PendingRowCard = memo(function PendingRowCardContent({ listId, row, isReadOnly }: PendingRowCardProps) {
   const { keepRowAnyway, removeRows } = useSyncActions();
   const answerConflict = (isKept: boolean) => (isKept ? keepRowAnyway(listId, row) : removeRows(listId, [row]));
+  const sentences = [
+    describeConflicts(row.pendingConflicts),
+    row.checked && 'It’s already ticked.',
+    isReadOnly && 'Only the household’s owner can keep it.',
+  ];
   return (
     <ConflictCard
       item={row}
       title={<RowTitle row={row} isStruckOut={false} />}
-      reason={describeConflicts(row.pendingConflicts) + (row.checked ? ' It’s already ticked.' : '')}
+      reason={sentences.filter(Boolean).join(' ')}
       onAnswer={isReadOnly ? undefined : answerConflict}
     />
   );
