@@ -1,6 +1,7 @@
 import { createPerson } from '../../test/household-builders';
 import { ListClient } from '../../test/list-client';
 import { TestServer, useTestServer } from '../../test/test-server';
+import { waitUntil } from '../../test/wait-until';
 import { AddListClassifierVersion1798000008000 } from '../migrations/1798000008000-add-list-classifier-version';
 import { ItemReclassificationService } from './item-reclassification.service';
 
@@ -28,7 +29,9 @@ describe('a list of another classifier version', () => {
     const list = await createOutdatedList('satay sauce');
     const { version } = await list.getDelta();
 
-    await (await new TestServer().start({ environment: { DATABASE_URL: server.databaseUrl } })).stop();
+    const secondServer = await new TestServer().start({ environment: { DATABASE_URL: server.databaseUrl } });
+    await waitUntil(async () => (await list.getDelta()).version > version, 'a new list version');
+    await secondServer.stop();
 
     expect((await list.getDelta(version)).items).toMatchObject([{ status: 'pending', avoidFlag: 'asked' }]);
   });

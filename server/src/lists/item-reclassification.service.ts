@@ -1,5 +1,5 @@
-import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
-import { Cron, CronExpression } from '@nestjs/schedule';
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { Cron, CronExpression, Timeout } from '@nestjs/schedule';
 import { DataSource, Not, type EntityManager } from 'typeorm';
 import { mapWithoutBlocking } from '../concurrency/map-without-blocking';
 import { PeopleService } from '../households/people.service';
@@ -12,14 +12,22 @@ import { deriveItems, ListWriter } from './list-writer';
 
 /** Makes stored items follow a release that changes the lexicon or the avoidance rules. */
 @Injectable()
-export class ItemReclassificationService implements OnApplicationBootstrap {
+export class ItemReclassificationService implements OnModuleDestroy {
+  private isStopping = false;
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly peopleService: PeopleService,
     private readonly listWriter: ListWriter,
   ) {}
 
-  onApplicationBootstrap(): Promise<void> {
+  onModuleDestroy(): void {
+    this.isStopping = true;
+  }
+
+  /** Runs while the server serves, since its duration grows with the number of lists. */
+  @Timeout(0)
+  reclassifyAfterStart(): Promise<void> {
     return this.reclassifyOutdatedLists();
   }
 
@@ -29,8 +37,12 @@ export class ItemReclassificationService implements OnApplicationBootstrap {
     const lists = await this.dataSource.manager.find(List, {
       select: { id: true },
       where: { isDeleted: false, classifierVersion: Not(ITEM_CLASSIFIER_VERSION) },
+      order: { updatedAt: 'DESC' },
     });
-    for (const { id } of lists) await this.dataSource.transaction(manager => this.reclassifyList(manager, id));
+    for (const { id } of lists) {
+      if (this.isStopping) return;
+      await this.dataSource.transaction(manager => this.reclassifyList(manager, id));
+    }
   }
 
   /** Drops the matches, whose conflicts can be outdated too. The list's next read schedules the matching pass. */
