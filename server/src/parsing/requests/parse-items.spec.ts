@@ -42,6 +42,8 @@ describe('parseRequestText with single items', () => {
     ['kelloggs corn flakes bananas', ['kelloggs corn flakes', 'bananas']],
     ['two fifty grams of butter and jam', ['250 g butter', 'jam']],
     ['two of the small cartons of cream', ['2 carton cream']],
+    ['lambs lettuce hens eggs', ['lambs lettuce', 'hens eggs']],
+    ["Fruit 'n Fibre milk", ["Fruit 'n Fibre", 'milk']],
     ['eggs noodles', ['eggs', 'noodles']],
     ['milk comma jam full stop', ['milk', 'jam']],
   ])('finds where each item ends in the dictation "%s"', expectSummary);
@@ -136,6 +138,8 @@ describe('parseRequestText with single items', () => {
     ['rice (the big bag)', ['rice (the big bag)']],
     ['yoghurt the greek one and figs', ['yoghurt (the greek one)', 'figs']],
     ["lamb if it's not too expensive", ["lamb (if it's not too expensive)"]],
+    ['eggs for the walnut cake', ['eggs (for the walnut cake)']],
+    ['cake, not the peanut one', ['cake (not the peanut one)']],
     ['granola that Sam likes', ['granola (that Sam likes)']],
     ['bananas, mashed', ['bananas (mashed)']],
     ['bananas, ripe', ['bananas (ripe)']],
@@ -154,6 +158,7 @@ describe('parseRequestText with single items', () => {
   it.each([
     ['brownies (with walnuts)', ['brownies with walnuts']],
     ['cookies (peanuts)', ['cookies with peanuts']],
+    ['crackers, nothing with nuts', ['crackers without nuts']],
     ['muesli bars no nuts', ['muesli bars without nuts']],
   ])('keeps the remark about allergens in the name of "%s"', expectSummary);
 

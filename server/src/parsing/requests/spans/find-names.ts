@@ -1,7 +1,8 @@
 import { findDishMentions } from '../../../dishes/dish-library';
 import type { HouseholdRecipe } from '../../../dishes/dish.types';
+import type { Food } from '../../../foods/food.types';
 import { findAllFoodMentions } from '../../../foods/lexicon';
-import { getCanonicalWord, tokenizeWords } from '../../../foods/text';
+import { getCanonicalWord, splitWords, tokenizeWords } from '../../../foods/text';
 import { readAmount } from '../../amounts/read-amount';
 import { getWord, type Token } from '../../tokens';
 import { isPlural } from '../plurals';
@@ -40,12 +41,19 @@ export function isAbbreviationPeriod(tokens: readonly Token[], index: number): b
   return getWord(tokens, index) === '.' && /^(dr|mr|mrs|st|a)$/.test(getWord(tokens, index - 1));
 }
 
-/** Punctuation keeps its own text, so that no name spans it. Marks within a name ("Dr.", "7-up", "2%") give no word. */
+/** Punctuation keeps its own text, so that no name spans it. Marks within a name ("Dr.", "7-up", "2%", "'n") give no word. */
 function listLookupWords(token: Token, index: number, tokens: readonly Token[]): string[] {
   if (/^[a-z]+$/.test(token.word)) return [getCanonicalWord(token.word)];
   if (token.kind !== 'symbol' || token.text === '&') return tokenizeWords(token.text);
 
-  return isAbbreviationPeriod(tokens, index) || (token.isAttached && "-'’®™%".includes(token.text)) ? [] : [token.text];
+  const isElision = "'’‘".includes(token.text) && getWord(tokens, index + 1) === 'n';
+  const isAttachedMark = token.isAttached && "-'’®™%".includes(token.text);
+  return isAbbreviationPeriod(tokens, index) || isElision || isAttachedMark ? [] : [token.text];
+}
+
+/** Tells whether a name of `food` starts with `word`, give or take an apostrophe: "lambs" for lamb's lettuce. */
+function startsName(word: string, { name, synonyms }: Food): boolean {
+  return [name, ...synonyms].some(text => splitWords(text)[0]?.startsWith(word));
 }
 
 function findRecipeMentions(words: readonly string[], recipeNames: RecipeNameIndex): WordRange[] {
@@ -85,7 +93,7 @@ export function findNames(tokens: readonly Token[], recipeNames: RecipeNameIndex
       !isBrand &&
       foods.get(index)?.tokens.length === 1 &&
       isPlural(tokens[index]) &&
-      !food.name.startsWith(getWord(tokens, index));
+      !startsName(getWord(tokens, index), food);
     // The lexicon ignores "%", so it finds 2% milk in "2 milk".
     const isCounted = tokens[index]?.kind === 'number' && !isBrand && readAmount(tokens, index) !== null;
     if (!hasPluralModifier && !isCounted) foods.set(index, { ...span, food, isBrand });

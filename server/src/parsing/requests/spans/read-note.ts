@@ -3,6 +3,7 @@ import { readAmount } from '../../amounts/read-amount';
 import { findUnit, isContainerUnit, readUnit } from '../../amounts/unit-names';
 import { createWordSet, hasPhraseAt, indexPhrases, skipPhrase, type PhraseIndex } from '../../phrases';
 import { getWord, type Token } from '../../tokens';
+import { isPlural } from '../plurals';
 import { NOTE_PHRASES } from '../vocabulary/names';
 import type { LineState } from './line-state';
 import { readMarker } from './read-marker';
@@ -42,8 +43,11 @@ function findPurposeEnd({ tokens, names }: LineState, index: number, leadPhrases
     const previousToken = tokens[end - 1];
     const followsModifier =
       end === start || isAdjective(previousToken?.word ?? '') || /['’]s$/.test(previousToken?.text ?? '');
-    if (name) return followsModifier ? end + name.tokens.length : end;
-    end++;
+    if (name && !followsModifier) return end;
+    end += name?.tokens.length ?? 1;
+    // A singular food before a dish describes it: "for the walnut cake".
+    if (name)
+      return end + (name.isDish || isPlural(name.tokens.at(-1)) ? 0 : (names.dishes.get(end)?.span.tokens.length ?? 0));
   }
   return end > start ? end : index;
 }
@@ -66,6 +70,12 @@ function findKindEnd(tokens: readonly Token[], index: number): number {
     .findIndex(({ word }) => KIND_NOUNS.has(word));
   const startsAmount = getWord(tokens, index + offset + 2) === 'one' && readUnit(tokens, index + offset + 3) !== null;
   return offset === -1 || startsAmount ? index : index + offset + 3;
+}
+
+/** Finds the end of "not the peanut one". */
+function findExcludedKindEnd(tokens: readonly Token[], index: number): number {
+  const end = getWord(tokens, index) === 'not' ? findKindEnd(tokens, index + 1) : index;
+  return end > index + 1 ? end : index;
 }
 
 /** Finds the end of "that Sam likes" or "which the kids love". */
@@ -107,6 +117,7 @@ export function readNote(line: LineState, index: number): Span | null {
     canHavePurpose ? findPurposeEnd(line, index, PURPOSE_PHRASES) : index,
     findCookingPurposeEnd(line, index),
     findKindEnd(tokens, index),
+    findExcludedKindEnd(tokens, index),
     findPreferenceEnd(tokens, index),
     findConditionEnd(tokens, index),
     findPriceEnd(tokens, index),

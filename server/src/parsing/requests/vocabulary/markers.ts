@@ -46,7 +46,10 @@ export const PHRASES_BY_MARKER: readonly (readonly [MarkerKind, PhraseIndex])[] 
     (${CORRECTION_LEADS}|oh) (weve|ive) got, (change|swap|replace|switch) the, (${CORRECTION_LEADS}) (change|swap|replace|switch) (the|), (${CORRECTION_LEADS}) not, actually no more,
     i (think|reckon|know) (we have|weve got|we got|i have|ive got)`),
   ],
-  ['contrast', indexPhrases('not, instead of, rather than, in place of, but (not|no), minus')],
+  [
+    'contrast',
+    indexPhrases('not, instead of, rather than, in place of, but (not|no), minus, (nothing|none) (with|containing)'),
+  ],
   [
     'cook',
     indexPhrases(`make, making, cook, bake, prepare, preparing, whip up, rustle up, having, doing, (lets|ill|well|to) do, lets have,
