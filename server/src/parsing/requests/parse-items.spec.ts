@@ -44,6 +44,7 @@ describe('parseRequestText with single items', () => {
     ['two of the small cartons of cream', ['2 carton cream']],
     ['lambs lettuce hens eggs', ['lambs lettuce', 'hens eggs']],
     ["Fruit 'n Fibre milk", ["Fruit 'n Fibre", 'milk']],
+    ['dark chocolate eggs', ['dark chocolate eggs']],
     ['eggs noodles', ['eggs', 'noodles']],
     ['milk comma jam full stop', ['milk', 'jam']],
   ])('finds where each item ends in the dictation "%s"', expectSummary);

@@ -86,6 +86,12 @@ function isUnlikelyCompound(left: NameSpan, right: NameSpan): boolean {
   return isProducePair || (!isEdible(left.food) && isEdible(right.food));
 }
 
+/** A name of several words is complete before milk or eggs ("corn flakes milk"), unless it is a sweet or a nut. */
+function endsBeforeMilkOrEggs({ tokens, food }: NameSpan, right: NameSpan): boolean {
+  if (!food || tokens.length === 1 || ['dairy-eggs', 'snacks'].includes(food.aisle)) return false;
+  return ['milk', 'eggs'].includes(right.food?.id ?? '');
+}
+
 /** Decides for two adjacent known names, where `head` is the last name of the compound that starts with `right`. */
 function isKnownCompound(
   left: NameSpan,
@@ -93,6 +99,7 @@ function isKnownCompound(
   head: NameSpan,
   { isCooked, isDelimited }: NameContext,
 ): boolean {
+  if (endsBeforeMilkOrEggs(left, right)) return false;
   // Two brands of one food are a maker and its line: "Haribo Starmix".
   if (left.isBrand && right.isBrand) return isDelimited && left.food === right.food;
   if (left.isBrand) return isDelimited || isBrandOf(left, right);
