@@ -14,7 +14,7 @@ const OTHER_EMOJI_NAMES = `
   adhesive-bandage basket battery bell bird bone bouquet broom bubbles bucket camera candle check-mark-button cloud
   convenience-store droplet envelope fire fish glasses gloves herb hourglass-done house-with-garden label light-bulb
   link lipstick locked lotion-bottle magnifying-glass-tilted-left mans-shoe memo microphone newspaper open-book
-  party-popper paw-prints pen pill potted-plant razor receipt ribbon roll-of-paper scissors sheaf-of-rice shopping-bags
+  party-popper pen pill potted-plant razor receipt ribbon roll-of-paper scissors sheaf-of-rice shopping-bags
   shopping-cart snowflake soap socks sparkles spiral-notepad sponge sun t-shirt thermometer toilet toothbrush umbrella
   warning wastebasket wrapped-gift`
   .trim()

@@ -4,6 +4,12 @@ import { addPerson, createOwner } from '../support/household';
 import { createList } from '../support/lists';
 import { captureScene, test } from '../support/scene';
 
+async function captureWidget(page, expectedText, sceneName) {
+  const widget = await openWidget(page);
+  await widget.getByText(expectedText).waitFor();
+  await captureScene(page, sceneName, { scrollTarget: widget });
+}
+
 test('widget', async ({ openApp }) => {
   const page = await openApp(await signInSeededUser());
   await page.getByText('Weekly shop').waitFor();
@@ -13,9 +19,27 @@ test('widget', async ({ openApp }) => {
     ['Show a deleted list', 'widget-deleted-list'],
   ]) {
     await page.getByRole('checkbox', { name: chipLabel }).click();
-    await widget.scrollIntoViewIfNeeded();
-    await captureScene(page, sceneName);
+    await captureScene(page, sceneName, { scrollTarget: widget });
   }
+});
+
+for (const [sceneName, items, expectedText] of [
+  ['widget-empty-list', [], 'Weekly shop'],
+  ['widget-all-done', [{ text: 'milk', checked: true }], 'All done'],
+]) {
+  test(sceneName, async ({ openApp }) => {
+    const owner = await createOwner();
+    await createList(owner, items);
+    await captureWidget(await openApp(owner), expectedText, sceneName);
+  });
+}
+
+test('widget without a list', async ({ openApp }) => {
+  await captureWidget(await openApp(await createOwner()), 'No lists', 'widget-no-lists');
+});
+
+test('widget while signed out', async ({ openApp }) => {
+  await captureWidget(await openApp(), 'Sign in', 'widget-signed-out');
 });
 
 test('avoided item from the voice shortcut', async ({ openApp }) => {

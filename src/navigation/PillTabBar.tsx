@@ -1,4 +1,5 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import clsx from 'clsx';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
@@ -10,6 +11,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { AppText } from '../components/AppText';
 import { Icon, type IconComponent } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
+import { useIsNarrowWindow } from '../hooks/useWindowSize';
 import { FLOATING_SHADOW, SPRING } from '../theme/effects';
 import type { TabParamList } from './types';
 
@@ -36,10 +38,11 @@ function Indicator({ layout: { x, y, width, height } }: { layout: LayoutRectangl
 export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const isNarrow = useIsNarrowWindow();
   const selectedLayout = tabLayouts[state.index];
   return (
     <View
-      className="absolute inset-x-0 bottom-0 px-3"
+      className={clsx('absolute inset-x-0 bottom-0', isNarrow ? 'px-1.5' : 'px-3')}
       style={{ paddingBottom: Math.max(insets.bottom - 8, 12), pointerEvents: 'box-none' }}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
@@ -57,7 +60,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps) {
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(name)}
                 onLayout={({ nativeEvent: { layout } }) => setTabLayouts(layouts => ({ ...layouts, [index]: layout }))}
-                className="h-[54px] min-w-[52px] grow items-center justify-center gap-0.5 px-1"
+                className="h-[54px] min-w-11 grow items-center justify-center gap-0.5"
               >
                 <Icon icon={TAB_ICONS[name as keyof TabParamList]} color={color} />
                 <AppText variant="tab" color={color} numberOfLines={1} allowFontScaling={false}>

@@ -33,7 +33,7 @@ export const AISLE_ILLUSTRATIONS: Record<Aisle, string> = {
   'meat-fish': 'cut-of-meat',
   'dairy-eggs': 'glass-of-milk',
   'pasta-rice': 'pasta-packet',
-  canned: 'canned-food',
+  canned: 'tin-can',
   'sauces-oils': 'sauce-bottle',
   'herbs-spices': 'spice-jar',
   baking: 'flour-bag',
@@ -45,6 +45,6 @@ export const AISLE_ILLUSTRATIONS: Record<Aisle, string> = {
   household: 'cleaning-spray',
   'health-beauty': 'lotion-bottle',
   baby: 'baby-bottle',
-  pet: 'paw-prints',
+  pet: 'pet-bowl',
   other: 'basket',
 };

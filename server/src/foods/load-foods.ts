@@ -35,7 +35,7 @@ export const AISLE_ILLUSTRATIONS: Record<Aisle, string> = {
   household: 'cleaning-spray',
   'health-beauty': 'lotion-bottle',
   baby: 'baby-bottle',
-  pet: 'paw-prints',
+  pet: 'pet-bowl',
   other: 'basket',
 };
 
