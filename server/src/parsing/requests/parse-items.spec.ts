@@ -35,6 +35,30 @@ describe('parseRequestText with single items', () => {
   ])('reads the typed list %j', expectSummary);
 
   it.each([
+    ['red, green and yellow peppers', ['red peppers', 'green peppers', 'yellow peppers']],
+    ['2 red and 3 white onions', ['2 red onions', '3 white onions']],
+    ['plain and self raising flour', ['plain flour', 'self raising flour']],
+    ['milk, caster and icing sugar', ['milk', 'caster sugar', 'icing sugar']],
+    ['still and sparkling water', ['still water', 'sparkling water']],
+    ['white and brown bread', ['white bread', 'brown bread']],
+    ['3 red and green peppers', ['3 red and green peppers']],
+    ['sweet and sour sauce', ['sweet and sour sauce']],
+  ])('shares a noun between the varieties in "%s"', expectSummary);
+
+  it.each([
+    ['200g each of cheddar and feta, milk', ['200 g cheddar', '200 g feta', 'milk']],
+    ['a tin each of tuna, corn and peas', ['1 can tuna', '1 can corn', '1 can peas']],
+    ['apples and pears, 2 of each', ['2 apples', '2 pears']],
+    ['6 eggs, limes and lemons two each', ['6 eggs', '2 limes', '2 lemons']],
+  ])('shares the amount in "%s"', expectSummary);
+
+  it.each([
+    ['cake (the walnut one)', ['walnut cake']],
+    ['yoghurt the greek one and figs', ['greek yoghurt', 'figs']],
+    ['bread (the gluten free kind)', ['gluten free bread']],
+  ])('moves the choice in "%s" into the name', expectSummary);
+
+  it.each([
     ['milk eggs bread butter', ['milk', 'eggs', 'bread', 'butter']],
     ['tofu sesame oil spring onions strawberry yoghurt', ['tofu', 'sesame oil', 'spring onions', 'strawberry yoghurt']],
     ['so uh we need two um onions three carrots and a leek', ['2 onions', '3 carrots', '1 leek']],
@@ -137,7 +161,7 @@ describe('parseRequestText with single items', () => {
 
   it.each([
     ['rice (the big bag)', ['rice (the big bag)']],
-    ['yoghurt the greek one and figs', ['yoghurt (the greek one)', 'figs']],
+    ['yoghurt the blue one and figs', ['yoghurt (the blue one)', 'figs']],
     ["lamb if it's not too expensive", ["lamb (if it's not too expensive)"]],
     ['eggs for the walnut cake', ['eggs (for the walnut cake)']],
     ['cake, not the peanut one', ['cake (not the peanut one)']],

@@ -17,6 +17,8 @@ import { joinNames } from './spans/join-names';
 import { labelSpans } from './spans/label-spans';
 import { refineMarkers } from './spans/refine-markers';
 import { reorderAmountChanges } from './spans/reorder-amount-changes';
+import { shareAmounts } from './spans/share-amounts';
+import { shareHeadNouns } from './spans/share-head-nouns';
 import { splitLines } from './split-lines';
 
 const NAME_CHUNK_PATTERN = new RegExp(String.raw`\S.{0,${MAX_NAME_LENGTH - 1}}(?!\S)|\S{1,${MAX_NAME_LENGTH}}`, 'gu');
@@ -51,7 +53,8 @@ export function parseRequestText(text: string, householdRecipes: readonly Househ
     const tokens = correctTypos(tokenize(line), recipeWords);
     const spans = labelSpans(tokens, findNames(tokens, recipeNames));
     const namedSpans = joinListedModifiers(joinNames(joinSnackFlavours(spans), lines.length > 1));
-    return groupEntries(reorderAmountChanges(refineMarkers(dropAsides(namedSpans))));
+    const refinedSpans = refineMarkers(dropAsides(shareHeadNouns(namedSpans)));
+    return groupEntries(shareAmounts(reorderAmountChanges(refinedSpans)));
   });
   const entries = shareServings(attachFragments(entriesByLine.flatMap(applyCorrections)));
   const request = classifyEntries(entries, householdRecipes);

@@ -17,19 +17,24 @@ function isQualifier(note: string, name: string): boolean {
   return isFlavour || findAttributes(note).length > 0 || findFoodByName(`${note} ${name}`) !== null;
 }
 
-/** Tells whether `note` names an allergen or an animal origin that `name` lacks: "with walnuts" after "brownies". */
-function addsContents(note: string, name: string): boolean {
-  if (UNRELATED_NOTE_PATTERN.test(note) || /^(no|without)\b/i.test(note)) return false;
+/** "The walnut one" selects by "walnut". */
+function unwrapChoice(note: string): string {
+  return note.replace(/^the (.+) (?:ones?|kind|sort)$/i, '$1');
+}
+
+/** Tells whether `note` adds an allergen or an animal origin that `name` lacks: "with walnuts" after "brownies". */
+function isAddition(note: string, name: string): boolean {
+  if (UNRELATED_NOTE_PATTERN.test(note) || /^(no|without|the(?! \w+ with))\b/i.test(note)) return false;
   return [...getNoteContents(note, name).properties].some(property => !getTextContents(name).properties.has(property));
 }
 
-/** Moves the notes that select a product or add to its contents into the name, where matching and the avoidance check read them. */
+/** Moves the notes that select a product or add to its contents into the name, where matching reads them. */
 export function qualifyName(name: string, notes: readonly string[]): { name: string; notes: string[] } {
-  const qualifiers = notes.filter(note => isQualifier(note, name));
-  const additions = notes.filter(note => !qualifiers.includes(note) && addsContents(note, name));
+  const qualifiers = notes.filter(note => isQualifier(unwrapChoice(note), name));
+  const additions = notes.filter(note => !qualifiers.includes(note) && isAddition(note, name));
   const suffixes = additions.map(note => `with ${note.replace(/^(the \w+ )?with /i, '')}`);
   return {
-    name: [...qualifiers, name, ...suffixes].join(' '),
+    name: [...qualifiers.map(unwrapChoice), name, ...suffixes].join(' '),
     notes: notes.filter(note => !qualifiers.includes(note) && !additions.includes(note)),
   };
 }
