@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Text, View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
@@ -16,12 +16,22 @@ import { Tappable } from '../Tappable';
 const UNDO_DURATION_SECONDS = 8;
 const REDRAW_INTERVAL_SECONDS = 0.05;
 
+const firstShownAtMsByChange = new WeakMap<UndoableChange, number>();
+
+/** The countdown starts when `change` is first shown, and continues while its list is off screen. */
+function getRemainingSeconds(change: UndoableChange): number {
+  const firstShownAtMs = firstShownAtMsByChange.get(change) ?? Date.now();
+  firstShownAtMsByChange.set(change, firstShownAtMs);
+  return Math.max(0, UNDO_DURATION_SECONDS - (Date.now() - firstShownAtMs) / 1000);
+}
+
 /** Floats over the end of its parent. The change is already saved: only Undo alters it. */
 export function UndoBar({ change }: { change: UndoableChange }) {
   const { confirmChange, undoChange } = useSyncActions();
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
   const isNarrow = useIsNarrowWindow();
+  const [initialRemainingSeconds] = useState(() => getRemainingSeconds(change));
   const isAddition = change.addedItemIds.length > 0;
   const isStacked = useIsLargeText() && isAddition;
   useEffect(() => AccessibilityInfo.announceForAccessibility(change.message), [change.message]);
@@ -38,6 +48,7 @@ export function UndoBar({ change }: { change: UndoableChange }) {
             <CountdownCircleTimer
               isPlaying
               duration={UNDO_DURATION_SECONDS}
+              initialRemainingTime={initialRemainingSeconds}
               updateInterval={isMotionReduced ? 1 : REDRAW_INTERVAL_SECONDS}
               size={28}
               strokeWidth={3}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { RouteError } from '../../../dev/inMemoryServer/routeHandlers';
 import { createFakePlatform } from '../../../test/fakePlatform';
@@ -38,6 +39,19 @@ describe('typing', () => {
     await submitText('milk');
 
     expect(await screen.findByText('Milk added')).toBeOnTheScreen();
+  });
+
+  it('continues the Confirm bar’s countdown when the list is opened again', async () => {
+    await openList();
+    await submitText('milk');
+    await screen.findByText('Milk added');
+    await pressControl('Back');
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5000);
+
+    await pressControl(/^Weekly shop/);
+    nowSpy.mockRestore();
+
+    expect(screen.UNSAFE_getByType(CountdownCircleTimer).props.initialRemainingTime).toBeLessThanOrEqual(3);
   });
 
   it('adds plain items after Not now', async () => {
